@@ -1,0 +1,25 @@
+import { LIVE } from './Limits.js';
+
+// The backend and the app both judge a bus by these rules, the app again as its answer ages.
+
+export const isLive = bus => bus.status === 'running' || bus.status === 'waiting';
+export const isCalledOff = bus => bus.status === 'cancelled' || bus.status === 'skipped';
+
+/** The time at which a bus is shown: its forecast while that is fresh, else its timetable's. */
+export const expectedMs = bus => Date.parse(bus.realtimeTime ?? bus.scheduledTime);
+
+/** A bus as it stands at a later moment: live data that has turned two minutes old is only a last forecast. */
+export function busAt(bus, nowMs) {
+    const isStale = bus.approach && nowMs - Date.parse(bus.approach.updatedAt) > LIVE.freshMs;
+    return isStale
+        ? { ...bus, status: 'scheduled', approach: null, realtimeTime: null, staleTime: bus.realtimeTime }
+        : bus;
+}
+
+/** A live bus is still to come until it is seen to pass, and any other until its time and its last forecast have. */
+export function isStillToCome(bus, nowMs) {
+    if (isLive(bus) || bus.status === 'passed') {
+        return isLive(bus);
+    }
+    return [bus.scheduledTime, bus.staleTime].some(time => time && Date.parse(time) >= nowMs);
+}

@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+const JAPAN_OFFSET_MS = 9 * 60 * MINUTE_MS;
+
+// Three units are used throughout: `ms` is a Unix time, and a `minute` or a `day`
+// counts from 1970-01-01 00:00 on Japan's clock.
+
+export const minuteAt = ms => Math.floor((ms + JAPAN_OFFSET_MS) / MINUTE_MS);
+export const minuteNotBefore = ms => Math.ceil((ms + JAPAN_OFFSET_MS) / MINUTE_MS);
+export const msOfMinute = minute => minute * MINUTE_MS - JAPAN_OFFSET_MS;
+export const dayOfMinute = minute => Math.floor(minute / DAY_MINUTES);
+export const calendarDayAt = ms => dayOfMinute(minuteAt(ms));
+export const minuteOfIso = iso => minuteAt(Date.parse(iso));
+
+/** 0 is Sunday. */
+export const weekdayOf = day => (day + 4) % 7;
+export const dateOfDay = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dayOfDate = date => Date.parse(date) / DAY_MS;
+
+/**
+ * A dayjs value whose fields read as a clock in Japan. dayjs's own time-zone support
+ * is an hour out when the phone's zone changes to or from daylight saving.
+ */
+export const japanClock = ms => dayjs.utc(ms).add(JAPAN_OFFSET_MS, 'millisecond');
+
+export const isoAt = ms => `${new Date(ms + JAPAN_OFFSET_MS).toISOString().slice(0, 19)}+09:00`;
+export const isoOfMinute = minute => isoAt(msOfMinute(minute));
+
+/** Whole minutes until a moment, rounded up and never below 0. */
+export const minutesUntil = (ms, nowMs) => Math.max(0, Math.ceil(dayjs(ms).diff(nowMs, 'minute', true)));
