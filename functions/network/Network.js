@@ -1,0 +1,114 @@
+import { groupBy, range } from '../common/Lists.js';
+import { DAY_MINUTES } from '../common/Time.js';
+import { invert, ownersOf } from './Columns.js';
+import { PointIndex } from './PointIndex.js';
+import { ServiceCalendar } from './ServiceCalendar.js';
+import { textAt } from './TextColumn.js';
+
+/**
+ * The linked columns, with the indexes that are quicker to rebuild than to store. Stops, poles, patterns, calls
+ * and trips are plain integers. A *run* is `{trip, day}`: a trip on the calendar day on which it sets out.
+ */
+export class Network {
+    #derived = new Map();
+
+    /** `loadPart(edition, name)` fetches an edition's `fares`, `shapes` or `ids`. */
+    constructor(columns, { loadPart, streets }) {
+        Object.assign(this, columns);
+        this.loadPart = loadPart;
+        this.streets = streets;
+        this.calendar = new ServiceCalendar(columns.services);
+        this.poleStop = ownersOf(columns.stopPoleStarts);
+        this.callPattern = ownersOf(columns.patternCallStarts);
+        this.tripPattern = ownersOf(columns.patternTripStarts);
+        this.poleCalls = invert(columns.callPole, this.poleStop.length);
+        this.linePatterns = invert(columns.patternLine, columns.lines.length);
+        this.poleIndex = new PointIndex(columns.poleLat, columns.poleLon);
+        this.linesById = new Map(columns.lines.map(line => [line.id, line]));
+        this.editionsByFeed = groupBy(columns.editions, edition => edition.feed.id);
+    }
+
+    /** The result of `build(network)`, worked out on first use and kept as long as this network is. */
+    derive(build) {
+        if (!this.#derived.has(build)) {
+            this.#derived.set(build, build(this));
+        }
+        return this.#derived.get(build);
+    }
+
+    /** A shared text such as a headsign, or null for the empty one. */
+    text(index) {
+        return index === 0 ? null : textAt(this.texts, index);
+    }
+
+    stopName(stop) {
+        return textAt(this.stopNames, stop);
+    }
+
+    stopPosition(stop) {
+        return { lat: this.stopLat[stop], lon: this.stopLon[stop] };
+    }
+
+    polePosition(pole) {
+        return { lat: this.poleLat[pole], lon: this.poleLon[pole] };
+    }
+
+    polesOf(stop) {
+        return range(this.stopPoleStarts[stop], this.stopPoleStarts[stop + 1]);
+    }
+
+    callsAtStop(stop) {
+        const { starts, items } = this.poleCalls;
+        return [...items.subarray(starts[this.stopPoleStarts[stop]], starts[this.stopPoleStarts[stop + 1]])];
+    }
+
+    callsOf(pattern) {
+        return range(this.patternCallStarts[pattern], this.patternCallStarts[pattern + 1]);
+    }
+
+    stopOfCall(call) {
+        return this.poleStop[this.callPole[call]];
+    }
+
+    poleLabelOfCall(call) {
+        return this.text(this.poleLabel[this.callPole[call]]);
+    }
+
+    lineOfCall(call) {
+        return this.lines[this.patternLine[this.callPattern[call]]];
+    }
+
+    patternsOf(line) {
+        const { starts, items } = this.linePatterns;
+        return [...items.subarray(starts[line.index], starts[line.index + 1])];
+    }
+
+    editionOfPattern(pattern) {
+        return this.editions[this.patternEdition[pattern]];
+    }
+
+    editionsOf(line) {
+        return this.editionsByFeed.get(this.operators[line.operator].feedId);
+    }
+
+    /** Whether the line's operator has published a timetable for a day. */
+    isPublished(line, day) {
+        return this.editionsOf(line).some(edition => day >= edition.firstDay && day <= edition.lastDay);
+    }
+
+    departureMinute(run, call) {
+        return this.#minuteAt(this.departureOffsets, run, call);
+    }
+
+    arrivalMinute(run, call) {
+        return this.#minuteAt(this.arrivalOffsets, run, call);
+    }
+
+    #minuteAt(offsets, { trip, day }, call) {
+        const position = call - this.patternCallStarts[this.tripPattern[trip]];
+        return day * DAY_MINUTES + this.tripStart[trip] + offsets[this.tripProfile[trip] + position];
+    }
+}
+
+/** One number for a run, to key maps by. */
+export const runKey = (trip, day) => trip * 65536 + day;

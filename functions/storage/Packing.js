@@ -1,0 +1,16 @@
+import { promisify } from 'node:util';
+import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
+
+import { Encoder } from 'cbor-x';
+
+const cbor = new Encoder({ useRecords: true });
+const COMPRESSION = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 }, chunkSize: 1 << 18 };
+
+/** A value of plain objects and typed arrays, as compressed CBOR. */
+export const pack = value => promisify(brotliCompress)(Buffer.from(cbor.encode(value)), COMPRESSION);
+
+/** `{value, size}`, where the size in bytes is close to the memory that the value takes. */
+export async function unpack(bytes) {
+    const plain = await promisify(brotliDecompress)(bytes, { chunkSize: COMPRESSION.chunkSize });
+    return { value: cbor.decode(plain), size: plain.length };
+}
