@@ -1,0 +1,92 @@
+import { timetableSpan } from '../common/Days.js';
+import { unique } from '../common/Lists.js';
+import { DAY_MINUTES, dayOfMinute, isoOfMinute } from '../common/Time.js';
+import { loadFares } from '../fares/RideFares.js';
+import { BOOK_TO_BOARD } from '../network/CallFlags.js';
+import { tripIdOf } from '../network/TripIds.js';
+import { linesOfCalls, presentLinesOf } from '../stops/PresentStops.js';
+import { stopIdOf } from '../stops/StopLookup.js';
+import { departuresWithin, withoutCopies } from '../timetable/Departures.js';
+import { coachAreas, ridesOutOf } from './Areas.js';
+
+/** A coach is a night coach if it is on the road at this time, and for this long. */
+const DEAD_OF_NIGHT = 2 * 60;
+const SHORTEST_NIGHT_MINUTES = 4 * 60;
+
+/** The span of several fares. It is unknown if any of them is, since that one may be the dearest. */
+function fareRange(fares) {
+    return fares.some(fare => fare.fareYen === null)
+        ? { fareYen: null, lowestFareYen: null }
+        : {
+              fareYen: Math.max(...fares.map(fare => fare.fareYen)),
+              lowestFareYen: Math.min(...fares.map(fare => fare.lowestFareYen))
+          };
+}
+
+function presentCoach(network, coach, { boardCalls, alightCalls }, fareOf) {
+    const line = network.lineOfCall(coach.boardCall);
+    const operator = network.operators[line.operator];
+    const arrival = network.arrivalMinute(coach, alightCalls.at(-1));
+    const faresBetween = (from, to) =>
+        fareRange(from.flatMap(boardCall => to.map(alightCall => fareOf({ boardCall, alightCall }))));
+    const presentCall = (call, minute, fare) => ({
+        stopId: stopIdOf(network, network.stopOfCall(call)),
+        name: network.stopName(network.stopOfCall(call)),
+        pole: network.poleLabelOfCall(call),
+        time: isoOfMinute(minute),
+        ...network.polePosition(network.callPole[call]),
+        ...fare
+    });
+    const notes = [network.tripNote[coach.trip], network.patternNote[network.tripPattern[coach.trip]]];
+    return {
+        tripId: tripIdOf(network, coach.trip),
+        lineId: line.id,
+        operatorId: operator.id,
+        headsign: network.text(network.callHeadsign[coach.boardCall]),
+        departAt: isoOfMinute(coach.minute),
+        arriveAt: isoOfMinute(arrival),
+        ...faresBetween(boardCalls, alightCalls),
+        overnight:
+            arrival - coach.minute >= SHORTEST_NIGHT_MINUTES &&
+            dayOfMinute(arrival - DEAD_OF_NIGHT) > dayOfMinute(coach.minute - DEAD_OF_NIGHT),
+        needsBooking: boardCalls.some(call => network.callFlags[call] & BOOK_TO_BOARD),
+        notes: unique(notes.map(note => network.text(note))).filter(Boolean),
+        bookingUrl: line.url ?? operator.url,
+        boardings: boardCalls.map(call =>
+            presentCall(call, network.departureMinute(coach, call), faresBetween([call], alightCalls))
+        ),
+        alightings: alightCalls.map(call =>
+            presentCall(call, network.arrivalMinute(coach, call), faresBetween(boardCalls, [call]))
+        )
+    };
+}
+
+/** One row for each coach between two areas. A date runs from 00:00 to 03:59 the next day, for the airport coaches. */
+export async function searchCoaches(network, { from, to, day }) {
+    const { ofCall } = network.derive(coachAreas);
+    const byFirstCall = new Map();
+    for (const pattern of from.patterns) {
+        const { boardCalls, alightCalls } = ridesOutOf(network, pattern, from);
+        const arriving = alightCalls.filter(call => ofCall(call) === to);
+        if (arriving.length > 0) {
+            byFirstCall.set(boardCalls[0], {
+                boardCalls: boardCalls.filter(call => call < arriving[0]),
+                alightCalls: arriving
+            });
+        }
+    }
+    const firstCalls = [...byFirstCall.keys()];
+    const coaches = withoutCopies(
+        network,
+        departuresWithin(network, firstCalls, { from: day * DAY_MINUTES, to: timetableSpan(day).to })
+    );
+    const fareOf = await loadFares(network, coaches);
+    return {
+        published: linesOfCalls(network, firstCalls).every(line => network.isPublished(line, day)),
+        rides: coaches.map(coach => presentCoach(network, coach, byFirstCall.get(coach.boardCall), fareOf)),
+        lines: presentLinesOf(
+            network,
+            coaches.map(coach => coach.boardCall)
+        )
+    };
+}

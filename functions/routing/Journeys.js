@@ -1,0 +1,115 @@
+import { ROUTE, WALK, walkMinutes } from '../common/Limits.js';
+import { sumOf, uniqueBy } from '../common/Lists.js';
+import { choosePoles } from './ChoosePoles.js';
+import { directRides } from './DirectRides.js';
+import { nearestOnly, unhurried, walkBetween } from './Ends.js';
+import { Searches } from './Searches.js';
+import { transferWalk } from './Transfers.js';
+
+/** After the best journey, one more bus has to save this many minutes to be offered. */
+const GAIN_PER_BUS = 10;
+
+const NO_WALK = { meters: 0, followsStreets: false };
+
+/** `walks[i]` comes before `rides[i]`, and the last walk ends the journey. */
+function summarise(rides, walks, departure, arrival) {
+    const waits = rides
+        .slice(1)
+        .map((ride, at) => ride.departure - rides[at].arrival - walkMinutes(walks[at + 1].meters));
+    return {
+        key: rides.map(ride => `${ride.trip} ${ride.day} ${ride.boardCall} ${ride.alightCall}`).join(),
+        rides,
+        walks,
+        departure,
+        arrival,
+        waits: [0, ...waits],
+        transfers: Math.max(0, rides.filter(ride => !ride.stayAboard).length - 1),
+        walkMinutes: sumOf(walks, walk => walkMinutes(walk.meters))
+    };
+}
+
+function journeyOf(network, buses, frame) {
+    const { origin, destination, timing } = frame;
+    const { callPole } = network;
+    const rides = choosePoles(network, buses, frame).map(ride => ({
+        ...ride,
+        departure: timing.departure(ride, ride.boardCall),
+        arrival: timing.arrival(ride, ride.alightCall)
+    }));
+    const walks = [
+        origin.walks.get(callPole[rides[0].boardCall]),
+        ...rides
+            .slice(1)
+            .map((ride, at) =>
+                ride.stayAboard
+                    ? NO_WALK
+                    : transferWalk(network, callPole[rides[at].alightCall], callPole[ride.boardCall])
+            ),
+        destination.walks.get(callPole[rides.at(-1).alightCall])
+    ];
+    const departure = rides[0].departure - walkMinutes(walks[0].meters);
+    return summarise(rides, walks, departure, rides.at(-1).arrival + walkMinutes(walks.at(-1).meters));
+}
+
+function walkingJourney({ origin, destination, minute, arriveBy }) {
+    const walk = walkBetween(origin, destination);
+    const departure = walk && (arriveBy ? minute - walkMinutes(walk.meters) : minute);
+    return walk && summarise([], [walk], departure, departure + walkMinutes(walk.meters));
+}
+
+/** The buses of the departures that follow the best, each searched from just after the one before. */
+function followingRides(searches, firstAfter, weigh) {
+    const following = [];
+    for (let after = firstAfter; following.length < ROUTE.results - 1;) {
+        const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS }).at(-1);
+        if (!found) {
+            break;
+        }
+        const { rides, spare } = searches.tighten(found);
+        following.push(rides);
+        after += spare + 1;
+    }
+    return following;
+}
+
+/**
+ * Every journey worth considering for `{origin, destination, minute, arriveBy, timing}`. They always include the best:
+ * the earliest arrival, or the latest departure, with the fewest buses that achieve it.
+ */
+export function findJourneys(network, request) {
+    const { minute, arriveBy, horizon = ROUTE.horizonMinutes } = request;
+    const searches = new Searches(network, request);
+    const walking = walkingJourney(request);
+    const frame = within => ({
+        ...request,
+        earliest: arriveBy ? minute - within : minute,
+        latest: arriveBy ? minute : minute + within
+    });
+
+    const soonest = searches.bounds.mayConnect ? searches.soonest({ exact: true }) : [];
+    if (soonest.length === 0) {
+        return { journeys: walking ? [walking] : [], mayConnect: searches.bounds.mayConnect };
+    }
+    const tight = soonest.map(found => searches.tighten(found));
+    const fewestBuses = soonest[0].buses;
+    const leastWalking = {
+        weigh: nearestOnly,
+        maxBuses: fewestBuses,
+        maxTransferMeters: ROUTE.transferMinutes * WALK.metersPerMinute
+    };
+    const others = [
+        ...tight.map(({ rides }) => rides),
+        ...(fewestBuses === 1
+            ? directRides(network, searches)
+            : searches.soonest(leastWalking).map(found => searches.tighten(found).rides)),
+        // Between ends this close, a bus that is a walk away is no use.
+        ...followingRides(searches, tight.at(-1).spare + 1, walking ? nearestOnly : unhurried)
+    ];
+    const busesOf = rides => rides.map(ride => `${ride.trip} ${ride.day}`).join();
+    const journeys = [
+        journeyOf(network, tight.at(-1).rides, frame(soonest.at(-1).minutes)),
+        ...uniqueBy(others, busesOf).map(rides => journeyOf(network, rides, frame(horizon))),
+        ...(walking ? [walking] : [])
+    ];
+    return { journeys: uniqueBy(journeys, journey => journey.key), mayConnect: true };
+}

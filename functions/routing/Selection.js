@@ -1,0 +1,53 @@
+import { ROUTE } from '../common/Limits.js';
+import { sumOf, unique } from '../common/Lists.js';
+
+const priceOf = journey => journey.totalFareYen ?? Infinity;
+const metersOf = journey => sumOf(journey.walks, walk => walk.meters);
+const byEase = (a, b) => a.transfers - b.transfers || a.walkMinutes - b.walkMinutes;
+const byPrice = (a, b) => priceOf(a) - priceOf(b) || 0;
+
+const isAsGood = (a, b) =>
+    a.departure >= b.departure &&
+    a.arrival <= b.arrival &&
+    a.transfers <= b.transfers &&
+    a.walkMinutes <= b.walkMinutes &&
+    priceOf(a) <= priceOf(b);
+
+/** A rider can set out on foot at any time, so walking beats every journey that walks as far. */
+const beats = (a, b) => isAsGood(a, b) || (a.rides.length === 0 && metersOf(a) <= metersOf(b));
+
+/** The journeys that lead by `compare`. When all of several tie, none stands out. */
+function leaders(journeys, compare) {
+    const [first] = journeys.toSorted(compare);
+    const tied = journeys.filter(journey => compare(journey, first) === 0);
+    return tied.length === journeys.length && journeys.length > 1 ? [] : tied;
+}
+
+/** Picks the results from priced journeys: the best, the easiest, the cheapest, then the next ones, in time order. */
+export function selectJourneys(journeys, arriveBy) {
+    const byTime = (a, b) => (arriveBy ? b.departure - a.departure : a.arrival - b.arrival);
+    const byRank = (a, b) =>
+        byTime(a, b) ||
+        a.transfers - b.transfers ||
+        a.arrival - a.departure - (b.arrival - b.departure) ||
+        byEase(a, b) ||
+        byPrice(a, b) ||
+        a.rides.length - b.rides.length;
+
+    const ranked = journeys
+        .toSorted(byRank)
+        .filter((journey, at) => at === 0 || Math.max(...journey.waits) <= ROUTE.maxWaitMinutes);
+    const worthwhile = ranked.filter((journey, at) => !ranked.slice(0, at).some(other => beats(other, journey)));
+    const picks = [worthwhile[0], worthwhile.toSorted(byEase)[0], worthwhile.toSorted(byPrice)[0], ...worthwhile];
+    const chosen = unique(picks).filter(Boolean).slice(0, ROUTE.results).sort(byRank);
+
+    const winners = {
+        earliest: chosen.filter(journey => byTime(journey, chosen[0]) === 0),
+        cheapest: leaders(chosen, byPrice).filter(journey => journey.totalFareYen !== null),
+        easiest: leaders(chosen, byEase)
+    };
+    return chosen.map(journey => ({
+        ...journey,
+        merits: Object.keys(winners).filter(merit => winners[merit].includes(journey))
+    }));
+}

@@ -1,0 +1,77 @@
+import { dayTypeOf, timetableDayOfMinute } from '../common/Days.js';
+import { range } from '../common/Lists.js';
+import { isoAt, isoOfMinute, minutesUntil } from '../common/Time.js';
+import { BOOK_TO_ALIGHT, BOOK_TO_BOARD } from '../network/CallFlags.js';
+import { tripIdOf } from '../network/TripIds.js';
+import { directionOf, stopIdOf } from '../stops/StopLookup.js';
+
+const TRACK_STOPS = 3;
+const SCHEDULED = { status: 'scheduled', realtimeTime: null, staleTime: null, approach: null };
+
+function liveState(network, boarding, view) {
+    const { trip, boardCall, alightCall = boardCall } = boarding;
+    const run = view.find(boarding);
+    if (!run) {
+        return SCHEDULED;
+    }
+    const at = boardCall - run.firstCall;
+    const expectedMs = Math.floor(run.departures[at] / 1000) * 1000;
+    const isFresh = run.isFresh(view.nowMs);
+    if (run.hasPassed(at) && (isFresh || !(expectedMs > view.nowMs))) {
+        return { ...SCHEDULED, status: 'passed' };
+    }
+    if (isFresh && (run.isCancelled || run.skipped[at] || run.skipped[alightCall - run.firstCall])) {
+        return { ...SCHEDULED, status: run.isCancelled ? 'cancelled' : 'skipped' };
+    }
+    if (!isFresh || !expectedMs) {
+        return { ...SCHEDULED, staleTime: expectedMs ? isoAt(expectedMs) : null };
+    }
+    const nameAt = place => network.stopName(network.stopOfCall(run.firstCall + place));
+    return {
+        status: run.hasSetOut ? 'running' : 'waiting',
+        realtimeTime: isoAt(expectedMs),
+        staleTime: null,
+        approach: {
+            tripId: tripIdOf(network, trip),
+            stopId: stopIdOf(network, network.stopOfCall(boardCall)),
+            stopsAway: run.hasSetOut ? at - run.reached : null,
+            minutesToArrival: minutesUntil(expectedMs, view.nowMs),
+            updatedAt: isoAt(run.updatedMs),
+            previousStops: range(Math.max(0, at - TRACK_STOPS), at).map(nameAt),
+            lastReachedStop: run.hasSetOut ? nameAt(run.reached) : null
+        }
+    };
+}
+
+/** What a bus's sign and its timetable's footnotes say at a call, on whatever day it runs. */
+export function presentSign(network, { trip, boardCall, alightCall }) {
+    return {
+        direction: directionOf(network, boardCall),
+        headsign: network.text(network.callHeadsign[boardCall]),
+        via: network.text(network.callVia[boardCall]),
+        pole: network.poleLabelOfCall(boardCall),
+        needsBooking: Boolean(
+            network.callFlags[boardCall] & BOOK_TO_BOARD ||
+            (alightCall && network.callFlags[alightCall] & BOOK_TO_ALIGHT)
+        ),
+        note: network.text(network.tripNote[trip])
+    };
+}
+
+/** A run at its `boardCall`, as departures, rides and bus legs all describe it. */
+export function presentBoarding(network, boarding, view) {
+    return {
+        tripId: tripIdOf(network, boarding.trip),
+        lineId: network.lineOfCall(boarding.boardCall).id,
+        scheduledTime: isoOfMinute(network.departureMinute(boarding, boarding.boardCall)),
+        ...presentSign(network, boarding),
+        ...liveState(network, boarding, view)
+    };
+}
+
+export function presentDeparture(network, departure, view) {
+    return Object.assign(presentBoarding(network, departure, view), {
+        stopId: stopIdOf(network, network.stopOfCall(departure.boardCall)),
+        dayType: dayTypeOf(timetableDayOfMinute(departure.minute))
+    });
+}
