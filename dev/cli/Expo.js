@@ -1,0 +1,29 @@
+import { createRequire } from 'node:module';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+
+import axios from 'axios';
+
+import { startTool } from './Processes.js';
+
+export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+export function startExpo({ port, lan }, progress) {
+    return startTool('Expo', process.execPath, [EXPO_CLI, 'start', '--port', port], {
+        cwd: join(import.meta.dirname, '..'),
+        env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lan ? {} : { REACT_NATIVE_PACKAGER_HOSTNAME: '127.0.0.1' }) },
+        readyLine: /Waiting on http/,
+        onLine: line => /error|warn|unable/i.test(line) && progress(`  ${line}`)
+    });
+}
+
+/** Builds the browser's bundle, so that the printed address opens at once. */
+export async function warmBundle(appUrl) {
+    const { data: page } = await axios.get(appUrl);
+    await axios.get(new URL(/<script src="([^"]+)"/.exec(page)[1].replaceAll('&amp;', '&'), appUrl).href);
+}
+
+export const lanAddress = () =>
+    Object.values(networkInterfaces())
+        .flat()
+        .find(each => each.family === 'IPv4' && !each.internal)?.address;

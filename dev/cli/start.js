@@ -1,0 +1,80 @@
+import { progress, runCommand } from '../../scripts/Command.js';
+import { startBackend } from './DevBackend.js';
+import { signUpRider } from './Emulators.js';
+import { lanAddress, startExpo, warmBundle } from './Expo.js';
+import { APP_PORT, assertFree, portsFrom } from './Ports.js';
+
+const text = { type: 'string' };
+const OPTIONS = {
+    'api-only': { type: 'boolean' },
+    lan: { type: 'boolean' },
+    data: text,
+    prefecture: text,
+    places: text,
+    streets: text,
+    now: text,
+    rider: text,
+    port: { ...text, default: process.env.SOROBUS_PORT ?? String(APP_PORT) }
+};
+
+const running = [];
+let stopping = null;
+const stopAll = () => (stopping ??= Promise.all(running.map(part => part.stop())).then(() => process.exit()));
+
+/** Stops a part with the rest, and stops the rest if the part ends by itself. */
+function watch(part) {
+    running.push(part);
+    part.ready
+        ?.then(
+            () => part.ended,
+            () => null
+        )
+        .then(failure => {
+            if (failure && !stopping) {
+                progress(failure.message);
+                process.exitCode = 1;
+                stopAll();
+            }
+        });
+    return part;
+}
+
+async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } }) {
+    if (choices.data && choices.prefecture) {
+        throw new Error('Give --data or --prefecture, not both.');
+    }
+    if (![undefined, 'free', 'premium', 'lapsed'].includes(choices.rider)) {
+        throw new Error('--rider is free, premium or lapsed.');
+    }
+    const ports = portsFrom(Number(port));
+    if (!apiOnly) {
+        await assertFree(ports.app);
+    }
+    const host = lan ? '0.0.0.0' : '127.0.0.1';
+    const { apiUrl } = await startBackend({ ...choices, ports, host, liftRateLimit: apiOnly }, { progress, watch });
+    if (apiOnly) {
+        return console.log(
+            JSON.stringify({
+                apiUrl,
+                freeToken: await signUpRider(ports),
+                premiumToken: await signUpRider(ports, 'yearly')
+            })
+        );
+    }
+
+    progress('Starting the app. Its first bundle takes a minute or so…');
+    await watch(startExpo({ port, lan }, progress)).ready;
+    await warmBundle(`http://127.0.0.1:${port}`);
+    console.log(`\nそろバス is ready: http://127.0.0.1:${port}`);
+    console.log(
+        lan
+            ? `On a phone, open exp://${lanAddress()}:${port} in Expo Go. Ctrl-C stops everything.`
+            : 'Ctrl-C stops everything.'
+    );
+}
+
+['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, stopAll));
+await runCommand({ options: OPTIONS }, start);
+if (process.exitCode) {
+    await stopAll();
+}

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+
+import { inMegabytes } from '../functions/feeds/FeedLimits.js';
+import { BUNDLED_INDEX } from '../functions/places/PlaceIndex.js';
+import { progress, runCommand } from './Command.js';
+import { buildPlaceIndex } from './places/BuildIndex.js';
+
+await runCommand(
+    { allowPositionals: true, options: { 'if-missing': { type: 'boolean' } } },
+    async ({ values, positionals }) => {
+        // A deploy must not replace an index that was built with extracts by one without.
+        if (values['if-missing'] && existsSync(BUNDLED_INDEX)) {
+            return progress('Keeping the place index that is already built.');
+        }
+        const extracts = positionals.filter(path => path.endsWith('.pbf'));
+        const [folder, ...extra] = positionals.filter(path => !extracts.includes(path));
+        if (extra.length > 0) {
+            throw new Error('Usage: npm run places -- [FOLDER] [EXTRACT.osm.pbf ...]');
+        }
+        const bytes = await buildPlaceIndex({ folder, extracts }, progress);
+        await writeFile(BUNDLED_INDEX, bytes);
+        progress(`Wrote functions/places/index.bin (${inMegabytes(bytes.length)}).`);
+    }
+);

@@ -1,0 +1,70 @@
+import { groupBy, range } from '../functions/common/Lists.js';
+import { calendarDayAt, dateOfDay } from '../functions/common/Time.js';
+import { loadFares } from '../functions/fares/RideFares.js';
+import { compileFeed } from '../functions/feeds/CompileFeed.js';
+import { FEED_LIMITS } from '../functions/feeds/FeedLimits.js';
+import { describeOmission } from '../functions/feeds/Report.js';
+import { ALIGHT, DEPARTURE } from '../functions/network/CallFlags.js';
+import { linkNetwork } from '../functions/network/LinkNetwork.js';
+import { Network } from '../functions/network/Network.js';
+import { presentStop } from '../functions/stops/PresentStops.js';
+import { createStreets } from '../functions/streets/Streets.js';
+import { runCommand } from './Command.js';
+import { readSource } from './Source.js';
+
+const nameOf = line => `${line.shortName} ${line.longName}`.trim();
+
+/** The lines on which a ride from end to end has no fare. */
+async function linesWithoutFares(network) {
+    const rides = range(0, network.patternLine.length)
+        .map(pattern => ({
+            boardCall: network.callsOf(pattern).find(call => network.callFlags[call] & DEPARTURE),
+            alightCall: network.callsOf(pattern).findLast(call => network.callFlags[call] & ALIGHT)
+        }))
+        .filter(ride => ride.boardCall !== undefined);
+    const fareOf = await loadFares(network, rides);
+    return [
+        ...groupBy(
+            rides.filter(ride => fareOf(ride).fareYen === null),
+            ride => network.lineOfCall(ride.boardCall)
+        ).keys()
+    ];
+}
+
+await runCommand(
+    { allowPositionals: true, options: { encoding: { type: 'string' } } },
+    async ({ values, positionals }) => {
+        if (positionals.length !== 1) {
+            throw new Error('Usage: npm run feeds:check -- FILE_OR_URL [--encoding shift_jis]');
+        }
+        const feed = { id: 'checked', name: positionals[0], encoding: values.encoding };
+        const bytes = await readSource(positionals[0], {
+            maxBytes: FEED_LIMITS.packedBytes,
+            timeoutMs: FEED_LIMITS.downloadMs
+        });
+        const { parts, omissions, ...edition } = await compileFeed(bytes, feed);
+        const streets = createStreets([]);
+        const columns = await linkNetwork([{ ...edition, feed, key: feed.id, schedule: parts.schedule }], { streets });
+        const network = new Network(columns, { loadPart: (_edition, part) => parts[part], streets });
+        const unread = range(0, network.stopLat.length).filter(stop => !presentStop(network, stop).reading);
+        const unpriced = await linesWithoutFares(network);
+
+        const faults = [
+            edition.lastDay < calendarDayAt(Date.now()) && `It ended on ${dateOfDay(edition.lastDay)}`,
+            unread.length > 0 && `${unread.length} stops have no reading, so a search in kana misses them`,
+            unpriced.length > 0 && `Fares are missing on: ${unpriced.map(nameOf).join(', ')}`,
+            ...omissions.map(omission => `Left out of ${describeOmission(omission)}`)
+        ].filter(Boolean);
+        const report = [
+            `Operators: ${network.operators.map(operator => operator.name).join(', ')}`,
+            `Dates: ${dateOfDay(edition.firstDay)} to ${dateOfDay(edition.lastDay)}`,
+            `${network.stopLat.length} stops, ${network.poleLat.length} poles, ${network.lines.length} lines, ${network.tripStart.length} trips`,
+            ...[...groupBy(network.lines, line => line.kind)].map(
+                ([kind, lines]) => `Lines (${kind}): ${lines.map(nameOf).sort().join(', ')}`
+            ),
+            faults.length > 0 ? 'What is wrong:' : 'Nothing is wrong with it.',
+            ...faults.map(fault => `- ${fault}`)
+        ];
+        console.log(report.join('\n'));
+    }
+);

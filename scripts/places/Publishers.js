@@ -1,0 +1,133 @@
+import { fold } from '../../functions/common/Folding.js';
+import { ensure, groupBy, sumOf } from '../../functions/common/Lists.js';
+import { readNumber } from '../../functions/feeds/Values.js';
+import { AIRPORTS } from '../../functions/places/Airports.js';
+
+const positionOf = (lat, lon) => ({ lat: readNumber(lat), lon: readNumber(lon) });
+const withoutCounty = name => name.replace(/^(.{2,3}?[都道府県]).+?郡(?=.+[町村]$)/, '$1');
+
+/** Municipalities, numbered as they are met and found again by their code or their name. */
+export class Municipalities {
+    list = [];
+    #byCode = new Map();
+    #byName = new Map();
+
+    add(code, prefecture, name, reading) {
+        const number = ensure(
+            this.#byCode,
+            Number(code),
+            () => this.list.push({ prefecture, name, reading: fold(reading) }) - 1
+        );
+        this.#byName.set(fold(withoutCounty(prefecture + name)), number);
+        return number;
+    }
+
+    withCode = code => this.#byCode.get(Number(code));
+    named = fullName => this.#byName.get(fold(withoutCounty(fullName)));
+}
+
+export async function readTownHalls(sources, municipalities) {
+    const rows = await sources.rows('municipalities.csv', ['cid', 'pref', 'city', 'citykana', 'lat', 'lng']);
+    return rows.flatMap(([code, prefecture, city, reading, lat, lon]) => {
+        const name = city.replaceAll(' ', '');
+        const where = { ...positionOf(lat, lon), municipality: municipalities.add(code, prefecture, name, reading) };
+        const [hall, hallReading] = /[町村]$/.test(name) ? ['役場', 'やくば'] : ['役所', 'やくしょ'];
+        return [
+            { name: name + hall, aliases: [reading + hallReading], category: 'townHall', ...where },
+            { name, aliases: [reading, prefecture + name], category: 'address', ...where }
+        ];
+    });
+}
+
+/** One place for each town and chome. The file lists some once for each of their hamlets. */
+export async function readAddresses(sources, municipalities) {
+    const columns = [
+        '市区町村コード',
+        '大字町丁目名',
+        '緯度',
+        '経度',
+        '大字町丁目名カナ',
+        '都道府県名',
+        '市区町村名',
+        '市区町村名カナ'
+    ];
+    const rows = (await sources.rows('addresses.csv', columns)).filter(
+        ([, town, lat]) => readNumber(lat) > 0 && !town.startsWith('（')
+    );
+    return [...groupBy(rows, ([code, town]) => code + town).values()].map(hamlets => {
+        const [code, name, , , reading, ...city] = hamlets[0];
+        const [lat, lon] = [2, 3].map(column => sumOf(hamlets, row => readNumber(row[column])) / hamlets.length);
+        return {
+            name,
+            aliases: [reading],
+            category: 'address',
+            lat,
+            lon,
+            municipality: municipalities.withCode(code) ?? municipalities.add(code, ...city)
+        };
+    });
+}
+
+export async function readStations(sources) {
+    const rows = await sources.rows('stations.csv', ['original_name', 'name_kana', 'lat', 'lng', 'closed']);
+    return rows
+        .filter(row => !['1', 'true'].includes(row.at(-1).toLowerCase()))
+        .map(([name, reading, lat, lon]) => ({
+            // Tram stops are often named 熊本駅前 already.
+            name: /駅前?$/.test(name) ? name : `${name}駅`,
+            aliases: [name, reading, `${reading}えき`],
+            category: 'station',
+            ...positionOf(lat, lon)
+        }));
+}
+
+export async function readHospitals(sources, municipalities) {
+    const columns = [
+        '正式名称',
+        '都道府県コード',
+        '市区町村コード',
+        '所在地座標（緯度）',
+        '所在地座標（経度）',
+        '正式名称（フリガナ）',
+        '略称'
+    ];
+    return (await sources.rows('hospitals.zip', columns)).map(([fullName, prefecture, city, lat, lon, ...aliases]) => ({
+        // Nobody says the owner's name: 医療法人○○会.
+        name: fullName.replace(/^\S*法人.*?(?:会|機構)\s*(?=\S{2,}.*(?:病院|センター))/, '').replace(/\s+/g, ' '),
+        aliases: [fullName, ...aliases],
+        category: 'hospital',
+        ...positionOf(lat, lon),
+        municipality: municipalities.withCode(prefecture * 1000 + Number(city))
+    }));
+}
+
+const SHELTER_CATEGORIES = [
+    [/大学$|キャンパス$/, 'university'],
+    [/(学校|高校|学園|学院|幼稚園|保育[園所]|こども園)$/, 'school'],
+    [/(公園|緑地|広場)$/, 'park'],
+    [/./, 'hall']
+];
+
+/** Schools, parks and halls. They are listed as shelters, often once for the gym and once for the playing field. */
+export async function readShelters(sources, file, municipalities) {
+    return (await sources.features(file)).map(({ geometry, properties }) => {
+        const name = String(properties['施設・場所名'] ?? '')
+            .normalize('NFKC')
+            .replace(/\s*[(【※].*$/s, '')
+            .replace(/(?<=学校|高校|大学)[\s・]*(第?\d?体育館|グラウ?ンド|(屋[内外])?運動場|校庭|校舎|武道場).*$/, '')
+            .trim();
+        const [lon, lat] = geometry?.coordinates ?? [];
+        const category = SHELTER_CATEGORIES.find(([pattern]) => pattern.test(name))?.[1];
+        return {
+            name,
+            aliases: [name.replace('高等学校', '高校')],
+            category,
+            lat,
+            lon,
+            municipality: municipalities.named(properties['都道府県名及び市町村名'] ?? '')
+        };
+    });
+}
+
+export const listAirports = () =>
+    AIRPORTS.map(({ name, aliases, lat, lon }) => ({ name, aliases, category: 'airport', lat, lon }));

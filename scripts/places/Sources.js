@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { listZip } from '../../functions/feeds/Archive.js';
+import { readCsv } from '../../functions/feeds/Csv.js';
+import { readSource } from '../Source.js';
+
+const SHELTERS = 'https://hinanmap.gsi.go.jp/hinanjocp/defaultFtpData/geoJSON';
+
+/** Each file by its name in a local folder, and where its publisher serves it. */
+const PUBLISHED = {
+    'municipalities.csv': 'https://code4fukui.github.io/localgovjp/localgovjp-utf8.csv',
+    'addresses.csv': 'https://geolonia.github.io/japanese-addresses/latest.csv',
+    'stations.csv':
+        'https://raw.githubusercontent.com/Seo-4d696b75/station_database/c07b4598b21826cc10190bbcb279582528ef775b/out/main/station.csv',
+    'hospitals.zip': 'https://www.mhlw.go.jp/content/11121000/01-1_hospital_facility_info_20250601.zip',
+    'public-facilities-1.geojson': `${SHELTERS}/mergeFromCity_1.geojson`,
+    'public-facilities-2.geojson': `${SHELTERS}/mergeFromCity_2.geojson`
+};
+
+const DOWNLOAD_LIMITS = { maxBytes: 400 * 1024 * 1024, timeoutMs: 10 * 60_000 };
+
+/** Reads the publishers' files, from their sites or from a folder, where each may also be gzipped. */
+export function openSources(folder, progress) {
+    async function bytesOf(file) {
+        const source = folder ? [`${file}.gz`, file].map(name => join(folder, name)).find(existsSync) : PUBLISHED[file];
+        if (!source) {
+            throw new Error(`${folder} has no ${file}`);
+        }
+        progress(`Reading ${source}…`);
+        try {
+            const bytes = await readSource(source, DOWNLOAD_LIMITS);
+            return source.endsWith('.gz') ? gunzipSync(bytes) : bytes;
+        } catch (error) {
+            throw new Error(`${source}: ${error.message}`);
+        }
+    }
+
+    return {
+        /** The values of the named columns in each row of a CSV file, or of the CSV file in a zip. */
+        async rows(file, columns) {
+            const bytes = await bytesOf(file);
+            const text = file.endsWith('.zip')
+                ? (await listZip(bytes)).find(entry => entry.path.endsWith('.csv'))?.open()
+                : [bytes];
+            const rows = [];
+            const onRow = row => rows.push(columns.map(column => row.get(column)));
+            await readCsv(text ?? [], {
+                file,
+                required: columns,
+                onRow,
+                onRagged: row => progress(`${file}:${row.line}: too many values`)
+            });
+            if (rows.length === 0) {
+                throw new Error(`${file} has no rows`);
+            }
+            return rows;
+        },
+
+        features: async file => JSON.parse(new TextDecoder().decode(await bytesOf(file))).features
+    };
+}
