@@ -2,18 +2,20 @@ import { LIVE } from './Limits.js';
 
 // The backend and the app both judge a bus by these rules, the app again as its answer ages.
 
+export const NOT_LIVE = { status: 'scheduled', realtimeTime: null, staleTime: null, approach: null };
+
 export const isLive = bus => bus.status === 'running' || bus.status === 'waiting';
 export const isCalledOff = bus => bus.status === 'cancelled' || bus.status === 'skipped';
 
 /** The time at which a bus is shown: its forecast while that is fresh, else its timetable's. */
 export const expectedMs = bus => Date.parse(bus.realtimeTime ?? bus.scheduledTime);
 
+export const isFresh = ({ updatedAt }, nowMs) => nowMs - Date.parse(updatedAt) <= LIVE.freshMs;
+
 /** A bus as it stands at a later moment: live data that has turned two minutes old is only a last forecast. */
 export function busAt(bus, nowMs) {
-    const isStale = bus.approach && nowMs - Date.parse(bus.approach.updatedAt) > LIVE.freshMs;
-    return isStale
-        ? { ...bus, status: 'scheduled', approach: null, realtimeTime: null, staleTime: bus.realtimeTime }
-        : bus;
+    const isStale = bus.approach && !isFresh(bus.approach, nowMs);
+    return isStale ? { ...bus, ...NOT_LIVE, staleTime: bus.realtimeTime } : bus;
 }
 
 /** A live bus is still to come until it is seen to pass, and any other until its time and its last forecast have. */

@@ -16,6 +16,7 @@ export const minuteNotBefore = ms => Math.ceil((ms + JAPAN_OFFSET_MS) / MINUTE_M
 export const msOfMinute = minute => minute * MINUTE_MS - JAPAN_OFFSET_MS;
 export const dayOfMinute = minute => Math.floor(minute / DAY_MINUTES);
 export const calendarDayAt = ms => dayOfMinute(minuteAt(ms));
+export const noonOf = day => msOfMinute((day + 0.5) * DAY_MINUTES);
 export const minuteOfIso = iso => minuteAt(Date.parse(iso));
 
 /** 0 is Sunday. */

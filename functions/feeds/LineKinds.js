@@ -7,15 +7,24 @@ import { airportAt } from '../places/Airports.js';
 const NONSTOP_METERS = 20_000;
 const HINTED_NONSTOP_METERS = 7000;
 const LIMITED_STOP_SPACING_METERS = 1500;
+const TOP_METERS_PER_MINUTE = 2500;
 
-/** Whether most stops along the way are only for picking up, or only for setting down. */
+/** Whether the bus only picks up at first, or only sets down at last, over several stops. */
 function hasClosedDoors(calls) {
-    const onTheWay = calls.slice(1, -1);
-    return onTheWay.filter(call => !(call.flags & BOARD && call.flags & ALIGHT)).length > onTheWay.length / 2;
+    return calls.length > 2 && (!(calls[1].flags & ALIGHT) || !(calls.at(-2).flags & BOARD));
 }
 
-function kindOfVariant({ route, calls }) {
-    const hops = calls.slice(1).map((call, at) => metersApart(calls[at].pole, call.pole));
+/** The distances between stops. One that no bus could cover in its time comes from a misplaced stop. */
+function hopsOf({ calls, buses: [{ profile }] }) {
+    return calls.slice(1).map((call, at) => {
+        const meters = metersApart(calls[at].pole, call.pole);
+        return meters <= (profile.arrivals[at + 1] - profile.departures[at]) * TOP_METERS_PER_MINUTE ? meters : 0;
+    });
+}
+
+function kindOfVariant(variant) {
+    const { route, calls } = variant;
+    const hops = hopsOf(variant);
     const isHinted = /高速|ハイウェイ|夜行|都市間|リムジン/.test(route.fullName) || hasClosedDoors(calls);
     const isCoach = hops.some(meters => meters >= (isHinted ? HINTED_NONSTOP_METERS : NONSTOP_METERS));
     const isLimitedStop = sumOf(hops, meters => meters) / hops.length >= LIMITED_STOP_SPACING_METERS;

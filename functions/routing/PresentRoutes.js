@@ -93,7 +93,7 @@ async function presentRoute(network, journey, request) {
         legs.push(...buses.slice(at, at + 1));
     }
     return {
-        id: digest(journey.key, journey.departure),
+        id: digest(journey.key),
         legs,
         departAt: isoOfMinute(journey.departure),
         arriveAt: isoOfMinute(journey.arrival),

@@ -12,14 +12,13 @@ import { ServiceDays } from './ServiceDays.js';
 /** How many buses after the soonest a nearby stop carries, so that its card stays right between refreshes. */
 const LATER_BUSES = 5;
 
-function presentComing(network, departures, view) {
+function presentInOrder(network, departures, view) {
     return withoutCopies(network, departures)
         .map(departure => presentDeparture(network, departure, view))
-        .filter(bus => isStillToCome(bus, view.nowMs))
         .sort((a, b) => expectedMs(a) - expectedMs(b));
 }
 
-/** Every bus that is under way toward the calls, and every one due within the hour. */
+/** Every bus that is under way toward the calls, and every one due within the hour. `leftEarly` are those that would be due. */
 function approachingBuses(network, calls, view) {
     const dueMs = view.nowMs + LIVE.dueMinutes * MINUTE_MS;
     const byPattern = groupBy(calls, call => network.callPattern[call]);
@@ -32,10 +31,12 @@ function approachingBuses(network, calls, view) {
         }))
     );
     const scheduled = departuresWithin(network, calls, { from: minuteNotBefore(view.nowMs), to: minuteAt(dueMs) });
-    const buses = presentComing(network, [...reported, ...scheduled.filter(each => !view.find(each))], view);
-    return buses.filter(
-        bus => bus.status === 'running' || Math.min(expectedMs(bus), Date.parse(bus.scheduledTime)) <= dueMs
-    );
+    const all = presentInOrder(network, [...reported, ...scheduled.filter(each => !view.find(each))], view);
+    const isDue = bus => bus.status === 'running' || Math.min(expectedMs(bus), Date.parse(bus.scheduledTime)) <= dueMs;
+    return {
+        buses: all.filter(bus => isStillToCome(bus, view.nowMs) && isDue(bus)),
+        leftEarly: all.filter(bus => bus.status === 'passed' && Date.parse(bus.scheduledTime) >= view.nowMs)
+    };
 }
 
 /** The first `count` buses that run after the hour, today or on the next day that has any. */
@@ -43,22 +44,20 @@ function laterBuses(network, calls, view, count) {
     const from = minuteAt(view.nowMs) + LIVE.dueMinutes + 1;
     const days = new ServiceDays(network, calls);
     const buses = [];
-    for (
-        let day = timetableDayOfMinute(from);
-        day !== null && buses.length === 0;
-        day = buses.length ? day : days.nextAfter(day)
-    ) {
-        const span = timetableSpan(day);
+    for (let day = timetableDayOfMinute(from); day !== null; day = days.nextAfter(day)) {
+        const { from: dayStart, to } = timetableSpan(day);
         const departures = withoutCopies(
             network,
-            departuresWithin(network, calls, { from: Math.max(from, span.from), to: span.to })
+            departuresWithin(network, calls, { from: Math.max(from, dayStart), to })
         );
         for (let at = 0; at < departures.length && buses.length < count; at++) {
-            buses.push(
-                ...presentComing(network, [departures[at]], view).filter(
-                    bus => !isCalledOff(bus) && bus.status !== 'running'
-                )
-            );
+            const bus = presentDeparture(network, departures[at], view);
+            if (bus.status === 'scheduled' || bus.status === 'waiting') {
+                buses.push(bus);
+            }
+        }
+        if (buses.length > 0) {
+            break;
         }
     }
     return buses;
@@ -72,7 +71,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
     const calls = departureCallsAt(network, stop);
     const lines = linesOfCalls(network, calls);
     const view = await liveFeeds.viewOf(network, lines);
-    const buses = approachingBuses(network, calls, view);
+    const { buses, leftEarly } = approachingBuses(network, calls, view);
     if (buses.every(isCalledOff)) {
         buses.push(...laterBuses(network, calls, view, 1));
     }
@@ -83,6 +82,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
     return {
         stop: presentStop(network, stop),
         buses,
+        leftEarly,
         directions: uniqueBy(directions, direction => direction.id),
         alerts: view.alertsAt(calls),
         published: lines.every(line => network.isPublished(line, timetableDayAt(view.nowMs))),
@@ -110,7 +110,7 @@ export async function nearbyStops(network, position, { liveFeeds }) {
         )
     );
     const stops = nearest.map(({ stop, meters, calls }) => {
-        const soon = approachingBuses(network, calls, view).filter(bus => !isCalledOff(bus));
+        const soon = approachingBuses(network, calls, view).buses.filter(bus => !isCalledOff(bus));
         const more = soon.length <= LATER_BUSES ? laterBuses(network, calls, view, LATER_BUSES + 1) : [];
         const [next = null, ...later] = [...soon, ...more]
             .sort((a, b) => expectedMs(a) - expectedMs(b))

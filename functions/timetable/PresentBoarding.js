@@ -1,3 +1,4 @@
+import { NOT_LIVE } from '../common/Buses.js';
 import { dayTypeOf, timetableDayOfMinute } from '../common/Days.js';
 import { range } from '../common/Lists.js';
 import { isoAt, isoOfMinute, minutesUntil } from '../common/Time.js';
@@ -6,25 +7,24 @@ import { tripIdOf } from '../network/TripIds.js';
 import { directionOf, stopIdOf } from '../stops/StopLookup.js';
 
 const TRACK_STOPS = 3;
-const SCHEDULED = { status: 'scheduled', realtimeTime: null, staleTime: null, approach: null };
 
 function liveState(network, boarding, view) {
     const { trip, boardCall, alightCall = boardCall } = boarding;
     const run = view.find(boarding);
     if (!run) {
-        return SCHEDULED;
+        return NOT_LIVE;
     }
     const at = boardCall - run.firstCall;
     const expectedMs = Math.floor(run.departures[at] / 1000) * 1000;
     const isFresh = run.isFresh(view.nowMs);
     if (run.hasPassed(at) && (isFresh || !(expectedMs > view.nowMs))) {
-        return { ...SCHEDULED, status: 'passed' };
+        return { ...NOT_LIVE, status: 'passed' };
     }
     if (isFresh && (run.isCancelled || run.skipped[at] || run.skipped[alightCall - run.firstCall])) {
-        return { ...SCHEDULED, status: run.isCancelled ? 'cancelled' : 'skipped' };
+        return { ...NOT_LIVE, status: run.isCancelled ? 'cancelled' : 'skipped' };
     }
     if (!isFresh || !expectedMs) {
-        return { ...SCHEDULED, staleTime: expectedMs ? isoAt(expectedMs) : null };
+        return { ...NOT_LIVE, staleTime: expectedMs ? isoAt(expectedMs) : null };
     }
     const nameAt = place => network.stopName(network.stopOfCall(run.firstCall + place));
     return {

@@ -69,6 +69,7 @@ export const WeekAnswer = z.object({
 export const ApproachAnswer = z.object({
     stop: Stop,
     buses: z.array(Departure),
+    leftEarly: z.array(Departure),
     directions: z.array(Direction.pick({ id: true, name: true })),
     alerts: z.array(Alert),
     published: z.boolean(),
