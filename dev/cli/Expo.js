@@ -9,9 +9,9 @@ import { startTool } from './Processes.js';
 export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export function startExpo({ port, lan }, progress) {
-    return startTool('Expo', process.execPath, [EXPO_CLI, 'start', '--port', port], {
+    return startTool('Expo', process.execPath, [EXPO_CLI, 'start', '--port', port, lan ? '--lan' : '--localhost'], {
         cwd: join(import.meta.dirname, '..'),
-        env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lan ? {} : { REACT_NATIVE_PACKAGER_HOSTNAME: '127.0.0.1' }) },
+        env: { EXPO_UNSTABLE_HEADLESS: '1', NODE_OPTIONS: '--dns-result-order=ipv4first' },
         readyLine: /Waiting on http/,
         onLine: line => /error|warn|unable/i.test(line) && progress(`  ${line}`)
     });

@@ -10,14 +10,12 @@ function fareRules(operator, { id, line, calls }) {
     const price = meters =>
         operator.isCoach ? 1000 + Math.round(meters / 6000) * 100 : 170 + Math.floor(meters / 800) * 30;
     return calls.flatMap((from, at) =>
-        calls
-            .slice(at + 1)
-            .map(to => ({
-                fare_id: price(to.meters - from.meters),
-                route_id: id,
-                origin_id: from.pole.id,
-                destination_id: to.pole.id
-            }))
+        calls.slice(at + 1).map(to => ({
+            fare_id: price(to.meters - from.meters),
+            route_id: id,
+            origin_id: from.pole.id,
+            destination_id: to.pole.id
+        }))
     );
 }
 

@@ -1,0 +1,25 @@
+const SETTINGS = [
+    'API_URL',
+    'FIREBASE_API_KEY',
+    'FIREBASE_PROJECT_ID',
+    'GOOGLE_MAPS_ANDROID_KEY',
+    'GOOGLE_MAPS_IOS_KEY'
+];
+
+/** Adds this deployment's settings to app.json. A build without them would install and then reach nothing. */
+export default function withSettings({ config }) {
+    const { env } = process;
+    const missing = SETTINGS.filter(name => !env[name]?.trim());
+    if (missing.length > 0) {
+        throw new Error(`Settings are missing: ${missing.join(', ')}. Copy .env.example to .env and fill it in.`);
+    }
+    if (!env.API_URL.startsWith('https://')) {
+        throw new Error('API_URL must start with https://');
+    }
+    const maps = { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY };
+    return {
+        ...config,
+        plugins: [...config.plugins, ['react-native-maps', maps]],
+        extra: { apiUrl: env.API_URL, firebase: { apiKey: env.FIREBASE_API_KEY, projectId: env.FIREBASE_PROJECT_ID } }
+    };
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE, useColors, WIDTH } from '../includes/Theme.js';
+import Icon from './ui/Icon.js';
+import Label from './ui/Label.js';
+import Tappable from './ui/Tappable.js';
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+    const colors = useColors();
+
+    function tab(route, index) {
+        const { title, icon } = descriptors[route.key].options;
+        const isCurrent = index === state.index;
+        const tone = isCurrent ? 'primary' : 'muted';
+        function open() {
+            // The tab's own stack listens for this, and goes back to its top when the tab is already showing.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!isCurrent) {
+                navigation.navigate(route.name);
+            }
+        }
+        return (
+            <Tappable
+                key={route.key}
+                role="tab"
+                label={title}
+                aria-selected={isCurrent}
+                onPress={open}
+                style={styles.tab}
+            >
+                <View style={[styles.pad, isCurrent && { backgroundColor: colors.container }]}>
+                    <Icon name={icon} size={24} tone={tone} />
+                </View>
+                <Label size="tiny" centred bold={isCurrent} tone={tone} maxFontSizeMultiplier={1.15}>
+                    {title}
+                </Label>
+            </Tappable>
+        );
+    }
+
+    return (
+        <View
+            style={{
+                backgroundColor: colors.variant,
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+                paddingRight: insets.right
+            }}
+        >
+            <View role="tablist" style={styles.tabs}>
+                {state.routes.map(tab)}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tabs: { flexDirection: 'row', width: '100%', maxWidth: WIDTH.content, alignSelf: 'center' },
+    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.s },
+    pad: {
+        width: 56,
+        height: 32,
+        borderRadius: RADIUS.round,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden'
+    }
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../includes/Services.js';
+import { t } from '../../includes/text/Text.js';
+import Banner from '../ui/Banner.js';
+import { Button } from '../ui/Buttons.js';
+import NothingHere from '../ui/NothingHere.js';
+
+export default function NoClips() {
+    const navigation = useNavigation();
+    const { clips } = useServices();
+    if (useStore(clips, state => state.isUnreadable)) {
+        return (
+            <Banner
+                tone="alarm"
+                text={t('clips.unreadable')}
+                action={{ label: t('common.retry'), onPress: clips.load }}
+            />
+        );
+    }
+    return (
+        <NothingHere icon="bookmark-outline" title={t('clips.emptyTitle')} text={t('clips.emptyText')}>
+            <Button
+                label={t('clips.findTimetable')}
+                onPress={() => navigation.push('StopSearch', { next: 'LinePicker' })}
+            />
+        </NothingHere>
+    );
+}

@@ -1,0 +1,18 @@
+import { PLAN_LIMITS } from '../../functions/common/Limits.js';
+import { useIsPremium } from '../../includes/hooks/useClock.js';
+import { useServices } from '../../includes/Services.js';
+import { t } from '../../includes/text/Text.js';
+
+/** Adds `{stopId, stopName, directions, headsign}` to My Timetable, and says how that went. */
+export function useAddClip() {
+    const { clips, notices } = useServices();
+    const isPremium = useIsPremium();
+    return async timetable => {
+        const { result: outcome } = (await notices.saving(clips.add(timetable, isPremium))) ?? {};
+        if (outcome === 'full' && !isPremium) {
+            notices.showLock('clips');
+        } else if (outcome) {
+            notices.toast(t(`clips.${outcome}`, { most: PLAN_LIMITS.premium.clips }));
+        }
+    };
+}

@@ -1,0 +1,30 @@
+import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { useClock } from '../../includes/hooks/useClock.js';
+import { dayAndTime, dotted } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
+import BusPills from '../ui/BusPills.js';
+import { Sheet } from '../ui/Dialogs.js';
+import Label from '../ui/Label.js';
+import { Column, Rule } from '../ui/Layout.js';
+import { BusTitle } from '../ui/LineBadge.js';
+import ReminderChoices from './ReminderChoices.js';
+
+/** One departure in full, with its reminder. */
+export default function BusSheet({ stopId, stopName, bus, line, remark, onClose }) {
+    const isAhead = useClock(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
+    return (
+        <Sheet title={t('bus.departs', { time: dayAndTime(bus.scheduledTime) })} onClose={onClose}>
+            <BusTitle line={line} headsign={bus.headsign} />
+            <Column>
+                <Label>{dotted(stopName, bus.pole, remark)}</Label>
+                <Label size="small" tone="muted">
+                    {dotted(line.operatorName, line.longName, bus.via && t('bus.via', bus))}
+                </Label>
+                {bus.note && <Label size="small">{bus.note}</Label>}
+            </Column>
+            <BusPills bus={bus} />
+            {isAhead && <Rule />}
+            {isAhead && <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} onDone={onClose} />}
+        </Sheet>
+    );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { useClock } from '../../includes/hooks/useClock.js';
+import { useOpeners } from '../../includes/hooks/useOpeners.js';
+import { useServices, useStored } from '../../includes/Services.js';
+import { REMINDER_MINUTES, reminderChoices, reminderIdOf } from '../../includes/stores/Reminders.js';
+import { departsLabel } from '../../includes/text/BusStatus.js';
+import { t } from '../../includes/text/Text.js';
+import Banner from '../ui/Banner.js';
+import { Button } from '../ui/Buttons.js';
+import Heading from '../ui/Heading.js';
+import Label from '../ui/Label.js';
+import { Row } from '../ui/Layout.js';
+
+const useReminder = (stopId, bus) => useStored('reminders').find(({ id }) => id === reminderIdOf(stopId, bus));
+
+/** A button that says whether a bus has a reminder. */
+export function ReminderButton({
+    stopId,
+    bus,
+    isShort = false,
+    label = t(isShort ? 'reminder.short' : 'reminder.ask'),
+    ...rest
+}) {
+    const reminder = useReminder(stopId, bus);
+    return (
+        <Button
+            icon={reminder ? 'bell-check' : 'bell-outline'}
+            label={
+                reminder
+                    ? t(isShort ? 'reminder.choice' : 'reminder.armed', { minutes: reminder.minutesBefore })
+                    : label
+            }
+            {...rest}
+        />
+    );
+}
+
+/** The reminder button of the first of some buses that is still far enough off to be reminded of. */
+export function NextReminder({ stopId, buses, onOpen }) {
+    const bus = buses[useClock(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
+    const label = bus && bus !== buses[0] ? t('reminder.askFor', { departure: departsLabel(bus) }) : undefined;
+    return bus && <ReminderButton stopId={stopId} bus={bus} label={label} onPress={() => onOpen(bus)} />;
+}
+
+export default function ReminderChoices({ stopId, stopName, bus, onDone }) {
+    const { reminders, notices } = useServices();
+    const { openSettings } = useOpeners();
+    const [isDenied, setDenied] = useState(false);
+    const reminder = useReminder(stopId, bus);
+    const choiceCount = useClock(nowMs => reminderChoices(bus, nowMs).length);
+
+    async function choose(minutes) {
+        const saved = await notices.saving(reminders.set({ stopId, stopName, bus, minutesBefore: minutes }));
+        if (saved && !saved.result) {
+            return setDenied(true);
+        }
+        if (saved) {
+            notices.toast(t('reminder.armed', { minutes }));
+        }
+        onDone();
+    }
+
+    async function cancel() {
+        await notices.saving(reminders.cancel(reminder.id), t('reminder.cancelled'));
+        onDone();
+    }
+
+    return (
+        <>
+            <Heading size="body" title={t('reminder.ask')} />
+            {isDenied && (
+                <Banner
+                    tone="alarm"
+                    icon="bell-off-outline"
+                    text={t('reminder.denied')}
+                    action={{ label: t('common.openSettings'), onPress: openSettings }}
+                />
+            )}
+            <Row wraps>
+                {REMINDER_MINUTES.slice(0, choiceCount).map(minutes => {
+                    const isSet = reminder?.minutesBefore === minutes;
+                    return (
+                        <Button
+                            key={minutes}
+                            kind={isSet ? 'main' : 'tonal'}
+                            icon={isSet ? 'check' : undefined}
+                            label={t('reminder.choice', { minutes })}
+                            onPress={() => choose(minutes)}
+                        />
+                    );
+                })}
+            </Row>
+            <Label size="small" tone="muted">
+                {t(choiceCount > 0 ? 'reminder.followNote' : 'reminder.tooLate')}
+            </Label>
+            {reminder && <Button kind="danger" icon="bell-off-outline" label={t('reminder.cancel')} onPress={cancel} />}
+        </>
+    );
+}

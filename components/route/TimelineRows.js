@@ -1,0 +1,72 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { t } from '../../includes/text/Text.js';
+import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { IconButton } from '../ui/Buttons.js';
+import Label from '../ui/Label.js';
+import { Column } from '../ui/Layout.js';
+
+// A timeline is stops and the stretches between them, in three columns: times, a rail, and words.
+
+const useTimeColumn = () => ({ width: 58 * Math.min(1.5, useWindowDimensions().fontScale) });
+
+export function TimelineStop({ times, name, details = [], onMenu }) {
+    const colors = useColors();
+    return (
+        <View style={styles.stop}>
+            <View style={useTimeColumn()}>
+                {times.map((time, at) => (
+                    <Label key={at} bold={at === times.length - 1} maxFontSizeMultiplier={1.5}>
+                        {time}
+                    </Label>
+                ))}
+            </View>
+            <View style={styles.rail}>
+                <View style={[styles.ring, { borderColor: colors.text }]} />
+            </View>
+            <Column fills accessible>
+                <Label size="title" bold>
+                    {name}
+                </Label>
+                {details.filter(Boolean).map(detail => (
+                    <Label key={detail} size="small" tone="muted">
+                        {detail}
+                    </Label>
+                ))}
+            </Column>
+            {onMenu && <IconButton icon="dots-vertical" label={t('route.stopMenu', { name })} onPress={onMenu} />}
+        </View>
+    );
+}
+
+/** A ride in its line's `color`, or without one a dotted stretch on foot. */
+export function TimelineStretch({ color, children }) {
+    const colors = useColors();
+    return (
+        <View style={styles.stretch}>
+            <View style={useTimeColumn()} />
+            <View style={styles.rail}>
+                {color ? (
+                    <View style={[styles.line, { backgroundColor: color }]} />
+                ) : (
+                    [0, 1, 2, 3, 4].map(dot => (
+                        <View key={dot} style={[styles.dot, { backgroundColor: colors.faded }]} />
+                    ))
+                )}
+            </View>
+            <Column fills gap="xs" style={styles.words}>
+                {children}
+            </Column>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stop: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
+    stretch: { flexDirection: 'row' },
+    rail: { width: 16, marginRight: SPACE.s, alignItems: 'center', justifyContent: 'space-evenly' },
+    ring: { width: 16, height: 16, borderWidth: 3, borderRadius: RADIUS.round },
+    line: { flex: 1, width: 4, marginVertical: -SPACE.s, borderRadius: 2 },
+    dot: { width: 4, height: 4, borderRadius: 2 },
+    words: { paddingVertical: SPACE.m, paddingRight: SPACE.s }
+});

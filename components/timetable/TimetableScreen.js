@@ -1,0 +1,111 @@
+import { unique } from '../../functions/common/Lists.js';
+import { useWeeks } from '../../includes/hooks/useWeeks.js';
+import { useStored } from '../../includes/Services.js';
+import { findClip } from '../../includes/stores/Clips.js';
+import { dotted, towardLabel } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
+import { chosenDirections, destinationsOf, nextDirection } from '../../includes/timetable/LineChoice.js';
+import { useAddClip } from '../clips/useAddClip.js';
+import Banner from '../ui/Banner.js';
+import { Button, IconButton } from '../ui/Buttons.js';
+import Label from '../ui/Label.js';
+import { Column, Row } from '../ui/Layout.js';
+import LineBadge from '../ui/LineBadge.js';
+import Loaded from '../ui/Loaded.js';
+import { useLock } from '../ui/Lock.js';
+import Page, { Fitted } from '../ui/Page.js';
+import TimetableBody from './TimetableBody.js';
+
+function ChosenLines({ lines, directions, onTurn, onChange }) {
+    const [line] = lines;
+    const isOne = lines.length === 1;
+    const poles = unique(chosenDirections(lines, directions).flatMap(direction => direction.poles));
+    const about = isOne
+        ? [line.operatorName, !line.shortName && line.longName]
+        : [t('timetable.lineCount', { lines: lines.length })];
+    return (
+        <Row gap="xs" isRigid>
+            <Column fills>
+                <Row>
+                    {isOne && <LineBadge line={line} />}
+                    <Label size="title" bold>
+                        {towardLabel(destinationsOf(lines, directions))}
+                    </Label>
+                </Row>
+                <Label size="small" tone="muted">
+                    {dotted(...about, poles.length === 1 && poles[0])}
+                </Label>
+            </Column>
+            {isOne && line.directions.length > 1 && (
+                <IconButton
+                    icon="swap-horizontal"
+                    label={t('timetable.turn')}
+                    onPress={() => onTurn(nextDirection(directions, line))}
+                />
+            )}
+            <Button
+                kind="plain"
+                label={t('timetable.lines')}
+                spokenLabel={t('timetable.chooseLines')}
+                onPress={onChange}
+            />
+        </Row>
+    );
+}
+
+export default function TimetableScreen({ navigation, route }) {
+    const { stopId, stopName, directions } = route.params;
+    const timetable = { stopId, stopName, directions };
+    const { weeks, hasGoneLines, ...call } = useWeeks(timetable);
+    const { gate } = useLock();
+    const addClip = useAddClip();
+    const clip = findClip(useStored('clips'), timetable);
+    const lines = weeks?.map(week => week.line) ?? [];
+
+    const changeLines = clipId => navigation.push('LinePicker', { ...timetable, clipId, isChanging: true });
+    const showLineStops = () => navigation.push('LineStops', { lines, stopId, directions });
+    const actions = [
+        {
+            icon: 'format-list-bulleted',
+            label: t('route.lineStops'),
+            disabled: lines.length === 0,
+            onPress: gate('lineStops', showLineStops)
+        },
+        {
+            icon: 'map-outline',
+            label: t('approach.seeMap'),
+            onPress: () => navigation.push('StopMap', { stopId, stopName })
+        }
+    ];
+    const body = () =>
+        lines.length > 0 && (
+            <>
+                <ChosenLines
+                    lines={lines}
+                    directions={directions}
+                    onTurn={turned => navigation.setParams({ directions: turned })}
+                    onChange={changeLines}
+                />
+                <TimetableBody key={JSON.stringify(directions)} timetable={timetable} weeks={weeks} />
+                <Button
+                    icon={clip ? 'bookmark-check' : 'bookmark-plus-outline'}
+                    label={t(clip ? 'clips.isAdded' : 'clips.add')}
+                    onPress={() => addClip({ ...timetable, headsign: towardLabel(destinationsOf(lines, directions)) })}
+                />
+            </>
+        );
+    return (
+        <Page title={stopName} actions={actions} fetchedAt={call.fetchedAt}>
+            <Fitted>
+                {hasGoneLines && (
+                    <Banner
+                        tone="late"
+                        text={t(weeks?.length === 0 ? 'timetable.gone' : 'timetable.partlyGone')}
+                        action={{ label: t('timetable.chooseAgain'), onPress: () => changeLines(clip?.id) }}
+                    />
+                )}
+                <Loaded call={{ ...call, answer: weeks }}>{body}</Loaded>
+            </Fitted>
+        </Page>
+    );
+}

@@ -1,0 +1,98 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spoken } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
+import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import Icon from './Icon.js';
+import Label from './Label.js';
+import { Row } from './Layout.js';
+import Tappable from './Tappable.js';
+
+// Both take `options` of `{value, label}`.
+
+/** A few options in one bar. An option may also have a `detail`, a `tone` and `isLocked`. */
+export function Segments({ options, value, onChange }) {
+    const colors = useColors();
+    return (
+        <View role="tablist" style={[styles.bar, { borderColor: colors.border }]}>
+            {options.map((option, at) => (
+                <Tappable
+                    key={option.value}
+                    role="tab"
+                    label={option.isLocked ? t('lock.spoken', option) : spoken(option.label, option.detail)}
+                    aria-selected={option.value === value}
+                    onPress={() => onChange(option.value)}
+                    style={[
+                        styles.segment,
+                        at > 0 && styles.divided,
+                        { borderColor: colors.border },
+                        option.value === value && { backgroundColor: colors.container }
+                    ]}
+                >
+                    <Row gap="xs" wraps centred>
+                        {option.isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
+                        <Label centred bold={option.value === value} tone={option.tone}>
+                            {option.label}
+                        </Label>
+                    </Row>
+                    {option.detail && (
+                        <Label size="tiny" centred tone="muted">
+                            {option.detail}
+                        </Label>
+                    )}
+                </Tappable>
+            ))}
+        </View>
+    );
+}
+
+/** Any number of options, which scroll sideways. */
+export function Chips({ options, value, onChange }) {
+    const colors = useColors();
+    return (
+        <ScrollView
+            horizontal
+            role="tablist"
+            showsHorizontalScrollIndicator={false}
+            style={styles.strip}
+            contentContainerStyle={styles.chips}
+        >
+            {options.map(option => {
+                const isChosen = option.value === value;
+                return (
+                    <Tappable
+                        key={option.value}
+                        role="tab"
+                        label={option.label}
+                        aria-selected={isChosen}
+                        onPress={() => onChange(option.value)}
+                        style={styles.target}
+                    >
+                        <View
+                            style={[
+                                styles.chip,
+                                isChosen
+                                    ? { backgroundColor: colors.container, borderColor: colors.container }
+                                    : { borderColor: colors.border }
+                            ]}
+                        >
+                            <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
+                                {option.label}
+                            </Label>
+                        </View>
+                    </Tappable>
+                );
+            })}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+    segment: { flex: 1, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
+    divided: { borderLeftWidth: 1 },
+    strip: { flexGrow: 0, flexShrink: 0 },
+    chips: { gap: SPACE.s },
+    target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
+    chip: { borderWidth: 1, borderRadius: RADIUS.control, paddingHorizontal: 14, paddingVertical: 6 }
+});

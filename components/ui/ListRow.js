@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spoken } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
+import { RADIUS, SPACE } from '../../includes/Theme.js';
+import Icon from './Icon.js';
+import Label from './Label.js';
+import { Column, Row } from './Layout.js';
+import Tappable from './Tappable.js';
+
+/** A row of a list or a menu. `mark` sits inside it, and `action` is a second control beside it. */
+export default function ListRow({
+    icon,
+    title,
+    detail,
+    note,
+    mark,
+    action,
+    isLocked = false,
+    label = spoken(title, detail, note),
+    ...rest
+}) {
+    const Frame = rest.onPress ? Tappable : View;
+    return (
+        <Row gap="xs">
+            <Frame label={isLocked ? t('lock.spoken', { label }) : label} style={styles.row} {...rest}>
+                {icon && <Icon name={icon} tone="primary" />}
+                <Column fills>
+                    <Label bold>{title}</Label>
+                    {Boolean(detail) && (
+                        <Label size="small" tone="muted">
+                            {detail}
+                        </Label>
+                    )}
+                    {Boolean(note) && (
+                        <Label size="small" tone="late">
+                            {note}
+                        </Label>
+                    )}
+                </Column>
+                {mark}
+                {rest.onPress && !action && !mark && (
+                    <Icon name={isLocked ? 'lock-outline' : 'chevron-right'} size={20} tone="muted" />
+                )}
+            </Frame>
+            {action}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.m,
+        minHeight: 56,
+        padding: SPACE.s,
+        borderRadius: RADIUS.control
+    }
+});

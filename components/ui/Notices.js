@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../includes/Services.js';
+import { t } from '../../includes/text/Text.js';
+import { Dialog } from './Dialogs.js';
+
+export default function Notices() {
+    const navigation = useNavigation();
+    const { notices } = useServices();
+    const { toast, lock } = useStore(notices);
+
+    function seePremium() {
+        notices.showLock(null);
+        navigation.navigate('Premium');
+    }
+
+    return (
+        <>
+            {toast && (
+                <Snackbar
+                    key={toast.text}
+                    visible
+                    duration={4000}
+                    onDismiss={() => notices.toast(null)}
+                    wrapperStyle={styles.aboveButtons}
+                    pointerEvents="none"
+                >
+                    {toast.text}
+                </Snackbar>
+            )}
+            {lock && (
+                <Dialog
+                    title={t('lock.title')}
+                    text={t(`lock.${lock}.text`)}
+                    closeLabel={t('lock.later')}
+                    confirm={{ label: t('lock.see'), onPress: seePremium }}
+                    onClose={() => notices.showLock(null)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    aboveButtons: { bottom: 128, maxWidth: 560, alignSelf: 'center' }
+});

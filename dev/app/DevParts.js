@@ -1,0 +1,55 @@
+import axios from 'axios';
+import Constants from 'expo-constants';
+import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { deviceLocator } from '../../includes/phone/Location.js';
+import { openAuth, startSession } from '../../includes/SignIn.js';
+import { createBrowserParts } from './BrowserParts.js';
+import { LocalBilling } from './LocalBilling.js';
+
+const isBrowser = Platform.OS === 'web';
+
+// Required only on a phone, because react-native-maps fails on import in a browser.
+const createPlatformParts = choices =>
+    isBrowser ? createBrowserParts(choices) : require('../../components/phone/PhoneParts.js').createPhoneParts();
+
+function locatorFor({ location, position }) {
+    const [lat, lon] = location?.split(',').map(Number) ?? [];
+    const fixed = location ? { lat, lon } : position;
+    return location === 'device' || !fixed
+        ? deviceLocator
+        : { locate: async () => ({ status: 'found', position: fixed }) };
+}
+
+/** App's parts for a dev run. The launcher's settings come first, and a browser's query string overrides them. */
+export async function createDevParts() {
+    const { hostname, port, searchParams } = new URL(
+        isBrowser ? window.location.href : `http://${Constants.expoConfig.hostUri}`
+    );
+    const { data: settings } = await axios.get(`http://${hostname}:${Number(port) + 1}/app-settings`);
+    const choices = { ...settings, ...Object.fromEntries(searchParams) };
+    const { ports, projectId, rider, nowMs } = choices;
+    const functionsUrl = `http://${hostname}:${ports.functions}/${projectId}/asia-northeast1`;
+
+    const { persistence, ...platformParts } = createPlatformParts(choices);
+    // A named rider is a new one at each launch, so that nothing bought earlier carries over.
+    const auth = openAuth({
+        options: { apiKey: 'dev', projectId },
+        persistence: rider ? inMemoryPersistence : persistence
+    });
+    connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
+    const session = startSession(auth);
+
+    return {
+        ...platformParts,
+        clock: nowMs && choices.clock !== 'device' ? { now: () => nowMs } : { now: () => Date.now() },
+        apiUrl: `${functionsUrl}/api`,
+        session,
+        billing:
+            choices.purchase === 'unavailable'
+                ? null
+                : new LocalBilling({ ...choices, session, storeUrl: `${functionsUrl}/store` }),
+        locator: locatorFor(choices)
+    };
+}

@@ -1,0 +1,85 @@
+/** Drives the app in a Playwright page as a rider would: by what is written on the screen. */
+export class Rider {
+    constructor(page, appUrl) {
+        this.page = page;
+        this.appUrl = appUrl;
+    }
+
+    /** Launches the app. `choices` are the dev entry's query options, such as `rider`. */
+    async open(choices = {}) {
+        await this.page.goto(`${this.appUrl}/?${new URLSearchParams(choices)}`);
+        await this.find('tab', '接近情報').waitFor();
+        if (['premium', 'lapsed'].includes(choices.rider)) {
+            await this.tab('その他');
+            await this.find('button', choices.rider === 'premium' ? /まで有効/ : /終了しました/).waitFor();
+            await this.tab('接近情報');
+        }
+    }
+
+    find = (role, name) => this.page.getByRole(role, { name, exact: true });
+    text = text => this.page.getByText(text).filter({ visible: true }).first();
+    tap = name => this.find('button', name).first().click();
+    tab = name => this.find('tab', name).last().click();
+    tick = name => this.find('checkbox', name).first().click();
+    back = () => this.tap('戻る');
+
+    /** Types into the search box and taps the result that starts with `name`. */
+    async search(name, typed = name) {
+        await this.find('searchbox').fill(typed);
+        await this.text('最近使ったバス停').waitFor({ state: 'hidden' });
+        await this.tap(new RegExp(`^${name}(、|$)`));
+    }
+
+    async pickEnd(field, name, { kind, typed } = {}) {
+        await this.tap(new RegExp(`^${field}`));
+        if (kind) {
+            await this.tab(kind);
+        }
+        await this.search(name, typed);
+    }
+
+    async planRoute(from, to) {
+        await this.tab('ルート検索');
+        await this.pickEnd('出発地', ...[from].flat());
+        await this.pickEnd('目的地', ...[to].flat());
+        await this.tap('検索');
+    }
+
+    /** The cards of routes, rides or coaches. */
+    get journeys() {
+        return this.find('button', /^\S+発、\S+着/);
+    }
+
+    async openLines(stop) {
+        await this.tab('時刻表');
+        await this.tab('時刻表');
+        await this.tap('バス停名・よみがなで検索');
+        await this.search(stop);
+        await this.find('checkbox').first().waitFor();
+    }
+
+    async openTimetable(stop, ...lines) {
+        await this.openLines(stop);
+        for (const line of lines) {
+            await this.tick(line);
+        }
+        await this.tap('時刻表を見る');
+        await this.find('tab', /^平日/).waitFor();
+    }
+
+    async clip(stop, ...lines) {
+        await this.openTimetable(stop, ...lines);
+        await this.tap('My時刻表に追加');
+    }
+
+    async pickDate(field, { date, time }) {
+        await this.tap(field);
+        for (const [label, value] of Object.entries({ 日付: date, 時刻: time }).filter(([, given]) => given)) {
+            await this.page.getByLabel(label, { exact: true }).fill(value);
+        }
+        await this.tap('決定');
+    }
+
+    /** Waits until no skeleton is left on the screen. */
+    settled = () => this.find('progressbar').first().waitFor({ state: 'hidden' });
+}

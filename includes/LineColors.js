@@ -1,0 +1,15 @@
+import { sumOf } from '../functions/common/Lists.js';
+
+// For lines that name no colour. Each carries white text at 4.5:1 or better.
+const PALETTE = ['#28559B', '#B5441E', '#2E7048', '#6B4FA3', '#00707F', '#A8326E', '#8A5A00', '#4D6178'];
+
+export const lineColor = line =>
+    line.color ?? PALETTE[sumOf([...line.id], character => character.charCodeAt(0)) % PALETTE.length];
+
+/** Black or white, whichever stands out more on a colour. By WCAG's measure one of them always reaches 4.5:1. */
+export function inkOn(color) {
+    const [red, green, blue] = [1, 3, 5]
+        .map(at => parseInt(color.slice(at, at + 2), 16) / 255)
+        .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.179 ? '#000000' : '#FFFFFF';
+}

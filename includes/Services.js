@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+import { createApi } from './api/Api.js';
+import { createClient } from './api/Client.js';
+import { createConnection, watchConnection } from './api/Connection.js';
+import { createOfflineCache } from './OfflineCache.js';
+import { createClips } from './stores/Clips.js';
+import { createEntitlement } from './stores/Entitlement.js';
+import { createNotices } from './stores/Notices.js';
+import { createPreferences } from './stores/Preferences.js';
+import { createReminders } from './stores/Reminders.js';
+import { weekCacheKey } from './timetable/Weeks.js';
+
+/** Everything that screens share, built once from the outside parts that App is handed. */
+export function createServices(parts) {
+    const { clock, apiUrl, session, billing, notifications } = parts;
+    const storage = AsyncStorage;
+    const connection = createConnection();
+    const api = createApi(
+        createClient({ baseURL: apiUrl, session, onReach: reached => connection.setState({ isOffline: !reached }) })
+    );
+    const lists = {
+        clips: createClips({ storage, clock }),
+        entitlement: createEntitlement({ storage, clock, api, billing }),
+        reminders: createReminders({ storage, clock, notifications }),
+        ...createPreferences(storage)
+    };
+    const pinnedKeys = () =>
+        lists.clips.getState().items.flatMap(clip => clip.lineIds.map(lineId => weekCacheKey(clip.stopId, lineId)));
+    const cache = createOfflineCache({ storage, clock, pinnedKeys });
+    // The client does the one retry that a call gets, and a call made offline fails at once instead of waiting.
+    const queries = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
+    return {
+        ...parts,
+        ...lists,
+        api,
+        cache,
+        connection,
+        queries,
+        notices: createNotices(),
+        load: () => Promise.all(Object.values(lists).map(list => list.load())).then(cache.load),
+
+        /** Returns how to stop. */
+        start() {
+            lists.entitlement.reconcile();
+            return watchConnection({ connection, queries, entitlement: lists.entitlement });
+        }
+    };
+}
+
+export const ServicesContext = createContext(null);
+
+export const useServices = () => useContext(ServicesContext);
+
+/** The items of one of the stored lists, such as `clips`. */
+export const useStored = name => useStore(useServices()[name], state => state.items);
+
+export const useIsOffline = () => useStore(useServices().connection, state => state.isOffline);

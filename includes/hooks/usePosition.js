@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { LIVE } from '../../functions/common/Limits.js';
+import { useServices } from '../Services.js';
+
+const KEY = ['position'];
+
+/** The rider's position while the screen shows: `{status, position, ask}`. See phone/Location.js for the statuses. */
+export function usePosition() {
+    const { locator, queries } = useServices();
+    const { data, refetch } = useQuery({
+        queryKey: KEY,
+        async queryFn() {
+            const last = queries.getQueryData(KEY);
+            const found = await locator.locate({ mayAsk: !last });
+            // One missed fix, as under a roof, should not blank the stops that are on screen.
+            return found.status === 'noFix' && last?.position && !last.isKept ? { ...last, isKept: true } : found;
+        },
+        refetchInterval: LIVE.refreshMs,
+        subscribed: useIsFocused()
+    });
+    return {
+        status: 'locating',
+        ...data,
+        refresh: () => refetch({ cancelRefetch: false }),
+        ask: async () => queries.setQueryData(KEY, await locator.locate({ mayAsk: true, isDeliberate: true }))
+    };
+}
+
+/** Roughly where the rider was last seen, to put nearer search results first. It never asks for a position. */
+export function useLastPosition() {
+    const { position } = useServices().queries.getQueryData(KEY) ?? {};
+    return position && { lat: position.lat.toFixed(2), lon: position.lon.toFixed(2) };
+}

@@ -1,0 +1,67 @@
+import { calendarDayAt } from '../../functions/common/Time.js';
+import {
+    boundFor,
+    clockTimeFrom,
+    dayLabel,
+    dotted,
+    duration,
+    fareLabel,
+    lineName,
+    lineWithId,
+    minutesBetween,
+    placeName,
+    spoken
+} from './Format.js';
+import { t } from './Text.js';
+
+export const lengthOf = ({ departAt, arriveAt }) => duration(minutesBetween(departAt, arriveAt));
+
+export const timeSpan = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
+    `${clockTimeFrom(day, departAt)} → ${clockTimeFrom(day, arriveAt)}`;
+
+export const spokenSpan = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
+    spoken(
+        t('bus.departs', { time: clockTimeFrom(day, departAt) }),
+        t('bus.arrives', { time: clockTimeFrom(day, arriveAt) })
+    );
+
+export const tripTitle = (from, to) => `${placeName(from)} → ${placeName(to)}`;
+
+export const isOnFoot = route => route.legs.every(leg => leg.type === 'walk');
+
+export const routeFare = route => fareLabel(route.totalFareYen, route.lowestTotalFareYen);
+
+export function effortOf(route) {
+    const transfers = route.transfers === 0 ? t('route.direct') : t('route.transfers', { transfers: route.transfers });
+    return isOnFoot(route)
+        ? t('route.walkOnly')
+        : dotted(transfers, route.walkMinutes > 0 && t('route.walk', { minutes: route.walkMinutes }));
+}
+
+export const walkLabel = leg =>
+    t(leg.followsStreets ? 'route.streetWalk' : 'route.straightWalk', {
+        minutes: minutesBetween(leg.departAt, leg.arriveAt),
+        meters: leg.distanceMeters
+    });
+
+/** A route as plain text, to send to someone. */
+export function routeAsText(route, lines) {
+    const day = calendarDayAt(Date.parse(route.departAt));
+    const at = (key, time, place) => `${t(key, { time: clockTimeFrom(day, time) })} ${dotted(place.label, place.pole)}`;
+    const legs = route.legs.flatMap(leg =>
+        leg.type === 'walk'
+            ? `↓ ${walkLabel(leg)}`
+            : [
+                  at('bus.departs', leg.departAt, leg.from),
+                  `↓ ${dotted(leg.stayAboard && t('route.stayAboard'), `${lineName(lineWithId(lines, leg.lineId))} ${boundFor(leg.headsign)}`, fareLabel(leg.fareYen, leg.lowestFareYen), leg.needsBooking && t('bus.needsBooking'))}`,
+                  at('bus.arrives', leg.arriveAt, leg.to)
+              ]
+    );
+    return [
+        tripTitle(route.legs[0].from, route.legs.at(-1).to),
+        `${dayLabel(day)} ${timeSpan(route, day)}`,
+        dotted(lengthOf(route), effortOf(route), routeFare(route)),
+        '',
+        ...legs
+    ].join('\n');
+}

@@ -1,0 +1,16 @@
+import { I18n } from 'i18n-js';
+
+import * as approach from './ApproachText.js';
+import * as common from './CommonText.js';
+import * as other from './OtherText.js';
+import * as route from './RouteText.js';
+import * as timetable from './TimetableText.js';
+
+export const CATALOGUE = { ...common, ...approach, ...timetable, ...route, ...other };
+
+const i18n = new I18n({ ja: CATALOGUE }, { locale: 'ja', defaultLocale: 'ja' });
+
+// The library's own filling would read `%{…}` inside a stop's name as one more placeholder.
+i18n.interpolate = (_i18n, message, values) => message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
+
+export const t = (key, values) => i18n.t(key, values);
