@@ -16,6 +16,7 @@ export function createBackend({ documents, verifyToken, clock, log, listFeeds, r
     return {
         entitlements,
         currentNetwork,
+        liveFeeds,
         api: createApi({
             clock,
             log,

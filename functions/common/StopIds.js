@@ -16,10 +16,13 @@ export function parseStopId(id) {
 }
 
 /** How far from the position in its id a Stop may have moved. */
-export const STOP_ID_REACH_METERS = 300;
+export const STOP_ID_REACH_METERS = 1000;
+
+/** Namesakes that are separate Stops stand over 300 m apart, so ids this close are of one Stop. */
+const SAME_STOP_METERS = 150;
 
 /** Whether two ids, perhaps taken from different revisions, name one Stop. */
 export function isSameStop(idA, idB) {
     const [a, b] = [idA, idB].map(parseStopId);
-    return a.nameDigest === b.nameDigest && metersApart(a, b) <= STOP_ID_REACH_METERS / 2;
+    return a.nameDigest === b.nameDigest && metersApart(a, b) <= SAME_STOP_METERS;
 }

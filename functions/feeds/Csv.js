@@ -6,6 +6,12 @@ import { FeedError } from './FeedError.js';
 
 const LONGEST_ROW = 1_000_000;
 
+/** A cell without its padding. The parser leaves the quotes on a value that has a space before it. */
+function valueOf(cell = '') {
+    const text = cell.trim();
+    return text.startsWith('"') && text.endsWith('"') ? text.slice(1, -1).trim() : text;
+}
+
 /** The row being read. One object is reused for a whole file, so keep its values, not the row. */
 class Row {
     line = 0;
@@ -18,7 +24,7 @@ class Row {
 
     get(column) {
         const index = this.columns.get(column);
-        return index === undefined ? '' : (this.cells[index]?.trim() ?? '');
+        return index === undefined ? '' : valueOf(this.cells[index]);
     }
 }
 
@@ -33,7 +39,7 @@ async function* decode(bytes, encoding) {
 const isBlank = cell => cell.trim() === '';
 
 function readHeader(row, required) {
-    const names = row.cells.map(name => name.trim().toLowerCase());
+    const names = row.cells.map(name => valueOf(name).toLowerCase());
     const missing = required.filter(column => !names.includes(column));
     if (missing.length > 0 || names.some(name => /[;\t\r]/.test(name))) {
         const lack = missing.length > 0 ? ` with ${missing.join(', ')}` : '';

@@ -3,6 +3,7 @@ import { ensure, unique } from '../common/Lists.js';
 import { PREFECTURES } from '../common/Prefectures.js';
 import { ALIGHT, DEPARTURE } from '../network/CallFlags.js';
 import { digest } from '../network/Digest.js';
+import { withoutCounty } from '../places/AddressText.js';
 import { airportAt } from '../places/Airports.js';
 import { stopIdOf } from '../stops/StopLookup.js';
 
@@ -11,7 +12,7 @@ function cityOf({ prefecture, name, reading }) {
     if (prefecture === '東京都' && name.endsWith('区')) {
         return { name: '東京', aliases: ['とうきょう', name] };
     }
-    const city = name.replace(/^.+?郡(?=.+[町村]$)/, '').replace(/(?<=.市).+区$/, '');
+    const city = withoutCounty(name).replace(/(?<=.市).+区$/, '');
     return { name: city.replace(/(?<=..)[市町村]$/, ''), aliases: [name, city, reading] };
 }
 

@@ -20,10 +20,12 @@ export function foldPlaceName(text) {
         .replace(/大字/g, '');
 }
 
+export const withoutCounty = text => text.replace(/^.+?郡(?=.+[町村])/, '');
+
 /** The ways of writing a municipality at the head of an address: 熊本市中央区, 熊本市 or 中央区; with or without its 郡. */
 export function municipalitySpellings(name) {
     const [, city, ward] = /^(.+市)(.+区)$/.exec(name) ?? [];
-    return [name, name.replace(/^.+?郡(?=.+[町村]$)/, ''), city, ward].filter(Boolean).map(foldPlaceName);
+    return [name, withoutCounty(name), city, ward].filter(Boolean).map(foldPlaceName);
 }
 
 /** Takes the postcode and prefecture off the head of a folded address. */

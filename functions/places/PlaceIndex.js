@@ -8,7 +8,7 @@ import { toPath } from '../network/PackedPaths.js';
 import { PointIndex } from '../network/PointIndex.js';
 import { packTexts, textAt } from '../network/TextColumn.js';
 import { pack, unpack } from '../storage/Packing.js';
-import { foldPlaceName, municipalitySpellings, splitPrefecture, townReadings } from './AddressText.js';
+import { foldPlaceName, municipalitySpellings, splitPrefecture, townReadings, withoutCounty } from './AddressText.js';
 import { CATEGORIES, kindOfCategory } from './Categories.js';
 
 export const BUNDLED_INDEX = new URL('index.bin', import.meta.url);
@@ -74,10 +74,12 @@ class PlaceIndex {
 
         const whole = foldPlaceName(q);
         const { text, within } = this.#splitMunicipality(whole);
-        let found = [...find({ text: whole }), ...(text === whole ? [] : find({ text, within }))];
-        for (const reading of (kind ?? 'address') === 'address' ? townReadings(text) : []) {
-            found = found.length > 0 ? found : find({ ...reading, within, only: 'address' });
-        }
+        const towns = (kind ?? 'address') === 'address' ? townReadings(text) : [];
+        const found = [
+            ...towns.reduce((rows, town) => (rows.length > 0 ? rows : find({ ...town, within, only: 'address' })), []),
+            ...find({ text: whole }),
+            ...(text === whole ? [] : find({ text, within }))
+        ].sort((a, b) => a.approximate - b.approximate);
         return {
             places: uniqueBy(found, ({ row }) => row)
                 .slice(0, RESULTS)
@@ -87,8 +89,10 @@ class PlaceIndex {
 
     /** What is left of a text after its prefecture and municipality, and the municipalities that those leave `within`. */
     #splitMunicipality(whole) {
-        const { prefecture, rest } = splitPrefecture(whole);
-        const length = range(1, rest.length).findLast(end => this.bySpelling.has(rest.slice(0, end))) ?? 0;
+        const { prefecture, rest: address } = splitPrefecture(whole);
+        const headLength = text => range(1, text.length).findLast(end => this.bySpelling.has(text.slice(0, end))) ?? 0;
+        const rest = [address, withoutCounty(address)].find(headLength) ?? address;
+        const length = headLength(rest);
         const numbers =
             length > 0
                 ? this.bySpelling.get(rest.slice(0, length)).map(({ number }) => number)

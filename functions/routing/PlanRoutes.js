@@ -37,14 +37,14 @@ function callsNear({ poleCalls }, end) {
 /** Plans with the live data of the operators at both ends, then again if the journeys turn out to use others. */
 async function findLiveJourneys(network, request, liveFeeds) {
     const linesOf = calls => linesOfCalls(network, calls);
-    let lines = request.isToday
+    let lines = request.isNear
         ? linesOf([request.origin, request.destination].flatMap(end => callsNear(network, end)))
         : [];
     for (let plans = 1; ; plans++) {
         const view = await liveFeeds.viewOf(network, lines);
         const timing = new Timing(network, view.freshRuns());
         const found = findJourneys(network, { ...request, timing });
-        const missing = request.isToday ? linesOf(boardCalls(found.journeys)).filter(line => view.lacks(line)) : [];
+        const missing = request.isNear ? linesOf(boardCalls(found.journeys)).filter(line => view.lacks(line)) : [];
         if (missing.length === 0 || plans === MOST_PLANS) {
             return { ...found, live: { view, timing } };
         }
@@ -105,12 +105,8 @@ export async function planRoutes(network, { from, to, time, mode, isPremium }, {
         [from, to].map(({ stop, place }) => createEnd(network, { stop, position: place }))
     );
     const anchor = anchorOf(mode, Date.parse(time));
-    const windowStart = anchor.arriveBy ? anchor.minute - anchor.horizon : anchor.minute;
-    const today = timetableSpan(timetableDayAt(nowMs));
-    const isToday =
-        windowStart <= Math.max(today.to, minuteAt(nowMs) + ROUTE.maxWaitMinutes) &&
-        windowStart + anchor.horizon >= minuteAt(nowMs);
-    const request = { origin, destination, ...anchor, isToday };
+    const isNear = Math.abs(anchor.minute - minuteAt(nowMs)) <= ROUTE.horizonMinutes;
+    const request = { origin, destination, ...anchor, isNear };
 
     const { journeys, mayConnect, live } = await findLiveJourneys(network, request, liveFeeds);
     // Someone who asks for the first or the last bus is not asking about a walk at four in the morning.

@@ -33,9 +33,7 @@ export const routeFare = route => fareLabel(route.totalFareYen, route.lowestTota
 
 export function effortOf(route) {
     const transfers = route.transfers === 0 ? t('route.direct') : t('route.transfers', { transfers: route.transfers });
-    return isOnFoot(route)
-        ? t('route.walkOnly')
-        : dotted(transfers, route.walkMinutes > 0 && t('route.walk', { minutes: route.walkMinutes }));
+    return isOnFoot(route) ? t('route.walkOnly') : dotted(transfers, t('route.walk', { minutes: route.walkMinutes }));
 }
 
 export const walkLabel = leg =>

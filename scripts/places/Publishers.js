@@ -1,10 +1,15 @@
 import { fold } from '../../functions/common/Folding.js';
 import { ensure, groupBy, sumOf } from '../../functions/common/Lists.js';
 import { readNumber } from '../../functions/feeds/Values.js';
+import { splitPrefecture, withoutCounty } from '../../functions/places/AddressText.js';
 import { AIRPORTS } from '../../functions/places/Airports.js';
 
 const positionOf = (lat, lon) => ({ lat: readNumber(lat), lon: readNumber(lon) });
-const withoutCounty = name => name.replace(/^(.{2,3}?[都道府県]).+?郡(?=.+[町村]$)/, '$1');
+
+function nameKey(fullName) {
+    const { prefecture, rest } = splitPrefecture(fold(fullName));
+    return prefecture + withoutCounty(rest);
+}
 
 /** Municipalities, numbered as they are met and found again by their code or their name. */
 export class Municipalities {
@@ -18,12 +23,12 @@ export class Municipalities {
             Number(code),
             () => this.list.push({ prefecture, name, reading: fold(reading) }) - 1
         );
-        this.#byName.set(fold(withoutCounty(prefecture + name)), number);
+        this.#byName.set(nameKey(prefecture + name), number);
         return number;
     }
 
     withCode = code => this.#byCode.get(Number(code));
-    named = fullName => this.#byName.get(fold(withoutCounty(fullName)));
+    named = fullName => this.#byName.get(nameKey(fullName));
 }
 
 export async function readTownHalls(sources, municipalities) {

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { positionAt } from '../../dev/demo/TownMap.js';
+import { openDemoPlaces } from '../support/DemoTown.js';
+import { iso, startBackend } from '../support/TestBackend.js';
+import { tinyFeed } from '../support/TinyFeed.js';
+
+const SUBSCRIPTION = { subscriptionId: 'order-1', plan: 'monthly', expiresAt: iso('2026-07-01 0:00'), inTrial: false };
+
+async function town(t, options) {
+    const feed = tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=fair: A 9:00, B 9:10'], {
+        calendar_dates: [{ service_id: 'fair', date: '20260801', exception_type: 1 }]
+    });
+    const api = await startBackend(t, [feed], { places: await openDemoPlaces(), ...options });
+    const codeOf = async (...request) =>
+        (await api.send(...request).then(({ status, body }) => [status, body.error?.code])).filter(Boolean).join(' ');
+    if (options?.imports === false) {
+        return { ...api, codeOf };
+    }
+    const { stop, lines } = await api.detail('A');
+    return {
+        ...api,
+        codeOf,
+        stopId: stop.id,
+        lineIds: lines.map(line => line.id),
+        trip: { from: await api.place('A'), to: await api.place('B'), time: iso('7:00') }
+    };
+}
+
+test('every premium call is refused to a free, a lapsed and an absent token, and a forged one gets 401', async t => {
+    const { codeOf, stopId, lineIds, trip, entitlements } = await town(t);
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, uid: 'lapsed', expiresAt: iso('6:59') });
+    const between = { fromStopId: stopId, toStopId: trip.to.stopId };
+    const calls = [
+        ['/timetable', { query: { stopId, lineIds: lineIds.join() } }],
+        ['/timetable', { query: { stopId, lineIds: lineIds[0], date: '2026-06-10' } }],
+        ['/stoptostop', { query: { ...between, dayType: 'weekday' } }],
+        ['/stoptostop', { query: { ...between, date: '2026-06-02' } }],
+        [`/lines/${lineIds[0]}/stops`, {}],
+        ['/places/search', { query: { q: '駅' } }],
+        ...['currentLocation', 'station', 'facility', 'address', 'home', 'work'].flatMap(kind =>
+            ['from', 'to'].map(end => ['/route', { body: { ...trip, [end]: { ...trip[end], kind } } }])
+        )
+    ];
+    for (const [path, request] of calls) {
+        const codes = await Promise.all(
+            ['premium', 'free', 'lapsed', null, 'forged'].map(token => codeOf(path, { ...request, token }))
+        );
+        assert.deepEqual(codes, ['200', ...Array(3).fill('403 premium_required'), '401 unauthenticated'], path);
+    }
+});
+
+test("without a token a rider gets one line's week, its next day with a bus, and routes between stops", async t => {
+    const { codeOf, stopId, lineIds, trip } = await town(t);
+    assert.equal(
+        await codeOf('/timetable', { token: null, query: { stopId, lineIds: lineIds[0], date: '2026-06-09' } }),
+        '200'
+    );
+    assert.equal(
+        await codeOf('/timetable', { token: null, query: { stopId, lineIds: lineIds[1], date: '2026-08-01' } }),
+        '200'
+    );
+    assert.equal(await codeOf('/route', { token: null, body: trip }), '200');
+    assert.equal(await codeOf('/entitlement', { token: null }), '401 unauthenticated');
+});
+
+test('a purchase counts at once, a restore covers a new uid, and a refund reaches both', async t => {
+    const { send, codeOf, entitlements } = await town(t);
+    const premiumOf = (...uids) =>
+        Promise.all(uids.map(async token => (await send('/entitlement', { token })).body.premium));
+    const search = () => codeOf('/places/search', { query: { q: '駅' }, token: 'old' });
+    assert.equal(await search(), '403 premium_required');
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, uid: 'old' });
+    assert.equal(await search(), '200');
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, uid: 'new' });
+    assert.deepEqual(await premiumOf('old', 'new', 'other'), [true, true, false]);
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, expiresAt: iso('6:00') });
+    assert.deepEqual(await premiumOf('old', 'new'), [false, false]);
+});
+
+test('a subscription covers its five latest installs', async t => {
+    const { entitlements } = await town(t);
+    const uids = [...'abcdef'];
+    for (const uid of uids) {
+        await entitlements.recordSubscription({ ...SUBSCRIPTION, uid });
+    }
+    assert.deepEqual(await Promise.all(uids.map(entitlements.isPremium)), [false, true, true, true, true, true]);
+});
+
+test('bad input is refused with its cause', async t => {
+    const { codeOf, send, stopId, lineIds, trip } = await town(t);
+    const refusals = [
+        ['/timetable', { query: { stopId, lineIds: 'a,b,c,d,e,f,g' } }, /lineIds/],
+        ['/timetable', { query: { stopId, lineIds: lineIds[0], date: '2026-02-30' } }, /date/],
+        ['/stops/search', { query: { q: ' ' } }, /^q/],
+        ['/stops/search', { query: { q: 'あ'.repeat(101) } }, /100/],
+        ['/stops/nearby', { query: { lat: '', lon: 135 } }, /^lat/],
+        ['/route', { body: { ...trip, to: trip.from } }, /same/],
+        ['/route', { body: '{"from":' }, /JSON/],
+        ['/route', { body: { ...trip, padding: 'x'.repeat(5000) } }, /4096/]
+    ];
+    for (const [path, request, cause] of refusals) {
+        const { status, body } = await send(path, request);
+        assert.equal(status, 400, path);
+        assert.match(body.error.message, cause);
+    }
+    assert.deepEqual([await codeOf('/stops/nothing'), await codeOf('/nothing')], ['404 not_found', '404 not_found']);
+});
+
+test('before the first import the answer is not_ready', async t => {
+    const { codeOf, refresh } = await town(t, { imports: false });
+    assert.equal(await codeOf('/operators'), '503 not_ready');
+    await refresh();
+    assert.equal(await codeOf('/operators'), '200');
+});
+
+test('the rate is limited for each rider, and for each address without a good token', async t => {
+    const { codeOf } = await town(t, { limits: { rate: { perRider: 5, perAddress: 2 } } });
+    const statuses = async (token, times) =>
+        (await Promise.all(Array.from({ length: times }, () => codeOf('/operators', { token }))))
+            .map(code => parseInt(code))
+            .sort();
+    assert.deepEqual(await statuses('busy', 6), [200, 200, 200, 200, 200, 429]);
+    assert.deepEqual(await statuses('quiet', 1), [200]);
+    assert.deepEqual(await statuses('forged', 3), [401, 401, 429]);
+});
+
+test("a fault is logged without the rider's position or token", async t => {
+    const { codeOf, documents, logged } = await town(t, { imports: false });
+    documents.get = () => Promise.reject(new Error('Firestore is down'));
+    assert.equal(await codeOf('/stops/nearby', { query: positionAt(123, 456), token: 'secret' }), '500 internal');
+    assert.match(logged.join(), /GET \/stops\/nearby: Error: Firestore is down/);
+    assert.doesNotMatch(logged.join(), /34\.68|138\.02|secret/);
+});

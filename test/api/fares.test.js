@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { hhmm, startBackend } from '../support/TestBackend.js';
+import { fareTables, tinyFeed } from '../support/TinyFeed.js';
+
+async function faresOn(t, feed) {
+    const api = await startBackend(t, [feed]);
+    return async (from, to) =>
+        (await api.between(from, to)).rides.map(ride =>
+            ride.lowestFareYen === ride.fareYen ? ride.fareYen : [ride.lowestFareYen, ride.fareYen]
+        );
+}
+
+const TWO_LINES = ['R1: A 8:00, B 8:10, C 8:20', 'R2: A 9:00, B 9:10, C 9:20'];
+
+test('the most specific rule wins, and no rule means unknown', async t => {
+    const fares = await faresOn(t, tinyFeed(TWO_LINES, fareTables('R1 A>B 150', 'A>B 200', 'R1 300')));
+    assert.deepEqual(await fares('A', 'B'), [150, 200]);
+    assert.deepEqual(await fares('A', 'C'), [300, null]);
+});
+
+test('a pair has a direction, and 0 yen is a fare', async t => {
+    const fares = await faresOn(t, tinyFeed(['R1: A 8:00, B 8:10', 'R1: B 9:00, A 9:10'], fareTables('A>B 0')));
+    assert.deepEqual([await fares('A', 'B'), await fares('B', 'A')], [[0], [null]]);
+});
+
+test('a rule with only an origin or only a destination holds for all rides from or to it', async t => {
+    const fares = await faresOn(t, tinyFeed(TWO_LINES.slice(0, 1), fareTables('A> 100', '>C 250')));
+    assert.deepEqual([await fares('A', 'B'), await fares('B', 'C')], [[100], [250]]);
+});
+
+test("two agencies' flat fares in one feed stay their own", async t => {
+    const feed = tinyFeed(TWO_LINES, {
+        agency: [
+            { agency_id: 'a', agency_name: '東バス' },
+            { agency_id: 'b', agency_name: '西バス' }
+        ],
+        fare_attributes: [
+            { fare_id: 1, price: 100, agency_id: 'a' },
+            { fare_id: 2, price: 220, agency_id: 'b' }
+        ]
+    });
+    feed.routes[1].agency_id = 'b';
+    assert.deepEqual(await (await faresOn(t, feed))('A', 'C'), [100, 220]);
+});
+
+test('a price left over beside a table of pairs is no flat fare', async t => {
+    const tables = fareTables('R1 A>B 150');
+    tables.fare_attributes.push({ fare_id: 'unused', price: 1040, currency_type: 'JPY' });
+    assert.deepEqual(await (await faresOn(t, tinyFeed(TWO_LINES, tables)))('A', 'C'), [null, null]);
+});
+
+test('a pair with several prices gives their range', async t => {
+    const fares = await faresOn(t, tinyFeed(TWO_LINES.slice(0, 1), fareTables('R1 A>B 190', 'R1 A>B 150')));
+    assert.deepEqual(await fares('A', 'B'), [[150, 190]]);
+});
+
+test('on a loop the ride is the shortest, and takes the lower of two prices', async t => {
+    const api = await startBackend(t, [
+        tinyFeed(['R1: A 8:00, B 8:05, C 8:10, B 8:15, D 8:20'], fareTables('R1 B>D 300', 'R1 B>D 160'))
+    ]);
+    assert.deepEqual(
+        (await api.between('B', 'D')).rides.map(ride => [hhmm(ride.departAt), ride.fareYen]),
+        [['8:15', 160]]
+    );
+});
+
+test("a route's fare is the sum of its legs, or unknown if one is", async t => {
+    const api = await startBackend(t, [
+        tinyFeed(['R1: A 8:00, B 8:10', 'R2: B 8:20, C 8:30', 'R3: C 8:40, D 8:50'], fareTables('R1 200', 'R2 170'))
+    ]);
+    const totalTo = async stop => (await api.plan('A', stop, '7:00')).routes[0].totalFareYen;
+    assert.deepEqual([await totalTo('C'), await totalTo('D')], [370, null]);
+});

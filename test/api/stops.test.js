@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { positionAt } from '../../dev/demo/TownMap.js';
+import { NearbyAnswer, OperatorsAnswer, StopAnswer } from '../../functions/common/schemas/Answers.js';
+import { hhmm, startBackend } from '../support/TestBackend.js';
+import { tinyFeed } from '../support/TinyFeed.js';
+
+/** One bus through poles written `[name, metres east]`. */
+function feedOfPoles(poles, tables) {
+    const ids = poles.map((_, at) => `P${at}`);
+    const feed = tinyFeed([`R1: ${ids.map((id, at) => `${id} 8:1${at}`).join(', ')}, Z 9:00`], {
+        at: Object.fromEntries(poles.map(([, east], at) => [ids[at], [east, 0]])),
+        ...tables
+    });
+    poles.forEach(([name], at) => (feed.stops[at].stop_name = name));
+    return feed;
+}
+
+test('namesakes within 300 m are one Stop across operators, with platform wording on their poles', async t => {
+    const api = await startBackend(t, [
+        feedOfPoles([
+            ['緑ヶ丘駅 1番のりば', 0],
+            ['緑ヶ丘駅', 5000]
+        ]),
+        feedOfPoles([['緑ケ丘駅（２番のりば）', 290]])
+    ]);
+    const stops = await api.search('緑ケ丘駅', positionAt(0, 0));
+    assert.deepEqual(
+        stops.map(stop => stop.operatorIds.length),
+        [2, 1]
+    );
+    const { stop } = await api.ask(StopAnswer, `/stops/${stops[0].id}`);
+    assert.deepEqual(stop.poles.map(pole => pole.label).sort(), ['1番のりば', '2番のりば']);
+});
+
+test('poles under a station are one Stop under its name, even if the station has no position', async t => {
+    const feed = feedOfPoles([
+        ['大手口（上り）', 0],
+        ['大手口(2)', 900]
+    ]);
+    feed.stops.slice(0, 2).forEach(pole => (pole.parent_station = 'S'));
+    feed.stops.push({ stop_id: 'S', stop_name: '大手口', location_type: 1 });
+    const api = await startBackend(t, [feed]);
+    assert.deepEqual(
+        (await api.detail('大手口')).stop.poles.map(pole => pole.label),
+        ['上り', null]
+    );
+});
+
+test('search goes exact, prefix, substring, nearer first, in any script or width', async t => {
+    const translations = [{ trans_id: '本町', lang: 'ja-hrkt', translation: 'ホンマチ' }];
+    const api = await startBackend(t, [
+        feedOfPoles(
+            [
+                ['東本町', 0],
+                ['本町二丁目', 2000],
+                ['本町一丁目', 1000],
+                ['本町', 9000],
+                ['ＪＲ 駅', 12_000]
+            ],
+            { translations }
+        )
+    ]);
+    const names = async q => (await api.search(q, positionAt(0, 0))).map(stop => stop.name);
+    assert.deepEqual(await names('本町'), ['本町', '本町一丁目', '本町二丁目', '東本町']);
+    for (const typed of ['ほんまち', 'ﾎﾝﾏﾁ', ' ほ ']) {
+        assert.deepEqual(await names(typed), ['本町']);
+    }
+    assert.deepEqual(
+        [await names('jr駅'), await names('東本町バス停'), await names('.*')],
+        [['ＪＲ 駅'], ['東本町'], []]
+    );
+});
+
+test('nearby gives the three nearest within 800 m, each with its soonest bus', async t => {
+    const api = await startBackend(
+        t,
+        [
+            feedOfPoles([
+                ['一', 700],
+                ['二', 100],
+                ['三', 400],
+                ['四', 790],
+                ['五', 2000]
+            ])
+        ],
+        { now: '23:00' }
+    );
+    const near = async east => (await api.ask(NearbyAnswer, '/stops/nearby', positionAt(east, 0))).stops;
+    assert.deepEqual(
+        (await near(0)).map(stop => `${stop.name} ${stop.distanceMeters} ${hhmm(stop.next.scheduledTime)}`),
+        ['二 100 8:11', '三 400 8:12', '一 700 8:10']
+    );
+    assert.deepEqual(await near(2810), []);
+});
+
+test("a clip's ids survive a revision that renames every id, and an operator joining its stop", async t => {
+    const before = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10'], { at: { A: [0, 0] } })]);
+    const clipped = await before.detail('A');
+    const revised = tinyFeed(['X9: A_new 8:05, B_new 8:15, C 8:30'], { at: { A_new: [40, 0] } });
+    revised.routes[0].route_short_name = 'Ｒ１';
+    const after = await startBackend(t, [
+        revised,
+        tinyFeed(['R1: A_1 9:00, B 9:10', 'R7: A_2 9:00, D 9:10'], { at: { A_1: [280, 0], A_2: [330, 0] } })
+    ]);
+
+    const { body } = await after.send('/timetable', {
+        query: { stopId: clipped.stop.id, lineIds: clipped.lines[0].id }
+    });
+    assert.deepEqual(
+        body.departures.map(each => [hhmm(each.scheduledTime), each.direction]),
+        [['8:05', clipped.lines[0].directions[0].id]]
+    );
+});
+
+test('the recipe of stored ids does not change', async t => {
+    const { stop, lines } = await (await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10'])])).detail('A');
+    assert.deepEqual(
+        [stop.id, lines[0].id, lines[0].directions[0].id],
+        ['ca978112ca1b-qwc-2yit', '286e23e46dd0', '3e23e8160039']
+    );
+});
+
+test('operators come with their region, licence and last date', async t => {
+    const api = await startBackend(t, [
+        { tables: tinyFeed(['R1: A 8:00, B 8:10']), prefecture: '京都府', licence: 'CC BY 4.0' }
+    ]);
+    const [{ name, region, licence, lastDate, hasRealtime }] = (await api.ask(OperatorsAnswer, '/operators')).operators;
+    assert.deepEqual(
+        [name, region, licence, lastDate, hasRealtime],
+        ['テスト交通', '近畿', 'CC BY 4.0', '2026-12-31', false]
+    );
+});

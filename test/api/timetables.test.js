@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { positionAt } from '../../dev/demo/TownMap.js';
+import { LineStopsAnswer, TripPathAnswer, WeekAnswer } from '../../functions/common/schemas/Answers.js';
+import { hhmm, iso, startBackend, TUESDAY } from '../support/TestBackend.js';
+import { tinyFeed } from '../support/TinyFeed.js';
+
+const MONDAY = '2026-06-01';
+const MARINE_DAY = '2026-07-20';
+const THREE_DAY_TYPES = [
+    'R1 service=weekday: A 7:00, B 7:10',
+    'R1 service=saturday: A 8:00, B 8:10',
+    'R1 service=sunday: A 9:00, B 9:10'
+];
+
+test("at 01:00 on Tuesday, today's timetable is Monday's, with its 25:10", async t => {
+    const api = await startBackend(t, [tinyFeed(['R1 service=monday: A 25:10, B 25:20'])], { now: '1:00' });
+    const { date, departures } = await api.timetable('A', { dayType: 'weekday' });
+    assert.deepEqual([date, departures.map(each => each.scheduledTime)], [MONDAY, [iso('1:10')]]);
+    assert.equal((await api.approach('A')).buses[0].scheduledTime, iso('1:10'));
+});
+
+test("Tuesday's 02:35 and Monday's 27:35 are both found, in that order", async t => {
+    const api = await startBackend(t, [
+        tinyFeed(['R1 service=monday: A 27:35, B 27:45', 'R1 service=tuesday: A 2:35, B 2:45'])
+    ]);
+    assert.equal(await api.times('A', MONDAY), '2:35 3:35');
+    assert.deepEqual(
+        (await api.plan('A', 'B', '2:00')).routes.map(route => hhmm(route.departAt)),
+        ['2:35', '3:35']
+    );
+});
+
+test('a timetable day ends at 03:59, so 28:00 and 29:30 belong to the next', async t => {
+    const api = await startBackend(t, [
+        tinyFeed(['27:59', '28:00', '29:30'].map(time => `R1 service=monday: A ${time}, B 30:00`))
+    ]);
+    assert.deepEqual([await api.times('A', MONDAY), await api.times('A', TUESDAY)], ['3:59', '4:00 5:30']);
+});
+
+test('a loop A-B-A has one departure at A', async t => {
+    const api = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10, A 8:20'])]);
+    assert.equal(await api.times('A'), '8:00');
+});
+
+test('A-B-C-B-D has both times at B, in two directions, and C to B is a ride', async t => {
+    const api = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:05, C 8:10, B 8:15, D 8:20'])]);
+    assert.equal(await api.times('B'), '8:05 8:15');
+    assert.deepEqual(
+        (await api.detail('B')).lines[0].directions.map(each => each.name),
+        ['C', 'D']
+    );
+    assert.deepEqual(
+        (await api.between('C', 'B')).rides.map(ride => hhmm(ride.arriveAt)),
+        ['8:15']
+    );
+});
+
+test('a call after which nobody may alight is no departure, and booking is marked', async t => {
+    const api = await startBackend(t, [tinyFeed(['R1: A 8:00 book, B 8:05, C 8:10 up'])]);
+    assert.deepEqual((await api.detail('B')).lines, []);
+    assert.equal((await api.timetable('A')).departures[0].needsBooking, true);
+});
+
+test('a feed that lists no holidays runs its Sunday service on one', async t => {
+    const api = await startBackend(t, [tinyFeed(THREE_DAY_TYPES)]);
+    assert.equal(await api.times('A', MARINE_DAY), '9:00');
+    assert.equal((await api.timetable('A', { date: MARINE_DAY })).dayType, 'holiday');
+});
+
+test('a holiday that the feed does list, or a feed without a Sunday service, is taken at its word', async t => {
+    const listed = tinyFeed(THREE_DAY_TYPES, {
+        calendar_dates: [{ service_id: 'saturday', date: '20260720', exception_type: 1 }]
+    });
+    const api = await startBackend(t, [listed, tinyFeed(['R2 service=weekday: C 7:00, D 7:10'])]);
+    assert.deepEqual([await api.times('A', MARINE_DAY), await api.times('C', MARINE_DAY)], ['7:00 8:00', '7:00']);
+});
+
+test('each tab is the next date of its type, and validOn lists the days like it', async t => {
+    const api = await startBackend(t, [tinyFeed(THREE_DAY_TYPES)], { now: '2026-07-16 7:00' });
+    const validOn = async dayType =>
+        (await api.timetable('A', { dayType })).validOn.map(date => date.slice(8)).join(' ');
+    assert.deepEqual(await Promise.all(['weekday', 'saturday', 'holiday'].map(validOn)), [
+        '16 17 21 22 23',
+        '18',
+        '19 20'
+    ]);
+});
+
+test('Obon is special, an ordinary day or holiday is not, and past the feed nothing is published', async t => {
+    const obon = [
+        { service_id: 'weekday', date: '20260813', exception_type: 2 },
+        { service_id: 'sunday', date: '20260813', exception_type: 1 }
+    ];
+    const api = await startBackend(t, [
+        tinyFeed(THREE_DAY_TYPES, { calendar_dates: obon, feed_info: [{ feed_end_date: '20260930' }] })
+    ]);
+    const days = await Promise.all(
+        ['2026-08-13', '2026-08-20', MARINE_DAY, '2026-10-01'].map(date => api.timetable('A', { date }))
+    );
+    assert.deepEqual(
+        days.map(day => [day.special, day.published, day.departures.length]),
+        [
+            [true, true, 1],
+            [false, true, 1],
+            [false, true, 1],
+            [false, false, 0]
+        ]
+    );
+});
+
+test('the same bus in two feeds is shown once, but two buses in one feed are two', async t => {
+    const bus = 'R1: A 8:00, B 8:10';
+    const api = await startBackend(t, [tinyFeed([bus, bus]), tinyFeed([bus, 'R1: A 9:00, B 9:10'])]);
+    assert.equal(await api.times('A'), '8:00 8:00 9:00');
+    assert.equal((await api.between('A', 'B')).rides.length, 3);
+});
+
+test("stop to stop gives today's five nearest, by departure or by arrival", async t => {
+    const api = await startBackend(t, [
+        tinyFeed([6, 7, 8, 9, 10, 11, 12, 13].map(hour => `R1: A ${hour}:00, B ${hour}:30`))
+    ]);
+    const hours = async (time, mode) =>
+        (await api.between('A', 'B', { time: iso(time), mode })).rides.map(ride => parseInt(hhmm(ride.departAt)));
+    assert.deepEqual(await hours('7:00', 'departure'), [7, 8, 9, 10, 11]);
+    assert.deepEqual(await hours('12:01', 'departure'), [13]);
+    assert.deepEqual(await hours('12:30', 'arrival'), [8, 9, 10, 11, 12]);
+    assert.equal((await api.between('B', 'A')).connected, false);
+});
+
+test('a week shares one table between like days, and reaches the next day with a bus', async t => {
+    const feed = tinyFeed(['R1 service=fair: A 25:10, B 25:20'], {
+        calendar_dates: [{ service_id: 'fair', date: '20260701', exception_type: 1 }]
+    });
+    const api = await startBackend(t, [feed]);
+    const { stop, lines } = await api.detail('A');
+    const { tables } = await api.ask(
+        WeekAnswer,
+        '/timetable/week',
+        { stopId: stop.id, lineId: lines[0].id },
+        { token: null }
+    );
+    assert.deepEqual(
+        tables.map(table => [table.validOn.length, table.validOn[0], table.minutes]),
+        [
+            [8, TUESDAY, []],
+            [1, '2026-07-01', [1510]]
+        ]
+    );
+});
+
+test("a line's path follows its shape, and a ride takes its own part of a loop", async t => {
+    const corners = [
+        [0, 0],
+        [1000, 0],
+        [1000, 1000],
+        [2000, 1000],
+        [1000, 1010],
+        [990, 10],
+        [0, 10]
+    ].map(corner => positionAt(...corner));
+    const shapes = corners.map(({ lat, lon }, at) => ({
+        shape_id: 's',
+        shape_pt_lat: lat,
+        shape_pt_lon: lon,
+        shape_pt_sequence: at
+    }));
+    const api = await startBackend(t, [
+        tinyFeed(['R1 shape=s: A 8:00, B 8:10, A 8:20'], {
+            at: { A: [0, 0], B: [2000, 1000] },
+            shapes: shapes.toReversed()
+        })
+    ]);
+    const { stops, tripId } = await api.ask(LineStopsAnswer, `/lines/${(await api.detail('A')).lines[0].id}/stops`);
+    assert.deepEqual(
+        stops.map(stop => `${stop.name} ${stop.minutesFromStart}`),
+        ['A 0', 'B 10', 'A 20']
+    );
+    const { path } = await api.ask(TripPathAnswer, `/trips/${tripId}/path`, { from: 1, to: 2 });
+    const passes = ({ lat, lon }) => path.some(point => point[0] === lat && point[1] === lon);
+    assert.deepEqual(corners.slice(1).map(passes), [false, false, true, true, true, true]);
+});

@@ -1,0 +1,121 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import GoogleMap from '../../components/phone/GoogleMap.js';
+import SystemDatePicker from '../../components/phone/SystemDatePicker.js';
+import { routeContent } from '../../includes/MapContent.js';
+import { createDeviceNotifications } from '../../includes/phone/Notifications.js';
+import { THEMES } from '../../includes/Theme.js';
+import { at, LINE } from './Fixtures.js';
+
+jest.mock('react-native-maps', () => ({
+    __esModule: true,
+    default: 'MapView',
+    Marker: 'Marker',
+    Polyline: 'Polyline',
+    PROVIDER_GOOGLE: 'google'
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn() }
+}));
+jest.mock('expo-notifications', () => ({
+    AndroidImportance: jest.requireActual('expo-notifications/build/NotificationChannelManager.types')
+        .AndroidImportance,
+    SchedulableTriggerInputTypes: jest.requireActual('expo-notifications/build/Notifications.types')
+        .SchedulableTriggerInputTypes,
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    requestPermissionsAsync: async () => ({ granted: true }),
+    scheduleNotificationAsync: jest.fn()
+}));
+
+async function show(element) {
+    render(<PaperProvider theme={THEMES.light.paper}>{element}</PaperProvider>);
+    await act(async () => {});
+}
+
+const propsOf = type => screen.UNSAFE_queryAllByType(type).map(element => element.props);
+
+const [HOME, BOARD, ALIGHT] = [
+    ['自宅', 34.6],
+    ['駅前', 34.61],
+    ['病院', 34.7]
+].map(([label, lat]) => ({ label, lat, lon: 138, pole: null }));
+const legOf = (from, to, rest) => ({ from, to, path: [from, to].map(({ lat, lon }) => [lat, lon]), ...rest });
+const ROUTE = {
+    legs: [
+        legOf(HOME, BOARD, { type: 'walk', followsStreets: false }),
+        legOf(BOARD, ALIGHT, { type: 'bus', lineId: LINE.id })
+    ]
+};
+const contentFor = showsWalks =>
+    routeContent(ROUTE, [LINE], { showsWalks, roadOf: () => undefined, walkColor: '#4C5565' });
+
+test("the map draws a route's markers and paths on Google's tiles, all in view", async () => {
+    await show(<GoogleMap {...contentFor(true)} />);
+    expect(propsOf('Marker').map(({ title, coordinate }) => [title, coordinate.latitude])).toEqual([
+        ['駅前', 34.61],
+        ['病院', 34.7],
+        ['自宅', 34.6]
+    ]);
+    expect(propsOf('Polyline')).toMatchObject([
+        {
+            lineDashPattern: [8, 8],
+            coordinates: [
+                { latitude: 34.6, longitude: 138 },
+                { latitude: 34.61, longitude: 138 }
+            ]
+        },
+        { lineDashPattern: undefined, strokeColor: LINE.color }
+    ]);
+    const [{ provider, initialRegion }] = propsOf('MapView');
+    expect([provider, initialRegion.latitude.toFixed(2), initialRegion.latitudeDelta > 0.1]).toEqual([
+        'google',
+        '34.65',
+        true
+    ]);
+});
+
+test("a free rider's map has no walks", async () => {
+    await show(<GoogleMap {...contentFor(false)} />);
+    expect(propsOf('Polyline').map(path => path.strokeColor)).toEqual([LINE.color]);
+});
+
+test("a date and a time are picked on Japan's clock: in two dialogs on Android, in one on iOS", async () => {
+    const onPick = jest.fn();
+    await show(<SystemDatePicker mode="datetime" valueMs={at('02 08:47')} onPick={onPick} onClose={() => {}} />);
+    if (Platform.OS === 'android') {
+        const dialog = number => DateTimePickerAndroid.open.mock.calls[number][0];
+        dialog(0).onValueChange({}, new Date(at('05 08:47')));
+        expect([dialog(0), dialog(1)]).toMatchObject([
+            { mode: 'date', timeZoneName: 'Asia/Tokyo' },
+            { mode: 'time', timeZoneName: 'Asia/Tokyo', value: new Date(at('05 08:47')) }
+        ]);
+        dialog(1).onValueChange({}, new Date(at('05 18:30:25')));
+    } else {
+        expect(propsOf(DateTimePicker)).toMatchObject([
+            { mode: 'datetime', timeZoneName: 'Asia/Tokyo', locale: 'ja-JP' }
+        ]);
+        act(() => propsOf(DateTimePicker)[0].onValueChange({}, new Date(at('05 18:30:25'))));
+        fireEvent.press(screen.getByRole('button', { name: '決定' }));
+    }
+    expect(onPick.mock.calls).toEqual([[at('05 18:30')]]);
+});
+
+test('a notification goes to the channel that Android was given', async () => {
+    const notifications = createDeviceNotifications();
+    await notifications.requestPermission();
+    await notifications.schedule({ id: 'r', title: '', body: '', afterMs: 90_000 });
+    expect(Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(
+        Platform.OS === 'android' ? ['departures'] : []
+    );
+    expect(Notifications.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
+        identifier: 'r',
+        trigger: { type: 'timeInterval', seconds: 90, channelId: 'departures' }
+    });
+});

@@ -1,0 +1,26 @@
+import { chromiumOptions } from '../scripts/Chromium.js';
+import { MORNING, PORTS } from './system/DevRun.js';
+
+export default {
+    testDir: 'system',
+    outputDir: '../test-results',
+    reporter: 'list',
+    // The tests share one backend, and some move its clock.
+    workers: 1,
+    timeout: 180_000,
+    expect: { timeout: 30_000 },
+    use: {
+        launchOptions: chromiumOptions(),
+        viewport: { width: 390, height: 844 },
+        timezoneId: 'America/Los_Angeles',
+        actionTimeout: 45_000,
+        screenshot: 'only-on-failure'
+    },
+    webServer: {
+        command: `npm run dev -- --port ${PORTS.app} --now ${MORNING}`,
+        cwd: '..',
+        wait: { stdout: /is ready/ },
+        timeout: 420_000,
+        gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 }
+    }
+};

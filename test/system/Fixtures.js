@@ -1,0 +1,27 @@
+import { test as base, expect } from '@playwright/test';
+
+import { Rider } from '../../dev/browser/Rider.js';
+import { MORNING, PORTS } from './DevRun.js';
+
+export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
+
+const setClock = time => fetch(`http://127.0.0.1:${PORTS.feeds}/clock/${time}`, { method: 'PUT' });
+
+export const test = base.extend({
+    /** A rider on a fresh install. The test fails if the app throws, or calls anything beyond this machine. */
+    async rider({ page }, provide) {
+        const faults = [];
+        page.on('pageerror', error => faults.push(error.message));
+        page.on('request', request => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && faults.push(request.url()));
+        await provide(new Rider(page, APP_URL));
+        expect(faults).toEqual([]);
+    },
+
+    /** Moves the backend's clock, and that of any app opened afterwards. */
+    async setClock({ page: _page }, provide) {
+        await provide(setClock);
+        await setClock(MORNING);
+    }
+});
+
+export { expect };
