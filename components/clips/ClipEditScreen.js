@@ -30,6 +30,9 @@ function ClipRow({ clip, onAsk }) {
                     tone="muted"
                     label={isLocked ? t('lock.spoken', { label }) : label}
                     onPress={gate('reorder', () => onAsk('move'))}
+                    // A long press is the start of a drag, and must not end as a tap.
+                    onLongPress={gate('reorder', () => {})}
+                    delayLongPress={200}
                 />
             </Sortable.Handle>
             <Column fills>

@@ -77,7 +77,7 @@ export default function OperatorsScreen() {
                 <ListRow
                     title={operator.name}
                     detail={t('operators.shortCredit', operator)}
-                    label={spoken(operator.name, live && t('search.hasRealtime'))}
+                    label={spoken(operator.name, t('operators.shortCredit', operator), live && t('search.hasRealtime'))}
                     mark={live && <Pill tone="live" icon="access-point" label={live} />}
                     onPress={() => setOpened(operator)}
                 />

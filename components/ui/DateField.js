@@ -21,7 +21,7 @@ export default function DateField({ mode, valueMs, title, detail, canReset = tru
                     icon={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
                     title={title}
                     detail={detail}
-                    label={spoken(t(mode === 'date' ? 'time.pickDate' : 'time.pick'), title)}
+                    label={spoken(t(mode === 'date' ? 'time.pickDate' : 'time.pick'), title, detail)}
                     action={reset}
                     onPress={() => setOpen(true)}
                 />

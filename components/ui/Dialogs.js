@@ -32,7 +32,7 @@ function Overlay({ title, isSheet, keepsInput, onClose, children }) {
                 ]}
             >
                 {!keepsInput && (
-                    <Pressable accessible={false} focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+                    <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
                 )}
                 <Surface
                     elevation={3}

@@ -5,17 +5,16 @@ import axios from 'axios';
 import which from 'which';
 
 import { packPlaceIndex } from '../../functions/places/PlaceIndex.js';
-import { createFirestoreDocuments } from '../../functions/storage/FirestoreDocuments.js';
 import { buildPlaceIndex } from '../../scripts/places/BuildIndex.js';
 import { readExtract } from '../../scripts/streets/ReadExtract.js';
 import { storeStreets } from '../../scripts/streets/StoreTiles.js';
 import { DEMO_PLACES } from '../demo/Places.js';
 import { DEMO_STREETS } from '../demo/Streets.js';
 import { RIDER_POSITION } from '../demo/TownMap.js';
+import { emulatorDocuments } from './EmulatorDocuments.js';
 import { functionsUrl, PROJECT_ID, runRefresh, startEmulators } from './Emulators.js';
 import { startFeedServer } from './FeedServer.js';
 import { assertFree } from './Ports.js';
-import { OFFLINE_ENV } from './Processes.js';
 import { demoRegion, folderRegion, prefectureRegion, readMoment } from './Regions.js';
 
 const PREREQUISITES = {
@@ -25,12 +24,6 @@ const PREREQUISITES = {
 
 /** The emulator gives each concurrent request a process of its own, which takes seconds to start. */
 const WARM_PROCESSES = 4;
-
-export async function emulatorDocuments(port) {
-    Object.assign(process.env, OFFLINE_ENV, { FIRESTORE_EMULATOR_HOST: `127.0.0.1:${port}` });
-    const { Firestore } = await import('firebase-admin/firestore');
-    return createFirestoreDocuments(new Firestore({ projectId: PROJECT_ID }));
-}
 
 /** Where the stand-in location puts the rider in a real region: at its busiest stop named after a station. */
 async function busyStop(apiUrl) {
@@ -94,7 +87,11 @@ export async function startBackend(
     progress(`Importing ${region.feeds.length} feeds…`);
     await runRefresh(ports);
     if (extract) {
-        await storeStreets(extract, { documents: await emulatorDocuments(ports.firestore), clock, progress });
+        await storeStreets(extract, {
+            documents: await emulatorDocuments(ports.firestore, PROJECT_ID),
+            clock,
+            progress
+        });
         await runRefresh(ports);
     }
 

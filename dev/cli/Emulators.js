@@ -36,7 +36,7 @@ export function startEmulators(run, progress) {
     return startTool(
         'The Firebase emulators',
         'firebase',
-        ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
+        ['emulators:start', '--only', run.only ?? 'auth,firestore,functions', '--project', PROJECT_ID],
         {
             cwd: run.folder,
             env: {

@@ -13,7 +13,7 @@ export function startExpo({ port, lan }, progress) {
         cwd: join(import.meta.dirname, '..'),
         env: { EXPO_UNSTABLE_HEADLESS: '1', NODE_OPTIONS: '--dns-result-order=ipv4first' },
         readyLine: /Waiting on http/,
-        onLine: line => /error|warn|unable/i.test(line) && progress(`  ${line}`)
+        onLine: line => /error|unable/i.test(line) && progress(`  ${line}`)
     });
 }
 

@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
+import { progress, runCommand } from '../../scripts/Command.js';
+
 /** These keep the tools from calling anything beyond this machine. */
 export const OFFLINE_ENV = {
     METADATA_SERVER_DETECTION: 'none',
@@ -14,7 +16,7 @@ export const OFFLINE_ENV = {
 const GRACE_MS = 15_000;
 
 /**
- * Starts a tool and gives `{ready, ended, stop}`. It has a process group of its own, so that Ctrl-C reaches it once,
+ * Starts a tool and gives `{ready, died, stop}`. It has a process group of its own, so that Ctrl-C reaches it once,
  * through `stop`: a second signal would make the Firebase CLI quit without stopping its emulators.
  */
 export function startTool(name, command, args, { cwd, env, readyLine, failedLine, onLine }) {
@@ -51,12 +53,41 @@ export function startTool(name, command, args, { cwd, env, readyLine, failedLine
         }
     }
 
-    async function stop() {
+    let stopping = null;
+    async function interrupt() {
         const impatience = setTimeout(killGroup, GRACE_MS);
         child.kill('SIGINT');
         await ended;
         clearTimeout(impatience);
         killGroup();
     }
-    return { ready, ended, stop };
+
+    const died = new Promise(resolve =>
+        ready.then(
+            () => ended.then(error => stopping ?? resolve(error)),
+            () => {}
+        )
+    );
+    return { ready, died, stop: () => (stopping ??= interrupt()) };
+}
+
+/** Runs a command, `main(args, watch)`. Every part given to `watch` is stopped when it ends, fails or is interrupted. */
+export async function supervise(config, main) {
+    const running = [];
+    let stopping = null;
+    const stopAll = () => (stopping ??= Promise.all(running.map(part => part.stop())).then(() => process.exit()));
+
+    function watch(part) {
+        running.push(part);
+        part.died?.then(failure => {
+            progress(failure.message);
+            process.exitCode = 1;
+            stopAll();
+        });
+        return part;
+    }
+
+    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, stopAll));
+    await runCommand(config, args => main(args, watch));
+    await stopAll();
 }

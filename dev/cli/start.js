@@ -1,8 +1,9 @@
-import { progress, runCommand } from '../../scripts/Command.js';
+import { progress } from '../../scripts/Command.js';
 import { startBackend } from './DevBackend.js';
 import { signUpRider } from './Emulators.js';
 import { lanAddress, startExpo, warmBundle } from './Expo.js';
 import { APP_PORT, assertFree, portsFrom } from './Ports.js';
+import { supervise } from './Processes.js';
 
 const text = { type: 'string' };
 const OPTIONS = {
@@ -17,29 +18,9 @@ const OPTIONS = {
     port: { ...text, default: process.env.SOROBUS_PORT ?? String(APP_PORT) }
 };
 
-const running = [];
-let stopping = null;
-const stopAll = () => (stopping ??= Promise.all(running.map(part => part.stop())).then(() => process.exit()));
+const untilInterrupted = () => new Promise(() => {});
 
-/** Stops a part with the rest, and stops the rest if the part ends by itself. */
-function watch(part) {
-    running.push(part);
-    part.ready
-        ?.then(
-            () => part.ended,
-            () => null
-        )
-        .then(failure => {
-            if (failure && !stopping) {
-                progress(failure.message);
-                process.exitCode = 1;
-                stopAll();
-            }
-        });
-    return part;
-}
-
-async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } }) {
+async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } }, watch) {
     if (choices.data && choices.prefecture) {
         throw new Error('Give --data or --prefecture, not both.');
     }
@@ -73,8 +54,4 @@ async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } })
     );
 }
 
-['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, stopAll));
-await runCommand({ options: OPTIONS }, start);
-if (process.exitCode) {
-    await stopAll();
-}
+await supervise({ options: OPTIONS }, (...input) => start(...input).then(untilInterrupted));
