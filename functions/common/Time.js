@@ -30,7 +30,20 @@ export const dayOfDate = date => Date.parse(date) / DAY_MS;
  */
 export const japanClock = ms => dayjs.utc(ms).add(JAPAN_OFFSET_MS, 'millisecond');
 
-export const isoAt = ms => `${new Date(ms + JAPAN_OFFSET_MS).toISOString().slice(0, 19)}+09:00`;
+const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
+const lastWritten = { day: NaN, date: '' };
+
+// An answer holds hundreds of times on one date, and Date takes far longer to write each than this does.
+export function isoAt(ms) {
+    const day = calendarDayAt(ms);
+    if (day !== lastWritten.day) {
+        Object.assign(lastWritten, { day, date: dateOfDay(day) });
+    }
+    const seconds = Math.floor((ms - msOfMinute(day * DAY_MINUTES)) / 1000);
+    const minutes = Math.floor(seconds / 60);
+    return `${lastWritten.date}T${TWO_DIGITS[Math.floor(minutes / 60)]}:${TWO_DIGITS[minutes % 60]}:${TWO_DIGITS[seconds % 60]}+09:00`;
+}
+
 export const isoOfMinute = minute => isoAt(msOfMinute(minute));
 
 /** Whole minutes until a moment, rounded up and never below 0. */

@@ -10,6 +10,56 @@ import { textAt } from './TextColumn.js';
  * and trips are plain integers. A *run* is `{trip, day}`: a trip on the calendar day on which it sets out.
  */
 export class Network {
+    // The stored columns. Without these declarations V8 would keep this many in a hash table, and halve search speed.
+    editions;
+    operators;
+    lines;
+    services;
+    municipalities;
+    texts;
+    streetTiles;
+
+    stopNames;
+    stopKeys;
+    stopLat;
+    stopLon;
+    stopMunicipality;
+    stopPoleStarts;
+
+    poleLat;
+    poleLon;
+    poleLabel;
+    poleCell;
+
+    patternLine;
+    patternNote;
+    patternEdition;
+    patternCallStarts;
+    patternTripStarts;
+
+    callPole;
+    callFlags;
+    callHeadsign;
+    callVia;
+    callFastestHop;
+
+    tripStart;
+    tripService;
+    tripProfile;
+    tripNote;
+    arrivalOffsets;
+    departureOffsets;
+    throughFrom;
+    throughTo;
+
+    walkStarts;
+    walkPole;
+    walkMeters;
+    walkFollowsStreets;
+    cellLinkStarts;
+    cellLinkCell;
+    cellLinkMeters;
+
     #derived = new Map();
 
     /** `loadPart(edition, name)` fetches an edition's `fares`, `shapes` or `ids`. */

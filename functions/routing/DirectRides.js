@@ -33,7 +33,8 @@ export function directRides(network, { heading, origin, target, minute, timing, 
         }
         const [boardCall, alightCall] = sign > 0 ? [enter.call, leave.call] : [leave.call, enter.call];
         const timeOf = (flag, run, call) => sign * (timing.minuteFor(flag, run, call) - minute);
-        const scheduled = cursor.seek(pattern, enter.call, enter.minutes, horizon) ? [cursor] : [];
+        cursor.seekBefore(pattern, enter.call, enter.minutes);
+        const scheduled = cursor.advance(enter.call, horizon) ? [cursor] : [];
         for (const run of [...scheduled, ...timing.changedRunsOf(pattern)]) {
             const end = timeOf(leaveFlag, run, leave.call) + leave.minutes;
             const isServed = timing.flags(run, boardCall) & BOARD && timing.flags(run, alightCall) & ALIGHT;

@@ -9,6 +9,9 @@ import { transferWalk } from './Transfers.js';
 /** After the best journey, one more bus has to save this many minutes to be offered. */
 const GAIN_PER_BUS = 10;
 
+/** How much longer than the one before, waiting included, the next journey is expected to take in a town. */
+const LIKELY_EXTRA_MINUTES = 20;
+
 const NO_WALK = { meters: 0, followsStreets: false };
 
 /** `walks[i]` comes before `rides[i]`, and the last walk ends the journey. */
@@ -58,16 +61,18 @@ function walkingJourney({ origin, destination, minute, arriveBy }) {
 }
 
 /** The buses of the departures that follow the best, each searched from just after the one before. */
-function followingRides(searches, firstAfter, weigh) {
+function followingRides(searches, best, weigh) {
     const following = [];
-    for (let after = firstAfter; following.length < ROUTE.results - 1;) {
-        const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS }).at(-1);
+    let likelyWithin = best.minutes + 2 * LIKELY_EXTRA_MINUTES;
+    for (let after = best.spare + 1; following.length < ROUTE.results - 1;) {
+        const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS, likelyWithin }).at(-1);
         if (!found) {
             break;
         }
         const { rides, spare } = searches.tighten(found);
         following.push(rides);
         after += spare + 1;
+        likelyWithin = found.minutes + LIKELY_EXTRA_MINUTES;
     }
     return following;
 }
@@ -86,12 +91,14 @@ export function findJourneys(network, request) {
         latest: arriveBy ? minute : minute + within
     });
 
-    const soonest = searches.bounds.mayConnect ? searches.soonest({ exact: true }) : [];
+    const soonest = searches.soonest({ exact: true });
     if (soonest.length === 0) {
-        return { journeys: walking ? [walking] : [], mayConnect: searches.bounds.mayConnect };
+        return { journeys: walking ? [walking] : [], mayConnect: searches.mayConnect() };
     }
     const tight = soonest.map(found => searches.tighten(found));
-    const fewestBuses = soonest[0].buses;
+    const fewer = searches.soonest({ exact: true, maxBuses: soonest[0].buses - 1, likelyWithin: Infinity });
+    const fewerRides = fewer.map(found => searches.tighten(found).rides);
+    const fewestBuses = (fewer[0] ?? soonest[0]).buses;
     const leastWalking = {
         weigh: nearestOnly,
         maxBuses: fewestBuses,
@@ -99,11 +106,12 @@ export function findJourneys(network, request) {
     };
     const others = [
         ...tight.map(({ rides }) => rides),
+        ...fewerRides,
         ...(fewestBuses === 1
             ? directRides(network, searches)
             : searches.soonest(leastWalking).map(found => searches.tighten(found).rides)),
         // Between ends this close, a bus that is a walk away is no use.
-        ...followingRides(searches, tight.at(-1).spare + 1, walking ? nearestOnly : unhurried)
+        ...followingRides(searches, { ...soonest.at(-1), ...tight.at(-1) }, walking ? nearestOnly : unhurried)
     ];
     const busesOf = rides => rides.map(ride => `${ride.trip} ${ride.day}`).join();
     const journeys = [

@@ -68,11 +68,6 @@ export class LowerBounds {
         return this;
     }
 
-    /** False when no buses join the two ends on any day. */
-    get mayConnect() {
-        return this.fromOrigin < NEVER;
-    }
-
     #clear() {
         for (const [table, cells] of [
             [this.afterBus, this.afterCells],

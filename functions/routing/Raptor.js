@@ -1,4 +1,4 @@
-import { ROUTE } from '../common/Limits.js';
+import { ROUTE, WALK } from '../common/Limits.js';
 import { runKey } from '../network/Network.js';
 import { openingCall } from './Headings.js';
 import { NumberList } from '../network/NumberList.js';
@@ -27,6 +27,7 @@ export class Raptor {
         this.firstReadyRound = new Int8Array(poleCount);
         this.lastWalk = new Int16Array(poleCount).fill(NEVER);
         this.queuedFrom = new Int32Array(network.patternLine.length).fill(NONE);
+        this.queuedTo = new Int32Array(network.patternLine.length);
         this.arrivedPoles = new NumberList();
         this.readyPoles = new NumberList();
         this.queue = new NumberList();
@@ -43,10 +44,13 @@ export class Raptor {
         this.bestRide = NO_RIDE;
     }
 
-    /** For each number of buses that ends sooner than fewer do, `{minutes, buses, rides}`. See Searches.js for `query`. */
+    /**
+     * For each number of buses that ends sooner than fewer do, `{minutes, buses, rides}`. Null if the search grows
+     * past `mostArrivals`. Searches.js makes the `query`.
+     */
     run(query) {
         const { heading, origin, target, bounds } = query;
-        const found = [];
+        let found = [];
         this.#clear();
         this.query = query;
         this.limit = query.limit + 1;
@@ -64,6 +68,10 @@ export class Raptor {
             for (let at = 0; at < this.queue.length; at++) {
                 this.#scan(this.queue.items[at], heading, bounds);
             }
+            if (this.arrivedPoles.length > query.mostArrivals) {
+                found = null;
+                break;
+            }
             if (this.bestRide !== NO_RIDE) {
                 found.push({
                     minutes: this.limit,
@@ -75,7 +83,7 @@ export class Raptor {
             firstReady = this.readyPoles.length;
             if (this.busesLeft > 0) {
                 this.beyond = query.beyond[this.busesLeft];
-                this.#walk(firstArrived, bounds);
+                this.#walk(firstArrived);
             }
         }
         target.poles.forEach(pole => (this.lastWalk[pole] = NEVER));
@@ -119,8 +127,22 @@ export class Raptor {
             const isMet = time + opposite.ready[pole] <= limit && opposite.firstReadyRound[pole] <= this.busesLeft;
             return isMet && time < this.limit;
         }
+        if (bounds === null) {
+            return time < this.limit;
+        }
         const onward = bounds.afterBus[this.network.poleCell[pole] * SLOTS + this.busesLeft];
         return time + Math.min(onward, beyond[this.busesLeft]) < this.limit;
+    }
+
+    #isWorthEntering(pole, time) {
+        const { bounds, opposite, limit } = this.query;
+        if (opposite !== null) {
+            return time + opposite.arrived[pole] <= limit;
+        }
+        return (
+            bounds === null ||
+            time < this.#deadline(bounds.beforeBus[this.network.poleCell[pole] * SLOTS + this.busesLeft])
+        );
     }
 
     #markArrived(pole, time, ride) {
@@ -136,62 +158,82 @@ export class Raptor {
         }
     }
 
-    #minutesAboard(pattern, call, bounds) {
-        return bounds.patternBuses[pattern] <= this.busesLeft + 1 ? bounds.aboard[call] : NEVER;
+    /** The time before which a bus must leave a call to be of any use. */
+    #deadlineAboard(pattern, call, bounds) {
+        return bounds === null
+            ? this.limit
+            : this.#deadline(bounds.patternBuses[pattern] <= this.busesLeft + 1 ? bounds.aboard[call] : NEVER);
     }
 
     #queuePatterns(firstReady, bounds) {
-        const { callPattern, poleCalls } = this.network;
-        const { queuedFrom, readyPoles } = this;
-        const { sign } = this.query.heading;
+        const { callPattern, callFlags } = this.network;
+        const { starts, items } = this.network.poleCalls;
+        const { queuedFrom, queuedTo, readyPoles } = this;
+        const { sign, enterFlag } = this.query.heading;
         this.queue.length = 0;
         for (let at = firstReady; at < readyPoles.length; at++) {
             const pole = readyPoles.items[at];
-            for (let entry = poleCalls.starts[pole]; entry < poleCalls.starts[pole + 1]; entry++) {
-                const call = poleCalls.items[entry];
+            const ready = this.ready[pole];
+            for (let entry = starts[pole], end = starts[pole + 1]; entry < end; entry++) {
+                const call = items[entry];
                 const pattern = callPattern[call];
-                const isNew = queuedFrom[pattern] === NONE;
-                const isSooner = isNew || Math.imul(sign, call - queuedFrom[pattern]) < 0;
-                if (isSooner && this.ready[pole] < this.#deadline(this.#minutesAboard(pattern, call, bounds))) {
+                if (ready >= this.#deadlineAboard(pattern, call, bounds) || !(callFlags[call] & enterFlag)) {
+                    continue;
+                }
+                if (queuedFrom[pattern] === NONE) {
+                    queuedFrom[pattern] = queuedTo[pattern] = call;
+                    this.queue.push(pattern);
+                } else if (Math.imul(sign, call - queuedFrom[pattern]) < 0) {
                     queuedFrom[pattern] = call;
-                    if (isNew) {
-                        this.queue.push(pattern);
+                } else if (Math.imul(sign, call - queuedTo[pattern]) > 0) {
+                    queuedTo[pattern] = call;
+                }
+            }
+        }
+    }
+
+    #scan(pattern, { sign, enterFlag, leaveFlag, leaveOffsets, continues }, bounds) {
+        const { network, cursor, arrived, ready, readyRound } = this;
+        const { callPole, callFlags } = network;
+        const from = this.queuedFrom[pattern];
+        const lastEntry = this.queuedTo[pattern];
+        const end = openingCall(network, pattern, -sign) + sign;
+        const lastRound = this.round - 1;
+        this.queuedFrom[pattern] = NONE;
+
+        cursor.seekBefore(pattern, from, ready[callPole[from]]);
+        const { trip: missedTrip, day: missedDay } = cursor;
+        const isCaught = cursor.advance(from, this.limit);
+        let { trip, day, profile } = cursor;
+        let base = isCaught ? cursor.base : NEVER;
+        let enterCall = from;
+        // From here on the cursor waits at the run that was just missed, in case a later pole can catch it.
+        cursor.moveTo(missedTrip, missedDay);
+
+        for (let call = from + sign; call !== end; call += sign) {
+            const pole = callPole[call];
+            const time = base + Math.imul(sign, leaveOffsets[profile + call]);
+            if (time < arrived[pole] && callFlags[call] & leaveFlag && this.#isWorthLeaving(pole, time)) {
+                this.#markArrived(
+                    pole,
+                    time,
+                    this.log.add(trip, day, enterCall, call, this.readyBy[callPole[enterCall]], false)
+                );
+            }
+            if (Math.imul(sign, call - lastEntry) > 0) {
+                if (time > this.#deadlineAboard(pattern, call, bounds)) {
+                    break;
+                }
+            } else if (readyRound[pole] === lastRound) {
+                for (; cursor.timeAt(call) >= ready[pole] && callFlags[call] & enterFlag; cursor.step(-1)) {
+                    if (cursor.isRunning) {
+                        ({ trip, day, base, profile } = cursor);
+                        enterCall = call;
                     }
                 }
             }
         }
-    }
-
-    #scan(pattern, { sign, enterFlag, leaveFlag, enterOffsets, leaveOffsets, continues }, bounds) {
-        const { network, cursor, arrived, ready, readyRound } = this;
-        const { callPole, callFlags } = network;
-        const from = this.queuedFrom[pattern];
-        const end = openingCall(network, pattern, -sign) + sign;
-        const lastRound = this.round - 1;
-        let [trip, day, base, profile, enterCall] = [NONE, 0, 0, 0, 0];
-        this.queuedFrom[pattern] = NONE;
-
-        for (let call = from; call !== end; call += sign) {
-            const pole = callPole[call];
-            if (trip !== NONE) {
-                const time = base + Math.imul(sign, leaveOffsets[profile + call]);
-                if (time < arrived[pole] && callFlags[call] & leaveFlag && this.#isWorthLeaving(pole, time)) {
-                    const before = this.readyBy[callPole[enterCall]];
-                    this.#markArrived(pole, time, this.log.add(trip, day, enterCall, call, before, false));
-                }
-            }
-            if (readyRound[pole] === lastRound && callFlags[call] & enterFlag) {
-                const current = trip === NONE ? NEVER : base + Math.imul(sign, enterOffsets[profile + call]);
-                // A run ahead of the current one can share its minute here, and still get there sooner.
-                const limit = Math.min(current + 1, this.#deadline(this.#minutesAboard(pattern, call, bounds)));
-                if (ready[pole] < limit && cursor.seek(pattern, call, ready[pole], limit)) {
-                    ({ trip, day, base } = cursor);
-                    profile = network.tripProfile[trip] - network.patternCallStarts[pattern];
-                    enterCall = call;
-                }
-            }
-        }
-        if (continues[pattern] === 1 || this.query.timing.hasChanges) {
+        if (continues[pattern] === 1 || this.query.timing.changedRunsOf(pattern).length > 0) {
             this.#scanExceptions(pattern, from, end);
         }
     }
@@ -216,12 +258,9 @@ export class Raptor {
                     this.#stayAboard(run, this.#rideToEnd(run, call, this.readyBy[pole], false));
                 }
             }
-            const limit = heading.continues[pattern] ? this.#deadline(this.#minutesAboard(pattern, call, bounds)) : 0;
-            for (
-                let more = cursor.seek(pattern, call, ready, limit);
-                more;
-                more = cursor.next(pattern, call, ready, limit)
-            ) {
+            const limit = heading.continues[pattern] ? this.#deadlineAboard(pattern, call, bounds) : 0;
+            cursor.seekBefore(pattern, call, ready);
+            while (cursor.advance(call, limit)) {
                 const { trip, day } = cursor;
                 if (heading.onwardTrips.has(trip) && !this.continuedRuns.has(runKey(trip, day))) {
                     this.#stayAboard(
@@ -274,22 +313,27 @@ export class Raptor {
         }
     }
 
-    #walk(firstArrived, { beforeBus }) {
-        const { walkStarts, walkPole, walkMeters, poleCell } = this.network;
-        const { arrivedPoles, ready, busesLeft } = this;
+    #walk(firstArrived) {
+        const { walkStarts, walkPole, walkMeters } = this.network;
+        const { arrivedPoles, ready } = this;
         const { maxTransferMeters } = this.query;
+        const transferMinutes = TRANSFER_MINUTES;
         for (let at = firstArrived; at < arrivedPoles.length; at++) {
             const from = arrivedPoles.items[at];
             const arrival = this.arrived[from];
             // The limit may have fallen since this arrival was noted.
-            const end =
-                this.#isWorthLeaving(from, arrival) && arrival + ROUTE.transferMinutes < this.limit
-                    ? walkStarts[from + 1]
-                    : 0;
-            for (let walk = walkStarts[from]; walk < end && walkMeters[walk] <= maxTransferMeters; walk++) {
+            if (arrival + ROUTE.transferMinutes >= this.limit || !this.#isWorthLeaving(from, arrival)) {
+                continue;
+            }
+            const farthest = Math.min(maxTransferMeters, (this.limit - arrival - 1) * WALK.metersPerMinute);
+            for (
+                let walk = walkStarts[from], end = walkStarts[from + 1];
+                walk < end && walkMeters[walk] <= farthest;
+                walk++
+            ) {
                 const pole = walkPole[walk];
-                const time = arrival + TRANSFER_MINUTES[walkMeters[walk]];
-                if (time < ready[pole] && time < this.#deadline(beforeBus[poleCell[pole] * SLOTS + busesLeft])) {
+                const time = arrival + transferMinutes[walkMeters[walk]];
+                if (time < ready[pole] && this.#isWorthEntering(pole, time)) {
                     this.#markReady(pole, time, this.arrivedBy[from]);
                 }
             }

@@ -5,55 +5,76 @@ import { Raptor } from './Raptor.js';
 import { NEVER } from './Transfers.js';
 
 // Searches run to their end without yielding, so all requests on a network can share one set of arrays.
-export const workspace = network => ({
-    bounds: new LowerBounds(network),
-    main: new Raptor(network),
-    mirror: new Raptor(network)
-});
+const sharedRaptors = network => ({ main: new Raptor(network), mirror: new Raptor(network) });
+const sharedBounds = network => new LowerBounds(network);
+
+/** Lower bounds cost about two searches, and win that back only where a search reaches more poles than this. */
+const ARRIVALS_WITHOUT_BOUNDS = 3000;
 
 const NO_BOUNDS = new Int16Array(SLOTS);
 const NO_DETOURS = new Int16Array(SLOTS).fill(NEVER);
 
 /** The searches of one request. Each starts at the end whose time is given: the destination when `arriveBy`. */
 export class Searches {
+    #bounds = null;
+
     constructor(network, { origin, destination, minute, arriveBy, timing, horizon = ROUTE.horizonMinutes }) {
-        const { bounds, main, mirror } = network.derive(workspace);
-        Object.assign(this, { main, mirror, minute, timing, horizon });
-        [this.heading, this.mirrorHeading] = (arriveBy ? [backwards, forwards] : [forwards, backwards]).map(each =>
-            network.derive(each)
-        );
-        [this.origin, this.target] = arriveBy
-            ? [destination.access, origin.access]
-            : [origin.access, destination.access];
-        this.bounds = bounds.measure(this.heading, this);
+        this.network = network;
+        this.main = network.derive(sharedRaptors).main;
+        this.mirror = network.derive(sharedRaptors).mirror;
+        this.minute = minute;
+        this.timing = timing;
+        this.horizon = horizon;
+        this.heading = network.derive(arriveBy ? backwards : forwards);
+        this.mirrorHeading = network.derive(arriveBy ? forwards : backwards);
+        this.origin = (arriveBy ? destination : origin).access;
+        this.target = (arriveBy ? origin : destination).access;
+    }
+
+    /** False when no buses join the two ends on any day. */
+    mayConnect() {
+        this.#bounds ??= this.network.derive(sharedBounds).measure(this.heading, this);
+        return this.#bounds.fromOrigin < NEVER;
     }
 
     /**
      * The soonest journeys that start `after` minutes or more from the asked time, one for each number of buses that
-     * gains `gainPerBus` minutes. `weigh` alters the ends' poles. Unless `exact`, long detours are not looked at.
+     * gains `gainPerBus` minutes. `weigh` alters the ends' poles. In a large search, long detours are passed over
+     * unless it is `exact`, and so are journeys that end long after the soonest.
      */
-    soonest({
-        after = 0,
-        weigh = end => end,
-        maxBuses = ROUTE.maxBuses,
-        maxTransferMeters = WALK.maxMeters,
-        gainPerBus = 0,
-        exact = false
-    }) {
-        return this.main.run({
-            heading: this.heading,
-            origin: weigh(this.origin),
-            target: weigh(this.target),
-            startMinute: this.minute + this.heading.sign * after,
-            limit: this.horizon - after,
-            maxBuses,
-            maxTransferMeters,
-            gainPerBus,
-            timing: this.timing,
-            bounds: this.bounds,
-            beyond: exact ? this.bounds.beyond : NO_DETOURS,
-            opposite: null
-        });
+    soonest(options) {
+        const {
+            after = 0,
+            weigh = end => end,
+            maxBuses = ROUTE.maxBuses,
+            maxTransferMeters = WALK.maxMeters,
+            gainPerBus = 0,
+            exact = false
+        } = options;
+        const bounds = this.#bounds;
+        const search = limit =>
+            this.main.run({
+                heading: this.heading,
+                origin: weigh(this.origin),
+                target: weigh(this.target),
+                startMinute: this.minute + this.heading.sign * after,
+                limit,
+                maxBuses,
+                maxTransferMeters,
+                gainPerBus,
+                timing: this.timing,
+                bounds,
+                beyond: bounds ? (exact ? bounds.beyond : NO_DETOURS) : NO_BOUNDS,
+                mostArrivals: bounds ? Infinity : ARRIVALS_WITHOUT_BOUNDS,
+                opposite: null
+            });
+        if (!bounds) {
+            return search(this.horizon - after) ?? (this.mayConnect() ? this.soonest(options) : []);
+        }
+        // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
+        const guess = options.likelyWithin ?? bounds.radius;
+        const found = guess < this.horizon - after ? search(guess) : [];
+        return found.length > 0 ? found : search(this.horizon - after);
     }
 
     /**
@@ -71,7 +92,8 @@ export class Searches {
             limit: minutes,
             maxBuses: buses,
             gainPerBus: 0,
-            beyond: NO_BOUNDS,
+            bounds: null,
+            mostArrivals: Infinity,
             opposite: this.main
         });
         return { rides: found.at(-1).rides, spare: minutes - found.at(-1).minutes };

@@ -4,6 +4,8 @@ import { ALIGHT, BOARD } from '../network/CallFlags.js';
 import { runKey } from '../network/Network.js';
 import { openingCall } from './Headings.js';
 
+const NO_RUNS = [];
+
 /** A live run in the router's terms: whole minutes that never go back, and no boarding where it is not possible. */
 function retime(network, live) {
     const changed = { trip: live.trip, day: live.day, live, arrivals: [], departures: [], flags: [], regained: 0 };
@@ -42,12 +44,12 @@ export class Timing {
     }
 
     changedRunsOf(pattern) {
-        return this.byPattern.get(pattern) ?? [];
+        return (this.hasChanges && this.byPattern.get(pattern)) || NO_RUNS;
     }
 
     /** The most by which a bus of this pattern, making up a delay, beats its timetable between two stops. */
     minutesRegained(pattern) {
-        return this.hasChanges ? Math.max(0, ...this.changedRunsOf(pattern).map(run => run.regained)) : 0;
+        return this.changedRunsOf(pattern).reduce((most, run) => Math.max(most, run.regained), 0);
     }
 
     departure(run, call) {

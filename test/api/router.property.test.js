@@ -4,7 +4,10 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
-import { isoAt, MINUTE_MS } from '../../functions/common/Time.js';
+import { isoAt, MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
+import { createEnd } from '../../functions/routing/Ends.js';
+import { Searches } from '../../functions/routing/Searches.js';
+import { Timing } from '../../functions/routing/Timing.js';
 import { searchExhaustively } from '../support/ExhaustiveSearch.js';
 import { SEED } from '../support/Fuzzing.js';
 import { randomTown } from '../support/RandomTown.js';
@@ -31,6 +34,28 @@ function assertRideable({ legs }, runs) {
             'a short transfer'
         );
     });
+}
+
+/** Networks this small never call for lower bounds, so the search is also run with them measured beforehand. */
+async function searchBothWays(api, { minute, arriveBy, ...ends }) {
+    const network = await api.currentNetwork();
+    const [origin, destination] = await Promise.all(
+        [ends.origin, ends.destination].map(([position]) => createEnd(network, { position }))
+    );
+    const timing = new Timing(network, (await api.liveFeeds.viewOf(network, network.lines)).freshRuns());
+    const searches = new Searches(network, {
+        origin,
+        destination,
+        minute: minuteAt(msAt('0:00')) + minute,
+        arriveBy,
+        timing
+    });
+    const best = () =>
+        searches
+            .soonest({ exact: true })
+            .slice(-1)
+            .map(found => [found.minutes, found.buses, searches.tighten(found).spare]);
+    return [best(), searches.mayConnect() ? best() : []];
 }
 
 const isWorse = (a, b) =>
@@ -67,6 +92,8 @@ test('on random networks the router agrees with exhaustive search, and every res
                     !routes.some(route => routes.some(other => isWorse(route, other))),
                     'a result is worse in every way'
                 );
+                const [plain, bounded] = await searchBothWays(api, question);
+                assert.deepEqual(bounded, plain);
                 transfersSeen.add(best?.transfers);
             }
         }),
