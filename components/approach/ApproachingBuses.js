@@ -9,15 +9,16 @@ import { busFilters } from '../../includes/timetable/BusFilters.js';
 import { busKey } from '../../includes/timetable/LiveBuses.js';
 import BusSheet from '../reminders/BusSheet.js';
 import { NextReminder } from '../reminders/ReminderChoices.js';
-import { RowsCard } from '../ui/Card.js';
 import { Chips } from '../ui/Choices.js';
 import Heading from '../ui/Heading.js';
+import { Column, Rule } from '../ui/Layout.js';
 import NothingHere from '../ui/NothingHere.js';
+import { LongList } from '../ui/Page.js';
 import Alerts from './Alerts.js';
 import BusRow from './BusRow.js';
 import FirstBusCard from './FirstBusCard.js';
 
-export default function ApproachingBuses({ stopId, answer }) {
+export default function ApproachingBuses({ stopId, answer, footer, onRefresh }) {
     const { stop, lines, alerts, directions, published } = answer;
     const { clock } = useServices();
     const isOffline = useIsOffline();
@@ -43,8 +44,8 @@ export default function ApproachingBuses({ stopId, answer }) {
                 ? 'approach.noBuses'
                 : 'timetable.unpublished';
 
-    return (
-        <>
+    const head = (
+        <Column gap="m">
             {(filters.length > 2 || filter !== filters[0]) && (
                 <Chips options={filters} value={filter.value} onChange={setFilterValue} />
             )}
@@ -56,20 +57,19 @@ export default function ApproachingBuses({ stopId, answer }) {
                 buses={buses.filter(bus => !isCalledOff(bus))}
                 onOpen={bus => setOpenKey(busKey(bus))}
             />
-            {others.length > 0 && (
-                <>
-                    <Heading size="body" title={t('approach.following')} />
-                    <RowsCard>
-                        {others.map(bus => (
-                            <BusRow
-                                key={bus.tripId + bus.scheduledTime + bus.direction}
-                                {...propsOf(bus)}
-                                isAmongLive={stop.hasRealtime}
-                            />
-                        ))}
-                    </RowsCard>
-                </>
-            )}
+            {others.length > 0 && <Heading size="body" title={t('approach.following')} />}
+        </Column>
+    );
+    return (
+        <>
+            <LongList
+                data={others}
+                renderItem={({ item }) => <BusRow {...propsOf(item)} isAmongLive={stop.hasRealtime} />}
+                ItemSeparatorComponent={Rule}
+                ListHeaderComponent={head}
+                ListFooterComponent={footer}
+                onRefresh={onRefresh}
+            />
             {openBus && (
                 <BusSheet {...propsOf(openBus)} stopId={stopId} stopName={stop.name} onClose={() => setOpenKey(null)} />
             )}

@@ -7,17 +7,16 @@ import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
-import { Row } from '../ui/Layout.js';
+import { Column, Gap, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page, { Still } from '../ui/Page.js';
 import ApproachingBuses from './ApproachingBuses.js';
 
 function StopApproach({ call, stopId, stopName, children }) {
     const navigation = useNavigation();
-    return (
-        <Scroller onRefresh={call.retry}>
-            {children}
-            <Loaded call={call}>{answer => <ApproachingBuses stopId={stopId} answer={answer} />}</Loaded>
+    const footer = (
+        <Column>
+            <Gap />
             {call.answer && (
                 <Label size="small" tone="muted" centred>
                     {t('approach.updated', { time: clockTime(call.fetchedAt) })}
@@ -37,7 +36,16 @@ function StopApproach({ call, stopId, stopName, children }) {
                     onPress={() => navigation.push('StopMap', { stopId, stopName })}
                 />
             </Row>
-        </Scroller>
+        </Column>
+    );
+    return (
+        <Still fills>
+            {children}
+            <Loaded call={call}>
+                {answer => <ApproachingBuses stopId={stopId} answer={answer} footer={footer} onRefresh={call.retry} />}
+            </Loaded>
+            {!call.answer && footer}
+        </Still>
     );
 }
 

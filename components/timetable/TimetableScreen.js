@@ -28,7 +28,7 @@ function ChosenLines({ lines, directions, onTurn, onChange }) {
             <Column fills>
                 <Row>
                     {isOne && <LineBadge line={line} />}
-                    <Label size="title" bold>
+                    <Label size={isOne ? 'title' : 'body'} bold>
                         {towardLabel(destinationsOf(lines, directions))}
                     </Label>
                 </Row>

@@ -18,11 +18,11 @@ export default function Page({ title, actions = [], fetchedAt, children }) {
     const navigation = useNavigation();
     const { key } = useRoute();
     const isFirst = useNavigationState(state => state.routes[0].key === key);
-    const side = { width: Math.max(1, actions.length) * TOUCH };
+    const sideWidth = Math.max(1, actions.length) * TOUCH;
     return (
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
             <View style={styles.bar}>
-                <View style={[side, styles.back]}>
+                <View style={[styles.back, { maxWidth: sideWidth }]}>
                     {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
                 </View>
                 <Label
@@ -37,7 +37,7 @@ export default function Page({ title, actions = [], fetchedAt, children }) {
                 >
                     {title}
                 </Label>
-                <View style={[side, styles.actions]}>
+                <View style={[styles.actions, { width: sideWidth }]}>
                     {actions.map(action => (
                         <IconButton key={action.icon} {...action} />
                     ))}
@@ -141,7 +141,8 @@ export function Panes({ detail, children }) {
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xs },
-    back: { flexShrink: 100, minWidth: TOUCH },
+    // It grows to balance the actions and centre the title, unless a long title needs the room.
+    back: { width: TOUCH, flexGrow: 1000 },
     title: { flexGrow: 1 },
     actions: { flexDirection: 'row' },
     column: { width: '100%', maxWidth: WIDTH.content, alignSelf: 'center', paddingHorizontal: SPACE.l, gap: SPACE.m },

@@ -40,8 +40,11 @@ const isBlank = cell => cell.trim() === '';
 
 function readHeader(row, required) {
     const names = row.cells.map(name => valueOf(name).toLowerCase());
+    if (names.some(name => name.includes('\r'))) {
+        throw new FeedError('lines must end in LF or CRLF, not in CR alone', row);
+    }
     const missing = required.filter(column => !names.includes(column));
-    if (missing.length > 0 || names.some(name => /[;\t\r]/.test(name))) {
+    if (missing.length > 0 || names.some(name => /[;\t]/.test(name))) {
         const lack = missing.length > 0 ? ` with ${missing.join(', ')}` : '';
         const found = JSON.stringify(names.join().slice(0, 60));
         throw new FeedError(`the first row must be one line of comma-separated column names${lack}, not ${found}`, row);

@@ -20,7 +20,7 @@ export function readSeconds(text) {
 /** A day from GTFS's `20260401`, or from the `2026-04-01` and `2026/4/1` that spreadsheets make of it. */
 export function readDay(text) {
     const plain = text.normalize('NFKC');
-    const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(plain) ?? /^(\d{4})[-/](\d\d?)[-/](\d\d?)$/.exec(plain);
+    const parts = /^(\d{4})(\d\d)(\d\d)(?:\.0)?$/.exec(plain) ?? /^(\d{4})[-/](\d\d?)[-/](\d\d?)$/.exec(plain);
     const date = parts
         ?.slice(1)
         .map(part => part.padStart(2, '0'))

@@ -23,7 +23,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     const app = express();
     // Google's front end adds the caller's address as the last forwarded one. Those before it are the caller's own word.
     app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
-    app.use(compression(), createGuards(guardParts));
+    app.use(compression({ threshold: '4kb', level: 1 }), createGuards(guardParts));
 
     for (const [call, answer] of Object.entries(NETWORK_CALLS)) {
         const [method, path] = call.split(' ');

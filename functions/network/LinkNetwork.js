@@ -4,7 +4,7 @@ import { concatenate, ownersOf, startsOf } from './Columns.js';
 import { groupStops } from './GroupStops.js';
 import { Interner } from './Interner.js';
 import { linkCells, linkWalks } from './LinkWalks.js';
-import { packTexts } from './TextColumn.js';
+import { packSearchKeys, packTexts } from './TextColumn.js';
 
 function linkStops(editions, texts, places) {
     const rowsByEdition = editions.map(({ schedule }, edition) =>
@@ -19,7 +19,7 @@ function linkStops(editions, texts, places) {
         poleNumbers: rowsByEdition.map(rows => rows.map(row => row.pole)),
         columns: {
             stopNames: packTexts(stops.map(stop => stop.name)),
-            stopKeys: packTexts(stops.map(stop => [stop.key, fold(stop.reading)])),
+            stopKeys: packSearchKeys(stops.map(stop => [stop.key, fold(stop.reading)])),
             stopLat: Float64Array.from(stops, stop => stop.lat),
             stopLon: Float64Array.from(stops, stop => stop.lon),
             municipalities: places?.municipalities ?? [],

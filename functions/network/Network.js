@@ -160,5 +160,5 @@ export class Network {
     }
 }
 
-/** One number for a run, to key maps by. */
-export const runKey = (trip, day) => trip * 65536 + day;
+/** One small integer for a run, to key maps by. It repeats after 512 days, which is farther than anything looks. */
+export const runKey = (trip, day) => trip * 512 + (day & 511);

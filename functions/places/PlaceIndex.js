@@ -6,7 +6,7 @@ import { digest } from '../network/Digest.js';
 import { searchByName } from '../network/NameSearch.js';
 import { toPath } from '../network/PackedPaths.js';
 import { PointIndex } from '../network/PointIndex.js';
-import { packTexts, textAt } from '../network/TextColumn.js';
+import { packSearchKeys, packTexts, textAt } from '../network/TextColumn.js';
 import { pack, unpack } from '../storage/Packing.js';
 import { foldPlaceName, municipalitySpellings, splitPrefecture, townReadings, withoutCounty } from './AddressText.js';
 import { CATEGORIES, kindOfCategory } from './Categories.js';
@@ -20,7 +20,7 @@ const RESULTS = 30;
  * `{name, aliases, category, lat, lon, municipality}` with its municipality's number.
  */
 export function packPlaceIndex({ municipalities, places }) {
-    const keys = packTexts(
+    const keys = packSearchKeys(
         places.map(place => unique([place.name, ...place.aliases].map(foldPlaceName)).filter(Boolean))
     );
     return pack({

@@ -249,16 +249,17 @@ export class Raptor {
                 continue;
             }
             const ready = this.ready[pole];
-            for (const run of waiting) {
-                if (
-                    timing.flags(run, call) & heading.enterFlag &&
-                    this.#timeOf(run, call, heading.enterFlag) >= ready
-                ) {
+            const limit = this.#deadlineAboard(pattern, call, bounds);
+            for (const run of ready < limit ? waiting : []) {
+                const time = this.#timeOf(run, call, heading.enterFlag);
+                if (time >= ready && time < limit && timing.flags(run, call) & heading.enterFlag) {
                     waiting.delete(run);
                     this.#stayAboard(run, this.#rideToEnd(run, call, this.readyBy[pole], false));
                 }
             }
-            const limit = heading.continues[pattern] ? this.#deadlineAboard(pattern, call, bounds) : 0;
+            if (!heading.continues[pattern]) {
+                continue;
+            }
             cursor.seekBefore(pattern, call, ready);
             while (cursor.advance(call, limit)) {
                 const { trip, day } = cursor;

@@ -11,6 +11,9 @@ const sharedBounds = network => new LowerBounds(network);
 /** Lower bounds cost about two searches, and win that back only where a search reaches more poles than this. */
 const ARRIVALS_WITHOUT_BOUNDS = 3000;
 
+/** Where buses are that dense, the following departures are first looked for without long walks between buses. */
+const CITY_TRANSFER_METERS = 400;
+
 const NO_BOUNDS = new Int16Array(SLOTS);
 const NO_DETOURS = new Int16Array(SLOTS).fill(NEVER);
 
@@ -52,7 +55,7 @@ export class Searches {
             exact = false
         } = options;
         const bounds = this.#bounds;
-        const search = limit =>
+        const search = (limit, farthest = maxTransferMeters) =>
             this.main.run({
                 heading: this.heading,
                 origin: weigh(this.origin),
@@ -60,7 +63,7 @@ export class Searches {
                 startMinute: this.minute + this.heading.sign * after,
                 limit,
                 maxBuses,
-                maxTransferMeters,
+                maxTransferMeters: Math.min(farthest, maxTransferMeters),
                 gainPerBus,
                 timing: this.timing,
                 bounds,
@@ -73,7 +76,8 @@ export class Searches {
         }
         // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
         const guess = options.likelyWithin ?? bounds.radius;
-        const found = guess < this.horizon - after ? search(guess) : [];
+        const found =
+            guess < this.horizon - after ? search(guess, exact ? maxTransferMeters : CITY_TRANSFER_METERS) : [];
         return found.length > 0 ? found : search(this.horizon - after);
     }
 

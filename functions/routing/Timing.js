@@ -36,7 +36,7 @@ export class Timing {
     }
 
     #changed(run) {
-        return this.hasChanges ? this.byRun.get(runKey(run.trip, run.day)) : undefined;
+        return run.live ? run : this.hasChanges ? this.byRun.get(runKey(run.trip, run.day)) : undefined;
     }
 
     isChanged(run) {

@@ -78,7 +78,11 @@ export class StreetGraph {
                 this.position(this.streetFrom[street]),
                 this.position(this.streetTo[street])
             );
-            if (this.partMeters[part] >= SMALLEST_NETWORK_METERS && foot.meters < (nearest?.meters ?? SNAP_METERS)) {
+            // The largest network in reach wins over a nearer one, such as the paths inside a terminal.
+            const advantage = nearest
+                ? this.partMeters[part] - this.partMeters[nearest.part] || nearest.meters - foot.meters
+                : 1;
+            if (foot.meters < SNAP_METERS && this.partMeters[part] >= SMALLEST_NETWORK_METERS && advantage > 0) {
                 nearest = { ...foot, street, part };
             }
         }

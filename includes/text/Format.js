@@ -58,12 +58,16 @@ export function fareLabel(highest, lowest) {
     return t('fare.yen', { yen: lowest < highest ? `${grouped(lowest)}〜${grouped(highest)}` : grouped(highest) });
 }
 
+const NAMES_NO_PLACE = /(循環|(?:環状|循環)線|コース|ルート|[回廻]り|まわり|方面|止まり|止)[)）]?$/;
+
 /** ○○ 行, except for a sign that names no place, such as 右回り. */
-export const boundFor = headsign =>
-    /(循環|[回廻]り|まわり|方面|止まり|止)[)）]?$/.test(headsign) ? headsign : t('bus.boundFor', { headsign });
+export const boundFor = headsign => (NAMES_NO_PLACE.test(headsign) ? headsign : t('bus.boundFor', { headsign }));
 
 /** Where a direction leads, by its commonest two destinations. */
 export function towardLabel(headsigns) {
+    if (headsigns.length === 1 && NAMES_NO_PLACE.test(headsigns[0])) {
+        return headsigns[0];
+    }
     const names = dotted(...headsigns.slice(0, 2).map(headsign => headsign.replace(/\s*方面$/, '')));
     return t('bus.toward', { name: headsigns.length > 2 ? t('timetable.andMore', { name: names }) : names });
 }

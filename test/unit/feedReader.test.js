@@ -74,6 +74,7 @@ const SAVED_AGAIN = {
             .replace('20260803', '2026/8/3')
             .replace('1200,1200', '1200,"¥1,200"')
     ),
+    'dates saved as decimals': eachText(text => text.replace(/2026\d{4}/g, '$&.0')),
     'unsorted stop times': { ...clean(), stop_times: clean().stop_times.toReversed() },
     'a folder, beside a Mac resource fork': {
         ...eachTable((name, rows) => [`データ/${name}.txt`, rows]),
@@ -107,6 +108,7 @@ const REFUSED = {
         { stops: toCsv(clean().stops).replace('B,B', 'B,"B') },
         /^stops\.txt:3: a quote is not closed/
     ],
+    'old Mac line ends': [{ stops: toCsv(clean().stops).replaceAll('\n', '\r') }, /^stops\.txt:1: .*CR alone/],
     'a missing file': [{ stop_times: [] }, /^stop_times\.txt: the file is missing/],
     'dates that could be read two ways': [
         { calendar_dates: [{ service_id: 'weekday', date: '03/08/2026', exception_type: 2 }] },

@@ -64,7 +64,12 @@ export async function readPoles(archive) {
             lon: stop.lon,
             zone: stop.zone,
             stationId: station.id,
-            name: splitPoleName(station.name.normalize('NFC')).name,
+            name: splitPoleName(
+                station.name
+                    .normalize('NFC')
+                    .replace(/\p{Cc}+/gu, ' ')
+                    .trim()
+            ).name,
             reading: splitPoleName(readingOf(station) || readingOf(stop)).name,
             label:
                 platformLabel(stop.platform) ||

@@ -36,9 +36,9 @@ export async function readServices(archive) {
     await archive.readIfPresent('calendar_dates.txt', ['service_id', 'date', 'exception_type'], row => {
         const day = readDay(row.get('date'));
         const type = readCode(row.get('exception_type'), 2);
-        if (Number.isNaN(day) || !type) {
+        if (Number.isNaN(day) || !type || !row.get('service_id')) {
             unreadable ??= { file: row.file, line: row.line };
-            archive.report.leaveOut('exception with an unreadable date or type', row, row.cells.join());
+            archive.report.leaveOut('exception with an unreadable service, date or type', row, row.cells.join());
         } else {
             readable++;
             serviceOf(row).exceptions.set(day, type === 1);
@@ -46,7 +46,10 @@ export async function readServices(archive) {
     });
     // Without any of its exceptions the feed would load, and show buses on the days that they do not run.
     if (unreadable && readable === 0) {
-        throw new FeedError('no row has a date like 20260401 and an exception_type of 1 or 2', unreadable);
+        throw new FeedError(
+            'no row has a service_id, a date like 20260401 and an exception_type of 1 or 2',
+            unreadable
+        );
     }
     return services;
 }
