@@ -3,8 +3,12 @@ import { sumOf } from '../functions/common/Lists.js';
 // For lines that name no colour. Each carries white text at 4.5:1 or better.
 const PALETTE = ['#28559B', '#B5441E', '#2E7048', '#6B4FA3', '#00707F', '#A8326E', '#8A5A00', '#4D6178'];
 
-export const lineColor = line =>
-    line.color ?? PALETTE[sumOf([...line.id], character => character.charCodeAt(0)) % PALETTE.length];
+const NAMED_COLORS = { 青: PALETTE[0], 赤: PALETTE[1], 緑: PALETTE[2], 紫: PALETTE[3], 黄: PALETTE[6] };
+
+export function lineColor(line) {
+    const named = NAMED_COLORS[/(.)(?:ルート|コース|バス)$/.exec(line.longName)?.[1]];
+    return line.color ?? named ?? PALETTE[sumOf([...line.id], character => character.charCodeAt(0)) % PALETTE.length];
+}
 
 /** Black or white, whichever stands out more on a colour. By WCAG's measure one of them always reaches 4.5:1. */
 export function inkOn(color) {

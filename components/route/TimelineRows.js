@@ -8,7 +8,7 @@ import { Column } from '../ui/Layout.js';
 
 // A timeline is stops and the stretches between them, in three columns: times, a rail, and words.
 
-const useTimeColumn = () => ({ width: 58 * Math.min(1.5, useWindowDimensions().fontScale) });
+const useTimeColumn = () => ({ minWidth: 58 * Math.min(1.5, useWindowDimensions().fontScale) });
 
 export function TimelineStop({ times, name, details = [], onMenu }) {
     const colors = useColors();

@@ -82,7 +82,7 @@ export const CELL_WIDTH = TOUCH + 2;
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH, paddingVertical: 1 },
     ruled: { borderTopWidth: 1 },
-    hour: { width: HOUR_WIDTH, flexShrink: 0, paddingLeft: SPACE.xs },
+    hour: { minWidth: HOUR_WIDTH, flexShrink: 0, paddingLeft: SPACE.xs },
     cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
     cell: {
         minWidth: CELL_WIDTH,

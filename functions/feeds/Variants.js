@@ -1,14 +1,30 @@
-import { ensure } from '../common/Lists.js';
+import { metersApart } from '../common/Geo.js';
+import { ensure, minBy } from '../common/Lists.js';
 import { DAY_MINUTES } from '../common/Time.js';
 import { ALIGHT, BOARD, DEPARTURE } from '../network/CallFlags.js';
 import { splitHeadsign } from './names/Headsigns.js';
 
+/** Some feeds sign a loop with each next stop, which tells a rider nothing. Its far end, then its last stop, do. */
+function signsOf(trip, calls) {
+    const namesNextStop = calls.length > 3 && calls.slice(1).every((call, at) => calls[at].headsign === call.pole.name);
+    if (!namesNextStop) {
+        return calls.map(call => call.headsign || trip.headsign);
+    }
+    const last = calls.at(-1).pole;
+    const farEnd = minBy(
+        calls.keys(),
+        at => -Math.min(metersApart(calls[0].pole, calls[at].pole), metersApart(last, calls[at].pole))
+    );
+    return calls.map((_, at) => (at < farEnd ? `${calls[farEnd].pole.name} 方面` : last.name));
+}
+
 function describeCalls(trip, calls) {
+    const signs = signsOf(trip, calls);
     const lastAlighting = calls.findLastIndex(call => call.flags & ALIGHT);
     return calls.map((call, at) => {
         const barred = (at === 0 ? ALIGHT : 0) | (at === calls.length - 1 ? BOARD : 0);
         const departs = call.flags & BOARD && at < lastAlighting ? DEPARTURE : 0;
-        const { headsign, via } = splitHeadsign(call.headsign || trip.headsign);
+        const { headsign, via } = splitHeadsign(signs[at]);
         return {
             pole: call.pole,
             flags: (call.flags & ~barred) | departs,

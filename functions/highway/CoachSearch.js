@@ -1,5 +1,5 @@
 import { timetableSpan } from '../common/Days.js';
-import { unique } from '../common/Lists.js';
+import { minBy, unique } from '../common/Lists.js';
 import { DAY_MINUTES, dayOfMinute, isoOfMinute } from '../common/Time.js';
 import { loadFares } from '../fares/RideFares.js';
 import { BOOK_TO_BOARD } from '../network/CallFlags.js';
@@ -26,7 +26,9 @@ function fareRange(fares) {
 function presentCoach(network, coach, { boardCalls, alightCalls }, fareOf) {
     const line = network.lineOfCall(coach.boardCall);
     const operator = network.operators[line.operator];
-    const arrival = network.arrivalMinute(coach, alightCalls.at(-1));
+    // A coach may go on to a lay-by at the edge of town, so it arrives at the area's busiest stop.
+    const mainCall = minBy(alightCalls.toReversed(), call => -network.callsAtStop(network.stopOfCall(call)).length);
+    const arrival = network.arrivalMinute(coach, mainCall);
     const faresBetween = (from, to) =>
         fareRange(from.flatMap(boardCall => to.map(alightCall => fareOf({ boardCall, alightCall }))));
     const presentCall = (call, minute, fare) => ({

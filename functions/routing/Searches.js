@@ -11,7 +11,7 @@ const sharedBounds = network => new LowerBounds(network);
 /** Lower bounds cost about two searches, and win that back only where a search reaches more poles than this. */
 const ARRIVALS_WITHOUT_BOUNDS = 3000;
 
-/** Where buses are that dense, the following departures are first looked for without long walks between buses. */
+/** Where buses are that dense, journeys are first looked for without long walks between buses. */
 const CITY_TRANSFER_METERS = 400;
 
 const NO_BOUNDS = new Int16Array(SLOTS);
@@ -76,9 +76,11 @@ export class Searches {
         }
         // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
         const guess = options.likelyWithin ?? bounds.radius;
-        const found =
-            guess < this.horizon - after ? search(guess, exact ? maxTransferMeters : CITY_TRANSFER_METERS) : [];
-        return found.length > 0 ? found : search(this.horizon - after);
+        const found = guess < this.horizon - after ? search(guess, CITY_TRANSFER_METERS) : [];
+        if (found.length === 0) {
+            return search(this.horizon - after);
+        }
+        return exact ? search(found.at(-1).minutes) : found;
     }
 
     /**

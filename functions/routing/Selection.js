@@ -16,6 +16,15 @@ const isAsGood = (a, b) =>
 /** A rider can set out on foot at any time, so walking beats every journey that walks as far. */
 const beats = (a, b) => isAsGood(a, b) || (a.rides.length === 0 && metersOf(a) <= metersOf(b));
 
+const lengthOf = journey => journey.arrival - journey.departure;
+
+/** Whether `b` only fills a gap in the timetable by going far round: more buses, and half as much time and money again. */
+const isRoundabout = (a, b) =>
+    a.rides.length > 0 &&
+    a.transfers < b.transfers &&
+    lengthOf(b) >= 1.5 * lengthOf(a) &&
+    priceOf(b) >= 1.5 * priceOf(a);
+
 /** The journeys that lead by `compare`. When all of several tie, none stands out. */
 function leaders(journeys, compare) {
     const [first] = journeys.toSorted(compare);
@@ -29,14 +38,14 @@ export function selectJourneys(journeys, arriveBy) {
     const byRank = (a, b) =>
         byTime(a, b) ||
         a.transfers - b.transfers ||
-        a.arrival - a.departure - (b.arrival - b.departure) ||
+        lengthOf(a) - lengthOf(b) ||
         byEase(a, b) ||
         byPrice(a, b) ||
         a.rides.length - b.rides.length;
 
-    const ranked = journeys
-        .toSorted(byRank)
-        .filter((journey, at) => at === 0 || Math.max(...journey.waits) <= ROUTE.maxWaitMinutes);
+    const isSensible = journey =>
+        Math.max(...journey.waits) <= ROUTE.maxWaitMinutes && !journeys.some(other => isRoundabout(other, journey));
+    const ranked = journeys.toSorted(byRank).filter((journey, at) => at === 0 || isSensible(journey));
     const worthwhile = ranked.filter((journey, at) => !ranked.slice(0, at).some(other => beats(other, journey)));
     const picks = [worthwhile[0], worthwhile.toSorted(byEase)[0], worthwhile.toSorted(byPrice)[0], ...worthwhile];
     const chosen = unique(picks).filter(Boolean).slice(0, ROUTE.results).sort(byRank);

@@ -152,6 +152,16 @@ test('a long wait is flagged, and one of over 3 hours is left to the best route'
     );
 });
 
+test('a gap between direct buses is not filled with a far and dear way round, unless that is the best', async t => {
+    const trips = ['R1: A 8:00, C 8:30', 'R1: A 12:00, C 12:30', 'R2: A 9:00, B 10:00', 'R3: B 10:10, C 11:00'];
+    const api = await startBackend(t, [tinyFeed(trips, fareTables('R1 400', 'R2 900', 'R3 900'))]);
+    assert.deepEqual(
+        (await api.plan('A', 'C', '7:00')).routes.map(route => hhmm(route.arriveAt)),
+        ['8:30', '12:30']
+    );
+    assert.match(await api.bestRoute('A', 'C', '8:30'), /11:00 C$/);
+});
+
 test('first and last bus span the timetable day, and earlier and later step one bus', async t => {
     const api = await startBackend(t, [
         tinyFeed(['5:30', '8:00', '9:00', '10:00', '24:40'].map(time => `R1: A ${time}, B ${time.replace(/0$/, '9')}`))

@@ -57,6 +57,14 @@ test('A-B-C-B-D has both times at B, in two directions, and C to B is a ride', a
     );
 });
 
+test('a loop that is signed with each next stop is shown by its far end, then by its last stop', async t => {
+    const feed = tinyFeed(['R1: A 8:00, B 8:05, D 8:10, C 8:15, A 8:20']);
+    feed.stop_times.forEach((row, at) => (row.stop_headsign = 'BDCA'[at]));
+    const api = await startBackend(t, [feed]);
+    const signAt = async stop => (await api.timetable(stop)).departures[0].headsign;
+    assert.deepEqual([await signAt('A'), await signAt('D')], ['D 方面', 'A']);
+});
+
 test('a call after which nobody may alight is no departure, and booking is marked', async t => {
     const api = await startBackend(t, [tinyFeed(['R1: A 8:00 book, B 8:05, C 8:10 up'])]);
     assert.deepEqual((await api.detail('B')).lines, []);

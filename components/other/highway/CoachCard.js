@@ -8,7 +8,7 @@ import Pill from '../../ui/Pill.js';
 
 export default function CoachCard({ ride, line, day, onPress }) {
     const fare = fareLabel(ride.fareYen, ride.lowestFareYen);
-    const ends = `${ride.boardings[0].name} → ${ride.alightings.at(-1).name}`;
+    const ends = `${ride.boardings[0].name} → ${ride.alightings.find(call => call.time === ride.arriveAt).name}`;
     const marks = [
         ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') },
         ride.needsBooking && { tone: 'late', label: t('bus.needsBooking') }
