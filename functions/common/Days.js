@@ -5,7 +5,7 @@ import { DAY_MINUTES, dayOfDate, dayOfMinute, minuteAt, weekdayOf } from './Time
 export const DAY_TYPES = ['weekday', 'saturday', 'holiday'];
 
 /** A timetable day runs from 04:00 to 03:59, so a 25:10 bus belongs to the evening before. */
-export const TIMETABLE_DAY_START = 4 * 60;
+const TIMETABLE_DAY_START = 4 * 60;
 
 export const timetableDayOfMinute = minute => dayOfMinute(minute - TIMETABLE_DAY_START);
 export const timetableDayAt = ms => timetableDayOfMinute(minuteAt(ms));

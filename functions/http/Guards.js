@@ -4,7 +4,7 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { Refusal } from './Refusals.js';
 
 /** Requests a minute. An address gets more, because a mobile carrier puts many riders behind one. */
-export const RATE_LIMITS = { perRider: 600, perAddress: 3000 };
+const RATE_LIMITS = { perRider: 600, perAddress: 3000 };
 
 const BODY_BYTES = 4096;
 

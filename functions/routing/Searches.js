@@ -43,7 +43,7 @@ export class Searches {
     /**
      * The soonest journeys that start `after` minutes or more from the asked time, one for each number of buses that
      * gains `gainPerBus` minutes. `weigh` alters the ends' poles. In a large search, long detours are passed over
-     * unless it is `exact`, and so are journeys that end long after the soonest.
+     * unless it is `exact`, and journeys with fewer buses unless `likelyWithin` is Infinity.
      */
     soonest(options) {
         const {

@@ -48,7 +48,7 @@ export function presentStop(network, stop) {
 }
 
 /** The ways in which these calls leave their Stop, busiest first, each with its commonest signs first. */
-export function presentDirections(network, calls) {
+function presentDirections(network, calls) {
     const { patternTripStarts, callPattern } = network;
     const perBus = calls.flatMap(call =>
         range(patternTripStarts[callPattern[call]], patternTripStarts[callPattern[call] + 1]).fill(call)

@@ -8,7 +8,7 @@ export const stopIndex = network => new PointIndex(network.stopLat, network.stop
 const nameDigests = network => new Array(network.stopLat.length).fill('');
 
 /** Stands for a Stop's folded name in ids, and is the id of the direction that leads to it. */
-export const nameDigestOf = (network, stop) =>
+const nameDigestOf = (network, stop) =>
     (network.derive(nameDigests)[stop] ||= digest(fieldsAt(network.stopKeys, stop)[0]));
 
 export const stopIdOf = (network, stop) => makeStopId(nameDigestOf(network, stop), network.stopPosition(stop));

@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000;
 const TOKEN_WAIT_MS = 3000;
 
 /** `code` is the backend's error code, or `offline`, `timeout`, `server` or `bad_answer`. */
-export class ApiError extends Error {
+class ApiError extends Error {
     constructor(code) {
         super(`The call failed: ${code}`);
         this.code = code;

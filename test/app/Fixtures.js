@@ -35,7 +35,7 @@ export const LINE = {
     ]
 };
 
-export const SIGN = {
+const SIGN = {
     direction: 'north',
     headsign: '県立病院',
     via: null,

@@ -13,7 +13,7 @@ const position = { lat: numeric(Latitude), lon: numeric(Longitude) };
 const optionalPosition = { lat: position.lat.optional(), lon: position.lon.optional() };
 const whichDay = { dayType: DayType.optional(), date: Day.optional() };
 
-export const SearchText = z.string().trim().min(1).max(SEARCH_TEXT_LENGTH);
+const SearchText = z.string().trim().min(1).max(SEARCH_TEXT_LENGTH);
 
 export const NearbyQuery = z.object(position);
 
