@@ -46,7 +46,7 @@ export class Raptor {
 
     /**
      * For each number of buses that ends sooner than fewer do, `{minutes, buses, rides}`. Null if the search grows
-     * past `mostArrivals`. Searches.js makes the `query`.
+     * past `mostPoles`. Searches.js makes the `query`.
      */
     run(query) {
         const { heading, origin, target, bounds } = query;
@@ -60,6 +60,10 @@ export class Raptor {
 
         for (let firstReady = 0; this.round < query.maxBuses && firstReady < this.readyPoles.length;) {
             const firstArrived = this.arrivedPoles.length;
+            if (Math.max(firstArrived, this.readyPoles.length) > query.mostPoles) {
+                found = null;
+                break;
+            }
             this.round++;
             this.busesLeft = query.maxBuses - this.round;
             this.bestRide = NO_RIDE;
@@ -68,10 +72,7 @@ export class Raptor {
             for (let at = 0; at < this.queue.length; at++) {
                 this.#scan(this.queue.items[at], heading, bounds);
             }
-            if (this.arrivedPoles.length > query.mostArrivals) {
-                found = null;
-                break;
-            }
+
             if (this.bestRide !== NO_RIDE) {
                 found.push({
                     minutes: this.limit,

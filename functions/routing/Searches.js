@@ -9,9 +9,9 @@ const sharedRaptors = network => ({ main: new Raptor(network), mirror: new Rapto
 const sharedBounds = network => new LowerBounds(network);
 
 /** Lower bounds cost about two searches, and win that back only where a search reaches more poles than this. */
-const ARRIVALS_WITHOUT_BOUNDS = 3000;
+const POLES_WITHOUT_BOUNDS = 3000;
 
-/** Where buses are that dense, journeys are first looked for without long walks between buses. */
+/** Where buses are that dense, all but the best journey are first looked for without long walks between buses. */
 const CITY_TRANSFER_METERS = 400;
 
 const NO_BOUNDS = new Int16Array(SLOTS);
@@ -68,7 +68,7 @@ export class Searches {
                 timing: this.timing,
                 bounds,
                 beyond: bounds ? (exact ? bounds.beyond : NO_DETOURS) : NO_BOUNDS,
-                mostArrivals: bounds ? Infinity : ARRIVALS_WITHOUT_BOUNDS,
+                mostPoles: bounds ? Infinity : POLES_WITHOUT_BOUNDS,
                 opposite: null
             });
         if (!bounds) {
@@ -76,11 +76,9 @@ export class Searches {
         }
         // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
         const guess = options.likelyWithin ?? bounds.radius;
-        const found = guess < this.horizon - after ? search(guess, CITY_TRANSFER_METERS) : [];
-        if (found.length === 0) {
-            return search(this.horizon - after);
-        }
-        return exact ? search(found.at(-1).minutes) : found;
+        const found =
+            guess < this.horizon - after ? search(guess, exact ? maxTransferMeters : CITY_TRANSFER_METERS) : [];
+        return found.length > 0 ? found : search(this.horizon - after);
     }
 
     /**
@@ -99,7 +97,7 @@ export class Searches {
             maxBuses: buses,
             gainPerBus: 0,
             bounds: null,
-            mostArrivals: Infinity,
+            mostPoles: Infinity,
             opposite: this.main
         });
         return { rides: found.at(-1).rides, spare: minutes - found.at(-1).minutes };
