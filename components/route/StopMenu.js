@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Platform } from 'react-native';
 
 import { towardLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -7,6 +8,9 @@ import { Sheet } from '../ui/Dialogs.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import { useLock } from '../ui/Lock.js';
+
+/** iOS will not present the upgrade prompt while this sheet is still closing. */
+const SHEET_CLOSING_MS = Platform.OS === 'ios' ? 400 : 0;
 
 /**
  * What a rider can do with a stop of a route. Where they board a `leg`, its timetable is that line's in that direction.
@@ -26,7 +30,7 @@ export default function StopMenu({ place, leg, line, onClose }) {
             isLocked={isPremium && isLocked}
             onPress={() => {
                 onClose();
-                action();
+                setTimeout(action, SHEET_CLOSING_MS);
             }}
         />
     );
