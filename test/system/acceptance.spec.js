@@ -74,16 +74,20 @@ test('6. Premium reorder', async ({ rider, page }) => {
     await rider.tab('My時刻表');
     await rider.tap('編集');
     const handle = rider.find('button', '川端を並べ替え');
-    await handle.hover();
-    const { x, y } = await handle.boundingBox();
-    await page.mouse.down();
-    await page.waitForTimeout(700);
-    for (let moved = 10; moved <= 100; moved += 10) {
-        await page.mouse.move(x + 24, y + 24 - moved);
-        await page.waitForTimeout(25);
-    }
-    await page.waitForTimeout(300);
-    await page.mouse.up();
+    // The list ignores a press until it has measured its rows, which a finger is never quick enough to notice.
+    await expect(async () => {
+        await handle.hover();
+        const { x, y } = await handle.boundingBox();
+        await page.mouse.down();
+        await page.waitForTimeout(700);
+        for (let moved = 10; moved <= 100; moved += 10) {
+            await page.mouse.move(x + 24, y + 24 - moved);
+            await page.waitForTimeout(25);
+        }
+        await page.waitForTimeout(300);
+        await page.mouse.up();
+        expect((await handle.boundingBox()).y).toBeLessThan(y - 40);
+    }).toPass({ timeout: 30_000 });
     await rider.back();
     await expect(cardsOf(rider)).toHaveText([/^川端/, /^みなと駅前/]);
     await rider.open({ rider: 'premium' });
