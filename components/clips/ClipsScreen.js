@@ -15,6 +15,8 @@ export default function ClipsScreen({ navigation }) {
         <Page title={t('tabs.clips')} actions={clips.length > 0 ? [edit] : []}>
             <Still fills>
                 <LongList
+                    // The list would move its views without reordering them, and a screen reader would keep the old order.
+                    key={clips.map(clip => clip.id).join()}
                     data={clips}
                     keyExtractor={clip => clip.id}
                     renderItem={card}
