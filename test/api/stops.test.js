@@ -114,6 +114,13 @@ test("a clip's ids survive a revision that renames every id, and an operator joi
     );
 });
 
+test('a seasonal line keeps its stops while its service has no days', async t => {
+    const feed = tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=sunday: C 8:00, D 8:10']);
+    feed.calendar.find(row => row.service_id === 'sunday').sunday = 0;
+    const { departures, lines } = await (await startBackend(t, [feed])).timetable('C');
+    assert.deepEqual([departures, lines[0].shortName], [[], 'R2']);
+});
+
 test('the recipe of stored ids does not change', async t => {
     const { stop, lines } = await (await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10'])])).detail('A');
     assert.deepEqual(

@@ -17,8 +17,6 @@ export async function readTrips(archive, { routes, services }) {
             archive.report.leaveOut('trip of an unknown route', row, row.get('route_id'));
         } else if (route && !service) {
             archive.report.leaveOut('trip of an unknown service', row, row.get('service_id'));
-        } else if (route && !service.weekdays && ![...service.exceptions.values()].includes(true)) {
-            archive.report.leaveOut('trip of a service that never runs', row, row.get('service_id'));
         } else if (route) {
             trips.set(id, {
                 id,
