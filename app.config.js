@@ -1,3 +1,5 @@
+import configPlugins from 'expo/config-plugins.js';
+
 const SETTINGS = [
     'API_URL',
     'FIREBASE_API_KEY',
@@ -5,6 +7,13 @@ const SETTINGS = [
     'GOOGLE_MAPS_ANDROID_KEY',
     'GOOGLE_MAPS_IOS_KEY'
 ];
+
+/** Reminders are local, but expo-notifications always asks for push, which a signing profile would then have to grant. */
+const withoutPush = config =>
+    configPlugins.withEntitlementsPlist(config, entitlements => {
+        delete entitlements.modResults['aps-environment'];
+        return entitlements;
+    });
 
 /** Adds this deployment's settings to app.json. A build without them would install and then reach nothing. */
 export default function withSettings({ config }) {
@@ -17,9 +26,9 @@ export default function withSettings({ config }) {
         throw new Error('API_URL must start with https://');
     }
     const maps = { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY };
-    return {
+    return withoutPush({
         ...config,
         plugins: [...config.plugins, ['react-native-maps', maps]],
         extra: { apiUrl: env.API_URL, firebase: { apiKey: env.FIREBASE_API_KEY, projectId: env.FIREBASE_PROJECT_ID } }
-    };
+    });
 }

@@ -14,6 +14,7 @@ import { PORTS } from './DevRun.js';
 const ROOT = join(import.meta.dirname, '../..');
 const readJson = (...path) => JSON.parse(readFileSync(join(...path)));
 const SETTING_NAMES = readFileSync(join(ROOT, '.env.example'), 'utf8').match(/^\w+(?==)/gm);
+const SETTINGS = Object.fromEntries(SETTING_NAMES.map(name => [name, `https://setting.example/${name}`]));
 
 const run = promisify(execFile);
 const node = (args, { env, cwd = ROOT } = {}) =>
@@ -33,15 +34,46 @@ test.afterEach(() => rmSync(scratch, { recursive: true }));
 
 test('the production entry exports for iOS and Android with no dev file in it', async () => {
     test.slow();
-    const env = Object.fromEntries(SETTING_NAMES.map(name => [name, 'https://setting.example']));
-    await node([EXPO_CLI, 'export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', scratch], { env });
+    await node([EXPO_CLI, 'export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', scratch], {
+        env: SETTINGS
+    });
     const maps = readdirSync(scratch, { recursive: true }).filter(file => file.endsWith('.map'));
     expect(maps.map(file => /android|ios/.exec(file)[0]).sort()).toEqual(['android', 'ios']);
     for (const map of maps) {
-        const own = readJson(scratch, map).sources.filter(source => !source.includes('node_modules'));
+        const { sources } = readJson(scratch, map);
+        // Only Firebase's React Native build keeps a sign-in, and it cannot find an app made by a second copy of the core.
+        expect(sources).toContain('/node_modules/@firebase/auth/dist/rn/index.js');
+        expect(sources.filter(source => source.includes('/@firebase/app/'))).toHaveLength(1);
+        const own = sources.filter(source => !source.includes('node_modules'));
         expect(own).toContain('/components/phone/GoogleMap.js');
         expect(own.filter(source => /^\/(dev|test|bench|scripts|functions(?!\/common))\//.test(source))).toEqual([]);
     }
+});
+
+test('the native projects get their map keys, and ask only for what the app uses', async () => {
+    const { stdout } = await node([EXPO_CLI, 'config', '--type', 'introspect', '--json'], { env: SETTINGS });
+    const { ios, android } = JSON.parse(stdout)._internal.modResults;
+    expect(ios.entitlements).toEqual({});
+    expect(ios.infoPlist).toMatchObject({ GMSApiKey: SETTINGS.GOOGLE_MAPS_IOS_KEY, CFBundleLocalizations: ['ja'] });
+    expect(Object.entries(ios.infoPlist).filter(([key]) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
+        ['NSLocationWhenInUseUsageDescription', expect.stringContaining('位置情報を使います')]
+    ]);
+
+    const {
+        application: [application],
+        'uses-permission': permissions
+    } = android.manifest.manifest;
+    const asked = permissions.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name']);
+    expect(asked.map(name => name.replace('android.permission.', '')).sort()).toEqual([
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        'INTERNET',
+        'SCHEDULE_EXACT_ALARM',
+        'VIBRATE'
+    ]);
+    expect(application['meta-data']).toContainEqual({
+        $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': SETTINGS.GOOGLE_MAPS_ANDROID_KEY }
+    });
 });
 
 test('a production build without its settings fails, naming them', async () => {
