@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
 import { t } from '../includes/text/Text.js';
 import Approach from './approach/ApproachScreen.js';
@@ -81,9 +82,25 @@ function TabStack({ route }) {
     );
 }
 
+const PRELOAD_GAP_MS = 300;
+
+/** Draws the other tabs one by one once the first is up, so that they open at once. They fetch nothing until then. */
+function PreloadedTabs({ navigation, children }) {
+    useEffect(() => {
+        const [, ...others] = Object.keys(TABS);
+        const timers = others.map((name, at) => setTimeout(() => navigation.preload(name), (at + 1) * PRELOAD_GAP_MS));
+        return () => timers.forEach(timer => clearTimeout(timer));
+    }, [navigation]);
+    return children;
+}
+
 export default function Navigator() {
     return (
-        <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tabs.Navigator
+            layout={props => <PreloadedTabs {...props} />}
+            tabBar={props => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
             {Object.entries(TABS).map(([name, { icon }]) => (
                 <Tabs.Screen key={name} name={name} component={TabStack} options={{ title: t(`tabs.${name}`), icon }} />
             ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, useColors, WIDTH } from '../includes/Theme.js';
@@ -5,39 +6,41 @@ import Icon from './ui/Icon.js';
 import Label from './ui/Label.js';
 import Tappable from './ui/Tappable.js';
 
+const Tab = memo(function Tab({ routeKey, name, title, icon, isCurrent, navigation }) {
+    const colors = useColors();
+    const tone = isCurrent ? 'primary' : 'muted';
+    function open() {
+        // The tab's own stack listens for this, and goes back to its top when the tab is already showing.
+        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+        if (!isCurrent) {
+            navigation.navigate(name);
+        }
+    }
+    return (
+        <Tappable role="tab" label={title} aria-selected={isCurrent} onPress={open} style={styles.tab}>
+            <View style={[styles.pad, isCurrent && { backgroundColor: colors.container }]}>
+                <Icon name={icon} size={24} tone={tone} />
+            </View>
+            <Label size="tiny" centred bold={isCurrent} tone={tone} maxFontSizeMultiplier={1.15}>
+                {title}
+            </Label>
+        </Tappable>
+    );
+});
+
 export default function TabBar({ state, descriptors, navigation, insets }) {
     const colors = useColors();
-
-    function tab(route, index) {
-        const { title, icon } = descriptors[route.key].options;
-        const isCurrent = index === state.index;
-        const tone = isCurrent ? 'primary' : 'muted';
-        function open() {
-            // The tab's own stack listens for this, and goes back to its top when the tab is already showing.
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!isCurrent) {
-                navigation.navigate(route.name);
-            }
-        }
-        return (
-            <Tappable
-                key={route.key}
-                role="tab"
-                label={title}
-                aria-selected={isCurrent}
-                onPress={open}
-                style={styles.tab}
-            >
-                <View style={[styles.pad, isCurrent && { backgroundColor: colors.container }]}>
-                    <Icon name={icon} size={24} tone={tone} />
-                </View>
-                <Label size="tiny" centred bold={isCurrent} tone={tone} maxFontSizeMultiplier={1.15}>
-                    {title}
-                </Label>
-            </Tappable>
-        );
-    }
-
+    const tab = ({ key, name }, index) => (
+        <Tab
+            key={key}
+            routeKey={key}
+            name={name}
+            title={descriptors[key].options.title}
+            icon={descriptors[key].options.icon}
+            isCurrent={index === state.index}
+            navigation={navigation}
+        />
+    );
     return (
         <View
             style={{

@@ -21,7 +21,7 @@ import { useRouteRequest } from './useRouteRequest.js';
 
 const MODES = ['departure', 'arrival', 'first', 'last'];
 
-export default function RouteSearchScreen({ navigation }) {
+function RouteForm({ onSearch }) {
     const { recentTrips, notices } = useServices();
     const recents = useStored('recentTrips');
     const today = useToday();
@@ -35,7 +35,7 @@ export default function RouteSearchScreen({ navigation }) {
         form.submit(async values => {
             const request = await toRequest(values);
             if (request) {
-                navigation.push('RouteResults', { request });
+                onSearch(request);
                 recentTrips.remember({ from: values.from, to: values.to });
             }
         })
@@ -48,59 +48,65 @@ export default function RouteSearchScreen({ navigation }) {
     }
 
     return (
-        <Page title={t('tabs.route')}>
-            <Scroller>
-                <EndsCard
-                    form={form}
-                    nameOf={placeName}
-                    onPick={(field, title) => openPicker('PlaceSearch', field, { title })}
+        <Scroller>
+            <EndsCard
+                form={form}
+                nameOf={placeName}
+                onPick={(field, title) => openPicker('PlaceSearch', field, { title })}
+            />
+            <Segments
+                options={MODES.map(value => ({ value, label: t(`route.modes.${value}`) }))}
+                value={mode}
+                onChange={value => form.set('mode', value)}
+            />
+            {mode === 'first' || mode === 'last' ? (
+                <DateField
+                    mode="date"
+                    canReset={false}
+                    valueMs={noonOf(day)}
+                    firstDay={today}
+                    title={dayLabel(day)}
+                    onChange={ms => form.set('timeMs', noonOf(calendarDayAt(ms)))}
                 />
-                <Segments
-                    options={MODES.map(value => ({ value, label: t(`route.modes.${value}`) }))}
-                    value={mode}
-                    onChange={value => form.set('mode', value)}
+            ) : (
+                <DateField
+                    mode="datetime"
+                    valueMs={timeMs}
+                    firstDay={today}
+                    title={timeMs ? dayAndTime(isoAt(timeMs)) : t('time.now')}
+                    onChange={ms => form.set('timeMs', ms)}
                 />
-                {mode === 'first' || mode === 'last' ? (
-                    <DateField
-                        mode="date"
-                        canReset={false}
-                        valueMs={noonOf(day)}
-                        firstDay={today}
-                        title={dayLabel(day)}
-                        onChange={ms => form.set('timeMs', noonOf(calendarDayAt(ms)))}
-                    />
-                ) : (
-                    <DateField
-                        mode="datetime"
-                        valueMs={timeMs}
-                        firstDay={today}
-                        title={timeMs ? dayAndTime(isoAt(timeMs)) : t('time.now')}
-                        onChange={ms => form.set('timeMs', ms)}
-                    />
-                )}
-                <Button kind="main" icon="magnify" label={t('route.search')} isBusy={isBusy} onPress={search} />
-                {recents.length > 0 && (
-                    <>
-                        <Heading size="body" title={t('route.recent')}>
-                            <Button
-                                kind="plain"
-                                label={t('common.clearHistory')}
-                                onPress={() => notices.saving(recentTrips.forget())}
+            )}
+            <Button kind="main" icon="magnify" label={t('route.search')} isBusy={isBusy} onPress={search} />
+            {recents.length > 0 && (
+                <>
+                    <Heading size="body" title={t('route.recent')}>
+                        <Button
+                            kind="plain"
+                            label={t('common.clearHistory')}
+                            onPress={() => notices.saving(recentTrips.forget())}
+                        />
+                    </Heading>
+                    <RowsCard>
+                        {recents.map((trip, at) => (
+                            <ListRow
+                                key={at}
+                                icon="history"
+                                title={tripTitle(trip.from, trip.to)}
+                                onPress={() => searchAgain(trip)}
                             />
-                        </Heading>
-                        <RowsCard>
-                            {recents.map((trip, at) => (
-                                <ListRow
-                                    key={at}
-                                    icon="history"
-                                    title={tripTitle(trip.from, trip.to)}
-                                    onPress={() => searchAgain(trip)}
-                                />
-                            ))}
-                        </RowsCard>
-                    </>
-                )}
-            </Scroller>
+                        ))}
+                    </RowsCard>
+                </>
+            )}
+        </Scroller>
+    );
+}
+
+export default function RouteSearchScreen({ navigation }) {
+    return (
+        <Page title={t('tabs.route')}>
+            <RouteForm onSearch={request => navigation.push('RouteResults', { request })} />
         </Page>
     );
 }

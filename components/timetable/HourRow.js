@@ -14,11 +14,17 @@ import Tappable from '../ui/Tappable.js';
 
 const hasBadge = bus => isLive(bus) || isCalledOff(bus);
 
-const Cell = memo(function Cell({ bus, line, tag, mark, isNext, hasGone, isTopped, onOpen }) {
+const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasGone, isTopped, onOpen }) {
     const colors = useColors();
     const [hour, minute] = [Math.floor(bus.minute / 60), bus.minute % 60];
     const status = hasBadge(bus) && whereStatus(bus);
     const tone = isNext ? 'onPrimary' : hasGone ? 'faded' : 'text';
+    const fill = tag && lineColor(line);
+    const figure = (
+        <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
+            {String(minute).padStart(2, '0')}
+        </Label>
+    );
     return (
         <Tappable
             label={spoken(
@@ -32,24 +38,20 @@ const Cell = memo(function Cell({ bus, line, tag, mark, isNext, hasGone, isToppe
             style={[styles.cell, isTopped && styles.topped, isNext && { backgroundColor: colors.primary }]}
         >
             {tag && (
-                <Label
-                    size="tiny"
-                    bold
-                    style={[styles.tag, { backgroundColor: lineColor(line), color: inkOn(lineColor(line)) }]}
-                >
+                <Label size="tiny" bold style={[styles.tag, { backgroundColor: fill, color: inkOn(fill) }]}>
                     {tag}
                 </Label>
             )}
-            <View style={styles.time}>
-                {mark !== '' && (
+            {mark === '' ? (
+                figure
+            ) : (
+                <View style={styles.time}>
                     <Label size="tiny" tone={tone}>
                         {mark}
                     </Label>
-                )}
-                <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
-                    {String(minute).padStart(2, '0')}
-                </Label>
-            </View>
+                    {figure}
+                </View>
+            )}
             {status && (
                 <Label size="tiny" bold tone={isNext ? tone : TONES[status.tone].ink}>
                     {status.label}
@@ -69,7 +71,7 @@ export default function HourRow({ hour, buses, opensHour, isRuled, cellOf }) {
             </Label>
             <View style={styles.cells}>
                 {buses.map((bus, at) => (
-                    <Cell key={at} bus={bus} isTopped={buses.some(hasBadge)} {...cellOf(bus)} />
+                    <MinuteCell key={at} bus={bus} isTopped={buses.some(hasBadge)} {...cellOf(bus)} />
                 ))}
             </View>
         </View>

@@ -31,7 +31,7 @@ function useDay({ stopId, directions }, weeks, day) {
     return { ...call, answer: { ...call.answer, departures } };
 }
 
-/** A day's timetable as this rider may see it: all its `departures`, the `shown` ones, and today's `coming` buses. */
+/** A day's timetable as this rider may see it: all its `departures`, the `shown` ones, or else what is `coming`. */
 export function useTimetableDay(timetable, weeks, day) {
     const { clock } = useServices();
     const today = useToday();
@@ -43,13 +43,14 @@ export function useTimetableDay(timetable, weeks, day) {
     const departures = withLive(call.answer?.departures ?? [], liveBuses);
     const isAhead = bus => (day === today ? isStillToCome(bus, clock.now()) : bus.minute >= nowMinute);
     const isInWindow = bus => isAhead(bus) && bus.minute <= nowMinute + timetableMinutes;
+    const shown = timetableMinutes === Infinity ? departures : departures.filter(isInWindow);
     return {
         call,
         departures,
-        shown: timetableMinutes === Infinity ? departures : departures.filter(isInWindow),
+        shown,
         next: day === today ? departures.find(bus => isAhead(bus) && !isCalledOff(bus)) : undefined,
         hasGone: bus => day === today && !isAhead(bus),
-        coming: day === today && comingBuses(weeks, timetable.directions, liveBuses, clock.now()),
+        coming: day === today && shown.length === 0 && comingBuses(weeks, timetable.directions, liveBuses, clock.now()),
         nowMinute
     };
 }

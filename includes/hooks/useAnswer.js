@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 
 import { LIVE } from '../../functions/common/Limits.js';
 import { isoAt, MINUTE_MS } from '../../functions/common/Time.js';
 import { isUsable } from '../OfflineCache.js';
 import { useServices } from '../Services.js';
+import { useWhileShown } from './useWhileShown.js';
 
 const SCHEDULE_STALE_MS = 30 * MINUTE_MS;
 
@@ -60,16 +60,13 @@ function present(query, nowMs) {
  */
 export function useAnswer(name, params, options) {
     const services = useServices();
-    const query = useQuery({ ...answerQuery(services, name, params, options), subscribed: useIsFocused() });
-    return present(query, services.clock.now());
+    const [query] = useWhileShown([answerQuery(services, name, params, options)]);
+    return present(useQuery(query), services.clock.now());
 }
 
 /** The same for several calls, each `[name, params, options]`. */
 export function useAnswers(calls) {
     const services = useServices();
-    const queries = useQueries({
-        queries: calls.map(call => answerQuery(services, ...call)),
-        subscribed: useIsFocused()
-    });
-    return queries.map(query => present(query, services.clock.now()));
+    const queries = useWhileShown(calls.map(call => answerQuery(services, ...call)));
+    return useQueries({ queries }).map(query => present(query, services.clock.now()));
 }

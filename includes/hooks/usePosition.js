@@ -1,25 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { LIVE } from '../../functions/common/Limits.js';
 import { useServices } from '../Services.js';
+import { useWhileShown } from './useWhileShown.js';
 
 const KEY = ['position'];
 
 /** The rider's position while the screen shows: `{status, position, ask}`. See phone/Location.js for the statuses. */
 export function usePosition() {
     const { locator, queries } = useServices();
-    const { data, refetch } = useQuery({
-        queryKey: KEY,
-        async queryFn() {
-            const last = queries.getQueryData(KEY);
-            const found = await locator.locate({ mayAsk: !last });
-            // One missed fix, as under a roof, should not blank the stops that are on screen.
-            return found.status === 'noFix' && last?.position && !last.isKept ? { ...last, isKept: true } : found;
-        },
-        refetchInterval: LIVE.refreshMs,
-        subscribed: useIsFocused()
-    });
+    async function queryFn() {
+        const last = queries.getQueryData(KEY);
+        const found = await locator.locate({ mayAsk: !last });
+        // One missed fix, as under a roof, should not blank the stops that are on screen.
+        return found.status === 'noFix' && last?.position && !last.isKept ? { ...last, isKept: true } : found;
+    }
+    const [query] = useWhileShown([{ queryKey: KEY, queryFn, refetchInterval: LIVE.refreshMs }]);
+    const { data, refetch } = useQuery(query);
     return {
         status: 'locating',
         ...data,

@@ -1,4 +1,4 @@
-import { groupBy, range, unique } from '../../functions/common/Lists.js';
+import { groupBy, range } from '../../functions/common/Lists.js';
 import { boundFor, dotted } from '../text/Format.js';
 import { t } from '../text/Text.js';
 
@@ -13,18 +13,21 @@ const signKey = bus => [bus.headsign, bus.via, bus.direction, bus.pole, bus.need
  * Buses that differ in direction or pole always differ in mark, and the legend then says how.
  */
 export function markDepartures(departures, directionName) {
-    const kinds = [...groupBy(departures, signKey)].sort(([, a], [, b]) => b.length - a.length);
-    const varies = field => unique(departures.map(bus => bus[field])).length > 1;
+    const kinds = [...groupBy(departures, signKey).values()].sort((a, b) => b.length - a.length);
+    const varies = field => kinds.some(([bus]) => bus[field] !== kinds[0][0][field]);
     const marks = new Map();
-    const legend = kinds.map(([key, [bus]], rank) => {
-        const isUsualEnd = bus.headsign === kinds[0][1][0].headsign;
+    const taken = new Set();
+    const legend = kinds.map((buses, rank) => {
+        const [bus] = buses;
+        const isUsualEnd = bus.headsign === kinds[0][0].headsign;
         const letters = [
             ...((isUsualEnd ? bus.via : bus.headsign) ?? '').replace(/[\s\d()（）]/g, ''),
             ...SPARE_MARKS,
             String(rank)
         ];
-        const mark = rank === 0 ? '' : letters.find(letter => ![...marks.values()].includes(letter));
-        marks.set(key, mark);
+        const mark = rank === 0 ? '' : letters.find(letter => !taken.has(letter));
+        taken.add(mark);
+        buses.forEach(each => marks.set(each, mark));
         const text = dotted(
             boundFor(bus.headsign),
             bus.via && t('bus.via', { via: bus.via }),
@@ -35,7 +38,7 @@ export function markDepartures(departures, directionName) {
         );
         return { mark, text };
     });
-    return { markOf: bus => marks.get(signKey(bus)), legend };
+    return { markOf: bus => marks.get(bus), legend };
 }
 
 /** What tells a line apart inside a cell: its number, or a circled digit if that is long or missing. */
