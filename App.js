@@ -18,7 +18,7 @@ import Navigator from './components/Navigator.js';
 import ReminderKeeper from './components/reminders/ReminderKeeper.js';
 import Notices from './components/ui/Notices.js';
 import Recovery from './components/ui/Recovery.js';
-import { createServices, ServicesContext, useStored } from './includes/Services.js';
+import { createServices, ServicesContext, useServices, useStored } from './includes/Services.js';
 import { FONT, THEMES } from './includes/Theme.js';
 
 SplashScreen.preventAutoHideAsync();
@@ -29,12 +29,16 @@ const FONTS = {
     ...MaterialCommunityIcons.font
 };
 
-function ThemedApp() {
+function Shell() {
+    const { setSystemTheme } = useServices();
     const [choice = 'system'] = useStored('theme');
     const systemScheme = useColorScheme();
     const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
     const { paper, navigation } = isDark ? THEMES.dark : THEMES.light;
     const backgroundColor = paper.colors.background;
+    useEffect(() => {
+        setSystemTheme(choice);
+    }, [setSystemTheme, choice]);
     useEffect(() => {
         setBackgroundColorAsync(backgroundColor);
         SplashScreen.hide();
@@ -58,7 +62,7 @@ function ThemedApp() {
 
 /**
  * `parts` is everything outside the app: `clock`, `apiUrl`, `session`, `billing` (null when nothing is on sale),
- * `locator`, `notifications`, `MapCanvas` and `DatePicker`.
+ * `locator`, `notifications`, `setSystemTheme`, `MapCanvas` and `DatePicker`.
  */
 export default function App({ parts }) {
     const [services] = useState(() => createServices(parts));
@@ -71,7 +75,7 @@ export default function App({ parts }) {
     return (
         <ServicesContext value={services}>
             <QueryClientProvider client={services.queries}>
-                <SafeAreaProvider>{isLoaded && (hasFonts || fontError) && <ThemedApp />}</SafeAreaProvider>
+                <SafeAreaProvider>{isLoaded && (hasFonts || fontError) && <Shell />}</SafeAreaProvider>
             </QueryClientProvider>
         </ServicesContext>
     );

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
+import { Appearance } from 'react-native';
 
 import { deviceLocator } from '../../includes/phone/Location.js';
 import { createDeviceNotifications } from '../../includes/phone/Notifications.js';
@@ -11,6 +12,8 @@ export const createPhoneParts = () => ({
     persistence: getReactNativePersistence(AsyncStorage),
     locator: deviceLocator,
     notifications: createDeviceNotifications(),
+    // The keyboard, the date dialogs and Android's navigation bar follow this, and not the app's colours.
+    setSystemTheme: choice => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
     MapCanvas: GoogleMap,
     DatePicker: SystemDatePicker
 });

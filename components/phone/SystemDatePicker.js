@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { DAY_MINUTES, minuteAt, msOfMinute } from '../../functions/common/Time.js';
@@ -30,8 +30,12 @@ function AndroidPicker({ mode, valueMs, onPick, onClose, ...range }) {
             mode: step,
             value,
             is24Hour: true,
+            positiveButton: { label: t('common.done') },
+            negativeButton: { label: t('common.cancel') },
             onValueChange,
-            onDismiss: onClose
+            onDismiss: onClose,
+            // Left open in name only, the picker could never be opened again.
+            onError: onClose
         });
     }
     const start = useEffectEvent(() => ask(mode === 'datetime' ? ['date', 'time'] : [mode], new Date(valueMs)));
@@ -58,6 +62,7 @@ function IosPicker({ mode, valueMs, onPick, onClose, ...range }) {
                 value={value}
                 display="spinner"
                 locale="ja-JP"
+                style={styles.wheels}
                 themeVariant={dark ? 'dark' : 'light'}
                 onValueChange={(_event, date) => setValue(date)}
             />
@@ -69,3 +74,8 @@ function IosPicker({ mode, valueMs, onPick, onClose, ...range }) {
 export default function SystemDatePicker(props) {
     return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
 }
+
+const styles = StyleSheet.create({
+    // The wheels keep their own width, which on a small iPhone is more than the dialog's padding leaves.
+    wheels: { alignSelf: 'center' }
+});

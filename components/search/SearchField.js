@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { SEARCH_TEXT_LENGTH } from '../../functions/common/Limits.js';
+import { MOST_TEXT_SCALE } from '../../includes/hooks/useTextScale.js';
 import { t } from '../../includes/text/Text.js';
 import { FONT, RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { IconButton } from '../ui/Buttons.js';
@@ -20,7 +21,7 @@ export default function SearchField({ hint, autoFocus = false, onSearch }) {
     const { value, onChange } = useController({ control, name: 'text' }).field;
     const [input, setInput] = useState(null);
     useEffect(() => {
-        const timer = setTimeout(onSearch, PAUSE_MS, value.trim());
+        const timer = setTimeout(onSearch, PAUSE_MS, value.trim().slice(0, SEARCH_TEXT_LENGTH));
         return () => clearTimeout(timer);
     }, [value, onSearch]);
 
@@ -29,7 +30,7 @@ export default function SearchField({ hint, autoFocus = false, onSearch }) {
         onChange('');
     }
 
-    // The text is never written back into the input, which would break off a kana conversion in progress.
+    // The input has no `value` and no `maxLength`. Either would break off a kana conversion in progress.
     return (
         <Row style={[styles.box, { backgroundColor: colors.variant }]}>
             <Icon name="magnify" tone="muted" />
@@ -43,7 +44,8 @@ export default function SearchField({ hint, autoFocus = false, onSearch }) {
                 autoFocus={autoFocus}
                 autoCapitalize="none"
                 enterKeyHint="search"
-                maxLength={SEARCH_TEXT_LENGTH}
+                disableFullscreenUI
+                maxFontSizeMultiplier={MOST_TEXT_SCALE}
                 onChangeText={onChange}
                 style={[styles.input, { color: colors.text }]}
             />

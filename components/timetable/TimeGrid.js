@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { dotted, lineName, lineWithId } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { SPACE, WIDTH } from '../../includes/Theme.js';
+import { SPACE, TOUCH, WIDTH } from '../../includes/Theme.js';
 import { hourRows, lineTags, markDepartures } from '../../includes/timetable/Grid.js';
 import { busKey } from '../../includes/timetable/LiveBuses.js';
 import BusSheet from '../reminders/BusSheet.js';
@@ -16,6 +17,9 @@ import { LongList } from '../ui/Page.js';
 import HourRow, { CELL_WIDTH, HOUR_WIDTH } from './HourRow.js';
 
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
+
+/** A row holds some thirty views, so fewer are drawn beyond the screen's edges than in other lists. */
+const DRAWN_AHEAD = 3 * TOUCH;
 
 function Legend({ legend, lines, tags }) {
     return (
@@ -44,7 +48,8 @@ function Legend({ legend, lines, tags }) {
 /** The timetable as on a bus stop: a row for each hour, opened at the present one. `notice` stands above the rows. */
 export default function TimeGrid({ timetable, lines, table, notice }) {
     const { departures, shown, next, hasGone, nowMinute } = table;
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const textScale = useTextScale();
     const [openKey, setOpenKey] = useState(null);
 
     const directionName = bus => lineWithId(lines, bus.lineId).directions.find(({ id }) => id === bus.direction).name;
@@ -57,7 +62,7 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
             1,
             Math.floor(
                 (Math.min(width, WIDTH.content) - FRAME_WIDTH - HOUR_WIDTH) /
-                    (CELL_WIDTH * Math.max(1, fontScale * 0.8))
+                    (CELL_WIDTH * Math.max(1, textScale * 0.8))
             )
         )
     );
@@ -76,6 +81,7 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
         <Card style={styles.card}>
             <LongList
                 data={rows}
+                drawDistance={DRAWN_AHEAD}
                 initialScrollIndex={presentRow > 2 ? presentRow : undefined}
                 renderItem={({ item, index }) => (
                     <HourRow {...item} isRuled={item.opensHour && index > 0} cellOf={cellOf} />

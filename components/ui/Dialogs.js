@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,7 @@ function Overlay({ title, isSheet, keepsInput, onClose, children }) {
                 style={[
                     styles.overlay,
                     isSheet && styles.low,
+                    keepsInput && Platform.OS === 'android' && styles.high,
                     { backgroundColor: colors.backdrop, paddingTop: insets.top + SPACE.xl }
                 ]}
             >
@@ -37,7 +38,11 @@ function Overlay({ title, isSheet, keepsInput, onClose, children }) {
                 <Surface
                     elevation={3}
                     mode="flat"
-                    style={[isSheet ? styles.sheet : styles.dialog, isSheet && { paddingBottom: insets.bottom }]}
+                    style={
+                        isSheet
+                            ? [styles.sheet, { paddingBottom: insets.bottom }]
+                            : [styles.dialog, { marginBottom: insets.bottom + SPACE.xl }]
+                    }
                 >
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                         <Row apart>
@@ -79,7 +84,9 @@ export function Dialog({
 const styles = StyleSheet.create({
     overlay: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     low: { justifyContent: 'flex-end' },
-    dialog: { width: '88%', maxWidth: 440, flexShrink: 1, marginBottom: SPACE.xl, borderRadius: RADIUS.card },
+    // Android reports the keyboard to the app's window and not to a dialog's own, so an input stays out of its reach.
+    high: { justifyContent: 'flex-start' },
+    dialog: { width: '88%', maxWidth: 440, flexShrink: 1, borderRadius: RADIUS.card },
     sheet: {
         width: '100%',
         maxWidth: 560,

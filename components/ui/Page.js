@@ -1,9 +1,11 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDeferredValue } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBusy } from '../../includes/hooks/useBusy.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE, TOUCH, useColors, WIDTH } from '../../includes/Theme.js';
 import { IconButton } from './Buttons.js';
@@ -13,14 +15,32 @@ import OfflinePill from './OfflinePill.js';
 
 export const useHasTwoPanes = () => useWindowDimensions().width >= WIDTH.twoPanes;
 
-/** A screen's frame: its title bar, with `actions` of `{icon, label, onPress}`, and the offline pill. */
+/** The part of the screen that no notch, status bar or keyboard covers. Edge to edge, Android resizes nothing itself. */
+function ClearArea({ children }) {
+    const { top, left, right } = useSafeAreaInsets();
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            enabled={useIsFocused()}
+            style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+        >
+            {children}
+        </KeyboardAvoidingView>
+    );
+}
+
+/**
+ * A screen's frame: its title bar, with `actions` of `{icon, label, onPress}`, and the offline pill. The frame is
+ * painted before the content is first drawn, so that a tap is answered and the screen slides in at once.
+ */
 export default function Page({ title, actions = [], fetchedAt, children }) {
     const navigation = useNavigation();
     const { key } = useRoute();
     const isFirst = useNavigationState(state => state.routes[0].key === key);
+    const isFramePainted = useDeferredValue(true, false);
     const sideWidth = Math.max(1, actions.length) * TOUCH;
     return (
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        <ClearArea>
             <View style={styles.bar}>
                 <View style={[styles.back, { maxWidth: sideWidth }]}>
                     {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
@@ -44,16 +64,12 @@ export default function Page({ title, actions = [], fetchedAt, children }) {
                 </View>
             </View>
             <OfflinePill fetchedAt={fetchedAt} />
-            {children}
-        </SafeAreaView>
+            {isFramePainted && children}
+        </ClearArea>
     );
 }
 
-const KEYBOARD = {
-    keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'on-drag',
-    automaticallyAdjustKeyboardInsets: true
-};
+const KEYBOARD = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' };
 
 function usePullToRefresh(onRefresh) {
     const colors = useColors();
@@ -94,10 +110,10 @@ const LEAST_FITTED_HEIGHT = 430;
 
 /** Controls around a list, fitted to the screen. Where large text or a low screen leaves no room, it all scrolls. */
 export function Fitted({ children }) {
-    const { fontScale } = useWindowDimensions();
+    const textScale = useTextScale();
     return (
         <ScrollView
-            contentContainerStyle={{ flexGrow: 1, minHeight: LEAST_FITTED_HEIGHT * fontScale }}
+            contentContainerStyle={{ flexGrow: 1, minHeight: LEAST_FITTED_HEIGHT * textScale }}
             alwaysBounceVertical={false}
             {...KEYBOARD}
         >

@@ -8,12 +8,11 @@ import { FONT } from '../../includes/Theme.js';
 
 /** The phone's date picker as the browser's own inputs, on Japan's clock. */
 export default function BrowserDatePicker({ mode, valueMs, firstDay, lastDay, onPick, onClose }) {
-    const { dark, colors } = useTheme();
+    const { colors } = useTheme();
     const [date, setDate] = useState(isoAt(valueMs).slice(0, 10));
     const [time, setTime] = useState(isoAt(valueMs).slice(11, 16));
     const pickedMs = Date.parse(`${date}T${time}:00+09:00`);
     const style = {
-        colorScheme: dark ? 'dark' : 'light',
         font: `18px ${FONT.regular}`,
         padding: 12,
         borderRadius: 12,

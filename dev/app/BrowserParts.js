@@ -20,6 +20,9 @@ function createBrowserNotifications(isAllowed) {
 export const createBrowserParts = ({ notifications }) => ({
     persistence: browserLocalPersistence,
     notifications: createBrowserNotifications(notifications !== 'denied'),
+    setSystemTheme(choice) {
+        document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
+    },
     MapCanvas: SketchMap,
     DatePicker: BrowserDatePicker
 });

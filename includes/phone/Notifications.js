@@ -3,7 +3,17 @@ import { Platform } from 'react-native';
 
 import { t } from '../text/Text.js';
 
-const CHANNEL_ID = 'departures';
+const DEPARTURES_CHANNEL = 'departures';
+
+/** False if the rider has turned the channel off, which leaves the app's own permission granted. */
+async function openChannel() {
+    const channel = await Notifications.setNotificationChannelAsync(DEPARTURES_CHANNEL, {
+        name: t('reminder.channel'),
+        importance: Notifications.AndroidImportance.HIGH,
+        enableVibrate: true
+    });
+    return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
 
 export function createDeviceNotifications() {
     Notifications.setNotificationHandler({
@@ -17,13 +27,8 @@ export function createDeviceNotifications() {
     return {
         async requestPermission() {
             // Android 13 shows its permission dialog only once a channel exists.
-            if (Platform.OS === 'android') {
-                await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-                    name: t('reminder.channel'),
-                    importance: Notifications.AndroidImportance.HIGH
-                });
-            }
-            return (await Notifications.requestPermissionsAsync()).granted;
+            const hasChannel = Platform.OS !== 'android' || (await openChannel());
+            return (await Notifications.requestPermissionsAsync()).granted && hasChannel;
         },
 
         /** Replaces any notification with the same id. */
@@ -34,7 +39,7 @@ export function createDeviceNotifications() {
                 trigger: {
                     type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
                     seconds: Math.max(1, Math.round(afterMs / 1000)),
-                    channelId: CHANNEL_ID
+                    channelId: DEPARTURES_CHANNEL
                 }
             }),
 

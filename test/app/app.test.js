@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { timeoutManager } from '@tanstack/react-query';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { focusManager, notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform, Text } from 'react-native';
 
 import App from '../../App.js';
 import Recovery from '../../components/ui/Recovery.js';
@@ -19,6 +19,7 @@ timeoutManager.setTimeoutProvider({
     setInterval,
     clearInterval
 });
+notifyManager.setNotifyFunction(notify => act(() => notify()));
 
 const NEARBY = { stops: [{ ...STOP, distanceMeters: 0, next: BUS, later: [] }], lines: [LINE] };
 const server = createServer((request, response) =>
@@ -27,21 +28,29 @@ const server = createServer((request, response) =>
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => server.close().closeAllConnections());
 
-async function launch() {
+const FOUND = { status: 'found', position: { lat: STOP.lat, lon: STOP.lon } };
+const openTab = name => fireEvent.press(screen.getByRole('tab', { name }));
+
+afterEach(() => jest.clearAllMocks());
+
+async function launch(parts) {
     const clock = clockAt('02 08:47');
-    const locator = { locate: async () => ({ status: 'found', position: { lat: STOP.lat, lon: STOP.lon } }) };
     render(
         <App
             parts={{
                 clock,
-                locator,
+                locator: { locate: async () => FOUND },
+                setSystemTheme() {},
                 apiUrl: `http://127.0.0.1:${server.address().port}`,
                 session: { getToken: async () => null },
-                billing: null
+                billing: null,
+                ...parts
             }}
         />
     );
     await screen.findByRole('button', { name: /^みなと駅前、.*県立病院 行、9:00発、あと13分、予定$/ });
+    // The last tab to be drawn ahead.
+    await screen.findByText('対応バス会社', { includeHiddenElements: true });
     return clock;
 }
 
@@ -54,14 +63,14 @@ test('the app opens on nearby stops without a sign-in, and every tab renders', a
         その他: '対応バス会社'
     };
     for (const [name, text] of Object.entries(landmarks)) {
-        fireEvent.press(screen.getByRole('tab', { name }));
+        openTab(name);
         expect(await screen.findByText(text)).toBeOnTheScreen();
     }
 });
 
 test('without billing, purchases are said to be unavailable and nothing is granted', async () => {
     await launch();
-    fireEvent.press(screen.getByRole('tab', { name: 'その他' }));
+    openTab('その他');
     fireEvent.press(await screen.findByRole('button', { name: 'プレミアム、無料プランを利用中' }));
     expect(await screen.findByText('現在、プレミアムの購入はご利用いただけません')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /購入する|無料体験/ })).toBeNull();
@@ -73,6 +82,55 @@ test("a countdown's tick redraws the countdown and not its card", async () => {
     clock.ms = at('02 08:48');
     expect(await screen.findByRole('button', { name: /あと12分/ })).toBeOnTheScreen();
     expect(badgeDrawn).not.toHaveBeenCalled();
+});
+
+test('a screen that is left is not redrawn, and fetches again only once it is back in front', async () => {
+    const locate = jest.fn(async () => FOUND);
+    await launch({ locator: { locate } });
+    const badgeDrawn = jest.spyOn(LineColors, 'lineColor');
+    jest.clearAllMocks();
+    openTab('その他');
+    await act(async () => [false, true].forEach(isActive => focusManager.setFocused(isActive)));
+    expect([badgeDrawn.mock.calls.length, locate.mock.calls.length]).toEqual([0, 0]);
+    openTab('接近情報');
+    await waitFor(() => expect(locate).toHaveBeenCalledTimes(1));
+});
+
+test('the back button leaves a screen, then a tab, and only then the app', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await launch();
+    const pressBack = () => act(async () => listen.mock.calls.some(([, handle]) => handle()));
+    openTab('時刻表');
+    fireEvent.press(screen.getByRole('button', { name: 'バス停名・よみがなで検索' }));
+    await screen.findByRole('searchbox');
+    expect(await pressBack()).toBe(true);
+    expect(screen.queryByRole('searchbox')).toBeNull();
+    expect(screen.getByRole('tab', { name: '時刻表' })).toBeSelected();
+    expect(await pressBack()).toBe(true);
+    expect(screen.getByRole('tab', { name: '接近情報' })).toBeSelected();
+    expect(await pressBack()).toBe(false);
+});
+
+test('the screen in front ends where the keyboard begins, and hidden ones stay as they are', async () => {
+    await launch();
+    const [front, hidden] = screen.UNSAFE_getAllByType(KeyboardAvoidingView).map(page => page.findByType('View'));
+    await act(async () => {
+        for (const page of [front, hidden]) {
+            page.props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: 760 } } });
+        }
+        const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+        DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500, height: 344 } });
+    });
+    expect(front).toHaveStyle({ paddingBottom: 260 });
+    expect(hidden).toHaveStyle({ paddingBottom: 0 });
+});
+
+test('a chosen theme is passed on to the system', async () => {
+    const setSystemTheme = jest.fn();
+    await launch({ setSystemTheme });
+    openTab('その他');
+    fireEvent.press(await screen.findByText('ダーク'));
+    await waitFor(() => expect(setSystemTheme.mock.calls).toEqual([['system'], ['dark']]));
 });
 
 test('a render error offers a way back', async () => {

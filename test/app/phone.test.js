@@ -1,10 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
+import MapView from 'react-native-maps';
 import { PaperProvider } from 'react-native-paper';
 
 import GoogleMap from '../../components/phone/GoogleMap.js';
+import { createPhoneParts } from '../../components/phone/PhoneParts.js';
 import SystemDatePicker from '../../components/phone/SystemDatePicker.js';
 import { routeContent } from '../../includes/MapContent.js';
 import { createDeviceNotifications } from '../../includes/phone/Notifications.js';
@@ -13,7 +15,10 @@ import { at, LINE } from './Fixtures.js';
 
 jest.mock('react-native-maps', () => ({
     __esModule: true,
-    default: 'MapView',
+    default: class MapView extends require('react').Component {
+        animateToRegion = jest.fn();
+        render = () => this.props.children;
+    },
     Marker: 'Marker',
     Polyline: 'Polyline',
     PROVIDER_GOOGLE: 'google'
@@ -34,8 +39,12 @@ jest.mock('expo-notifications', () => ({
     scheduleNotificationAsync: jest.fn()
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
+const themed = (element, scheme = 'light') => <PaperProvider theme={THEMES[scheme].paper}>{element}</PaperProvider>;
+
 async function show(element) {
-    render(<PaperProvider theme={THEMES.light.paper}>{element}</PaperProvider>);
+    render(themed(element));
     await act(async () => {});
 }
 
@@ -53,8 +62,8 @@ const ROUTE = {
         legOf(BOARD, ALIGHT, { type: 'bus', lineId: LINE.id })
     ]
 };
-const contentFor = showsWalks =>
-    routeContent(ROUTE, [LINE], { showsWalks, roadOf: () => undefined, walkColor: '#4C5565' });
+const contentFor = (showsWalks, road) =>
+    routeContent(ROUTE, [LINE], { showsWalks, roadOf: () => road, walkColor: '#4C5565' });
 
 test("the map draws a route's markers and paths on Google's tiles, all in view", async () => {
     await show(<GoogleMap {...contentFor(true)} />);
@@ -65,7 +74,7 @@ test("the map draws a route's markers and paths on Google's tiles, all in view",
     ]);
     expect(propsOf('Polyline')).toMatchObject([
         {
-            lineDashPattern: [8, 8],
+            lineDashPattern: Platform.OS === 'ios' ? [20, 14] : [8, 8],
             coordinates: [
                 { latitude: 34.6, longitude: 138 },
                 { latitude: 34.61, longitude: 138 }
@@ -73,7 +82,7 @@ test("the map draws a route's markers and paths on Google's tiles, all in view",
         },
         { lineDashPattern: undefined, strokeColor: LINE.color }
     ]);
-    const [{ provider, initialRegion }] = propsOf('MapView');
+    const [{ provider, initialRegion }] = propsOf(MapView);
     expect([provider, initialRegion.latitude.toFixed(2), initialRegion.latitudeDelta > 0.1]).toEqual([
         'google',
         '34.65',
@@ -86,20 +95,57 @@ test("a free rider's map has no walks", async () => {
     expect(propsOf('Polyline').map(path => path.strokeColor)).toEqual([LINE.color]);
 });
 
+test('the map widens to a road that arrives later, unless the rider has moved it', async () => {
+    const byWayOf = lat =>
+        themed(
+            <GoogleMap
+                {...contentFor(false, [
+                    [34.61, 138],
+                    [lat, 138],
+                    [34.7, 138]
+                ])}
+            />
+        );
+    await show(<GoogleMap {...contentFor(false)} />);
+    const { instance: map } = screen.UNSAFE_getByType(MapView);
+    const centre = () => map.animateToRegion.mock.lastCall[0].latitude;
+    act(() => map.props.onMapLoaded());
+    screen.rerender(byWayOf(34.82));
+    expect(centre()).toBeCloseTo(34.71);
+    act(() => map.props.onRegionChangeStart({}, { isGesture: true }));
+    screen.rerender(byWayOf(35.5));
+    expect(centre()).toBeCloseTo(34.71);
+});
+
+test("stops' markers are no longer tracked once the map has loaded, and a new theme makes a new map", async () => {
+    const tracked = () => propsOf('Marker').map(marker => marker.tracksViewChanges);
+    await show(<GoogleMap {...contentFor(false)} />);
+    const { instance: lightMap } = screen.UNSAFE_getByType(MapView);
+    act(() => lightMap.props.onMapLoaded());
+    expect(tracked()).toEqual([false, false, false]);
+    screen.rerender(themed(<GoogleMap {...contentFor(false)} />, 'dark'));
+    const { instance: darkMap } = screen.UNSAFE_getByType(MapView);
+    expect([darkMap === lightMap, darkMap.props.userInterfaceStyle, tracked()]).toEqual([
+        false,
+        'dark',
+        [true, true, true]
+    ]);
+});
+
 test("a date and a time are picked on Japan's clock: in two dialogs on Android, in one on iOS", async () => {
-    const onPick = jest.fn();
-    await show(<SystemDatePicker mode="datetime" valueMs={at('02 08:47')} onPick={onPick} onClose={() => {}} />);
+    const [onPick, onClose] = [jest.fn(), jest.fn()];
+    await show(<SystemDatePicker mode="datetime" valueMs={at('02 08:47')} onPick={onPick} onClose={onClose} />);
     if (Platform.OS === 'android') {
         const dialog = number => DateTimePickerAndroid.open.mock.calls[number][0];
         dialog(0).onValueChange({}, new Date(at('05 08:47')));
         expect([dialog(0), dialog(1)]).toMatchObject([
-            { mode: 'date', timeZoneName: 'Asia/Tokyo' },
+            { mode: 'date', timeZoneName: 'Asia/Tokyo', positiveButton: { label: '決定' }, onError: onClose },
             { mode: 'time', timeZoneName: 'Asia/Tokyo', value: new Date(at('05 08:47')) }
         ]);
         dialog(1).onValueChange({}, new Date(at('05 18:30:25')));
     } else {
         expect(propsOf(DateTimePicker)).toMatchObject([
-            { mode: 'datetime', timeZoneName: 'Asia/Tokyo', locale: 'ja-JP' }
+            { mode: 'datetime', timeZoneName: 'Asia/Tokyo', locale: 'ja-JP', style: { alignSelf: 'center' } }
         ]);
         act(() => propsOf(DateTimePicker)[0].onValueChange({}, new Date(at('05 18:30:25'))));
         fireEvent.press(screen.getByRole('button', { name: '決定' }));
@@ -109,13 +155,28 @@ test("a date and a time are picked on Japan's clock: in two dialogs on Android, 
 
 test('a notification goes to the channel that Android was given', async () => {
     const notifications = createDeviceNotifications();
-    await notifications.requestPermission();
+    expect(await notifications.requestPermission()).toBe(true);
     await notifications.schedule({ id: 'r', title: '', body: '', afterMs: 90_000 });
-    expect(Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(
-        Platform.OS === 'android' ? ['departures'] : []
+    expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+        Platform.OS === 'android' ? [['departures', { enableVibrate: true }]] : []
     );
     expect(Notifications.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
         identifier: 'r',
         trigger: { type: 'timeInterval', seconds: 90, channelId: 'departures' }
     });
+});
+
+test('on Android, a channel that the rider has turned off counts as a refusal', async () => {
+    Notifications.setNotificationChannelAsync.mockResolvedValueOnce({
+        importance: Notifications.AndroidImportance.NONE
+    });
+    expect(await createDeviceNotifications().requestPermission()).toBe(Platform.OS !== 'android');
+});
+
+test("the system's own views take the chosen theme, and can go back to the phone's", () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+    const { setSystemTheme } = createPhoneParts();
+    setSystemTheme('dark');
+    setSystemTheme('system');
+    expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
