@@ -17,6 +17,13 @@ function createBrowserNotifications(isAllowed) {
     return { requestPermission: async () => isAllowed, schedule, cancel };
 }
 
+/** A phone detaches the tabs that are not in front. A browser only stacks them behind, where the Tab key finds them. */
+export function hideTabsBehind() {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync('[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }');
+    document.adoptedStyleSheets.push(sheet);
+}
+
 export const createBrowserParts = ({ notifications }) => ({
     persistence: browserLocalPersistence,
     notifications: createBrowserNotifications(notifications !== 'denied'),

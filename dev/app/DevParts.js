@@ -5,10 +5,13 @@ import { Platform } from 'react-native';
 
 import { deviceLocator } from '../../includes/phone/Location.js';
 import { openAuth, startSession } from '../../includes/SignIn.js';
-import { createBrowserParts } from './BrowserParts.js';
+import { createBrowserParts, hideTabsBehind } from './BrowserParts.js';
 import { LocalBilling } from './LocalBilling.js';
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) {
+    hideTabsBehind();
+}
 
 // Required only on a phone, because react-native-maps fails on import in a browser.
 const createPlatformParts = choices =>
