@@ -82,13 +82,16 @@ function TabStack({ route }) {
     );
 }
 
+const PRELOAD_AFTER_MS = 1000;
 const PRELOAD_GAP_MS = 300;
 
 /** Draws the other tabs one by one once the first is up, so that they open at once. They fetch nothing until then. */
 function PreloadedTabs({ navigation, children }) {
     useEffect(() => {
         const [, ...others] = Object.keys(TABS);
-        const timers = others.map((name, at) => setTimeout(() => navigation.preload(name), (at + 1) * PRELOAD_GAP_MS));
+        const timers = others.map((name, at) =>
+            setTimeout(() => navigation.preload(name), PRELOAD_AFTER_MS + at * PRELOAD_GAP_MS)
+        );
         return () => timers.forEach(timer => clearTimeout(timer));
     }, [navigation]);
     return children;

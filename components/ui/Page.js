@@ -29,15 +29,13 @@ function ClearArea({ children }) {
     );
 }
 
-/**
- * A screen's frame: its title bar, with `actions` of `{icon, label, onPress}`, and the offline pill. The frame is
- * painted before the content is first drawn, so that a tap is answered and the screen slides in at once.
- */
+/** A screen's frame: its title bar, with `actions` of `{icon, label, onPress}`, and the offline pill. */
 export default function Page({ title, actions = [], fetchedAt, children }) {
     const navigation = useNavigation();
     const { key } = useRoute();
     const isFirst = useNavigationState(state => state.routes[0].key === key);
-    const isFramePainted = useDeferredValue(true, false);
+    // A pushed screen starts to slide in before its content is drawn, and a tab drawn ahead holds nothing up.
+    const hasContent = useDeferredValue(true, isFirst && navigation.isFocused());
     const sideWidth = Math.max(1, actions.length) * TOUCH;
     return (
         <ClearArea>
@@ -64,7 +62,7 @@ export default function Page({ title, actions = [], fetchedAt, children }) {
                 </View>
             </View>
             <OfflinePill fetchedAt={fetchedAt} />
-            {isFramePainted && children}
+            {hasContent && children}
         </ClearArea>
     );
 }
