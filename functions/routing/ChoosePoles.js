@@ -1,36 +1,41 @@
 import { WALK, walkMinutes } from '../common/Limits.js';
+import { minBy, sumOf } from '../common/Lists.js';
 import { ALIGHT, BOARD } from '../network/CallFlags.js';
-import { TRANSFER_MINUTES, transferWalk } from './Transfers.js';
+import { TRANSFER_MINUTES, walksBetween } from './Transfers.js';
 
 /** A minute on foot must save more than this many, so a rider boards at the near stop and does not chase the bus. */
 const WALK_RELUCTANCE = 5;
 const costOfWalk = meters => (meters * WALK_RELUCTANCE) / WALK.metersPerMinute;
 
-const poleMarks = network => new Uint8Array(network.poleStop.length);
+const NO_CALL = -1;
+const callsByPole = network => new Int32Array(network.poleStop.length).fill(NO_CALL);
 
 /** The cheapest way onto each call of `ride`, from the ways off the ride before. */
 function changeOnto(network, timing, alightings, ride, longestWalk) {
     const { callPole, walkStarts, walkPole, walkMeters } = network;
     const calls = network.callsOf(network.tripPattern[ride.trip]);
-    const isOnRide = network.derive(poleMarks);
-    const boardings = new Map();
-    calls.forEach(call => (isOnRide[callPole[call]] = 1));
+    const lastCallAt = network.derive(callsByPole);
+    // A loop passes a pole more than once, so each call leads to the one before it at its pole.
+    const earlierCalls = calls.map(call => {
+        const earlier = lastCallAt[callPole[call]];
+        lastCallAt[callPole[call]] = call;
+        return earlier;
+    });
+    const boardings = calls.map(() => null);
     for (const before of alightings) {
         const from = callPole[before.call];
         for (let walk = walkStarts[from]; walk < walkStarts[from + 1] && walkMeters[walk] <= longestWalk; walk++) {
-            const [pole, meters] = [walkPole[walk], walkMeters[walk]];
-            const cost = before.cost + costOfWalk(meters);
-            for (const call of isOnRide[pole] ? calls : []) {
-                const isInTime =
-                    callPole[call] === pole && before.minute + TRANSFER_MINUTES[meters] <= timing.departure(ride, call);
-                if (isInTime && !(boardings.get(call)?.cost <= cost)) {
-                    boardings.set(call, { call, cost, before });
+            for (let call = lastCallAt[walkPole[walk]]; call !== NO_CALL; call = earlierCalls[call - calls[0]]) {
+                const cost = before.cost + costOfWalk(walkMeters[walk]);
+                const isCheaper = !(boardings[call - calls[0]]?.cost <= cost);
+                if (isCheaper && before.minute + TRANSFER_MINUTES[walkMeters[walk]] <= timing.departure(ride, call)) {
+                    boardings[call - calls[0]] = { call, cost, before };
                 }
             }
         }
     }
-    calls.forEach(call => (isOnRide[callPole[call]] = 0));
-    return call => boardings.get(call);
+    calls.forEach(call => (lastCallAt[callPole[call]] = NO_CALL));
+    return call => boardings[call - calls[0]];
 }
 
 /** Each way off a ride, after the cheapest way onto it. A rider who stays aboard has only its last call. */
@@ -50,11 +55,17 @@ function waysOff(network, timing, ride, boardingAt, staysAboard) {
     return alightings;
 }
 
+/** How much farther from an end a ride's `call` is than the nearest of all that its bus makes. */
+function needlessMeters(network, { walks }, ride, call) {
+    const metersTo = each => walks.get(network.callPole[each])?.meters ?? Infinity;
+    return metersTo(call) - metersTo(minBy(network.callsOf(network.tripPattern[ride.trip]), metersTo));
+}
+
 /**
  * Keeps a journey's buses and picks where to get on and off them, for the least walking that is worth its time.
- * The journey stays between the minutes `earliest` and `latest`.
+ * The journey stays between the minutes `earliest` and `latest`. Its rides gain a `departure` and an `arrival`.
  */
-export function choosePoles(network, rides, { origin, destination, timing, earliest, latest }) {
+export function choosePoles(network, rides, { origin, destination, timing }, { earliest, latest }) {
     const { callPole } = network;
 
     function fromOrigin(call) {
@@ -63,16 +74,12 @@ export function choosePoles(network, rides, { origin, destination, timing, earli
         return leaves >= earliest && { call, cost: costOfWalk(walk.meters) - (leaves - earliest), before: null };
     }
 
-    // No change of bus is worth a longer walk than all those that the journey has now.
-    const longestWalk = rides.reduce(
-        (sum, ride, at) =>
-            sum +
-            (at === 0 || ride.stayAboard
-                ? 0
-                : transferWalk(network, callPole[rides[at - 1].alightCall], callPole[ride.boardCall]).meters),
-        origin.walks.get(callPole[rides[0].boardCall]).meters +
-            destination.walks.get(callPole[rides.at(-1).alightCall]).meters
-    );
+    // No change of bus is worth a longer walk than all that the journey could be spared.
+    const longestWalk =
+        rides.length > 1 &&
+        sumOf(walksBetween(network, rides), walk => walk.meters) +
+            needlessMeters(network, origin, rides[0], rides[0].boardCall) +
+            needlessMeters(network, destination, rides.at(-1), rides.at(-1).alightCall);
 
     let alightings = [];
     rides.forEach((ride, at) => {
@@ -87,7 +94,7 @@ export function choosePoles(network, rides, { origin, destination, timing, earli
         alightings = waysOff(network, timing, ride, boardingAt, rides[at + 1]?.stayAboard);
     });
 
-    let best = { cost: Infinity };
+    let best = { cost: Infinity, alighting: null };
     for (const alighting of alightings) {
         const walk = destination.walks.get(callPole[alighting.call]);
         const arrives = walk && alighting.minute + walkMinutes(walk.meters);
@@ -99,7 +106,16 @@ export function choosePoles(network, rides, { origin, destination, timing, earli
 
     const chosen = [];
     for (let { alighting } = best; alighting; alighting = alighting.boarding.before) {
-        chosen.unshift({ ...alighting.ride, boardCall: alighting.boarding.call, alightCall: alighting.call });
+        const { ride, boarding } = alighting;
+        chosen.unshift({
+            trip: ride.trip,
+            day: ride.day,
+            boardCall: boarding.call,
+            alightCall: alighting.call,
+            stayAboard: ride.stayAboard,
+            departure: timing.departure(ride, boarding.call),
+            arrival: alighting.minute
+        });
     }
     return chosen;
 }

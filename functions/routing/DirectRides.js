@@ -1,5 +1,4 @@
 import { ALIGHT, BOARD } from '../network/CallFlags.js';
-import { RunCursor } from './RunCursor.js';
 
 const MOST_LINES = 8;
 
@@ -21,9 +20,9 @@ function nearestCalls({ poleCalls, callPattern, callFlags }, { poles, minutes },
  * The next bus of each line that joins the two ends by itself. The router keeps only what is sooner, so this is
  * where a slower bus that is cheaper, or that stops nearer, comes from.
  */
-export function directRides(network, { heading, origin, target, minute, timing, horizon }) {
+export function directRides(network, { heading, origin, target, minute, timing, runs, horizon }) {
     const { sign, enterFlag, leaveFlag } = heading;
-    const cursor = new RunCursor(network).aim({ heading, startMinute: minute, timing });
+    const clock = { heading, startMinute: minute };
     const leavings = nearestCalls(network, target, leaveFlag);
     const byLine = new Map();
     for (const [pattern, enter] of nearestCalls(network, origin, enterFlag)) {
@@ -33,8 +32,12 @@ export function directRides(network, { heading, origin, target, minute, timing, 
         }
         const [boardCall, alightCall] = sign > 0 ? [enter.call, leave.call] : [leave.call, enter.call];
         const timeOf = (flag, run, call) => sign * (timing.minuteFor(flag, run, call) - minute);
-        cursor.seekBefore(pattern, enter.call, enter.minutes);
-        const scheduled = cursor.advance(enter.call, horizon) ? [cursor] : [];
+        let place = runs.firstFrom(pattern, enter.call, enter.minutes, clock);
+        const isDue = () => runs.timeAt(place, enter.call, clock) < horizon;
+        while (isDue() && timing.isChanged(runs.runAt(place))) {
+            place += sign;
+        }
+        const scheduled = isDue() ? [runs.runAt(place)] : [];
         for (const run of [...scheduled, ...timing.changedRunsOf(pattern)]) {
             const end = timeOf(leaveFlag, run, leave.call) + leave.minutes;
             const isServed = timing.flags(run, boardCall) & BOARD && timing.flags(run, alightCall) & ALIGHT;

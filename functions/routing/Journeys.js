@@ -1,18 +1,16 @@
-import { ROUTE, WALK, walkMinutes } from '../common/Limits.js';
+import { ROUTE, walkMinutes } from '../common/Limits.js';
 import { sumOf, uniqueBy } from '../common/Lists.js';
 import { choosePoles } from './ChoosePoles.js';
 import { directRides } from './DirectRides.js';
 import { nearestOnly, unhurried, walkBetween } from './Ends.js';
 import { Searches } from './Searches.js';
-import { transferWalk } from './Transfers.js';
+import { walksBetween } from './Transfers.js';
 
 /** After the best journey, one more bus has to save this many minutes to be offered. */
 const GAIN_PER_BUS = 10;
 
-/** How much longer than the one before, waiting included, the next journey is expected to take in a town. */
-const LIKELY_EXTRA_MINUTES = 20;
-
-const NO_WALK = { meters: 0, followsStreets: false };
+/** How much longer than the one before, waiting included, the next journey is expected to take in a city. */
+const LIKELY_EXTRA_MINUTES = 8;
 
 /** `walks[i]` comes before `rides[i]`, and the last walk ends the journey. */
 function summarise(rides, walks, departure, arrival) {
@@ -31,23 +29,14 @@ function summarise(rides, walks, departure, arrival) {
     };
 }
 
-function journeyOf(network, buses, frame) {
-    const { origin, destination, timing } = frame;
+function journeyOf(network, buses, request, within) {
+    const { origin, destination, minute, arriveBy } = request;
     const { callPole } = network;
-    const rides = choosePoles(network, buses, frame).map(ride => ({
-        ...ride,
-        departure: timing.departure(ride, ride.boardCall),
-        arrival: timing.arrival(ride, ride.alightCall)
-    }));
+    const earliest = arriveBy ? minute - within : minute;
+    const rides = choosePoles(network, buses, request, { earliest, latest: earliest + within });
     const walks = [
         origin.walks.get(callPole[rides[0].boardCall]),
-        ...rides
-            .slice(1)
-            .map((ride, at) =>
-                ride.stayAboard
-                    ? NO_WALK
-                    : transferWalk(network, callPole[rides[at].alightCall], callPole[ride.boardCall])
-            ),
+        ...walksBetween(network, rides),
         destination.walks.get(callPole[rides.at(-1).alightCall])
     ];
     const departure = rides[0].departure - walkMinutes(walks[0].meters);
@@ -63,7 +52,7 @@ function walkingJourney({ origin, destination, minute, arriveBy }) {
 /** The buses of the departures that follow the best, each searched from just after the one before. */
 function followingRides(searches, best, weigh) {
     const following = [];
-    let likelyWithin = best.minutes + 2 * LIKELY_EXTRA_MINUTES;
+    let likelyWithin = best.minutes + GAIN_PER_BUS + LIKELY_EXTRA_MINUTES;
     for (let after = best.spare + 1; following.length < ROUTE.results - 1;) {
         const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS, likelyWithin }).at(-1);
         if (!found) {
@@ -82,27 +71,24 @@ function followingRides(searches, best, weigh) {
  * the earliest arrival, or the latest departure, with the fewest buses that achieve it.
  */
 export function findJourneys(network, request) {
-    const { minute, arriveBy, horizon = ROUTE.horizonMinutes } = request;
+    const { horizon = ROUTE.horizonMinutes } = request;
     const searches = new Searches(network, request);
     const walking = walkingJourney(request);
-    const frame = within => ({
-        ...request,
-        earliest: arriveBy ? minute - within : minute,
-        latest: arriveBy ? minute : minute + within
-    });
 
     const soonest = searches.soonest({ exact: true });
     if (soonest.length === 0) {
         return { journeys: walking ? [walking] : [], mayConnect: searches.mayConnect() };
     }
     const tight = soonest.map(found => searches.tighten(found));
-    const fewer = searches.soonest({ exact: true, maxBuses: soonest[0].buses - 1, likelyWithin: Infinity });
+    const fewer = searches.isLarge
+        ? searches.soonest({ exact: true, maxBuses: soonest[0].buses - 1, expected: Infinity })
+        : [];
     const fewerRides = fewer.map(found => searches.tighten(found).rides);
     const fewestBuses = (fewer[0] ?? soonest[0]).buses;
     const leastWalking = {
         weigh: nearestOnly,
         maxBuses: fewestBuses,
-        maxTransferMeters: ROUTE.transferMinutes * WALK.metersPerMinute
+        maxTransferMinutes: ROUTE.transferMinutes
     };
     const others = [
         ...tight.map(({ rides }) => rides),
@@ -111,12 +97,16 @@ export function findJourneys(network, request) {
             ? directRides(network, searches)
             : searches.soonest(leastWalking).map(found => searches.tighten(found).rides)),
         // Between ends this close, a bus that is a walk away is no use.
-        ...followingRides(searches, { ...soonest.at(-1), ...tight.at(-1) }, walking ? nearestOnly : unhurried)
+        ...followingRides(
+            searches,
+            { minutes: soonest.at(-1).minutes, spare: tight.at(-1).spare },
+            walking ? nearestOnly : unhurried
+        )
     ];
     const busesOf = rides => rides.map(ride => `${ride.trip} ${ride.day}`).join();
     const journeys = [
-        journeyOf(network, tight.at(-1).rides, frame(soonest.at(-1).minutes)),
-        ...uniqueBy(others, busesOf).map(rides => journeyOf(network, rides, frame(horizon))),
+        journeyOf(network, tight.at(-1).rides, request, soonest.at(-1).minutes),
+        ...uniqueBy(others, busesOf).map(rides => journeyOf(network, rides, request, horizon)),
         ...(walking ? [walking] : [])
     ];
     return { journeys: uniqueBy(journeys, journey => journey.key), mayConnect: true };

@@ -60,7 +60,11 @@ async function withFares(network, journeys) {
     return journeys.map(journey => {
         const fares = journey.rides.map(fareOf);
         const total = field => (fares.some(fare => fare[field] === null) ? null : sumOf(fares, fare => fare[field]));
-        return { ...journey, fares, totalFareYen: total('fareYen'), lowestTotalFareYen: total('lowestFareYen') };
+        return Object.assign(journey, {
+            fares,
+            totalFareYen: total('fareYen'),
+            lowestTotalFareYen: total('lowestFareYen')
+        });
     });
 }
 

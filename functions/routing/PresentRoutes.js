@@ -30,15 +30,14 @@ function busLeg(network, journey, at, live) {
     const calls = range(ride.boardCall, ride.alightCall + 1);
     const positions = calls.map(call => network.polePosition(network.callPole[call]));
     const spare = before && ride.departure - before.arrival - TRANSFER_MINUTES[journey.walks[at].meters];
-    return {
+    return Object.assign(presentBoarding(network, ride, live.view), journey.fares[at], {
         type: 'bus',
-        ...presentBoarding(network, ride, live.view),
         from: placeOfCall(network, ride.boardCall),
         to: placeOfCall(network, ride.alightCall),
         departAt: isoOfMinute(ride.departure),
         arriveAt: isoOfMinute(ride.arrival),
         scheduledArriveAt: isoOfMinute(network.arrivalMinute(ride, ride.alightCall)),
-        ...journey.fares[at],
+
         stayAboard: ride.stayAboard,
         waitMinutes: Math.max(0, journey.waits[at]),
         tightTransfer: at > 0 && !ride.stayAboard && spare <= (live.timing.isChanged(before) ? TIGHT_SPARE_MINUTES : 0),
@@ -48,7 +47,7 @@ function busLeg(network, journey, at, live) {
             name: network.stopName(network.stopOfCall(call)),
             time: isoOfMinute(live.timing.departure(ride, call))
         }))
-    };
+    });
 }
 
 /** The corners of a journey's walk number `at`, which goes from one place to another along streets. */
@@ -65,7 +64,7 @@ async function streetPath(network, journey, at, { from, to }, { origin, destinat
 async function presentRoute(network, journey, request) {
     const { rides, walks } = journey;
     const buses = rides.map((_, at) => busLeg(network, journey, at, request.live));
-    const endAt = (place, { lat, lon }) => ({ ...place, lat, lon, pole: null });
+    const endAt = ({ kind, label, stopId }, { lat, lon }) => ({ kind, label, lat, lon, stopId, pole: null });
     const legs = [];
     for (const [at, walk] of walks.entries()) {
         const from = buses[at - 1]?.to ?? endAt(request.from, walk.origin);

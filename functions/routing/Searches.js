@@ -1,21 +1,39 @@
-import { ROUTE, WALK } from '../common/Limits.js';
+import { ROUTE, WALK, walkMinutes } from '../common/Limits.js';
+import { BoundsGuide, NO_GUIDE, OppositeGuide } from './Guides.js';
 import { backwards, forwards } from './Headings.js';
-import { LowerBounds, SLOTS } from './LowerBounds.js';
+import { LowerBounds } from './LowerBounds.js';
 import { Raptor } from './Raptor.js';
+import { runsAround } from './RunLists.js';
 import { NEVER } from './Transfers.js';
 
 // Searches run to their end without yielding, so all requests on a network can share one set of arrays.
 const sharedRaptors = network => ({ main: new Raptor(network), mirror: new Raptor(network) });
 const sharedBounds = network => new LowerBounds(network);
 
-/** Lower bounds cost about two searches, and win that back only where a search reaches more poles than this. */
+/** Lower bounds cost several searches, and win that back only where a search reaches more poles than this. */
 const POLES_WITHOUT_BOUNDS = 3000;
 
 /** Where buses are that dense, all but the best journey are first looked for without long walks between buses. */
-const CITY_TRANSFER_METERS = 400;
+const CITY_TRANSFER_MINUTES = 5;
 
-const NO_BOUNDS = new Int16Array(SLOTS);
-const NO_DETOURS = new Int16Array(SLOTS).fill(NEVER);
+/** About how long a bus takes from the edge of a town centre to its middle. */
+const CENTRE_MINUTES = 10;
+
+const NOWHERE = { poles: [], minutes: [] };
+
+/** The minute at which rides pass the poles that most patterns call at. */
+function busiestMinute(network, rides) {
+    const { starts } = network.poleCalls;
+    let [minutes, weights] = [0, 0];
+    for (const ride of rides) {
+        for (let call = ride.boardCall; call <= ride.alightCall; call++) {
+            const patterns = starts[network.callPole[call] + 1] - starts[network.callPole[call]];
+            minutes += patterns * patterns * network.departureMinute(ride, call);
+            weights += patterns * patterns;
+        }
+    }
+    return Math.round(minutes / weights);
+}
 
 /** The searches of one request. Each starts at the end whose time is given: the destination when `arriveBy`. */
 export class Searches {
@@ -27,11 +45,17 @@ export class Searches {
         this.mirror = network.derive(sharedRaptors).mirror;
         this.minute = minute;
         this.timing = timing;
+        this.runs = runsAround(network, minute);
         this.horizon = horizon;
         this.heading = network.derive(arriveBy ? backwards : forwards);
         this.mirrorHeading = network.derive(arriveBy ? forwards : backwards);
         this.origin = (arriveBy ? destination : origin).access;
         this.target = (arriveBy ? origin : destination).access;
+    }
+
+    /** Whether the searches have grown large enough to need lower bounds. */
+    get isLarge() {
+        return this.#bounds !== null;
     }
 
     /** False when no buses join the two ends on any day. */
@@ -50,26 +74,26 @@ export class Searches {
             after = 0,
             weigh = end => end,
             maxBuses = ROUTE.maxBuses,
-            maxTransferMeters = WALK.maxMeters,
+            maxTransferMinutes = walkMinutes(WALK.maxMeters),
             gainPerBus = 0,
             exact = false
         } = options;
         const bounds = this.#bounds;
-        const search = (limit, farthest = maxTransferMeters) =>
+        const search = (limit, longest = maxTransferMinutes) =>
             this.main.run({
                 heading: this.heading,
                 origin: weigh(this.origin),
                 target: weigh(this.target),
-                startMinute: this.minute + this.heading.sign * after,
+                startMinute: this.minute + Math.imul(this.heading.sign, after),
                 limit,
                 maxBuses,
-                maxTransferMeters: Math.min(farthest, maxTransferMeters),
+                maxTransferMinutes: Math.min(longest, maxTransferMinutes),
                 gainPerBus,
                 timing: this.timing,
-                bounds,
-                beyond: bounds ? (exact ? bounds.beyond : NO_DETOURS) : NO_BOUNDS,
-                mostPoles: bounds ? Infinity : POLES_WITHOUT_BOUNDS,
-                opposite: null
+                runs: this.runs,
+                guide: bounds ? new BoundsGuide(bounds, exact) : NO_GUIDE,
+                guideAfter: bounds ? null : this.#lookBack,
+                mostPoles: bounds ? Infinity : POLES_WITHOUT_BOUNDS
             });
         if (!bounds) {
             return search(this.horizon - after) ?? (this.mayConnect() ? this.soonest(options) : []);
@@ -77,7 +101,7 @@ export class Searches {
         // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
         const guess = options.likelyWithin ?? bounds.radius;
         const found =
-            guess < this.horizon - after ? search(guess, exact ? maxTransferMeters : CITY_TRANSFER_METERS) : [];
+            guess < this.horizon - after ? search(guess, exact ? maxTransferMinutes : CITY_TRANSFER_MINUTES) : [];
         return found.length > 0 ? found : search(this.horizon - after);
     }
 
@@ -86,20 +110,48 @@ export class Searches {
      * Searching back only through the poles that `soonest` reached in time makes this nearly free.
      */
     tighten({ minutes, buses }) {
-        const { query } = this.main;
-        const found = this.mirror.run({
-            ...query,
+        const { state } = this.main;
+        const guide = new OppositeGuide(state, minutes, NEVER);
+        const found = this.#searchBack(minutes, { target: state.query.origin, limit: minutes, maxBuses: buses, guide });
+        return { rides: found.at(-1).rides, spare: minutes - found.at(-1).minutes };
+    }
+
+    /**
+     * A guide for beating a journey: a search back from the target, to meet the main one. They meet just before the
+     * journey enters the town centre, because then neither need follow the many buses that leave from there.
+     */
+    #lookBack = ({ rides }, { query, limit, busesLeft }) => {
+        const endsAt = limit - 1;
+        const meetsAt =
+            Math.imul(this.heading.sign, busiestMinute(this.network, rides) - query.startMinute) - CENTRE_MINUTES;
+        const span = Math.max(0, endsAt - Math.max(0, meetsAt));
+        // This round's bus counts too, and a search's last round only rides to its target.
+        const isDone = this.#searchBack(endsAt, {
+            target: NOWHERE,
+            limit: span,
+            maxBuses: busesLeft + 2,
+            guide: NO_GUIDE,
+            mostPoles: query.mostPoles
+        });
+        return isDone && new OppositeGuide(this.mirror.state, endsAt, span);
+    };
+
+    #searchBack(endsAt, { target, limit, maxBuses, guide, mostPoles = Infinity }) {
+        const { query } = this.main.state;
+        return this.mirror.run({
             heading: this.mirrorHeading,
             origin: query.target,
-            target: query.origin,
-            startMinute: query.startMinute + this.heading.sign * minutes,
-            limit: minutes,
-            maxBuses: buses,
+            target,
+            startMinute: query.startMinute + Math.imul(this.heading.sign, endsAt),
+            limit,
+            maxBuses,
+            maxTransferMinutes: query.maxTransferMinutes,
             gainPerBus: 0,
-            bounds: null,
-            mostPoles: Infinity,
-            opposite: this.main
+            timing: this.timing,
+            runs: this.runs,
+            guide,
+            guideAfter: null,
+            mostPoles
         });
-        return { rides: found.at(-1).rides, spare: minutes - found.at(-1).minutes };
     }
 }

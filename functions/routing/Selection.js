@@ -55,8 +55,7 @@ export function selectJourneys(journeys, arriveBy) {
         cheapest: leaders(chosen, byPrice).filter(journey => journey.totalFareYen !== null),
         easiest: leaders(chosen, byEase)
     };
-    return chosen.map(journey => ({
-        ...journey,
-        merits: Object.keys(winners).filter(merit => winners[merit].includes(journey))
-    }));
+    return chosen.map(journey =>
+        Object.assign(journey, { merits: Object.keys(winners).filter(merit => winners[merit].includes(journey)) })
+    );
 }

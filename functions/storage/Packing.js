@@ -11,6 +11,9 @@ export const pack = value => promisify(brotliCompress)(Buffer.from(cbor.encode(v
 
 /** `{value, size}`, where the size in bytes is close to the memory that the value takes. */
 export async function unpack(bytes) {
-    const plain = await promisify(brotliDecompress)(bytes, { chunkSize: COMPRESSION.chunkSize });
+    // A result shorter than one chunk would keep the whole chunk alive, for as long as the value is cached.
+    const plain = await promisify(brotliDecompress)(bytes, {
+        chunkSize: Math.max(constants.Z_MIN_CHUNK, bytes.length)
+    });
     return { value: cbor.decode(plain), size: plain.length };
 }

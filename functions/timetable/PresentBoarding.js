@@ -60,13 +60,12 @@ export function presentSign(network, { trip, boardCall, alightCall }) {
 
 /** A run at its `boardCall`, as departures, rides and bus legs all describe it. */
 export function presentBoarding(network, boarding, view) {
-    return {
+    const run = {
         tripId: tripIdOf(network, boarding.trip),
         lineId: network.lineOfCall(boarding.boardCall).id,
-        scheduledTime: isoOfMinute(network.departureMinute(boarding, boarding.boardCall)),
-        ...presentSign(network, boarding),
-        ...liveState(network, boarding, view)
+        scheduledTime: isoOfMinute(network.departureMinute(boarding, boarding.boardCall))
     };
+    return Object.assign(run, presentSign(network, boarding), liveState(network, boarding, view));
 }
 
 export function presentDeparture(network, departure, view) {
