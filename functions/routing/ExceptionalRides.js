@@ -67,11 +67,11 @@ function rideThrough(search, pattern, call) {
     }
 }
 
-/** Rides a pattern's exceptional runs, entering them from the call `from` up to `lastEntry`. */
-export function rideExceptions(search, pattern, from, lastEntry) {
+/** Rides a pattern's exceptional runs, entering them from the call `from` up to `closing`. */
+export function rideExceptions(search, pattern, from, closing) {
     const { heading, timing } = search.query;
     const entries = [];
-    for (let call = from; call !== lastEntry + heading.sign; call += heading.sign) {
+    for (let call = from; call !== closing; call += heading.sign) {
         if (search.isEntry(call) && search.readyAt(call) < search.rideBefore(call)) {
             entries.push(call);
         }

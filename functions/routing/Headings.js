@@ -21,12 +21,30 @@ function linkThrough(network, fromTrips, toTrips) {
     return { onwardTrips: groupBy(links, link => link.from), continues, feeders };
 }
 
+/** For each pole, the one just before it at which all its buses can be entered too, or else the pole itself. */
+function findPolesBefore(network, sign, enterFlag) {
+    const { callPole, callFlags, callPattern, poleStop } = network;
+    const { starts, items } = network.poleCalls;
+    return poleStop.map((_, pole) => {
+        let shared;
+        for (let at = starts[pole]; at < starts[pole + 1]; at++) {
+            const [call, before] = [items[at], items[at] - sign];
+            if (callFlags[call] & enterFlag) {
+                const isEntry = callPattern[before] === callPattern[call] && callFlags[before] & enterFlag;
+                shared = isEntry && callPole[before] === (shared ?? callPole[before]) ? callPole[before] : pole;
+            }
+        }
+        return shared ?? pole;
+    });
+}
+
 export const forwards = network => ({
     sign: 1,
     enterFlag: BOARD,
     leaveFlag: ALIGHT,
     enterOffsets: network.departureOffsets,
     leaveOffsets: network.arrivalOffsets,
+    poleBefore: findPolesBefore(network, 1, BOARD),
     ...linkThrough(network, network.throughFrom, network.throughTo)
 });
 
@@ -36,6 +54,7 @@ export const backwards = network => ({
     leaveFlag: BOARD,
     enterOffsets: network.arrivalOffsets,
     leaveOffsets: network.departureOffsets,
+    poleBefore: findPolesBefore(network, -1, ALIGHT),
     ...linkThrough(network, network.throughTo, network.throughFrom)
 });
 

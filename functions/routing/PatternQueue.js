@@ -1,51 +1,42 @@
 const NONE = -1;
 
-/** Some patterns, each with the stretch of its calls that is of interest: from `lowest` to `highest`. */
+/** Some `patterns`, each with the `firstCall` of those added, taking its calls in the direction of `sign`. */
 export class PatternQueue {
     length = 0;
+    sign = 1;
 
     constructor(network) {
-        const patternCount = network.patternLine.length;
         this.network = network;
-        this.patterns = new Int32Array(patternCount);
-        this.lowest = new Int32Array(patternCount);
-        this.highest = new Int32Array(patternCount).fill(NONE);
+        this.patterns = new Int32Array(network.patternLine.length);
+        this.firstCall = new Int32Array(network.patternLine.length).fill(NONE);
+    }
+
+    restart(sign) {
+        this.sign = sign;
+        while (this.length > 0) {
+            this.firstCall[this.patterns[--this.length]] = NONE;
+        }
     }
 
     add(call) {
         const pattern = this.network.callPattern[call];
-        if (this.highest[pattern] === NONE) {
-            this.lowest[pattern] = this.highest[pattern] = call;
+        const first = this.firstCall[pattern];
+        if (first === NONE) {
             this.patterns[this.length++] = pattern;
-        } else if (call < this.lowest[pattern]) {
-            this.lowest[pattern] = call;
-        } else if (call > this.highest[pattern]) {
-            this.highest[pattern] = call;
+        }
+        if (first === NONE || Math.imul(this.sign, call - first) < 0) {
+            this.firstCall[pattern] = call;
         }
     }
 
     /** Adds the calls at a pole that have a flag. */
     addCallsAt(pole, flag) {
-        const { callPattern, callFlags } = this.network;
+        const { callFlags } = this.network;
         const { starts, items } = this.network.poleCalls;
-        const { lowest, highest } = this;
         for (let at = starts[pole], end = starts[pole + 1]; at < end; at++) {
-            const call = items[at];
-            const pattern = callPattern[call];
-            if ((call > highest[pattern] || call < lowest[pattern]) && callFlags[call] & flag) {
-                this.add(call);
+            if (callFlags[items[at]] & flag) {
+                this.add(items[at]);
             }
-        }
-    }
-
-    /** The call at which a pattern's stretch starts when it is taken with this sign. */
-    firstCall(pattern, sign) {
-        return sign > 0 ? this.lowest[pattern] : this.highest[pattern];
-    }
-
-    clear() {
-        while (this.length > 0) {
-            this.highest[this.patterns[--this.length]] = NONE;
         }
     }
 }

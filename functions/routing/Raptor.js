@@ -79,7 +79,7 @@ export class Raptor {
 
     #listPatternsTo(target, heading) {
         const { toTarget, network } = this;
-        toTarget.clear();
+        toTarget.restart(-heading.sign);
         target.poles.forEach(pole => toTarget.addCallsAt(pole, heading.leaveFlag));
         for (let at = 0; at < toTarget.length && heading.feeders.size > 0; at++) {
             const feeders = heading.feeders.get(toTarget.patterns[at]);
@@ -87,11 +87,11 @@ export class Raptor {
         }
     }
 
-    #ride(pattern, from, lastEntry, closing) {
+    #ride(pattern, from, closing) {
         const { heading, timing } = this.state.query;
-        rideScheduled(this.state, pattern, from, lastEntry, closing);
+        rideScheduled(this.state, pattern, from, closing);
         if (heading.continues[pattern] === 1 || timing.changedRunsOf(pattern).length > 0) {
-            rideExceptions(this.state, pattern, from, lastEntry);
+            rideExceptions(this.state, pattern, from, closing);
         }
     }
 
@@ -101,10 +101,10 @@ export class Raptor {
         state.beginRides(true);
         for (let at = 0; at < toTarget.length; at++) {
             const pattern = toTarget.patterns[at];
-            const last = toTarget.firstCall(pattern, -sign);
+            const last = toTarget.firstCall[pattern];
             const from = state.firstEntry(openingCall(network, pattern, sign), last);
             if (from !== last) {
-                this.#ride(pattern, from, last - sign, last);
+                this.#ride(pattern, from, last);
             }
         }
         const { lastPole, arrived } = state;
@@ -119,20 +119,23 @@ export class Raptor {
         this.#queuePatterns(firstReady);
         for (let at = 0; at < queue.length; at++) {
             const pattern = queue.patterns[at];
-            const closing = openingCall(network, pattern, -sign);
-            this.#ride(pattern, queue.firstCall(pattern, sign), queue.firstCall(pattern, -sign), closing);
+            this.#ride(pattern, queue.firstCall[pattern], openingCall(network, pattern, -sign));
         }
     }
 
     #queuePatterns(firstReady) {
         const { state, queue } = this;
-        const { guide, limit, busesLeft } = state;
-        const { improved, count, time } = state.ready;
-        queue.clear();
+        const { guide, limit, busesLeft, round } = state;
+        const { improved, count, time, lastRound } = state.ready;
+        const { sign, enterFlag, poleBefore } = state.query.heading;
+        const isStart = pole =>
+            lastRound[pole] === round - 1 && time[pole] < guide.enterBefore(pole, busesLeft + 1, limit);
+        queue.restart(sign);
         for (let at = firstReady; at < count; at++) {
             const pole = improved[at];
-            if (time[pole] < guide.enterBefore(pole, busesLeft + 1, limit)) {
-                queue.addCallsAt(pole, state.query.heading.enterFlag);
+            // Along a main road, each pole has the same patterns as the one before.
+            if (isStart(pole) && (poleBefore[pole] === pole || !isStart(poleBefore[pole]))) {
+                queue.addCallsAt(pole, enterFlag);
             }
         }
     }
@@ -142,13 +145,14 @@ export class Raptor {
         const { transfers } = this;
         const { arrived, ready, round, guide, limit, busesLeft, query } = this.state;
         const readyTime = ready.time;
+        const poleBits = POLE_BITS;
         for (let at = firstArrived; at < arrived.count; at++) {
             const from = arrived.improved[at];
             const arrival = arrived.time[from];
             const tooLate = Math.min(limit, arrival + query.maxTransferMinutes + 1);
             for (let walk = walkStarts[from], end = walkStarts[from + 1]; walk < end; walk++) {
-                const time = arrival + (transfers[walk] >> POLE_BITS);
-                const pole = transfers[walk] & ((1 << POLE_BITS) - 1);
+                const time = arrival + (transfers[walk] >> poleBits);
+                const pole = transfers[walk] & ((1 << poleBits) - 1);
                 if (time >= tooLate) {
                     break;
                 }

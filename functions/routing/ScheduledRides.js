@@ -1,14 +1,14 @@
 import { NO_RIDE } from './RideLog.js';
 
-/** The first call after `after`, up to `lastEntry`, at which the rider is in time for a run. Else `closing`. */
-function firstEntry(search, place, after, lastEntry, closing) {
+/** The first call after `after` at which the rider is in time for a run, or else `closing`. */
+function firstEntry(search, place, after, closing) {
     const { query } = search;
     const { sign, enterFlag, enterOffsets } = query.heading;
     const { callPole, callFlags } = search.network;
     const ready = search.ready.time;
     const setsOut = Math.imul(sign, query.runs.starts.items[place] - query.startMinute);
     const profile = query.runs.profiles.items[place];
-    for (let call = after; call !== lastEntry;) {
+    for (let call = after; call !== closing;) {
         call += sign;
         const time = setsOut + Math.imul(sign, enterOffsets[profile + call]);
         if (ready[callPole[call]] <= time && callFlags[call] & enterFlag) {
@@ -40,16 +40,16 @@ function ride(search, place, enterCall, until) {
 
 /**
  * Rides a pattern from the call `from` to `closing` on the first run that can be caught, and on a sooner one from
- * wherever up to `lastEntry` that can be. Runs that live data has changed are passed over.
+ * wherever that can be. Runs that live data has changed are passed over.
  */
-export function rideScheduled(search, pattern, from, lastEntry, closing) {
+export function rideScheduled(search, pattern, from, closing) {
     const { query } = search;
     const { runs, timing } = query;
     const { sign } = query.heading;
     for (let call = from; call !== closing;) {
         let place = runs.firstFrom(pattern, call, search.readyAt(call), query);
-        const isLongGone = runs.timeAt(place - sign, lastEntry, query) < search.soonestReady;
-        const until = isLongGone ? closing : firstEntry(search, place - sign, call, lastEntry, closing);
+        const isLongGone = runs.timeAt(place - sign, closing, query) < search.soonestReady;
+        const until = isLongGone ? closing : firstEntry(search, place - sign, call, closing);
         for (const deadline = search.rideBefore(call); runs.timeAt(place, call, query) < deadline; place += sign) {
             if (!timing.hasChanges || !timing.isChanged(runs.runAt(place))) {
                 ride(search, place, call, until);
