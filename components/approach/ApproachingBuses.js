@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { useBusesNow } from '../../includes/hooks/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
-import { lineWithId } from '../../includes/text/Format.js';
+import { laterDayLabel, lineWithId } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { busFilters } from '../../includes/timetable/BusFilters.js';
 import { busKey } from '../../includes/timetable/LiveBuses.js';
 import BusSheet from '../reminders/BusSheet.js';
 import { NextReminder } from '../reminders/ReminderChoices.js';
+import Banner from '../ui/Banner.js';
 import { Chips } from '../ui/Choices.js';
 import Heading from '../ui/Heading.js';
 import { Column, Rule } from '../ui/Layout.js';
@@ -33,6 +34,7 @@ export default function ApproachingBuses({ stopId, answer, footer, onRefresh }) 
     const buses = coming.filter(filter.accepts);
     const first = buses.find(bus => !isCalledOff(bus));
     const others = buses.filter(bus => bus !== first);
+    const isOverForToday = coming.length > 0 && laterDayLabel(coming[0].scheduledTime, clock.now()) !== null;
     const openBus = coming.find(bus => busKey(bus) === openKey);
     const propsOf = bus => ({ bus, line: lineWithId(lines, bus.lineId), onPress: () => setOpenKey(busKey(bus)) });
     const emptyReason =
@@ -51,6 +53,7 @@ export default function ApproachingBuses({ stopId, answer, footer, onRefresh }) 
             )}
             {!isOffline && alerts.length > 0 && <Alerts alerts={alerts} />}
             {buses.length === 0 && <NothingHere icon="bus-clock" title={t(emptyReason)} />}
+            {isOverForToday && <Banner icon="weather-night" text={t('approach.noMoreToday')} />}
             {first && <FirstBusCard {...propsOf(first)} stopName={stop.name} />}
             <NextReminder
                 stopId={stopId}

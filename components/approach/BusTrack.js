@@ -1,21 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spoken } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
 import { RADIUS, useColors } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 
 const BUS_SIZE = 30;
 
-/** The last stops before this one, with the bus at the one it has reached. A dotted stretch stands for stops left out. */
-export default function BusTrack({ approach: { stopsAway, previousStops, lastReachedStop }, stopName }) {
-    const colors = useColors();
+function trackOf({ stopsAway, previousStops, lastReachedStop }, stopName) {
     const isFar = stopsAway > previousStops.length;
     const before = isFar ? [lastReachedStop, ...previousStops.slice(1)] : previousStops.slice(-Math.max(2, stopsAway));
-    const names = [...before, stopName];
-    const busAt = isFar ? 0 : before.length - stopsAway;
+    return { names: [...before, stopName], busAt: isFar ? 0 : before.length - stopsAway, isFar };
+}
+
+export function spokenTrack(approach, stopName) {
+    const { names, busAt } = trackOf(approach, stopName);
+    return t('approach.spokenTrack', { names: spoken(...names), reached: names[busAt] });
+}
+
+/** The last stops before this one, with the bus at the one it has reached. A dotted stretch stands for stops left out. */
+export default function BusTrack({ approach, stopName }) {
+    const colors = useColors();
+    const { names, busAt, isFar } = trackOf(approach, stopName);
+    const here = names.length - 1;
 
     function stretch(from) {
-        if (from < 0 || from === before.length) {
+        if (from < 0 || from === here) {
             return <View style={styles.stretch} />;
         }
         const fill = { backgroundColor: from < busAt ? colors.border : colors.primary };
@@ -42,7 +53,7 @@ export default function BusTrack({ approach: { stopsAway, previousStops, lastRea
                                 style={[
                                     styles.pole,
                                     { borderColor: colors.primary },
-                                    at === before.length && { backgroundColor: colors.primary }
+                                    at === here && { backgroundColor: colors.primary }
                                 ]}
                             />
                         )}

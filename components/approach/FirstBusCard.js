@@ -1,52 +1,74 @@
 import { StyleSheet } from 'react-native';
 
-import { departsLabel, whereStatus } from '../../includes/text/BusStatus.js';
-import { clockTime, dotted } from '../../includes/text/Format.js';
+import {
+    busStatuses,
+    departsLabel,
+    signOf,
+    spokenCountdown,
+    spokenStatuses,
+    whereStatus
+} from '../../includes/text/BusStatus.js';
+import { aboutLine, clockTime, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { delayMinutesOf } from '../../includes/timetable/LiveBuses.js';
-import BusPills from '../ui/BusPills.js';
 import Card from '../ui/Card.js';
-import Countdown, { SpokenBus } from '../ui/Countdown.js';
+import Countdown, { Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import Pill from '../ui/Pill.js';
-import BusTrack from './BusTrack.js';
+import Pill, { Pills } from '../ui/Pill.js';
+import BusTrack, { spokenTrack } from './BusTrack.js';
 
 export default function FirstBusCard({ bus, line, stopName, onPress }) {
+    const where = whereStatus(bus);
+    const about = aboutLine(line, bus);
+    const timetabled = delayMinutesOf(bus) !== 0 && t('bus.scheduledAt', { time: clockTime(bus.scheduledTime) });
+    const statuses = busStatuses(bus, { showsWhere: false });
+    const isRunning = bus.status === 'running';
+    const notes = [bus.needsBooking && bus.note, !line.hasRealtime && t('approach.noLive')].filter(Boolean);
+
+    const above = spoken(signOf(bus, line), where.label, about);
+    const below = spoken(
+        timetabled,
+        departsLabel(bus),
+        spokenStatuses(statuses),
+        bus.pole,
+        ...notes,
+        isRunning && spokenTrack(bus.approach, stopName)
+    );
     return (
-        <SpokenBus as={Card} bus={bus} line={line} onPress={onPress}>
+        <Ticking as={Card} labelAt={nowMs => spoken(above, spokenCountdown(bus, nowMs), below)} onPress={onPress}>
             <Column gap="xs">
                 <Row apart wraps>
                     <BusTitle line={line} headsign={bus.headsign} />
-                    <Pill {...whereStatus(bus)} />
+                    <Pill {...where} />
                 </Row>
                 <Label size="small" tone="muted">
-                    {dotted(line.operatorName, line.longName, bus.via && t('bus.via', bus))}
+                    {about}
                 </Label>
             </Column>
             <Countdown bus={bus} size="hero" />
             <Row wraps centred>
-                {delayMinutesOf(bus) !== 0 && (
+                {timetabled && (
                     <Label size="small" tone="muted" style={styles.struck}>
-                        {clockTime(bus.scheduledTime)}
+                        {timetabled}
                     </Label>
                 )}
                 <Label bold>{departsLabel(bus)}</Label>
-                <BusPills bus={bus} showsWhere={false} centred />
+                <Pills statuses={statuses} centred />
                 {bus.pole && (
                     <Label size="small" tone="muted">
                         {bus.pole}
                     </Label>
                 )}
             </Row>
-            {bus.status === 'running' && <BusTrack approach={bus.approach} stopName={stopName} />}
-            {!line.hasRealtime && (
-                <Label size="small" tone="muted" centred>
-                    {t('approach.noLive')}
+            {notes.map(note => (
+                <Label key={note} size="small" tone="muted" centred>
+                    {note}
                 </Label>
-            )}
-        </SpokenBus>
+            ))}
+            {isRunning && <BusTrack approach={bus.approach} stopName={stopName} />}
+        </Ticking>
     );
 }
 

@@ -1,17 +1,31 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { walkMinutes } from '../../functions/common/Limits.js';
-import { useBusesNow } from '../../includes/hooks/useLiveBuses.js';
+import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { approachCall, useBusesNow } from '../../includes/hooks/useLiveBuses.js';
 import { useServices } from '../../includes/Services.js';
-import { departsLabel } from '../../includes/text/BusStatus.js';
+import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/text/BusStatus.js';
 import { dotted, lineWithId, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import BusPills from '../ui/BusPills.js';
 import Card from '../ui/Card.js';
-import Countdown, { SpokenBus } from '../ui/Countdown.js';
+import Countdown, { Ticking } from '../ui/Countdown.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
+import { Pills } from '../ui/Pill.js';
+
+/** Only the stop's own answer tells a timetable that is not out yet from one with no buses. */
+function CardWithoutBus({ stop, lead, children, ...rest }) {
+    const { answer } = useAnswer(...approachCall(stop.id, !stop.next));
+    const reason = answer ? (answer.published ? 'approach.noBuses' : 'timetable.unpublished') : 'approach.unknown';
+    const message = t(stop.next ? 'approach.openForLatest' : reason);
+    return (
+        <Card label={spoken(lead, message)} {...rest}>
+            {children}
+            <Label tone="muted">{message}</Label>
+        </Card>
+    );
+}
 
 export default function NearbyCard({ stop, lines, ...rest }) {
     const { clock } = useServices();
@@ -20,6 +34,7 @@ export default function NearbyCard({ stop, lines, ...rest }) {
     );
     const walk = t('route.walk', { minutes: Math.max(1, walkMinutes(stop.distanceMeters)) });
     const line = bus && lineWithId(lines, bus.lineId);
+    const about = dotted(walk, line?.operatorName ?? stop.operatorNames[0]);
     const head = (
         <Row>
             <Column fills>
@@ -27,35 +42,37 @@ export default function NearbyCard({ stop, lines, ...rest }) {
                     {stop.name}
                 </Label>
                 <Label size="small" tone="muted">
-                    {dotted(walk, line?.operatorName ?? stop.operatorNames[0])}
+                    {about}
                 </Label>
             </Column>
             <Icon name="chevron-right" />
         </Row>
     );
     if (!bus) {
-        const message = t(stop.next ? 'approach.openForLatest' : 'approach.noBuses');
         return (
-            <Card label={spoken(stop.name, walk, message)} {...rest}>
+            <CardWithoutBus stop={stop} lead={spoken(stop.name, about)} {...rest}>
                 {head}
-                <Label tone="muted">{message}</Label>
-            </Card>
+            </CardWithoutBus>
         );
     }
 
+    const detail = dotted(!line.shortName && line.longName, bus.pole, departsLabel(bus));
+    const statuses = busStatuses(bus);
+    const words = spoken(stop.name, about, signOf(bus, line), detail);
+    const labelAt = nowMs => spoken(words, spokenCountdown(bus, nowMs), spokenStatuses(statuses));
     return (
-        <SpokenBus as={Card} lead={spoken(stop.name, walk)} bus={bus} line={line} {...rest}>
+        <Ticking as={Card} labelAt={labelAt} {...rest}>
             {head}
             <Row>
                 <Column fills>
                     <BusTitle line={line} headsign={bus.headsign} />
                     <Label size="small" tone="muted">
-                        {dotted(!line.shortName && line.longName, bus.pole, departsLabel(bus))}
+                        {detail}
                     </Label>
                 </Column>
                 <Countdown bus={bus} size="figure" />
             </Row>
-            <BusPills bus={bus} />
-        </SpokenBus>
+            <Pills statuses={statuses} />
+        </Ticking>
     );
 }

@@ -4,7 +4,7 @@ import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { approachCall } from '../../includes/hooks/useLiveBuses.js';
 import { clockTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { Button } from '../ui/Buttons.js';
+import { Button, IconButton } from '../ui/Buttons.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Column, Gap, Row } from '../ui/Layout.js';
@@ -12,8 +12,17 @@ import Loaded from '../ui/Loaded.js';
 import Page, { Still } from '../ui/Page.js';
 import ApproachingBuses from './ApproachingBuses.js';
 
-function StopApproach({ call, stopId, stopName, children }) {
+/** These stand above the buses as well as below them, since a terminal lists hundreds. */
+function useStopActions({ stopId, stopName }) {
     const navigation = useNavigation();
+    const opens = screen => () => navigation.push(screen, { stopId, stopName });
+    return [
+        { icon: 'timetable', label: t('approach.seeTimetable'), onPress: opens('LinePicker') },
+        { icon: 'map-outline', label: t('approach.seeMap'), onPress: opens('StopMap') }
+    ];
+}
+
+function StopApproach({ call, stopId, actions, children }) {
     const footer = (
         <Column>
             <Gap />
@@ -23,18 +32,9 @@ function StopApproach({ call, stopId, stopName, children }) {
                 </Label>
             )}
             <Row wraps centred>
-                <Button
-                    kind="plain"
-                    icon="timetable"
-                    label={t('approach.seeTimetable')}
-                    onPress={() => navigation.push('LinePicker', { stopId, stopName })}
-                />
-                <Button
-                    kind="plain"
-                    icon="map-outline"
-                    label={t('approach.seeMap')}
-                    onPress={() => navigation.push('StopMap', { stopId, stopName })}
-                />
+                {actions.map(action => (
+                    <Button key={action.icon} kind="plain" {...action} />
+                ))}
             </Row>
         </Column>
     );
@@ -51,23 +51,26 @@ function StopApproach({ call, stopId, stopName, children }) {
 
 export function StopApproachPane({ stopId, stopName }) {
     const call = useAnswer(...approachCall(stopId));
+    const actions = useStopActions({ stopId, stopName });
     return (
-        <StopApproach call={call} stopId={stopId} stopName={stopName}>
-            <Heading size="headline" title={stopName} />
+        <StopApproach call={call} stopId={stopId} actions={actions}>
+            <Heading size="headline" title={stopName}>
+                <Row gap="none">
+                    {actions.map(action => (
+                        <IconButton key={action.icon} {...action} />
+                    ))}
+                </Row>
+            </Heading>
         </StopApproach>
     );
 }
 
-export default function StopApproachScreen({ navigation, route: { params } }) {
+export default function StopApproachScreen({ route: { params } }) {
     const call = useAnswer(...approachCall(params.stopId));
-    const toTimetable = {
-        icon: 'timetable',
-        label: t('timetable.byStop'),
-        onPress: () => navigation.push('LinePicker', params)
-    };
+    const actions = useStopActions(params);
     return (
-        <Page title={params.stopName} actions={[toTimetable]} fetchedAt={call.fetchedAt}>
-            <StopApproach call={call} {...params} />
+        <Page title={params.stopName} actions={actions} fetchedAt={call.fetchedAt}>
+            <StopApproach call={call} stopId={params.stopId} actions={actions} />
         </Page>
     );
 }

@@ -5,24 +5,24 @@ import { useClock } from '../../includes/hooks/useClock.js';
 import { useLiveBuses } from '../../includes/hooks/useLiveBuses.js';
 import { useWeeks } from '../../includes/hooks/useWeeks.js';
 import { useServices } from '../../includes/Services.js';
+import {
+    afterThat,
+    busStatuses,
+    countdownLabel,
+    signOf,
+    spokenStatuses,
+    whereStatus
+} from '../../includes/text/BusStatus.js';
 import { clockTime, dotted, laterDayLabel, lineWithId, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { comingBuses } from '../../includes/timetable/Weeks.js';
-import BusPills from '../ui/BusPills.js';
 import Card from '../ui/Card.js';
-import { CountdownPill, SpokenBus } from '../ui/Countdown.js';
+import { CountdownPill, Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
 import { Bone } from '../ui/Loaded.js';
-import Pill from '../ui/Pill.js';
-
-function afterThat([, second, third, fourth]) {
-    const time = (key, bus, isLast) => bus && t(isLast ? 'clips.last' : key, { time: clockTime(bus.scheduledTime) });
-    return second
-        ? dotted(time('clips.second', second, !third), time('clips.third', third, !fourth))
-        : t('timetable.lastBus');
-}
+import Pill, { Pills } from '../ui/Pill.js';
 
 function useComing(clip, weeks) {
     const { clock } = useServices();
@@ -51,27 +51,30 @@ export default function ClipCard({ clip }) {
 
     const open = () =>
         navigation.push(isGone ? 'LinePicker' : 'Timetable', { stopId, stopName, directions, clipId: clip.id });
+    const place = dotted(clip.name !== stopName && stopName, bus?.pole);
     const head = (
         <Row apart wraps>
             <Label size="title" bold>
                 {clip.name}
             </Label>
             <Label size="small" tone="muted">
-                {clip.name === stopName ? bus?.pole : dotted(stopName, bus?.pole)}
+                {place}
             </Label>
         </Row>
     );
     if (!bus) {
         const state = isGone ? 'gone' : (coming?.state ?? (error && 'unknown'));
         const message = state && t(`timetable.${state}`);
+        const remedy = isGone && t('timetable.chooseAgain');
+        const label = spoken(clip.name, place, clip.headsign, message ?? t('common.loading'), remedy);
         return (
-            <Card label={spoken(clip.name, stopName, clip.headsign, message ?? t('common.loading'))} onPress={open}>
+            <Card label={label} onPress={open}>
                 {head}
                 <Label bold>{clip.headsign}</Label>
                 {message ? <Label tone={isGone ? 'late' : 'muted'}>{message}</Label> : <Bone width="60%" />}
-                {isGone && (
+                {remedy && (
                     <Label bold tone="primary">
-                        {t('timetable.chooseAgain')}
+                        {remedy}
                     </Label>
                 )}
             </Card>
@@ -84,36 +87,36 @@ export default function ClipCard({ clip }) {
         bus.lineId
     );
     const footnote = isRunning ? afterThat(coming.buses) : t(`timetable.${coming.state}`);
+    const where = whereStatus(bus);
+    const time = clockTime(bus.scheduledTime);
+    const statuses = [
+        ...busStatuses(bus, { showsWhere: false }),
+        ...(isRunning ? [] : [{ label: t('clips.firstOn', { day: coming.laterDay }) }])
+    ];
+    const warning = hasGoneLines && t('timetable.partlyGone');
+    const words = spoken(clip.name, place, signOf(bus, line), where.label, time, spokenStatuses(statuses));
+    const labelAt = nowMs => spoken(words, isRunning && countdownLabel(bus, nowMs), footnote, warning);
     return (
-        <SpokenBus
-            as={Card}
-            lead={spoken(clip.name, clip.name !== stopName && stopName, !isRunning && footnote)}
-            bus={bus}
-            line={line}
-            onPress={open}
-        >
+        <Ticking as={Card} labelAt={labelAt} onPress={open}>
             {head}
-            <BusTitle line={line} headsign={bus.headsign} />
+            <Row apart wraps>
+                <BusTitle line={line} headsign={bus.headsign} />
+                <Pill {...where} />
+            </Row>
             <Row apart wraps>
                 <Label size="figure" bold>
-                    {clockTime(bus.scheduledTime)}
+                    {time}
                 </Label>
-                <BusPills bus={bus} showsWhere={false}>
-                    {isRunning ? (
-                        <CountdownPill bus={bus} />
-                    ) : (
-                        <Pill label={t('clips.firstOn', { day: coming.laterDay })} />
-                    )}
-                </BusPills>
+                <Pills statuses={statuses}>{isRunning && <CountdownPill bus={bus} />}</Pills>
             </Row>
             <Label size="small" tone="muted">
                 {footnote}
             </Label>
-            {hasGoneLines && (
+            {warning && (
                 <Label size="small" tone="late">
-                    {t('timetable.partlyGone')}
+                    {warning}
                 </Label>
             )}
-        </SpokenBus>
+        </Ticking>
     );
 }

@@ -18,6 +18,8 @@ import Page, { Still } from '../ui/Page.js';
 import NoClips from './NoClips.js';
 import RenameDialog from './RenameDialog.js';
 
+const aboutClip = ({ name, stopName, headsign }) => dotted(name !== stopName && stopName, headsign) || stopName;
+
 function ClipRow({ clip, onAsk }) {
     const colors = useColors();
     const { isLocked, gate } = useLock();
@@ -38,7 +40,7 @@ function ClipRow({ clip, onAsk }) {
             <Column fills>
                 <Label bold>{clip.name}</Label>
                 <Label size="small" tone="muted">
-                    {dotted(clip.stopName, clip.headsign)}
+                    {aboutClip(clip)}
                 </Label>
             </Column>
             <IconButton icon="pencil-outline" label={t('clips.renameNamed', clip)} onPress={() => onAsk('rename')} />
@@ -134,7 +136,7 @@ export default function ClipEditScreen() {
             {question === 'delete' && (
                 <Dialog
                     title={t('clips.deleteTitle')}
-                    text={t('clips.deleteText', clip)}
+                    text={t('clips.deleteText', { name: clip.name, about: aboutClip(clip) })}
                     confirm={{ kind: 'danger', label: t('common.delete'), onPress: remove }}
                     onClose={close}
                 />

@@ -37,7 +37,6 @@ export default function RenameDialog({ clip, onClose }) {
             <TextInput
                 autoFocus
                 selectTextOnFocus
-
                 aria-label={t('clips.name')}
                 defaultValue={clip.name}
                 style={[styles.input, { color: colors.text, borderColor: error ? colors.alarm : colors.primary }]}

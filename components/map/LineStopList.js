@@ -15,7 +15,8 @@ export default function LineStopList({ answer: { line, stops }, buses, isHere })
     const navigation = useNavigation();
     const colors = useColors();
     const color = lineColor(line);
-    const herePlace = stops.findIndex(isHere);
+    const herePlace = Math.max(0, stops.findIndex(isHere));
+    const rideTo = stop => duration(stop.minutesFromStart - stops[herePlace].minutesFromStart);
 
     const row = ({ item: stop, index }) => (
         <View style={styles.row}>
@@ -35,7 +36,7 @@ export default function LineStopList({ answer: { line, stops }, buses, isHere })
                     detail={dotted(
                         isHere(stop) && t('map.thisStop'),
                         stop.pole,
-                        index > 0 && t('map.fromStart', { time: duration(stop.minutesFromStart) })
+                        index > herePlace && t('map.ride', { time: rideTo(stop) })
                     )}
                     onPress={() => navigation.push('StopApproach', { stopId: stop.id, stopName: stop.name })}
                 />

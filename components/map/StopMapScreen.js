@@ -1,17 +1,43 @@
+import { useState } from 'react';
+
+import { unique } from '../../functions/common/Lists.js';
 import { stopCall, useAnswer } from '../../includes/hooks/useAnswer.js';
 import { stopContent } from '../../includes/MapContent.js';
 import { useColors } from '../../includes/Theme.js';
+import { byPoleNumber } from '../../includes/timetable/BusFilters.js';
+import { Chips } from '../ui/Choices.js';
 import Loaded from '../ui/Loaded.js';
 import Page, { Still } from '../ui/Page.js';
 import MapFrame from './MapFrame.js';
 
-export default function StopMapScreen({ route: { params } }) {
+/** A terminal's poles stand too close to read, so one can be picked out by its number. */
+function PoleMap({ stop, given }) {
     const colors = useColors();
+    const [label, setLabel] = useState(null);
+    const labels = unique(stop.poles.map(pole => pole.label).filter(Boolean)).sort(byPoleNumber);
+    const chosen = label ? stop.poles.find(pole => pole.label === label) : given;
+    return (
+        <>
+            {labels.length > 1 && (
+                <Still isPadded={false}>
+                    <Chips
+                        options={labels.map(value => ({ value, label: value }))}
+                        value={label ?? given?.pole}
+                        onChange={setLabel}
+                    />
+                </Still>
+            )}
+            <MapFrame key={label} {...stopContent(stop, chosen, colors)} />
+        </>
+    );
+}
+
+export default function StopMapScreen({ route: { params } }) {
     const call = useAnswer(...stopCall(params.stopId));
     return (
         <Page title={params.stopName}>
             {call.answer ? (
-                <MapFrame {...stopContent(call.answer.stop, params.pole, colors)} />
+                <PoleMap stop={call.answer.stop} given={params.pole} />
             ) : (
                 <Still>
                     <Loaded call={call} />

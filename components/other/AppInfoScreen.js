@@ -20,7 +20,9 @@ export default function AppInfoScreen({ navigation }) {
                     <Label size="headline" bold>
                         {t('common.appName')}
                     </Label>
-                    <Label tone="muted">{t('about.tagline')}</Label>
+                    <Label tone="muted" centred>
+                        {t('about.tagline')}
+                    </Label>
                     <Label size="small" tone="muted">
                         {t('about.version', { version: Constants.expoConfig.version })}
                     </Label>

@@ -1,12 +1,13 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { useClock } from '../../includes/hooks/useClock.js';
-import { dayAndTime, dotted } from '../../includes/text/Format.js';
+import { busStatuses } from '../../includes/text/BusStatus.js';
+import { aboutLine, dayAndTime, dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import BusPills from '../ui/BusPills.js';
 import { Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
 import { Column, Rule } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
+import { Pills } from '../ui/Pill.js';
 import ReminderChoices from './ReminderChoices.js';
 
 /** One departure in full, with its reminder. */
@@ -18,13 +19,13 @@ export default function BusSheet({ stopId, stopName, bus, line, remark, onClose 
             <Column>
                 <Label>{dotted(stopName, bus.pole, remark)}</Label>
                 <Label size="small" tone="muted">
-                    {dotted(line.operatorName, line.longName, bus.via && t('bus.via', bus))}
+                    {aboutLine(line, bus)}
                 </Label>
                 {bus.note && <Label size="small">{bus.note}</Label>}
             </Column>
-            <BusPills bus={bus} />
+            <Pills statuses={busStatuses(bus)} />
             {isAhead && <Rule />}
-            {isAhead && <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} onDone={onClose} />}
+            {isAhead && <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} line={line} onDone={onClose} />}
         </Sheet>
     );
 }

@@ -4,7 +4,7 @@ import { useClock } from '../../includes/hooks/useClock.js';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { REMINDER_MINUTES, reminderChoices, reminderIdOf } from '../../includes/stores/Reminders.js';
-import { departsLabel } from '../../includes/text/BusStatus.js';
+import { expectedTime } from '../../includes/text/BusStatus.js';
 import { t } from '../../includes/text/Text.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
@@ -39,16 +39,17 @@ export function ReminderButton({
 /** The reminder button of the first of some buses that is still far enough off to be reminded of. */
 export function NextReminder({ stopId, buses, onOpen }) {
     const bus = buses[useClock(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
-    const label = bus && bus !== buses[0] ? t('reminder.askFor', { departure: departsLabel(bus) }) : undefined;
+    const label = bus && bus !== buses[0] ? t('reminder.askFor', { time: expectedTime(bus) }) : undefined;
     return bus && <ReminderButton stopId={stopId} bus={bus} label={label} onPress={() => onOpen(bus)} />;
 }
 
-export default function ReminderChoices({ stopId, stopName, bus, onDone }) {
+export default function ReminderChoices({ stopId, stopName, bus, line, onDone }) {
     const { reminders, notices } = useServices();
     const { openSettings } = useOpeners();
     const [isDenied, setDenied] = useState(false);
     const reminder = useReminder(stopId, bus);
     const choiceCount = useClock(nowMs => reminderChoices(bus, nowMs).length);
+    const note = line.hasRealtime ? 'reminder.followNote' : 'reminder.fixedNote';
 
     async function choose(minutes) {
         const saved = await notices.saving(reminders.set({ stopId, stopName, bus, minutesBefore: minutes }));
@@ -92,7 +93,7 @@ export default function ReminderChoices({ stopId, stopName, bus, onDone }) {
                 })}
             </Row>
             <Label size="small" tone="muted">
-                {t(choiceCount > 0 ? 'reminder.followNote' : 'reminder.tooLate')}
+                {t(choiceCount > 0 ? note : 'reminder.tooLate')}
             </Label>
             {reminder && <Button kind="danger" icon="bell-off-outline" label={t('reminder.cancel')} onPress={cancel} />}
         </>

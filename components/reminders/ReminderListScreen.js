@@ -22,7 +22,7 @@ export default function ReminderListScreen() {
             action={
                 <IconButton
                     icon="close"
-                    label={t('reminder.cancel')}
+                    label={t('reminder.cancelNamed', { time: dayAndTime(departAt) })}
                     onPress={() => notices.saving(reminders.cancel(id), t('reminder.cancelled'))}
                 />
             }

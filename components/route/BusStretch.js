@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
 import { lineColor } from '../../includes/LineColors.js';
-import { clockTime, dotted, fareLabel } from '../../includes/text/Format.js';
+import { busStatuses } from '../../includes/text/BusStatus.js';
+import { aboutLine, clockTime, dotted, fareLabel } from '../../includes/text/Format.js';
 import { lengthOf } from '../../includes/text/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
-import BusPills from '../ui/BusPills.js';
 import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
+import { Pills } from '../ui/Pill.js';
 import { TimelineStretch } from './TimelineRows.js';
 
 export default function BusStretch({ leg, line }) {
@@ -19,14 +20,14 @@ export default function BusStretch({ leg, line }) {
         <TimelineStretch color={lineColor(line)}>
             <BusTitle line={line} headsign={leg.headsign} />
             <Label size="small" tone="muted">
-                {dotted(
-                    line.operatorName,
-                    line.longName,
-                    leg.via && t('bus.via', leg),
-                    isRetimed && t('route.timetabled', { time: clockTime(leg.scheduledTime) })
-                )}
+                {aboutLine(line, leg)}
             </Label>
-            <BusPills bus={leg} isQuiet />
+            {isRetimed && (
+                <Label size="small" tone="muted">
+                    {t('route.timetabled', { time: clockTime(leg.scheduledTime) })}
+                </Label>
+            )}
+            <Pills statuses={busStatuses(leg, { isQuiet: true })} />
             {leg.note && <Label size="small">{leg.note}</Label>}
             <Row apart wraps>
                 {leg.passing.length > 0 ? (

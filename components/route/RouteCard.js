@@ -2,9 +2,9 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { statusOfDelay } from '../../includes/text/BusStatus.js';
-import { dayLabel, lineName, lineWithId, minutesBetween, spoken } from '../../includes/text/Format.js';
-import { effortOf, isOnFoot, lengthOf, routeFare, spokenSpan, timeSpan } from '../../includes/text/RouteWords.js';
+import { bookingStatus, spokenStatuses, statusOfDelay } from '../../includes/text/BusStatus.js';
+import { dayLabel, lineWithId, minutesBetween, spoken } from '../../includes/text/Format.js';
+import { effortOf, isOnFoot, lengthOf, routeFare, spokenSpan } from '../../includes/text/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, useColors } from '../../includes/Theme.js';
 import { delayMinutesOf } from '../../includes/timetable/LiveBuses.js';
@@ -13,7 +13,8 @@ import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
-import Pill from '../ui/Pill.js';
+import Pill, { Pills } from '../ui/Pill.js';
+import TimeSpan from '../ui/TimeSpan.js';
 import { useLiveRoute } from './useLiveRoute.js';
 
 function warningsOf({ buses, longWait, departAt }, askedDay) {
@@ -28,32 +29,44 @@ function warningsOf({ buses, longWait, departAt }, askedDay) {
         delay > 0 && statusOfDelay(delay),
         buses.some(bus => bus.tightTransfer) && { tone: 'late', icon: 'run', label: t('route.tightTransfer') },
         longWait && { tone: 'late', icon: 'timer-sand', label: t('route.longWait') },
-        buses.some(bus => bus.needsBooking) && { tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') }
+        buses.some(bus => bus.needsBooking) && bookingStatus()
     ].filter(Boolean);
 }
 
-export default function RouteCard({ route, lines, askedDay, ...rest }) {
+/** `edge` is `first` or `last` in a search for that bus of the day, and its best route then says so in place of 早. */
+export default function RouteCard({ route, lines, askedDay, edge, ...rest }) {
     const colors = useColors();
-    const live = useLiveRoute(route);
-    const warnings = warningsOf(live, askedDay);
+    const warnings = warningsOf(useLiveRoute(route), askedDay);
     const fare = !isOnFoot(route) && routeFare(route);
+    const edgeName = edge && route.merits.includes('earliest') && t(`route.modes.${edge}`);
+    const merits = route.merits.filter(merit => !edge || merit !== 'earliest');
+    const length = t('route.takes', { time: lengthOf(route) });
+
+    function legName(leg) {
+        const line = lineWithId(lines, leg.lineId);
+        return line
+            ? line.shortName || line.longName
+            : t('route.walk', { minutes: minutesBetween(leg.departAt, leg.arriveAt) });
+    }
+
     const label = spoken(
         spokenSpan(route),
-        lengthOf(route),
+        edgeName,
+        ...merits.map(merit => t(`route.merits.${merit}`)),
+        ...route.legs.map(legName),
+        spokenStatuses(warnings),
+        length,
         effortOf(route),
         fare,
-        ...live.buses.map(bus => lineName(lineWithId(lines, bus.lineId))),
-        ...route.merits.map(merit => t(`route.spokenMerits.${merit}`)),
-        ...warnings.map(warning => warning.label)
+        ...merits.map(merit => t(`route.spokenMerits.${merit}`))
     );
     return (
         <Card label={label} {...rest}>
             <Row apart wraps>
-                <Label size="headline" bold>
-                    {timeSpan(route)}
-                </Label>
+                <TimeSpan journey={route} />
                 <Row gap="xs">
-                    {route.merits.map(merit => (
+                    {edgeName && <Pill tone="primary" label={edgeName} />}
+                    {merits.map(merit => (
                         <View key={merit} style={[styles.merit, { backgroundColor: colors.primary }]}>
                             <Label size="small" bold tone="onPrimary">
                                 {t(`route.merits.${merit}`)}
@@ -70,40 +83,36 @@ export default function RouteCard({ route, lines, askedDay, ...rest }) {
                                 <Icon name={leg.stayAboard ? 'link-variant' : 'chevron-right'} size={18} tone="muted" />
                             )}
                             {leg.type === 'bus' ? (
-                                <LineBadge isNamed line={lineWithId(lines, leg.lineId)} />
+                                <LineBadge line={lineWithId(lines, leg.lineId)} text={legName(leg)} />
                             ) : (
-                                <Row gap="none">
-                                    <Icon name="walk" size={18} tone="muted" />
-                                    <Label size="small" tone="muted">
-                                        {minutesBetween(leg.departAt, leg.arriveAt)}
-                                    </Label>
-                                </Row>
+                                <Label size="small" tone="muted">
+                                    {legName(leg)}
+                                </Label>
                             )}
                         </Fragment>
                     ))}
                 </Row>
-                {warnings.length > 0 && (
-                    <Row wraps>
-                        {warnings.map(warning => (
-                            <Pill key={warning.label} {...warning} />
-                        ))}
-                    </Row>
-                )}
+                <Pills statuses={warnings} />
             </Row>
             <Row apart wraps>
                 <Row wraps>
-                    <Label bold>{lengthOf(route)}</Label>
+                    <Label bold>{length}</Label>
                     <Label size="small" tone="muted">
                         {effortOf(route)}
                     </Label>
                 </Row>
-                {fare && <Label bold>{fare}</Label>}
+                {fare && (
+                    <Label bold style={styles.fare}>
+                        {fare}
+                    </Label>
+                )}
             </Row>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
+    fare: { marginLeft: 'auto' },
     merit: {
         minWidth: 26,
         minHeight: 26,

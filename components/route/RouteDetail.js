@@ -6,7 +6,7 @@ import { isStillToCome } from '../../functions/common/Buses.js';
 import { calendarDayAt } from '../../functions/common/Time.js';
 import { useServices } from '../../includes/Services.js';
 import { clockTime, dayLabel, dotted, lineWithId } from '../../includes/text/Format.js';
-import { effortOf, isOnFoot, lengthOf, routeAsText, routeFare, timeSpan } from '../../includes/text/RouteWords.js';
+import { effortOf, isOnFoot, lengthOf, routeAsText, routeFare } from '../../includes/text/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
 import BusSheet from '../reminders/BusSheet.js';
 import { ReminderButton } from '../reminders/ReminderChoices.js';
@@ -15,6 +15,7 @@ import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { Scroller } from '../ui/Page.js';
+import TimeSpan from '../ui/TimeSpan.js';
 import Timeline from './Timeline.js';
 import { useLiveRoute } from './useLiveRoute.js';
 
@@ -37,9 +38,7 @@ export default function RouteDetail({ route, lines, fetchedAt, children }) {
         <Scroller>
             <Column>
                 <Row apart wraps>
-                    <Label size="headline" bold>
-                        {timeSpan(route, day)}
-                    </Label>
+                    <TimeSpan journey={route} />
                     {!isOnFoot(route) && (
                         <Label size="title" bold>
                             {routeFare(route)}

@@ -55,6 +55,7 @@ export default function RouteResultsScreen({ navigation, route: { params } }) {
                         route={route}
                         lines={lines}
                         askedDay={askedDay}
+                        edge={isDayEdge && request.mode}
                         isSelected={route === shown}
                         onPress={() => open(route)}
                     />

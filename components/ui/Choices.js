@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spoken } from '../../includes/text/Format.js';
@@ -46,44 +47,50 @@ export function Segments({ options, value, onChange }) {
     );
 }
 
-/** Any number of options, which scroll sideways. */
+/** Any number of options, which scroll sideways. An arrow says so, as the edge may fall between two of them. */
 export function Chips({ options, value, onChange }) {
     const colors = useColors();
+    const [room, setRoom] = useState(Infinity);
+    const [length, setLength] = useState(0);
     return (
-        <ScrollView
-            horizontal
-            role="tablist"
-            showsHorizontalScrollIndicator={false}
-            style={styles.strip}
-            contentContainerStyle={styles.chips}
-        >
-            {options.map(option => {
-                const isChosen = option.value === value;
-                return (
-                    <Tappable
-                        key={option.value}
-                        role="tab"
-                        label={option.label}
-                        aria-selected={isChosen}
-                        onPress={() => onChange(option.value)}
-                        style={styles.target}
-                    >
-                        <View
-                            style={[
-                                styles.chip,
-                                isChosen
-                                    ? { backgroundColor: colors.container, borderColor: colors.container }
-                                    : { borderColor: colors.border }
-                            ]}
+        <Row gap="none" isRigid onLayout={event => setRoom(event.nativeEvent.layout.width)}>
+            <ScrollView
+                onContentSizeChange={width => setLength(width)}
+                horizontal
+                role="tablist"
+                showsHorizontalScrollIndicator={false}
+                style={styles.strip}
+                contentContainerStyle={styles.chips}
+            >
+                {options.map(option => {
+                    const isChosen = option.value === value;
+                    return (
+                        <Tappable
+                            key={option.value}
+                            role="tab"
+                            label={option.label}
+                            aria-selected={isChosen}
+                            onPress={() => onChange(option.value)}
+                            style={styles.target}
                         >
-                            <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
-                                {option.label}
-                            </Label>
-                        </View>
-                    </Tappable>
-                );
-            })}
-        </ScrollView>
+                            <View
+                                style={[
+                                    styles.chip,
+                                    isChosen
+                                        ? { backgroundColor: colors.container, borderColor: colors.container }
+                                        : { borderColor: colors.border }
+                                ]}
+                            >
+                                <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
+                                    {option.label}
+                                </Label>
+                            </View>
+                        </Tappable>
+                    );
+                })}
+            </ScrollView>
+            {length > room && <Icon name="chevron-right" size={20} tone="muted" />}
+        </Row>
     );
 }
 
@@ -91,7 +98,7 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
     segment: { flex: 1, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs },
     divided: { borderLeftWidth: 1 },
-    strip: { flexGrow: 0, flexShrink: 0 },
+    strip: { flexGrow: 0 },
     chips: { gap: SPACE.s },
     target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
     chip: { borderWidth: 1, borderRadius: RADIUS.control, paddingHorizontal: 14, paddingVertical: 6 }

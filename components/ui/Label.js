@@ -11,6 +11,8 @@ export default function Label({ size = 'body', tone = 'text', bold = false, cent
     return (
         <Text
             maxFontSizeMultiplier={MOST_SCALE[size] ?? 2}
+            textBreakStrategy={centred ? 'balanced' : 'highQuality'}
+            lineBreakStrategyIOS="standard"
             style={[
                 bold ? styles.bold : styles.regular,
                 styles[size],
@@ -23,10 +25,14 @@ export default function Label({ size = 'body', tone = 'text', bold = false, cent
     );
 }
 
+/** Small words inside a Label. They keep its line height, since a phone gives a whole line just one. */
+export const Small = ({ children }) => <Text style={[styles.regular, styles.inside]}>{children}</Text>;
+
 const styles = StyleSheet.create({
     regular: { fontFamily: FONT.regular, includeFontPadding: false, flexShrink: 1 },
     bold: { fontFamily: FONT.bold, includeFontPadding: false, flexShrink: 1 },
     centred: { textAlign: 'center' },
+    inside: { fontSize: 13 },
     hero: { fontSize: 64, lineHeight: 76 },
     figure: { fontSize: 40, lineHeight: 50 },
     headline: { fontSize: 22, lineHeight: 30 },

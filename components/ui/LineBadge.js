@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { inkOn, lineColor } from '../../includes/LineColors.js';
 import { boundFor } from '../../includes/text/Format.js';
@@ -7,8 +7,8 @@ import Icon from './Icon.js';
 import Label from './Label.js';
 import { Row } from './Layout.js';
 
-/** A line's number on its colour. Many lines have none, and show a bus, or their name where `isNamed`. */
-export default function LineBadge({ line, isNamed = false, text = line.shortName || (isNamed && line.longName) }) {
+/** A line's number on its colour. Many lines have none, and show a bus. */
+export default function LineBadge({ line, text = line.shortName }) {
     const fill = lineColor(line);
     return (
         <View style={[styles.badge, { backgroundColor: fill }]}>
@@ -23,11 +23,17 @@ export default function LineBadge({ line, isNamed = false, text = line.shortName
     );
 }
 
+/** Some operators number destinations, not lines: 25 広江・和崎. */
+const NUMBERED_SIGN = /^(\d{1,3}) (.+)$/;
+
 export function BusTitle({ line, headsign, fills }) {
+    // Beside a badge, large text would be left a character or two to the line.
+    const wraps = useWindowDimensions().fontScale > 1.3;
+    const [, number, destination = headsign] = (!line.shortName && NUMBERED_SIGN.exec(headsign)) || [];
     return (
-        <Row fills={fills}>
-            <LineBadge line={line} />
-            <Label bold>{boundFor(headsign)}</Label>
+        <Row fills={fills} wraps={wraps}>
+            <LineBadge line={line} text={number} />
+            <Label bold>{boundFor(destination)}</Label>
         </Row>
     );
 }

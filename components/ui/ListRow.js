@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -7,6 +7,9 @@ import Icon from './Icon.js';
 import Label from './Label.js';
 import { Column, Row } from './Layout.js';
 import Tappable from './Tappable.js';
+
+/** An action that would leave the words less room than this drops below them. */
+const LEAST_WIDTH = 104;
 
 /** A row of a list or a menu. `mark` sits inside it, and `action` is a second control beside it. */
 export default function ListRow({
@@ -21,9 +24,10 @@ export default function ListRow({
     ...rest
 }) {
     const Frame = rest.onPress ? Tappable : View;
+    const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
     return (
-        <Row gap="xs">
-            <Frame label={isLocked ? t('lock.spoken', { label }) : label} style={styles.row} {...rest}>
+        <Row gap="xs" wraps style={styles.withAction}>
+            <Frame label={isLocked ? t('lock.spoken', { label }) : label} style={[styles.row, { flexBasis }]} {...rest}>
                 {icon && <Icon name={icon} tone="primary" />}
                 <Column fills>
                     <Label bold>{title}</Label>
@@ -49,8 +53,10 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
+    withAction: { justifyContent: 'flex-end' },
     row: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACE.m,

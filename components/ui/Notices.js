@@ -33,7 +33,7 @@ export default function Notices() {
             )}
             {lock && (
                 <Dialog
-                    title={t('lock.title')}
+                    title={t(`lock.${lock}.title`, { defaultValue: t('lock.title') })}
                     text={t(`lock.${lock}.text`)}
                     closeLabel={t('lock.later')}
                     confirm={{ label: t('lock.see'), onPress: seePremium }}

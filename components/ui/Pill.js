@@ -26,6 +26,21 @@ export default function Pill({ tone = 'plain', icon, label }) {
     );
 }
 
+/** A pill for each status, and any children after them. */
+export function Pills({ statuses, children, ...rest }) {
+    if (statuses.length === 0 && !children) {
+        return null;
+    }
+    return (
+        <Row wraps {...rest}>
+            {statuses.map(status => (
+                <Pill key={status.label} {...status} />
+            ))}
+            {children}
+        </Row>
+    );
+}
+
 const styles = StyleSheet.create({
     pill: { paddingHorizontal: SPACE.s, paddingVertical: 3, borderRadius: RADIUS.badge + 2 }
 });

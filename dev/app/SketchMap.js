@@ -9,16 +9,25 @@ import { FONT, RADIUS, useColors } from '../../includes/Theme.js';
 const RADII = { place: 8, bus: 10, stop: 7, minor: 4 };
 const LABEL_SIZE = 12;
 
-/** Gives a label to as many markers as have room, the more important first, each on its side nearer the middle. */
+/** Gives a label to as many markers as have room on either side, the more important first. */
 function placeLabels(markers, width) {
     const order = Object.keys(RADII);
+    const dots = markers.filter(({ kind }) => kind !== 'minor').map(({ x, y }) => ({ left: x - 8, length: 16, y }));
     const placed = [];
     for (const { id, label, x, y } of markers.toSorted((a, b) => order.indexOf(a.kind) - order.indexOf(b.kind))) {
         const length = label.length * LABEL_SIZE;
-        const left = x > width / 2 ? x - 14 - length : x + 14;
-        const isClear = other =>
-            Math.abs(other.y - y) > LABEL_SIZE + 4 || other.left > left + length || left > other.left + other.length;
-        if (placed.every(isClear)) {
+        const isClearOf = (others, left) =>
+            others.every(
+                other =>
+                    Math.abs(other.y - y) > LABEL_SIZE + 2 ||
+                    other.left > left + length ||
+                    left > other.left + other.length
+            );
+        const sides = [x + 14, x - 14 - length].filter(
+            left => left >= 0 && left + length <= width && isClearOf(placed, left)
+        );
+        const left = sides.find(side => isClearOf(dots, side)) ?? (placed.length < 2 ? sides[0] : undefined);
+        if (left !== undefined) {
             placed.push({ id, label, left, length, y, isBefore: left < x });
         }
     }
@@ -111,5 +120,5 @@ export default function SketchMap({ markers, paths }) {
 }
 
 const styles = StyleSheet.create({
-    zoom: { position: 'absolute', right: 12, bottom: 12, borderRadius: RADIUS.card }
+    zoom: { position: 'absolute', right: 12, bottom: 12, flexDirection: 'row', borderRadius: RADIUS.card }
 });

@@ -1,3 +1,5 @@
+import { portsFrom } from '../cli/Ports.js';
+
 /** Drives the app in a Playwright page as a rider would: by what is written on the screen. */
 export class Rider {
     constructor(page, appUrl) {
@@ -16,6 +18,12 @@ export class Rider {
         }
     }
 
+    /** Moves the backend's clock, and that of any app opened afterwards. */
+    async setClock(time) {
+        const { feeds } = portsFrom(Number(new URL(this.appUrl).port));
+        await fetch(`http://127.0.0.1:${feeds}/clock/${time}`, { method: 'PUT' });
+    }
+
     find = (role, name) => this.page.getByRole(role, { name, exact: true });
     text = text => this.page.getByText(text).filter({ visible: true }).first();
     tap = name => this.find('button', name).first().click();
@@ -28,6 +36,13 @@ export class Rider {
         await this.find('searchbox').fill(typed);
         await this.text('最近使ったバス停').waitFor({ state: 'hidden' });
         await this.tap(new RegExp(`^${name}(、|$)`));
+    }
+
+    async openStop(name) {
+        await this.tab('接近情報');
+        await this.tab('接近情報');
+        await this.tap('バス停名・よみがなで検索');
+        await this.search(name);
     }
 
     async pickEnd(field, name, { kind, typed } = {}) {
@@ -43,6 +58,21 @@ export class Rider {
         await this.pickEnd('出発地', ...[from].flat());
         await this.pickEnd('目的地', ...[to].flat());
         await this.tap('検索');
+    }
+
+    async openCoachSearch(from, to) {
+        await this.tab('その他');
+        await this.tap(/^高速バス/);
+        await this.pickEnd('出発地', ...[from].flat());
+        await this.pickEnd('目的地', ...[to].flat());
+    }
+
+    async openRides(from, to) {
+        await this.tab('時刻表');
+        await this.tab('時刻表');
+        await this.tap(/^区間時刻表/);
+        await this.pickEnd('乗るバス停', from);
+        await this.pickEnd('降りるバス停', to);
     }
 
     /** The cards of routes, rides or coaches. */
@@ -70,6 +100,14 @@ export class Rider {
     async clip(stop, ...lines) {
         await this.openTimetable(stop, ...lines);
         await this.tap('My時刻表に追加');
+    }
+
+    /** Makes a line of the only clip one that no feed has, as a revision would. It shows at the next launch. */
+    async loseClippedLine(place) {
+        await this.page.evaluate(at => {
+            const stored = localStorage.getItem('sorobus.clips');
+            localStorage.setItem('sorobus.clips', stored.replaceAll(JSON.parse(stored).item.lineIds[at], `gone-${at}`));
+        }, place);
     }
 
     async pickDate(field, { date, time }) {

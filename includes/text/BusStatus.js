@@ -1,7 +1,7 @@
 import { expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
 import { minutesUntil } from '../../functions/common/Time.js';
 import { delayMinutesOf } from '../timetable/LiveBuses.js';
-import { boundFor, clockTime, duration, laterDayLabel, lineName, spoken } from './Format.js';
+import { boundFor, clockTime, dotted, duration, laterDayLabel, spoken } from './Format.js';
 import { t } from './Text.js';
 
 // A status is `{tone, icon, label}`, ready for a Pill.
@@ -35,26 +35,56 @@ export const statusOfDelay = minutes =>
         ? { tone: 'live', label: t('bus.onTime') }
         : { tone: 'late', label: t(minutes > 0 ? 'bus.late' : 'bus.early', { minutes: Math.abs(minutes) }) };
 
-export const mayBeLate = bus => Boolean(bus.staleTime) && bus.staleTime > bus.scheduledTime;
+const mayBeLate = bus => Boolean(bus.staleTime) && bus.staleTime > bus.scheduledTime;
 
-export const departsLabel = bus => t('bus.departs', { time: clockTime(bus.realtimeTime ?? bus.scheduledTime) });
+export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') });
 
-export const countdownLabel = minutes =>
-    minutes === 0 ? t('bus.arriving') : t('bus.inTime', { time: duration(minutes) });
+/** Where a bus is, how late, and what else its rider must know. Where 予定 goes without saying, it `isQuiet`. */
+export const busStatuses = (bus, { isQuiet = false, showsWhere = true } = {}) =>
+    [
+        showsWhere && !(isQuiet && bus.status === 'scheduled') && whereStatus(bus),
+        delayStatus(bus),
+        mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
+        bus.needsBooking && bookingStatus()
+    ].filter(Boolean);
 
-export function spokenBus(bus, line, nowMs) {
-    const day = laterDayLabel(bus.scheduledTime, nowMs);
-    const isCounting = !day && !isCalledOff(bus) && (isLive(bus) || expectedMs(bus) >= nowMs);
-    return spoken(
-        lineName(line),
-        boundFor(bus.headsign),
-        bus.pole,
-        day,
-        departsLabel(bus),
-        isCounting && countdownLabel(minutesUntil(expectedMs(bus), nowMs)),
-        whereStatus(bus).label,
-        delayStatus(bus)?.label,
-        mayBeLate(bus) && t('bus.mayBeLate'),
-        bus.needsBooking && t('bus.needsBooking')
-    );
+export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));
+
+/** What the front of a bus says: its number, if it has one, and where it is bound. */
+export const signOf = (bus, line) => `${line.shortName} ${boundFor(bus.headsign)}`.trim();
+
+export const expectedTime = bus => clockTime(bus.realtimeTime ?? bus.scheduledTime);
+
+export const departsLabel = bus => t('bus.departs', { time: expectedTime(bus) });
+
+/** The two buses after the first, each with its destination if that is another. */
+export function afterThat([first, ...later]) {
+    const described = later.slice(0, 2).map((bus, at) => {
+        const key = bus === later.at(-1) ? 'last' : ['second', 'third'][at];
+        const aside = bus.headsign === first.headsign ? '' : t('common.aside', { text: boundFor(bus.headsign) });
+        return t(`clips.${key}`, { time: clockTime(bus.scheduledTime) }) + aside;
+    });
+    return dotted(...described) || t('timetable.lastBus');
 }
+
+/** Null when there is nothing to count to: the bus is called off, or overdue with no live data. */
+const minutesLeft = (bus, nowMs) =>
+    isCalledOff(bus) || (!isLive(bus) && expectedMs(bus) < nowMs) ? null : minutesUntil(expectedMs(bus), nowMs);
+
+export function countdownLabel(bus, nowMs) {
+    const minutes = minutesLeft(bus, nowMs);
+    return minutes === 0 ? t('bus.arriving') : minutes && t('bus.inTime', { time: duration(minutes) });
+}
+
+const LONGEST_COUNT = 99;
+
+/** A countdown as `[lead, figure, unit]`: the minutes left, or the day and time of a bus that is far off. */
+export function countdownParts(bus, nowMs) {
+    const minutes = minutesLeft(bus, nowMs);
+    if (minutes > LONGEST_COUNT) {
+        return [laterDayLabel(bus.scheduledTime, nowMs), expectedTime(bus)];
+    }
+    return minutes ? [t('bus.in'), minutes, t('time.minuteUnit')] : [countdownLabel(bus, nowMs)];
+}
+
+export const spokenCountdown = (bus, nowMs) => countdownParts(bus, nowMs).join('');

@@ -1,5 +1,6 @@
 export const common = {
     appName: 'そろバス',
+    aside: '（%{text}）',
     back: '戻る',
     cancel: 'キャンセル',
     close: '閉じる',
@@ -10,7 +11,7 @@ export const common = {
     loading: '読み込み中',
     openSettings: '設定を開く',
     cannotOpen: '開けませんでした',
-    saveFailed: '保存できませんでした。端末の空き容量を確認してください',
+    saveFailed: '保存できませんでした。端末の空き容量を確認してください。',
     clearHistory: '履歴を消去',
     crashTitle: '画面を表示できませんでした',
     crashText: 'My時刻表や設定は消えていません。もう一度お試しください。',
@@ -50,6 +51,8 @@ export const bus = {
     via: '%{via} 経由',
     departs: '%{time}発',
     arrives: '%{time}着',
+    departsMark: '発',
+    arrivesMark: '着',
     stopsAway: '%{stops}個前',
     here: '停車中',
     in: 'あと',
@@ -60,6 +63,7 @@ export const bus = {
     early: '約%{minutes}分早め',
     onTime: '遅れなし',
     scheduled: '予定',
+    scheduledAt: '予定%{time}',
     waiting: '出発前',
     cancelled: '運休',
     skipped: '停車しません',
@@ -77,15 +81,15 @@ export const offline = {
 };
 
 export const error = {
-    offline: '通信できません。電波の届く場所でもう一度お試しください',
-    timeout: '通信に時間がかかっています。もう一度お試しください',
-    not_ready: 'バスのデータを準備しています。しばらくしてからお試しください',
-    not_found: '見つかりませんでした。ダイヤ改正で変わった可能性があります。検索し直してください',
-    rate_limited: 'アクセスが集中しています。1分ほど待ってからお試しください',
+    offline: '通信できません。電波の届く場所でもう一度お試しください。',
+    timeout: '通信に時間がかかっています。もう一度お試しください。',
+    not_ready: 'バスのデータを準備しています。しばらくしてからお試しください。',
+    not_found: '見つかりませんでした。ダイヤ改正で変わった可能性があります。検索し直してください。',
+    rate_limited: 'アクセスが集中しています。1分ほど待ってからお試しください。',
     premium_required: 'プレミアムの登録を確認できませんでした',
-    unauthenticated: '利用者を確認できませんでした。アプリを開き直してください',
-    bad_request: 'この条件では検索できません。入力内容を確認してください',
-    other: '情報を取得できませんでした。もう一度お試しください'
+    unauthenticated: '利用者を確認できませんでした。アプリを開き直してください。',
+    bad_request: 'この条件では検索できません。入力内容を確認してください。',
+    other: '情報を取得できませんでした。もう一度お試しください。'
 };
 
 export const search = {
@@ -135,12 +139,12 @@ export const place = {
 
 export const map = {
     title: '地図',
-    label: '地図。%{names}',
+    label: '地図。%{names}。',
     list: '一覧',
     lineStops: '停車するバス停',
     course: '%{origin} → %{headsign}',
     chooseCourse: '経路を選ぶ',
-    fromStart: '始発から%{time}',
+    ride: '乗車%{time}',
     thisStop: '選んだバス停',
     busHere: '走行中 %{destination}',
     straightWalks: '点線の徒歩は直線距離による目安です',

@@ -14,7 +14,10 @@ const grouped = number => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const dotted = (...parts) => parts.filter(Boolean).join('・');
 
-/** Parts as one sentence for a screen reader. */
+/**
+ * Parts as one sentence for a screen reader. A control's sentence holds its visible words unbroken and in order, so
+ * that voice control answers to what is written. Anything more goes before or after them.
+ */
 export const spoken = (...parts) => parts.filter(Boolean).join('、');
 
 export const clockTime = iso => japanClock(Date.parse(iso)).format('H:mm');
@@ -65,14 +68,19 @@ export const boundFor = headsign => (NAMES_NO_PLACE.test(headsign) ? headsign : 
 
 /** Where a direction leads, by its commonest two destinations. */
 export function towardLabel(headsigns) {
-    if (headsigns.length === 1 && NAMES_NO_PLACE.test(headsigns[0])) {
-        return headsigns[0];
-    }
-    const names = dotted(...headsigns.slice(0, 2).map(headsign => headsign.replace(/\s*方面$/, '')));
-    return t('bus.toward', { name: headsigns.length > 2 ? t('timetable.andMore', { name: names }) : names });
+    const names = headsigns.slice(0, 2).map(headsign => headsign.replace(/\s*方面$/, ''));
+    const isPlace = name => !NAMES_NO_PLACE.test(name);
+    const toward = (names.every(isPlace) ? [dotted(...names)] : names)
+        .map(name => (isPlace(name) ? t('bus.toward', { name }) : name))
+        .join('／');
+    return headsigns.length > 2 ? t('timetable.andMore', { name: toward }) : toward;
 }
 
 export const lineName = line => [line.shortName, line.longName].filter(Boolean).join(' ');
+
+export const viaAside = via => (via ? t('common.aside', { text: t('bus.via', { via }) }) : '');
+
+export const aboutLine = (line, { via }) => dotted(line.operatorName, line.longName) + viaAside(via);
 
 export const lineWithId = (lines, id) => lines.find(line => line.id === id);
 

@@ -12,7 +12,6 @@ export const other = {
 export const operators = {
     title: '対応バス会社',
     hint: 'バス会社名・都道府県で検索',
-
     noneText: '対応するバス会社は、順次追加していきます。',
     credit: '%{publisher}「%{dataset}」（%{licence}）を加工して作成',
     shortCredit: '出典：%{publisher}（%{licence}）',
@@ -28,6 +27,7 @@ export const lock = {
     see: 'プレミアムを見る',
     later: 'あとで',
     clips: {
+        title: 'これ以上追加できません',
         label: 'My時刻表を20件まで保存',
         text: '無料で保存できるMy時刻表は3件までです。プレミアムなら20件まで保存できます。'
     },
@@ -38,23 +38,23 @@ export const lock = {
         text: '無料で見られるのは、今から3時間分です。プレミアムなら、終日の時刻表を好きな日付で見られます。'
     },
     between: {
-        label: '区間時刻表を終日・曜日別に表示',
+        label: '終日・曜日別の区間時刻表',
         text: '無料で見られるのは、今日の5本です。プレミアムなら、平日・土曜・休日のすべての便を見られます。'
     },
     places: {
-        label: '現在地・駅・施設・住所から検索',
+        label: '現在地や駅、住所から検索',
         text: 'プレミアムなら、現在地・駅・施設・住所・自宅・勤務先を、出発地や目的地に選べます。'
     },
     walks: { label: '徒歩ルートを地図に表示', text: 'プレミアムなら、バス停や目的地までの道順を地図で確認できます。' },
     lineStops: {
-        label: '系統のバス停を一覧・地図で表示',
+        label: '系統のバス停の一覧と地図',
         text: 'プレミアムなら、系統のすべてのバス停と走行中のバスを、一覧と地図で見られます。'
     }
 };
 
 export const premium = {
     title: 'プレミアム',
-    lead: '玄関から目的地まで、バスで迷わない',
+    lead: '玄関から目的地まで、\nバスで迷わない',
     free: '無料プランを利用中',
     plans: { monthly: '月額プラン', yearly: '年額プラン' },
     prices: { monthly: '%{price}／月', yearly: '%{price}／年' },
@@ -68,14 +68,14 @@ export const premium = {
     trialTerms: '%{days}日間の無料体験が終わると、%{price}の課金が始まります。',
     terms: '期間が終わる24時間前までに解約しない限り、%{price}で自動更新されます。解約はストアのサブスクリプション設定からいつでもできます。',
     bought: 'プレミアムが有効になりました',
-    pending: '購入をまだ確認できません。少し待ってから「購入を復元」を押してください',
+    pending: '購入をまだ確認できません。少し待ってから「購入を復元」を押してください。',
     cancelled: '購入をキャンセルしました',
-    failed: '購入を完了できませんでした。もう一度お試しください',
+    failed: '購入を完了できませんでした。もう一度お試しください。',
     unavailable: '現在、プレミアムの購入はご利用いただけません',
     restore: '購入を復元',
     restored: '購入を復元しました',
     nothingToRestore: '復元できる有効な購入はありません',
-    restoreFailed: '購入を復元できませんでした。通信状況を確認してください'
+    restoreFailed: '購入を復元できませんでした。通信状況を確認してください。'
 };
 
 export const about = {

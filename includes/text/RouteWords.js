@@ -16,14 +16,15 @@ import { t } from './Text.js';
 
 export const lengthOf = ({ departAt, arriveAt }) => duration(minutesBetween(departAt, arriveAt));
 
-export const timeSpan = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
-    `${clockTimeFrom(day, departAt)} → ${clockTimeFrom(day, arriveAt)}`;
+export const spanTimes = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
+    [departAt, arriveAt].map(time => clockTimeFrom(day, time));
 
-export const spokenSpan = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
-    spoken(
-        t('bus.departs', { time: clockTimeFrom(day, departAt) }),
-        t('bus.arrives', { time: clockTimeFrom(day, arriveAt) })
-    );
+export const timeSpan = (journey, day) => spanTimes(journey, day).join(' → ');
+
+export function spokenSpan(journey, day) {
+    const [departs, arrives] = spanTimes(journey, day);
+    return spoken(t('bus.departs', { time: departs }), t('bus.arrives', { time: arrives }));
+}
 
 export const tripTitle = (from, to) => `${placeName(from)} → ${placeName(to)}`;
 

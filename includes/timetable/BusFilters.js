@@ -1,7 +1,7 @@
 import { unique } from '../../functions/common/Lists.js';
 import { t } from '../text/Text.js';
 
-const byNumber = (a, b) => parseInt(a, 10) - parseInt(b, 10) || (a < b ? -1 : 1);
+export const byPoleNumber = (a, b) => parseInt(a, 10) - parseInt(b, 10) || (a < b ? -1 : 1);
 
 /**
  * The ways to narrow a stop's buses, as `{value, label, accepts}`: by pole where most poles are signed, else by
@@ -11,7 +11,7 @@ export function busFilters(buses, directions, chosen) {
     const chosenPole = chosen?.startsWith('pole ') ? [chosen.slice('pole '.length)] : [];
     const poles = unique([...buses.map(bus => bus.pole), ...chosenPole])
         .filter(Boolean)
-        .sort(byNumber);
+        .sort(byPoleNumber);
     const isSigned = poles.length > 1 && buses.filter(bus => bus.pole).length > buses.length / 2;
     const isByPole = chosenPole.length > 0 || (isSigned && !directions.some(({ id }) => id === chosen));
     const filters = isByPole

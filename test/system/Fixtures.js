@@ -5,8 +5,6 @@ import { MORNING, PORTS } from './DevRun.js';
 
 export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
 
-const setClock = time => fetch(`http://127.0.0.1:${PORTS.feeds}/clock/${time}`, { method: 'PUT' });
-
 export const test = base.extend({
     /** A rider on a fresh install. The test fails if the app throws, or calls anything beyond this machine. */
     async rider({ page }, provide) {
@@ -18,9 +16,9 @@ export const test = base.extend({
     },
 
     /** Moves the backend's clock, and that of any app opened afterwards. */
-    async setClock({ page: _page }, provide) {
-        await provide(setClock);
-        await setClock(MORNING);
+    async setClock({ rider }, provide) {
+        await provide(time => rider.setClock(time));
+        await rider.setClock(MORNING);
     }
 });
 

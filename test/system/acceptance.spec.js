@@ -27,10 +27,9 @@ test('2. Permission denied', async ({ rider, context }) => {
 test('3. Live approach', async ({ rider, page, setClock }) => {
     await page.clock.install({ time: MORNING });
     await rider.open({ clock: 'device' });
-    await rider.tap('バス停名・よみがなで検索');
-    await rider.search('文化会館');
-    const bus = rider.find('button', /^12 病院線、県立病院 行、8:56発/);
-    await expect(bus).toHaveAccessibleName(/あと9分、5個前/);
+    await rider.openStop('文化会館');
+    const bus = rider.find('button', /^12 県立病院 行、.*8:56発/);
+    await expect(bus).toHaveAccessibleName(/あと9分、8:56発、5個前/);
     await setClock('2026-06-02T08:48:30+09:00');
     await page.clock.fastForward(30_000);
     await expect(bus).toHaveAccessibleName(/4個前/, { timeout: 15_000 });
@@ -117,13 +116,13 @@ test('9. Route result', async ({ rider }) => {
     await rider.open();
     await rider.planRoute(TERMINAL, '県立病院');
     await expect(rider.journeys.first()).toHaveAccessibleName(
-        /^8:48発、9:08着、20分、乗換なし・徒歩0分、320円、12 病院線/
+        /^8:48発、9:08着、早、.*12、所要20分、乗換なし・徒歩0分、320円/
     );
     await rider.journeys.first().click();
     await rider.tap('みなと駅前のメニュー');
     await rider.tap('My時刻表に追加');
     await rider.tab('My時刻表');
-    await expect(cardsOf(rider)).toHaveText([/^みなと駅前.*県立病院 行8:48/]);
+    await expect(cardsOf(rider)).toHaveText([/^みなと駅前.*県立病院 行.*1個前8:48/]);
 });
 
 test('10. Home origin', async ({ rider }) => {

@@ -25,7 +25,7 @@ test('the same stop twice is an error, and the last bus runs past midnight', asy
     await rider.pickEnd('目的地', '桜台車庫');
     await rider.tab('最終便');
     await rider.tap('検索');
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^1:10発.*6月3日\(水\)発/);
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^1:10発、\S+着、最終便、.*6月3日\(水\)発/);
 });
 
 test('a slow answer to an earlier text does not replace a later one', async ({ rider, page }) => {
@@ -74,7 +74,7 @@ test('launched without a connection, nearby stops and cards come from the cache 
     await expect(rider.find('button', /^オフライン・6月2日\(火\) 8:47/)).toBeVisible();
     await expect(rider.find('button', /徒歩.*、予定$/)).toHaveCount(3);
     await rider.tab('My時刻表');
-    await expect(rider.find('button', /8:48発、あと1分、予定$/)).toBeVisible();
+    await expect(rider.find('button', /県立病院 行、予定、8:48、あと1分/)).toBeVisible();
 });
 
 test('a reminder is set and cancelled, and a refused permission is explained', async ({ rider, page }) => {
@@ -83,27 +83,24 @@ test('a reminder is set and cancelled, and a refused permission is explained', a
     async function remind(choices) {
         await rider.open(choices);
         await rider.tap(/^みなと駅前、/);
-        await rider.tap(/県立病院 行、2番のりば、9:05発/);
+        await rider.tap(/県立病院 行、あと18分、9:05発・2番のりば/);
         await rider.tap('10分前');
     }
     await remind();
     await expect.poll(pending).toEqual([8]);
     await rider.tab('その他');
     await rider.tap('設定中の通知');
-    await rider.tap('通知を取り消す');
+    await rider.tap('6月2日(火) 9:05発の通知を取り消す');
     await expect.poll(pending).toEqual([]);
     await remind({ notifications: 'denied' });
     await expect(rider.text('通知が許可されていません')).toBeVisible();
 });
 
-test("a clip whose line is gone says so, and takes another of its stop's lines", async ({ rider, page }) => {
+test("a clip whose line is gone says so, and takes another of its stop's lines", async ({ rider }) => {
     await rider.open();
     await rider.clip(TERMINAL, /^12 /);
     await expect(rider.text('追加しました')).toBeVisible();
-    await page.evaluate(() => {
-        const stored = localStorage.getItem('sorobus.clips');
-        localStorage.setItem('sorobus.clips', stored.replaceAll(JSON.parse(stored).item.lineIds[0], 'withdrawn'));
-    });
+    await rider.loseClippedLine(0);
     await rider.open();
     await rider.tab('My時刻表');
     await rider.tap(/この系統・方面はなくなりました/);
@@ -116,10 +113,7 @@ test("a clip whose line is gone says so, and takes another of its stop's lines",
 
 test('coaches are found from today to day 60, and not for a past date or day 61', async ({ rider }) => {
     await rider.open();
-    await rider.tab('その他');
-    await rider.tap(/^高速バス/);
-    await rider.pickEnd('出発地', 'みなと');
-    await rider.pickEnd('目的地', '羽田空港', { typed: '羽田' });
+    await rider.openCoachSearch('みなと', ['羽田空港', { typed: '羽田' }]);
     for (const [date, refusal] of [
         ['2026-06-01', '過去の日付は検索できません'],
         ['2026-08-02', '検索できるのは60日先までです']
@@ -131,8 +125,21 @@ test('coaches are found from today to day 60, and not for a past date or day 61'
     await rider.pickDate(/^日付を選ぶ/, { date: '2026-08-01' });
     await rider.tap('検索');
     await expect(rider.journeys).toHaveCount(5);
-    await rider.tap(/^翌2:40発.*しおかぜ高速バス.*4,100円/);
+    await rider.tap(/^翌2:40発.*4,100円.*しおかぜ高速バス/);
     await expect(rider.find('button', 'バス会社のサイトで予約・確認')).toBeVisible();
+});
+
+test("today's coaches that have left say so, and come after the rest", async ({ rider }) => {
+    await rider.open();
+    await rider.openCoachSearch('みなと', ['羽田空港', { typed: '羽田' }]);
+    await rider.tap('検索');
+    await expect(rider.journeys).toHaveText([
+        /^9:00発[^済]*$/,
+        /^13:00発/,
+        /^翌2:40発/,
+        /^2:40発.*発車済み/,
+        /^5:00発.*発車済み/
+    ]);
 });
 
 test('an empty search leads to the operators, and before the first import data is said to be on its way', async ({

@@ -1,34 +1,31 @@
+import { useClock } from '../../../includes/hooks/useClock.js';
+import { bookingStatus, spokenStatuses } from '../../../includes/text/BusStatus.js';
 import { dotted, fareLabel, lineName, spoken } from '../../../includes/text/Format.js';
-import { lengthOf, spokenSpan, timeSpan } from '../../../includes/text/RouteWords.js';
+import { lengthOf, spokenSpan } from '../../../includes/text/RouteWords.js';
 import { t } from '../../../includes/text/Text.js';
+import { boardingsLeft, mainRide } from '../../../includes/timetable/Coaches.js';
 import Card from '../../ui/Card.js';
 import Label from '../../ui/Label.js';
 import { Column, Row } from '../../ui/Layout.js';
-import Pill from '../../ui/Pill.js';
+import { Pills } from '../../ui/Pill.js';
+import TimeSpan from '../../ui/TimeSpan.js';
 
 export default function CoachCard({ ride, line, day, onPress }) {
-    const fare = fareLabel(ride.fareYen, ride.lowestFareYen);
-    const ends = `${ride.boardings[0].name} → ${ride.alightings.find(call => call.time === ride.arriveAt).name}`;
+    const { from, to, fareYen, lowestFareYen } = mainRide(ride);
+    const fare = fareLabel(fareYen, lowestFareYen);
+    const ends = `${from.name} → ${to.name}`;
+    const chances = useClock(nowMs => boardingsLeft(ride, nowMs));
     const marks = [
+        chances < ride.boardings.length && { tone: 'alarm', label: t(chances > 0 ? 'highway.underWay' : 'bus.passed') },
         ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') },
-        ride.needsBooking && { tone: 'late', label: t('bus.needsBooking') }
+        ride.needsBooking && bookingStatus()
     ].filter(Boolean);
+    const about = dotted(line.operatorName, lineName(line));
+    const label = spoken(spokenSpan(ride, day), fare, ends, about, lengthOf(ride), spokenStatuses(marks));
     return (
-        <Card
-            label={spoken(
-                spokenSpan(ride, day),
-                ends,
-                line.operatorName,
-                lengthOf(ride),
-                fare,
-                ...marks.map(mark => mark.label)
-            )}
-            onPress={onPress}
-        >
+        <Card label={label} onPress={onPress}>
             <Row apart wraps>
-                <Label size="headline" bold>
-                    {timeSpan(ride, day)}
-                </Label>
+                <TimeSpan journey={ride} day={day} />
                 <Label size="title" bold>
                     {fare}
                 </Label>
@@ -36,14 +33,12 @@ export default function CoachCard({ ride, line, day, onPress }) {
             <Column>
                 <Label>{ends}</Label>
                 <Label size="small" tone="muted">
-                    {dotted(line.operatorName, lineName(line))}
+                    {about}
                 </Label>
             </Column>
             <Row wraps>
                 <Label bold>{lengthOf(ride)}</Label>
-                {marks.map(mark => (
-                    <Pill key={mark.label} {...mark} />
-                ))}
+                <Pills statuses={marks} />
             </Row>
         </Card>
     );

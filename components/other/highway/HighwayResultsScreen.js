@@ -4,8 +4,10 @@ import { HIGHWAY_DAYS_AHEAD } from '../../../functions/common/Limits.js';
 import { calendarDayAt, dateOfDay } from '../../../functions/common/Time.js';
 import { useAnswer } from '../../../includes/hooks/useAnswer.js';
 import { useClock } from '../../../includes/hooks/useClock.js';
+import { useServices } from '../../../includes/Services.js';
 import { dayLabel, lineWithId } from '../../../includes/text/Format.js';
 import { t } from '../../../includes/text/Text.js';
+import { COACH_ORDERS, sortCoaches } from '../../../includes/timetable/Coaches.js';
 import Banner from '../../ui/Banner.js';
 import { IconButton } from '../../ui/Buttons.js';
 import { Segments } from '../../ui/Choices.js';
@@ -16,13 +18,9 @@ import NothingHere from '../../ui/NothingHere.js';
 import Page, { LongList, Still } from '../../ui/Page.js';
 import CoachCard from './CoachCard.js';
 
-const ORDERS = {
-    byTime: () => 0,
-    byPrice: (a, b) => (a.lowestFareYen ?? Infinity) - (b.lowestFareYen ?? Infinity) || 0
-};
-
 export default function HighwayResultsScreen({ navigation, route }) {
     const { from, to, day } = route.params;
+    const { clock } = useServices();
     const today = useClock(calendarDayAt);
     const [order, setOrder] = useState('byTime');
     const call = useAnswer('highway', { from: from.id, to: to.id, date: dateOfDay(day) });
@@ -44,14 +42,14 @@ export default function HighwayResultsScreen({ navigation, route }) {
         return (
             <>
                 <Segments
-                    options={Object.keys(ORDERS).map(value => ({ value, label: t(`highway.${value}`) }))}
+                    options={Object.keys(COACH_ORDERS).map(value => ({ value, label: t(`highway.${value}`) }))}
                     value={order}
                     onChange={setOrder}
                 />
                 {!published && <Banner tone="late" text={t('timetable.partlyUnpublished')} />}
                 <LongList
                     key={order + day}
-                    data={[...rides].sort(ORDERS[order])}
+                    data={sortCoaches(rides, order, clock.now())}
                     renderItem={card}
                     ItemSeparatorComponent={Gap}
                 />
