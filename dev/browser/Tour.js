@@ -1,5 +1,11 @@
-/** Where a tour goes in the demo town. */
+import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
+import { disruptions } from './tour/Disruptions.js';
+import { failedCalls, offline } from './tour/Failures.js';
+import { freeScreens, premiumScreens } from './tour/Screens.js';
+
+/** When and where a tour goes in the demo town. */
 export const DEMO_SIGHTS = {
+    now: '2026-06-02T08:47:00+09:00',
     stop: 'みなと駅前',
     lines: [/^12 /, /^15 /, /^24 /],
     neighbour: '県立病院',
@@ -11,136 +17,32 @@ export const DEMO_SIGHTS = {
     coach: ['みなと', '大阪']
 };
 
-async function approach(rider, look, { stop }) {
-    await rider
-        .find('button', /徒歩\d+分/)
-        .first()
-        .waitFor();
-    await look('approach');
-    await rider.tap('バス停名・よみがなで検索');
-    await rider.find('searchbox').fill(stop.slice(0, 1));
-    await rider
-        .find('button', new RegExp(`^${stop.slice(0, 1)}`))
-        .first()
-        .waitFor();
-    await look('stop-search');
-    await rider.search(stop);
-    await rider.find('button', /通知する$/).waitFor();
-    await look('stop-approach');
-    await rider.tap(/通知する$/);
-    await look('reminder');
-    await rider.tap('閉じる');
-    await rider.tap('のりばの地図');
-    await look('stop-map');
-}
+/** Between them these show every screen and state. Each starts from a fresh install. */
+export const TOURS = {
+    premiumScreens,
+    freeScreens,
+    disruptions,
+    failedCalls,
+    offline,
+    withoutStops,
+    emptySearches,
+    afterTheLastBus,
+    lapsedPremium
+};
 
-async function timetables(rider, look, { stop, lines, neighbour }) {
-    await rider.tab('My時刻表');
-    await look('clips-empty');
-    await rider.openTimetable(stop, lines[0]);
-    await look('timetable');
-    await rider.tap('この系統のバス停');
-    await look('line-stops');
-    await rider.tab('地図');
-    await look('line-map');
-    await rider.back();
-    await rider.tap('系統と方面を選ぶ');
-    for (const line of lines.slice(1)) {
-        await rider.tick(line);
-    }
-    await look('line-picker');
-    await rider.tap('時刻表を見る');
-    await look('timetable-lines');
-    await rider.tab('時刻表');
-    await look('timetable-home');
-    await rider.tap(/^区間時刻表/);
-    await rider.pickEnd('乗るバス停', stop);
-    await rider.pickEnd('降りるバス停', neighbour);
-    await look('stop-to-stop');
-}
-
-async function routes(rider, look, { trip, doorToDoor }) {
-    await rider.planRoute(...trip);
-    await look('route-results');
-    await rider.journeys.first().click();
-    await look('route-detail');
-    await rider.tap(/のメニュー$/);
-    await look('stop-menu');
-    await rider.tap('閉じる');
-    await rider.tab('ルート検索');
-    await look('route-search');
-    await rider.tap(/^出発地/);
-    await look('place-search');
-    await rider.planRoute(...doorToDoor);
-    await rider.journeys.first().click();
-    await look('door-to-door');
-    await rider.tap('地図');
-    await look('route-map');
-}
-
-async function other(rider, look, { coach }) {
-    await rider.tab('その他');
-    await look('other');
-    if (coach) {
-        await rider.tap(/^高速バス/);
-        await rider.pickEnd('出発地', coach[0]);
-        await rider.tap(/^目的地/);
-        await look('highway-areas');
-        await rider.search(coach[1]);
-        await look('highway-search');
-        await rider.tap('検索');
-        await look('highway-results');
-        await rider.journeys.first().click();
-        await look('highway-detail');
-    }
-    const pages = {
-        operators: [/^対応バス会社/],
-        reminders: [/^設定中の通知/],
-        'home-work': [/^自宅/],
-        about: [/^このアプリ/],
-        credits: [/^このアプリ/, /^データ/],
-        libraries: [/^このアプリ/, /^オープン/]
-    };
-    for (const [name, taps] of Object.entries(pages)) {
-        await rider.tab('その他');
-        for (const label of taps) {
-            await rider.tap(label);
-        }
-        await look(name);
-    }
-}
-
-async function asFreeRider(rider, look, { stop, lines }) {
-    await rider.open({ rider: 'free' });
-    for (const line of lines.slice(0, 3)) {
-        await rider.clip(stop, line);
-    }
-    await rider.text('追加しました').waitFor({ state: 'hidden' });
-    await look('timetable-free');
-    await rider.tab('My時刻表');
-    await look('clips');
-    await rider.tap('編集');
-    await look('clips-edit');
-    await rider.tap(/の名前を変更$/);
-    await look('rename');
-    await rider.tap('キャンセル');
-    await rider.tap(/並べ替える/);
-    await look('lock');
-    await rider.tap('プレミアムを見る');
-    await look('premium');
-}
-
-/** Walks through every screen, calling `visit(name)` on each once it has loaded. */
-export async function tour(rider, visit, sights = DEMO_SIGHTS) {
-    async function look(name) {
-        await rider.settled();
+/** Takes one of the tours, calling `visit(name)` on each screen once it has loaded. */
+export function takeTour(tour, rider, visit, sights = DEMO_SIGHTS) {
+    /** A state names its `sign`, the words or the element that prove that it is showing. */
+    async function look(name, sign) {
+        const shown = () =>
+            sign
+                ? (typeof sign === 'string' ? rider.text(sign) : sign.first()).scrollIntoViewIfNeeded()
+                : rider.settled();
+        await shown();
         // Dialogs fade in, and lists measure themselves.
         await rider.page.waitForTimeout(450);
-        await rider.settled();
+        await shown();
         await visit(name);
     }
-    await rider.open({ rider: 'premium' });
-    for (const part of [approach, timetables, routes, other, asFreeRider]) {
-        await part(rider, look, sights);
-    }
+    return tour(rider, look, sights);
 }

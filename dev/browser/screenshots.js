@@ -4,23 +4,25 @@ import { chromiumOptions } from '../../scripts/Chromium.js';
 import { progress } from '../../scripts/Command.js';
 import { startTool, supervise } from '../cli/Processes.js';
 import { Rider } from './Rider.js';
-import { tour } from './Tour.js';
+import { DEMO_SIGHTS, takeTour, TOURS } from './Tour.js';
 
 const PORT = 8581;
 const SHOWN = ['approach', 'stop-approach', 'timetable', 'route-results', 'route-detail'];
 const PHONE = { width: 390, height: 820 };
 
-// Makes the README's picture from the demo town, and leaves every other screen in .cache/screens.
+// Makes the README's picture from the demo town, and leaves every other screen and state in .cache/screens.
 await supervise({}, async (_args, watch) => {
-    const args = ['dev/cli/start.js', '--port', PORT, '--now', '2026-06-02T08:47:00+09:00'];
+    const args = ['dev/cli/start.js', '--port', PORT, '--now', DEMO_SIGHTS.now];
     await watch(startTool('The dev run', process.execPath, args, { readyLine: /is ready/, onLine: progress })).ready;
     const browser = await chromium.launch(chromiumOptions());
-    const page = await browser.newPage({ viewport: PHONE });
     const pictures = {};
-    await tour(
-        new Rider(page, `http://127.0.0.1:${PORT}`),
-        async name => (pictures[name] = await page.screenshot({ path: `.cache/screens/${name}.png` }))
-    );
+    for (const tour of Object.values(TOURS)) {
+        const page = await browser.newPage({ viewport: PHONE });
+        await takeTour(tour, new Rider(page, `http://127.0.0.1:${PORT}`), async name => {
+            pictures[name] = await page.screenshot({ path: `.cache/screens/${name}.png` });
+        });
+        await page.close();
+    }
 
     const sheet = await browser.newPage({
         viewport: { width: SHOWN.length * (PHONE.width + 16) + 16, height: PHONE.height + 32 }

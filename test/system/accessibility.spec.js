@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 
-import { tour } from '../../dev/browser/Tour.js';
+import { takeTour, TOURS } from '../../dev/browser/Tour.js';
 import { expect, test } from './Fixtures.js';
 
 /**
@@ -18,22 +18,28 @@ async function seriousFaults() {
         );
 }
 
-for (const [colorScheme, width] of [
-    ['light', 390],
-    ['dark', 320]
-]) {
-    test(`axe finds nothing serious on any screen, ${colorScheme} at ${width} px, and no text is missing`, async ({
-        rider,
-        page
-    }) => {
+const REDRAW_MS = 150;
+
+/** The tour goes on in the last of these. */
+const LOOKS = [
+    { colorScheme: 'dark', width: 320 },
+    { colorScheme: 'light', width: 390 }
+];
+
+for (const [name, tour] of Object.entries(TOURS)) {
+    test(`axe finds nothing serious in light or dark, and no text is missing: ${name}`, async ({ rider, page }) => {
         test.slow();
-        await page.emulateMedia({ colorScheme });
-        await page.setViewportSize({ width, height: 700 });
         await page.addInitScript(axe.source);
         const faults = [];
-        await tour(rider, async screen => {
-            faults.push(...(await page.evaluate(seriousFaults)).map(fault => `${screen}: ${fault}`));
-            expect(await page.locator('body').innerText(), screen).not.toMatch(/missing "|undefined|NaN|\[object/);
+        await takeTour(tour, rider, async screen => {
+            for (const { colorScheme, width } of LOOKS) {
+                await page.emulateMedia({ colorScheme });
+                await page.setViewportSize({ width, height: 844 });
+                await page.waitForTimeout(REDRAW_MS);
+                const found = await page.evaluate(seriousFaults);
+                faults.push(...found.map(fault => `${screen}, ${colorScheme}: ${fault}`));
+            }
+            expect(await page.locator('body').innerText(), screen).not.toMatch(/missing "|undefined|null|NaN|\[object/);
         });
         expect(faults).toEqual([]);
     });

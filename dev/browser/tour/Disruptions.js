@@ -1,0 +1,31 @@
+/** What the demo town's live feed has to show, and then an answer that the app cannot draw. */
+export async function disruptions(rider, look) {
+    await rider.open({ notifications: 'denied' });
+    await rider.openStop('みなと駅前');
+    await rider.tab('3番のりば');
+    await look('cancelled', rider.find('button', /発.*運休/));
+    await rider.tap(/^お知らせ/);
+    await look('alerts', '車両点検のため');
+    await rider.tap('閉じる');
+    await rider.tab('1番のりば');
+    await look('late', '分遅れ');
+    await rider.tap(/通知する$/);
+    await rider.tap(/^\d+分前$/);
+    await look('notifications-denied', '通知が許可されていません');
+
+    await rider.open();
+    await rider.openStop('みなと駅前');
+    await rider.tap(/通知する$/);
+    await rider.tap(/^\d+分前$/);
+    await rider.tab('その他');
+    await rider.tap('設定中の通知');
+    await look('reminder-set', rider.find('button', /通知を取り消す$/));
+    await rider.openStop('棚田の里');
+    await look('needs-booking', '要予約');
+
+    await rider.page.route('**/stops/nearby?*', async call =>
+        call.fulfill({ json: { ...(await (await call.fetch()).json()), lines: [] } })
+    );
+    await rider.tab('接近情報');
+    await look('recovery', '画面を表示できませんでした');
+}
