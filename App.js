@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -28,6 +28,18 @@ const FONTS = {
     [FONT.bold]: NotoSansJP_700Bold,
     ...MaterialCommunityIcons.font
 };
+
+/** Work in the background, which the first screen does not wait for. */
+function Keepers() {
+    return (
+        useDeferredValue(true, false) && (
+            <>
+                <ClipKeeper />
+                <ReminderKeeper />
+            </>
+        )
+    );
+}
 
 function Shell() {
     const { setSystemTheme } = useServices();
@@ -52,8 +64,7 @@ function Shell() {
                         <Navigator />
                         <Notices />
                     </NavigationContainer>
-                    <ClipKeeper />
-                    <ReminderKeeper />
+                    <Keepers />
                 </Recovery>
             </PaperProvider>
         </GestureHandlerRootView>

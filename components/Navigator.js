@@ -82,8 +82,8 @@ function TabStack({ route }) {
     );
 }
 
-const PRELOAD_AFTER_MS = 1000;
-const PRELOAD_GAP_MS = 300;
+const PRELOAD_AFTER_MS = 600;
+const PRELOAD_GAP_MS = 200;
 
 /** Draws the other tabs one by one once the first is up, so that they open at once. They fetch nothing until then. */
 function PreloadedTabs({ navigation, children }) {

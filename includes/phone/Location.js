@@ -2,10 +2,12 @@ import {
     Accuracy,
     getCurrentPositionAsync,
     getForegroundPermissionsAsync,
+    getLastKnownPositionAsync,
     requestForegroundPermissionsAsync
 } from 'expo-location';
 
 const FIX_WAIT_MS = 12_000;
+const RECENT_FIX = { maxAge: 60_000, requiredAccuracy: 100 };
 
 function currentFix(isDeliberate) {
     return new Promise((resolve, reject) => {
@@ -33,7 +35,10 @@ export const deviceLocator = {
             if (status !== 'granted') {
                 return { status };
             }
-            const { coords } = await currentFix(isDeliberate);
+            // A new fix takes seconds, so a launch starts from one that the phone already has.
+            const recent =
+                mayAsk && !isDeliberate ? await getLastKnownPositionAsync(RECENT_FIX).catch(() => null) : null;
+            const { coords } = recent ?? (await currentFix(isDeliberate));
             return { status: 'found', position: { lat: rounded(coords.latitude), lon: rounded(coords.longitude) } };
         } catch {
             return { status: 'noFix' };

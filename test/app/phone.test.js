@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Appearance, Platform } from 'react-native';
 import MapView from 'react-native-maps';
@@ -9,6 +10,7 @@ import GoogleMap from '../../components/phone/GoogleMap.js';
 import { createPhoneParts } from '../../components/phone/PhoneParts.js';
 import SystemDatePicker from '../../components/phone/SystemDatePicker.js';
 import { routeContent } from '../../includes/MapContent.js';
+import { deviceLocator } from '../../includes/phone/Location.js';
 import { createDeviceNotifications } from '../../includes/phone/Notifications.js';
 import { THEMES } from '../../includes/Theme.js';
 import { at, LINE } from './Fixtures.js';
@@ -27,6 +29,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
     default: 'DateTimePicker',
     DateTimePickerAndroid: { open: jest.fn() }
+}));
+jest.mock('expo-location', () => ({
+    Accuracy: {},
+    getForegroundPermissionsAsync: async () => ({ granted: true, status: 'granted' }),
+    getLastKnownPositionAsync: jest.fn(async () => ({ coords: { latitude: 34.1, longitude: 138 } })),
+    getCurrentPositionAsync: async () => ({ coords: { latitude: 34.2, longitude: 138 } })
 }));
 jest.mock('expo-notifications', () => ({
     AndroidImportance: jest.requireActual('expo-notifications/build/NotificationChannelManager.types')
@@ -179,4 +187,13 @@ test("the system's own views take the chosen theme, and can go back to the phone
     setSystemTheme('dark');
     setSystemTheme('system');
     expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+});
+
+test("a launch starts from the phone's recent fix if it has one, and a refresh or a search waits for a new one", async () => {
+    const latitude = async options => (await deviceLocator.locate(options)).position.lat;
+    expect(await latitude({ mayAsk: true })).toBe(34.1);
+    expect(await latitude({ mayAsk: false })).toBe(34.2);
+    expect(await latitude({ mayAsk: true, isDeliberate: true })).toBe(34.2);
+    Location.getLastKnownPositionAsync.mockResolvedValueOnce(null);
+    expect(await latitude({ mayAsk: true })).toBe(34.2);
 });
