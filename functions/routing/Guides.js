@@ -1,5 +1,5 @@
 import { ROUTE } from '../common/Limits.js';
-import { SLOTS } from './LowerBounds.js';
+import { SLOTS } from './CellMinutes.js';
 import { NEVER } from './Transfers.js';
 
 const NO_DETOURS = new Int16Array(SLOTS).fill(NEVER);
@@ -33,11 +33,11 @@ export class BoundsGuide {
     }
 
     leaveBefore(pole, buses, limit) {
-        return limit - Math.min(this.bounds.afterBus[this.network.poleCell[pole] * SLOTS + buses], this.beyond[buses]);
+        return limit - Math.min(this.bounds.afterBus.with(this.network.poleCell[pole], buses), this.beyond[buses]);
     }
 
     enterBefore(pole, buses, limit) {
-        return limit - Math.min(this.bounds.beforeBus[this.network.poleCell[pole] * SLOTS + buses], this.beyond[buses]);
+        return limit - Math.min(this.bounds.beforeBus.with(this.network.poleCell[pole], buses), this.beyond[buses]);
     }
 
     rideBefore(call, buses, limit) {
@@ -54,11 +54,12 @@ export class BoundsGuide {
  * `span` minutes before that is not known.
  */
 export class OppositeGuide {
-    constructor({ network, ready, arrived, lastWalk }, endsAt, span) {
+    constructor({ network, ready, arrived, lastWalk, query }, endsAt, span) {
         this.callPole = network.callPole;
         this.ready = ready;
         this.arrived = arrived;
         this.lastWalk = lastWalk;
+        this.hasGaps = query.guide.beyond === NO_DETOURS;
         this.end = endsAt + 1;
         this.unknown = span + 1;
     }
@@ -75,6 +76,7 @@ export class OppositeGuide {
     }
 
     rideBefore(call) {
-        return this.enterBefore(this.callPole[call]);
+        // A bus is given up for all its later calls too, which is only safe if that search gave up no pole.
+        return this.hasGaps ? this.end : this.enterBefore(this.callPole[call]);
     }
 }

@@ -14,11 +14,13 @@ function linkThrough(network, fromTrips, toTrips) {
     }));
     const continues = new Uint8Array(network.patternLine.length);
     links.forEach(link => (continues[tripPattern[link.from]] = 1));
+    const isFed = new Uint8Array(network.patternLine.length);
     const feeders = new Map();
     for (const [pattern, into] of groupBy(links, link => tripPattern[link.trip])) {
+        isFed[pattern] = 1;
         feeders.set(pattern, new Set(into.map(link => tripPattern[link.from])));
     }
-    return { onwardTrips: groupBy(links, link => link.from), continues, feeders };
+    return { onwardTrips: groupBy(links, link => link.from), continues, isFed, feeders };
 }
 
 /** For each pole, the one just before it at which all its buses can be entered too, or else the pole itself. */

@@ -1,11 +1,9 @@
 import { ROUTE } from '../common/Limits.js';
 import { invert } from '../network/Columns.js';
-import { openingCall } from './Headings.js';
 import { NumberList } from '../network/NumberList.js';
+import { CellMinutes, lesser, SLOTS } from './CellMinutes.js';
+import { openingCall } from './Headings.js';
 import { NEVER, TRANSFER_MINUTES } from './Transfers.js';
-
-/** The bounds of one cell lie side by side, one for each number of buses left. */
-export const SLOTS = 8;
 
 /** Once the origin is `minutes` away, nothing much farther off is worth knowing exactly. */
 const radiusAround = minutes => minutes + (minutes >> 1) + 45;
@@ -20,11 +18,12 @@ export class LowerBounds {
         const patternCount = network.patternLine.length;
         this.network = network;
         this.callCell = network.callPole.map(pole => network.poleCell[pole]);
-        this.cellCalls = invert(this.callCell, cellCount);
+        const { starts, items } = invert(this.callCell, cellCount);
+        this.cellPatterns = { starts, items: items.map(call => network.callPattern[call]) };
 
-        /** By cell and buses left: minutes after leaving a bus there, and when about to enter one. */
-        this.afterBus = new Int16Array(cellCount * SLOTS).fill(NEVER);
-        this.beforeBus = new Int16Array(cellCount * SLOTS).fill(NEVER);
+        /** The minutes after leaving a bus in a cell, and when about to enter one there. */
+        this.afterBus = new CellMinutes(cellCount);
+        this.beforeBus = new CellMinutes(cellCount);
         /** The fewest buses that lead from a pattern to the target, and for those that do, the minutes from each call. */
         this.patternBuses = new Uint8Array(patternCount).fill(SLOTS);
         this.aboard = new Int16Array(this.callCell.length);
@@ -35,51 +34,39 @@ export class LowerBounds {
         this.isQueued = new Uint8Array(patternCount);
         this.queue = new NumberList();
         this.reachedPatterns = new NumberList();
-        this.afterCells = new NumberList();
-        this.beforeCells = new NumberList();
         this.radius = 0;
         this.fromOrigin = NEVER;
     }
 
     measure(heading, { origin, target, timing }) {
-        this.#clear();
+        const { afterBus, beforeBus } = this;
         const { poleCell } = this.network;
-        target.poles.forEach((pole, at) =>
-            this.#lower(this.afterBus, this.afterCells, poleCell[pole], 0, target.minutes[at])
-        );
-        for (let buses = 1, firstNew = 0; buses <= ROUTE.maxBuses; buses++) {
-            const firstBoarded = this.beforeCells.length;
-            this.#queuePatterns(firstNew);
+        const originCells = origin.poles.map(pole => poleCell[pole]);
+        this.#clear();
+        target.poles.forEach((pole, at) => afterBus.lower(poleCell[pole], target.minutes[at]));
+        for (let buses = 1; buses <= ROUTE.maxBuses; buses++) {
+            const improved = this.#withinRadius(afterBus, afterBus.keep(buses - 1), buses);
+            // With every bus still to take, a rider is at the origin.
+            const isFirstBus = buses === ROUTE.maxBuses;
+            this.#queuePatternsAt(isFirstBus ? originCells : improved, null);
+            this.#queuePatternsAt(isFirstBus && heading.feeders.size > 0 ? improved : [], heading.isFed);
             for (let at = 0; at < this.queue.length; at++) {
                 this.#scan(this.queue.items[at], heading, buses, timing);
             }
-            origin.poles.forEach((pole, at) => {
-                this.fromOrigin = Math.min(
-                    this.fromOrigin,
-                    origin.minutes[at] + this.beforeBus[poleCell[pole] * SLOTS + buses]
-                );
+            this.queue.length = 0;
+            originCells.forEach((cell, at) => {
+                this.fromOrigin = Math.min(this.fromOrigin, origin.minutes[at] + beforeBus.now[cell]);
             });
             this.radius = Math.min(this.radius, radiusAround(this.fromOrigin));
-            firstNew = this.afterCells.length;
-            if (buses < ROUTE.maxBuses) {
-                this.#walk(firstBoarded, buses);
-            }
+            const boarded = beforeBus.keep(buses);
+            this.#walk(isFirstBus ? [] : this.#withinRadius(beforeBus, boarded, buses));
         }
         return this;
     }
 
     #clear() {
-        for (const [table, cells] of [
-            [this.afterBus, this.afterCells],
-            [this.beforeBus, this.beforeCells]
-        ]) {
-            for (let at = 0; at < cells.length; at++) {
-                for (let slot = cells.items[at] * SLOTS, end = slot + ROUTE.maxBuses; slot <= end; slot++) {
-                    table[slot] = NEVER;
-                }
-            }
-            cells.length = 0;
-        }
+        this.afterBus.clear();
+        this.beforeBus.clear();
         for (let at = 0; at < this.reachedPatterns.length; at++) {
             this.patternBuses[this.reachedPatterns.items[at]] = SLOTS;
             this.atPatternEnd[this.reachedPatterns.items[at]] = NEVER;
@@ -90,23 +77,19 @@ export class LowerBounds {
         this.fromOrigin = NEVER;
     }
 
-    #lower(table, changed, cell, buses, minutes) {
-        const slot = cell * SLOTS + buses;
-        if (minutes >= table[slot]) {
-            return;
-        }
-        if (minutes > this.radius) {
-            for (let left = buses; left <= ROUTE.maxBuses && minutes < this.beyond[left]; left++) {
-                this.beyond[left] = minutes;
+    /** The cells that are worth following further. The others bound whatever they would have led to with `buses`. */
+    #withinRadius({ now }, cells, buses) {
+        const near = [];
+        let nearestLeft = this.beyond[buses];
+        for (const cell of cells) {
+            if (now[cell] <= this.radius) {
+                near.push(cell);
+            } else {
+                nearestLeft = Math.min(nearestLeft, now[cell]);
             }
-            return;
         }
-        if (table[slot] === (buses === 0 ? NEVER : table[slot - 1])) {
-            changed.push(cell);
-        }
-        for (let left = buses; left <= ROUTE.maxBuses; left++) {
-            table[cell * SLOTS + left] = minutes;
-        }
+        this.beyond.fill(nearestLeft, buses);
+        return near;
     }
 
     #enqueue(pattern) {
@@ -116,21 +99,21 @@ export class LowerBounds {
         }
     }
 
-    #queuePatterns(firstNew) {
-        const { starts, items } = this.cellCalls;
-        const { callPattern } = this.network;
-        this.queue.length = 0;
-        for (let at = firstNew; at < this.afterCells.length; at++) {
-            const cell = this.afterCells.items[at];
-            for (let entry = starts[cell]; entry < starts[cell + 1]; entry++) {
-                this.#enqueue(callPattern[items[entry]]);
+    #queuePatternsAt(cells, only) {
+        const { starts, items } = this.cellPatterns;
+        for (const cell of cells) {
+            for (let entry = starts[cell], end = starts[cell + 1]; entry < end; entry++) {
+                if (only === null || only[items[entry]] === 1) {
+                    this.#enqueue(items[entry]);
+                }
             }
         }
     }
 
-    #scan(pattern, { sign, enterFlag, leaveFlag, feeders }, buses, timing) {
-        const { network, callCell, afterBus, beforeBus, aboard } = this;
+    #scan(pattern, { sign, enterFlag, leaveFlag, isFed, feeders }, buses, timing) {
+        const { network, callCell, beforeBus, aboard } = this;
         const { callFlags, callFastestHop } = network;
+        const afterBus = this.afterBus.now;
         const opening = openingCall(network, pattern, sign);
         const hopBehind = sign > 0 ? -1 : 0;
         const regained = timing.minutesRegained(pattern);
@@ -142,22 +125,20 @@ export class LowerBounds {
 
         let onward = this.atPatternEnd[pattern];
         for (let call = openingCall(network, pattern, -sign); ; call -= sign) {
-            const slot = callCell[call] * SLOTS + buses;
+            const cell = callCell[call];
+            const flags = callFlags[call];
             const minutes = onward >= NEVER ? NEVER : Math.max(0, onward - regained);
             aboard[call] = minutes;
-            if (minutes < beforeBus[slot] && callFlags[call] & enterFlag) {
-                this.#lower(beforeBus, this.beforeCells, callCell[call], buses, minutes);
+            if (flags & enterFlag) {
+                beforeBus.lower(cell, minutes);
             }
             if (call === opening) {
                 break;
             }
-            if (afterBus[slot - 1] < onward && callFlags[call] & leaveFlag) {
-                onward = afterBus[slot - 1];
-            }
-            onward += callFastestHop[call + hopBehind];
+            onward = (flags & leaveFlag ? lesser(onward, afterBus[cell]) : onward) + callFastestHop[call + hopBehind];
         }
 
-        for (const feeder of (feeders.size > 0 && feeders.get(pattern)) || []) {
+        for (const feeder of isFed[pattern] ? feeders.get(pattern) : []) {
             if (aboard[opening] < this.atPatternEnd[feeder]) {
                 this.atPatternEnd[feeder] = aboard[opening];
                 this.#enqueue(feeder);
@@ -165,17 +146,14 @@ export class LowerBounds {
         }
     }
 
-    #walk(firstBoarded, buses) {
+    #walk(cells) {
         const { cellLinkStarts, cellLinkCell, cellLinkMeters } = this.network;
-        const { afterBus, beforeBus, beforeCells } = this;
-        for (let at = firstBoarded; at < beforeCells.length; at++) {
-            const cell = beforeCells.items[at];
-            const onward = beforeBus[cell * SLOTS + buses];
-            for (let link = cellLinkStarts[cell]; link < cellLinkStarts[cell + 1]; link++) {
-                const minutes = onward + TRANSFER_MINUTES[cellLinkMeters[link]];
-                if (minutes < afterBus[cellLinkCell[link] * SLOTS + buses]) {
-                    this.#lower(afterBus, this.afterCells, cellLinkCell[link], buses, minutes);
-                }
+        const { afterBus, beforeBus } = this;
+        const transferMinutes = TRANSFER_MINUTES;
+        for (const cell of cells) {
+            const onward = beforeBus.now[cell];
+            for (let link = cellLinkStarts[cell], end = cellLinkStarts[cell + 1]; link < end; link++) {
+                afterBus.lower(cellLinkCell[link], onward + transferMinutes[cellLinkMeters[link]]);
             }
         }
     }

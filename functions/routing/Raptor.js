@@ -59,7 +59,6 @@ export class Raptor {
     #start(query) {
         const { state } = this;
         const { heading, origin, target } = query;
-
         const previous = state.query;
         previous?.target.poles.forEach(pole => (state.lastWalk[pole] = NEVER));
         state.ready.clear();
@@ -70,7 +69,6 @@ export class Raptor {
         state.round = 0;
         state.limit = query.limit + 1;
         origin.poles.forEach((pole, at) => state.ready.improve(pole, 0, origin.minutes[at], NO_RIDE, 0));
-
         target.poles.forEach((pole, at) => (state.lastWalk[pole] = target.minutes[at]));
         if (target.poles !== previous?.target.poles || heading !== previous.heading) {
             this.#listPatternsTo(target, heading);
@@ -102,7 +100,10 @@ export class Raptor {
         for (let at = 0; at < toTarget.length; at++) {
             const pattern = toTarget.patterns[at];
             const last = toTarget.firstCall[pattern];
-            const from = state.firstEntry(openingCall(network, pattern, sign), last);
+            let from = openingCall(network, pattern, sign);
+            while (from !== last && !state.isEntry(from)) {
+                from += sign;
+            }
             if (from !== last) {
                 this.#ride(pattern, from, last);
             }

@@ -1,7 +1,7 @@
 import { NO_RIDE } from './RideLog.js';
 
 /** The first call after `after` at which the rider is in time for a run, or else `closing`. */
-function firstEntry(search, place, after, closing) {
+function firstCatch(search, place, after, closing) {
     const { query } = search;
     const { sign, enterFlag, enterOffsets } = query.heading;
     const { callPole, callFlags } = search.network;
@@ -49,7 +49,7 @@ export function rideScheduled(search, pattern, from, closing) {
     for (let call = from; call !== closing;) {
         let place = runs.firstFrom(pattern, call, search.readyAt(call), query);
         const isLongGone = runs.timeAt(place - sign, closing, query) < search.soonestReady;
-        const until = isLongGone ? closing : firstEntry(search, place - sign, call, closing);
+        const until = isLongGone ? closing : firstCatch(search, place - sign, call, closing);
         for (const deadline = search.rideBefore(call); runs.timeAt(place, call, query) < deadline; place += sign) {
             if (!timing.hasChanges || !timing.isChanged(runs.runAt(place))) {
                 ride(search, place, call, until);

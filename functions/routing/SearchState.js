@@ -37,19 +37,6 @@ export class SearchState {
         }
     }
 
-    /** The first entry from the call `from` on, or else `last`. */
-    firstEntry(from, last) {
-        const { callPole, callFlags } = this.network;
-        const { sign, enterFlag } = this.query.heading;
-        const { lastRound } = this.ready;
-        const round = this.round - 1;
-        let call = from;
-        while (call !== last && !(lastRound[callPole[call]] === round && callFlags[call] & enterFlag)) {
-            call += sign;
-        }
-        return call;
-    }
-
     /** The time before which a bus must leave a call to be of any use. */
     rideBefore(call) {
         return Math.min(this.limit, this.guide.rideBefore(call, this.busesLeft + 1, this.limit));

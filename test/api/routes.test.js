@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
-import { describeRoute, hhmm, startBackend } from '../support/TestBackend.js';
+import { describeRoute, hhmm, iso, startBackend } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
 function routeCase(name, { trips, at, ask, best }) {
@@ -181,4 +181,13 @@ test('an empty answer says why', async t => {
     assert.equal(await reasonOf('A', 'D', '7:00'), 'not_connected');
     assert.equal(await reasonOf('A', 'B', '7:00'), 'no_service');
     assert.equal(await reasonOf('A', 'B', '2027-02-07 7:00'), 'not_published');
+});
+
+test('a coach that set out three days before is still boarded', async t => {
+    const api = await startBackend(t, [tinyFeed(['R1 service=saturday: A 22:00, B 80:00, C 81:00'])]);
+    const { routes } = await api.plan('B', 'C', '7:00');
+    assert.deepEqual(
+        routes.map(route => route.departAt),
+        [iso('8:00')]
+    );
 });
