@@ -2,10 +2,11 @@ import { nextDayOfType, timetableDayAt } from '../common/Days.js';
 import { PLAN_LIMITS } from '../common/Limits.js';
 import { LineStopsQuery, StopToStopQuery, TimetableQuery, WeekQuery } from '../common/schemas/Requests.js';
 import { dayOfDate } from '../common/Time.js';
+import { findTrip } from '../network/TripIds.js';
 import { lineStops } from '../timetable/LineStops.js';
 import { stopToStop } from '../timetable/StopToStop.js';
 import { Timetable } from '../timetable/Timetable.js';
-import { lineWithId, stopWithId, tripWithId } from './Lookups.js';
+import { lineWithId, stopWithId } from './Lookups.js';
 import { checked, found, Refusal } from './Refusals.js';
 
 function askedDay({ date, dayType }, nowMs) {
@@ -67,7 +68,8 @@ export const timetableCalls = {
             network,
             {
                 line,
-                trip: tripId && tripWithId(network, tripId),
+                // A revision may have replaced the trip since its route was found, and the line's stops are still of use.
+                trip: findTrip(network, tripId),
                 stop: stopId && stopWithId(network, stopId),
                 direction
             },

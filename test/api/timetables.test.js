@@ -189,3 +189,16 @@ test("a line's path follows its shape, and a ride takes its own part of a loop",
     const passes = ({ lat, lon }) => path.some(point => point[0] === lat && point[1] === lon);
     assert.deepEqual(corners.slice(1).map(passes), [false, false, true, true, true, true]);
 });
+
+test("a trip that a revision has replaced still gives its line's stops, on a course through the rider's stop", async t => {
+    const api = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10', 'R1: A 9:00, B 9:10', 'R1: C 8:00, D 8:10'])]);
+    const { stop, lines } = await api.detail('C');
+    const { stops } = await api.ask(LineStopsAnswer, `/lines/${lines[0].id}/stops`, {
+        tripId: 'replaced-0',
+        stopId: stop.id
+    });
+    assert.deepEqual(
+        stops.map(each => each.name),
+        ['C', 'D']
+    );
+});
