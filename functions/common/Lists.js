@@ -19,7 +19,10 @@ export function ensure(map, key, make) {
 
 export const unique = items => [...new Set(items)];
 
-export const uniqueBy = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);
+export function uniqueBy(items, keyOf) {
+    const seen = new Set();
+    return [...items].filter(item => seen.size < seen.add(keyOf(item)).size);
+}
 
 export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
@@ -36,6 +39,13 @@ export function minBy(items, scoreOf) {
     }
     return best;
 }
+
+/** A sorted copy, for which each item's score is worked out only once. */
+export const sortBy = (items, scoreOf) =>
+    items
+        .map(item => ({ item, score: scoreOf(item) }))
+        .sort((a, b) => a.score - b.score)
+        .map(({ item }) => item);
 
 /** The distinct values, commonest first. */
 export const byFrequency = values =>

@@ -1,7 +1,7 @@
-import compression from 'compression';
 import express from 'express';
 
 import { PlaceSearchQuery } from '../common/schemas/Requests.js';
+import { sendAnswer } from './Answers.js';
 import { createGuards } from './Guards.js';
 import { highwayCalls } from './HighwayCalls.js';
 import { optionalPosition } from './Lookups.js';
@@ -23,21 +23,22 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     const app = express();
     // Google's front end adds the caller's address as the last forwarded one. Those before it are the caller's own word.
     app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
-    app.use(compression({ threshold: '4kb', level: 1 }), createGuards(guardParts));
+    app.use(createGuards(guardParts));
 
     for (const [call, answer] of Object.entries(NETWORK_CALLS)) {
         const [method, path] = call.split(' ');
         app[method.toLowerCase()](path, async ({ query, params, body, rider }, response) => {
             const network = ready(await currentNetwork(), 'The network');
             const live = { liveFeeds, nowMs: clock.now() };
-            response.json(await answer({ network, query: { ...query, ...params }, body, rider, live }));
+            sendAnswer(response, await answer({ network, query: { ...query, ...params }, body, rider, live }));
         });
     }
 
     app.get('/places/search', async ({ query, rider }, response) => {
         await rider.mustBePremium('places');
         const { q, kind, ...position } = checked(PlaceSearchQuery, query);
-        response.json(
+        sendAnswer(
+            response,
             ready(await loadPlaces(), 'The place index').search({ q, kind, position: optionalPosition(position) })
         );
     });
@@ -46,7 +47,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
         if (!rider.uid) {
             throw new Refusal('unauthenticated', 'This call needs a token');
         }
-        response.json(await guardParts.entitlements.read(rider.uid));
+        sendAnswer(response, await guardParts.entitlements.read(rider.uid));
     });
 
     app.use(() => found(undefined, 'call'));

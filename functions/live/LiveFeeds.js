@@ -1,4 +1,4 @@
-import { ensure, unique, uniqueBy } from '../common/Lists.js';
+import { ensure, groupBy, unique, uniqueBy } from '../common/Lists.js';
 import { download } from '../feeds/Download.js';
 import { readLiveRuns } from './LiveRun.js';
 import { LiveView } from './LiveView.js';
@@ -7,6 +7,11 @@ import { readMessage } from './Messages.js';
 export const LIVE_FEED_LIMITS = { shareMs: 15_000, timeoutMs: 2000, maxBytes: 8 * 1024 * 1024 };
 
 const snapshotsByFeed = () => new Map();
+
+function snapshotFrom(network, feed, { sources, alerts, runs }) {
+    const runsByPattern = groupBy(runs.values(), run => network.tripPattern[run.trip]);
+    return { feedId: feed.id, sources, alerts, runs, runsByPattern };
+}
 
 /** Fetches live feeds when a request needs them, and shares each fetch with every request for 15 s. */
 export function createLiveFeeds({ clock, log, limits = LIVE_FEED_LIMITS }) {
@@ -52,7 +57,7 @@ export function createLiveFeeds({ clock, log, limits = LIVE_FEED_LIMITS }) {
         const lost = [...((await previous)?.runs ?? [])].filter(
             ([, run]) => run.endMs > clock.now() && !run.isCancelled
         );
-        return { feedId: feed.id, sources, alerts: all('alerts'), runs: new Map([...lost, ...runs]) };
+        return snapshotFrom(network, feed, { sources, alerts: all('alerts'), runs: new Map([...lost, ...runs]) });
     }
 
     function snapshotOf(network, feed) {
@@ -62,7 +67,7 @@ export function createLiveFeeds({ clock, log, limits = LIVE_FEED_LIMITS }) {
             last.fetched = fetched;
             last.snapshot = takeSnapshot(network, feed, fetched, last.snapshot).catch(error => {
                 log.warn(`${feed.name}: no live data: ${error.message}`);
-                return { feedId: feed.id, sources: [], alerts: [], runs: new Map() };
+                return snapshotFrom(network, feed, { sources: [], alerts: [], runs: new Map() });
             });
         }
         return last.snapshot;

@@ -15,12 +15,15 @@ export class LiveView {
         return this.snapshots.find(snapshot => snapshot.runs.has(key))?.runs.get(key);
     }
 
-    allRuns() {
-        return this.snapshots.flatMap(snapshot => [...snapshot.runs.values()]);
+    /** The live data on a pattern's runs, fresh or not. */
+    runsOf(pattern) {
+        return this.snapshots.find(snapshot => snapshot.runsByPattern.has(pattern))?.runsByPattern.get(pattern) ?? [];
     }
 
     freshRuns() {
-        return this.allRuns().filter(run => run.isFresh(this.nowMs));
+        return []
+            .concat(...this.snapshots.map(({ runs }) => [...runs.values()]))
+            .filter(run => run.isFresh(this.nowMs));
     }
 
     /** Whether a line has live data that this view was not asked to fetch. */

@@ -109,7 +109,7 @@ export class Network {
 
     callsAtStop(stop) {
         const { starts, items } = this.poleCalls;
-        return [...items.subarray(starts[this.stopPoleStarts[stop]], starts[this.stopPoleStarts[stop + 1]])];
+        return range(starts[this.stopPoleStarts[stop]], starts[this.stopPoleStarts[stop + 1]]).map(at => items[at]);
     }
 
     callsOf(pattern) {

@@ -47,11 +47,20 @@ export const textAt = ({ text, starts }, row) => text.slice(starts[row], starts[
 export const fieldsAt = (column, row) => textAt(column, row).split(FIELD_END);
 
 /** Calls `onMatch(row, isWhole)` once for each row with a field that starts with `wanted`. */
-export function findPrefix({ text, initialStarts, fieldPlace, fieldRow }, wanted, onMatch) {
+export function findPrefix(column, wanted, onMatch) {
+    const { text, initialStarts, fieldPlace, fieldRow } = column;
+    // Most fields are settled by their second character, which is far quicker to read in a row than all over the text.
+    const seconds = (column.seconds ??= new Uint16Array(fieldPlace.length).map((_, at) =>
+        text.charCodeAt(fieldPlace[at] + 1)
+    ));
     const initial = wanted.charCodeAt(0);
+    const second = wanted.charCodeAt(1) | 0;
     const end = initialStarts[initial + 1];
     for (let field = initialStarts[initial], isFound = false, isWhole = false; field < end; field++) {
-        if (wanted.length === 1 || text.startsWith(wanted, fieldPlace[field])) {
+        if (wanted.length === 1) {
+            isFound = true;
+            isWhole ||= isBoundary(seconds[field]);
+        } else if (seconds[field] === second && text.startsWith(wanted, fieldPlace[field])) {
             isFound = true;
             isWhole ||= isBoundary(text.charCodeAt(fieldPlace[field] + wanted.length));
         }

@@ -1,4 +1,4 @@
-import { byFrequency, groupBy, range, unique } from '../common/Lists.js';
+import { byFrequency, groupBy, sortBy, sumOf, unique } from '../common/Lists.js';
 import { hasLiveBuses } from '../feeds/FeedList.js';
 import { DEPARTURE } from '../network/CallFlags.js';
 import { fieldsAt } from '../network/TextColumn.js';
@@ -50,22 +50,19 @@ export function presentStop(network, stop) {
 /** The ways in which these calls leave their Stop, busiest first, each with its commonest signs first. */
 function presentDirections(network, calls) {
     const { patternTripStarts, callPattern } = network;
-    const perBus = calls.flatMap(call =>
-        range(patternTripStarts[callPattern[call]], patternTripStarts[callPattern[call] + 1]).fill(call)
-    );
-    const directions = new Map(calls.map(call => [call, directionOf(network, call)]));
+    const busesAt = call => patternTripStarts[callPattern[call] + 1] - patternTripStarts[callPattern[call]];
+    const busiestFirst = (members, keyOf) =>
+        sortBy([...groupBy(members, keyOf)], ([, alike]) => -sumOf(alike, busesAt));
     const commonest = (members, textOf) =>
-        byFrequency(members.map(textOf))
-            .map(text => network.text(text))
+        busiestFirst(members, textOf)
+            .map(([text]) => network.text(text))
             .filter(Boolean);
-    return [...groupBy(perBus, call => directions.get(call))]
-        .sort(([, a], [, b]) => b.length - a.length)
-        .map(([id, members]) => ({
-            id,
-            name: network.stopName(nextStopOf(network, members[0])),
-            headsigns: commonest(members, call => network.callHeadsign[call]),
-            poles: commonest(members, call => network.poleLabel[network.callPole[call]])
-        }));
+    return busiestFirst(calls, call => directionOf(network, call)).map(([id, members]) => ({
+        id,
+        name: network.stopName(nextStopOf(network, members[0])),
+        headsigns: commonest(members, call => network.callHeadsign[call]),
+        poles: commonest(members, call => network.poleLabel[network.callPole[call]])
+    }));
 }
 
 export const presentLineAtStop = (network, line, calls) => ({

@@ -1,7 +1,7 @@
 import { expectedMs, isCalledOff, isStillToCome } from '../common/Buses.js';
 import { timetableDayAt, timetableDayOfMinute, timetableSpan } from '../common/Days.js';
 import { LIVE, NEARBY } from '../common/Limits.js';
-import { groupBy, uniqueBy } from '../common/Lists.js';
+import { sortBy, uniqueBy } from '../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore } from '../common/Time.js';
 import { departureCallsAt, linesOfCalls, presentLine, presentStop } from '../stops/PresentStops.js';
 import { directionOf, nextStopOf, stopIndex } from '../stops/StopLookup.js';
@@ -13,17 +13,15 @@ import { ServiceDays } from './ServiceDays.js';
 const LATER_BUSES = 5;
 
 function presentInOrder(network, departures, view) {
-    return withoutCopies(network, departures)
-        .map(departure => presentDeparture(network, departure, view))
-        .sort((a, b) => expectedMs(a) - expectedMs(b));
+    const buses = withoutCopies(network, departures).map(departure => presentDeparture(network, departure, view));
+    return sortBy(buses, expectedMs);
 }
 
 /** Every bus that is under way toward the calls, and every one due within the hour. `leftEarly` are those that would be due. */
 function approachingBuses(network, calls, view) {
     const dueMs = view.nowMs + LIVE.dueMinutes * MINUTE_MS;
-    const byPattern = groupBy(calls, call => network.callPattern[call]);
-    const reported = view.allRuns().flatMap(run =>
-        (byPattern.get(network.tripPattern[run.trip]) ?? []).map(boardCall => ({
+    const reported = calls.flatMap(boardCall =>
+        view.runsOf(network.callPattern[boardCall]).map(run => ({
             trip: run.trip,
             day: run.day,
             boardCall,
@@ -112,9 +110,7 @@ export async function nearbyStops(network, position, { liveFeeds }) {
     const stops = nearest.map(({ stop, meters, calls }) => {
         const soon = approachingBuses(network, calls, view).buses.filter(bus => !isCalledOff(bus));
         const more = soon.length <= LATER_BUSES ? laterBuses(network, calls, view, LATER_BUSES + 1) : [];
-        const [next = null, ...later] = [...soon, ...more]
-            .sort((a, b) => expectedMs(a) - expectedMs(b))
-            .slice(0, LATER_BUSES + 1);
+        const [next = null, ...later] = sortBy([...soon, ...more], expectedMs).slice(0, LATER_BUSES + 1);
         return { ...presentStop(network, stop), distanceMeters: Math.round(meters), next, later };
     });
     return {

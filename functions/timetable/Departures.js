@@ -38,6 +38,9 @@ export function withoutCopies(network, departures) {
         const last = network.patternCallStarts[network.callPattern[departure.boardCall] + 1] - 1;
         return `${network.stopOfCall(last)} ${network.arrivalMinute(departure, last)}`;
     };
+    if (departures.every(departure => feedOf(departure) === feedOf(departures[0]))) {
+        return departures;
+    }
     const copies = new Set();
     for (const together of groupBy(departures, departure => departure.minute).values()) {
         for (const alike of together.length > 1 ? groupBy(together, ending).values() : []) {

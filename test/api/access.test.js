@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
+import { range } from '../../functions/common/Lists.js';
 import { openDemoPlaces } from '../support/DemoTown.js';
 import { iso, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
@@ -132,4 +133,19 @@ test("a fault is logged without the rider's position or token", async t => {
     assert.equal(await codeOf('/stops/nearby', { query: positionAt(123, 456), token: 'secret' }), '500 internal');
     assert.match(logged.join(), /GET \/stops\/nearby: Error: Firestore is down/);
     assert.doesNotMatch(logged.join(), /34\.68|138\.02|secret/);
+});
+
+test('a long answer is compressed for a caller that accepts it, and reads the same either way', async t => {
+    const api = await startBackend(t, [tinyFeed(range(10, 50).map(minute => `R1: A 8:${minute}, B 9:${minute}`))]);
+    const { stop, lines } = await api.detail('A');
+    const query = { stopId: stop.id, lineIds: lines[0].id, dayType: 'weekday' };
+    const [packed, plain] = await Promise.all(
+        ['gzip', 'identity'].map(coding => api.send('/timetable', { query, headers: { 'accept-encoding': coding } }))
+    );
+    assert.deepEqual(
+        [packed, plain].map(({ headers }) => headers.get('content-encoding')),
+        ['gzip', null]
+    );
+    assert.equal(plain.body.departures.length, 40);
+    assert.deepEqual(packed.body, plain.body);
 });

@@ -99,13 +99,17 @@ export async function startBackend(
 }
 
 function connect(url) {
-    async function send(path, { query, body, token = 'premium' } = {}) {
+    async function send(path, { query, body, headers, token = 'premium' } = {}) {
         const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, {
             method: body === undefined ? 'GET' : 'POST',
-            headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+            headers: {
+                'content-type': 'application/json',
+                ...(token && { authorization: `Bearer ${token}` }),
+                ...headers
+            },
             body: typeof body === 'string' ? body : JSON.stringify(body)
         });
-        return { status: response.status, body: await response.json() };
+        return { status: response.status, headers: response.headers, body: await response.json() };
     }
 
     /** An answer that must succeed and fit the schema that the app checks it with. */
