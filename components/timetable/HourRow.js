@@ -20,11 +20,6 @@ const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasG
     const status = hasBadge(bus) && whereStatus(bus);
     const tone = isNext ? 'onPrimary' : hasGone ? 'faded' : 'text';
     const fill = tag && lineColor(line);
-    const figure = (
-        <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
-            {String(minute).padStart(2, '0')}
-        </Label>
-    );
     return (
         <Tappable
             label={spoken(
@@ -42,16 +37,16 @@ const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasG
                     {tag}
                 </Label>
             )}
-            {mark === '' ? (
-                figure
-            ) : (
-                <View style={styles.time}>
+            <View style={styles.time}>
+                {mark !== '' && (
                     <Label size="tiny" tone={tone}>
                         {mark}
                     </Label>
-                    {figure}
-                </View>
-            )}
+                )}
+                <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
+                    {String(minute).padStart(2, '0')}
+                </Label>
+            </View>
             {status && (
                 <Label size="tiny" bold tone={isNext ? tone : TONES[status.tone].ink}>
                     {status.label}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { dotted, lineName, lineWithId } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { SPACE, TOUCH, WIDTH } from '../../includes/Theme.js';
+import { SPACE, WIDTH } from '../../includes/Theme.js';
 import { hourRows, lineTags, markDepartures } from '../../includes/timetable/Grid.js';
 import { busKey } from '../../includes/timetable/LiveBuses.js';
 import BusSheet from '../reminders/BusSheet.js';
@@ -17,9 +17,6 @@ import { LongList } from '../ui/Page.js';
 import HourRow, { CELL_WIDTH, HOUR_WIDTH } from './HourRow.js';
 
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
-
-/** A row holds some thirty views, so fewer are drawn beyond the screen's edges than in other lists. */
-const DRAWN_AHEAD = 3 * TOUCH;
 
 function Legend({ legend, lines, tags }) {
     return (
@@ -81,7 +78,6 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
         <Card style={styles.card}>
             <LongList
                 data={rows}
-                drawDistance={DRAWN_AHEAD}
                 initialScrollIndex={presentRow > 2 ? presentRow : undefined}
                 renderItem={({ item, index }) => (
                     <HourRow {...item} isRuled={item.opensHour && index > 0} cellOf={cellOf} />
