@@ -6,6 +6,9 @@ import { rideScheduled } from './ScheduledRides.js';
 import { SearchState } from './SearchState.js';
 import { NEVER, packedTransfers, POLE_BITS } from './Transfers.js';
 
+/** A pole's buses take about as long to try as this many walks do. */
+const POLE_EFFORT = 30;
+
 /**
  * RAPTOR (Delling, Pajor and Werneck): round k finds the soonest arrivals that take k buses. A round tries the buses
  * to the target first, because a journey found lets it skip most of the others.
@@ -20,19 +23,16 @@ export class Raptor {
     }
 
     /**
-     * For each number of buses that ends sooner than fewer do, `{minutes, buses, rides}`. Null if the search grows
-     * past `mostPoles`. Searches.js makes the `query`.
+     * For each number of buses that ends sooner than fewer do, `{minutes, buses, rides}`. Null if the search would
+     * take more than `mostEffort`. Searches.js makes the `query`.
      */
     run(query) {
         const { state } = this;
         const { ready, arrived } = state;
         const found = [];
         this.#start(query);
-        for (let firstReady = 0; state.round < query.maxBuses && firstReady < ready.count;) {
+        for (let firstReady = 0, effort = 0; state.round < query.maxBuses && firstReady < ready.count;) {
             const firstArrived = arrived.count;
-            if (Math.max(firstArrived, ready.count) > query.mostPoles) {
-                return null;
-            }
             state.busesLeft = query.maxBuses - ++state.round;
             state.soonestReady = ready.soonestFrom(firstReady);
             const journey = this.#rideToTarget();
@@ -50,6 +50,10 @@ export class Raptor {
                 return null;
             }
             this.#rideOn(firstReady);
+            effort += this.#effortFrom(firstArrived);
+            if (effort > query.mostEffort) {
+                return null;
+            }
             firstReady = ready.count;
             this.#walk(firstArrived);
         }
@@ -139,6 +143,17 @@ export class Raptor {
                 queue.addCallsAt(pole, enterFlag);
             }
         }
+    }
+
+    /** What it will take to go on from this round's arrivals, counted in walks. */
+    #effortFrom(firstArrived) {
+        const { walkStarts } = this.network;
+        const { improved, count } = this.state.arrived;
+        let effort = 0;
+        for (let at = firstArrived; at < count; at++) {
+            effort += POLE_EFFORT + walkStarts[improved[at] + 1] - walkStarts[improved[at]];
+        }
+        return effort;
     }
 
     #walk(firstArrived) {

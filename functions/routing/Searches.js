@@ -10,8 +10,8 @@ import { NEVER } from './Transfers.js';
 const sharedRaptors = network => ({ main: new Raptor(network), mirror: new Raptor(network) });
 const sharedBounds = network => new LowerBounds(network);
 
-/** Lower bounds cost several searches, and win that back only where a search reaches more poles than this. */
-const POLES_WITHOUT_BOUNDS = 3000;
+/** Lower bounds cost several searches, and win that back only where a search takes more effort than this. */
+const EFFORT_WITHOUT_BOUNDS = 150_000;
 
 /** Where buses are that dense, all but the best journey are first looked for without long walks between buses. */
 const CITY_TRANSFER_MINUTES = 5;
@@ -93,7 +93,7 @@ export class Searches {
                 runs: this.runs,
                 guide: bounds ? new BoundsGuide(bounds, exact) : NO_GUIDE,
                 guideAfter: bounds ? null : this.#lookBack,
-                mostPoles: bounds ? Infinity : POLES_WITHOUT_BOUNDS
+                mostEffort: bounds ? Infinity : EFFORT_WITHOUT_BOUNDS
             });
         if (!bounds) {
             return search(this.horizon - after) ?? (this.mayConnect() ? this.soonest(options) : []);
@@ -131,12 +131,12 @@ export class Searches {
             limit: span,
             maxBuses: busesLeft + 2,
             guide: NO_GUIDE,
-            mostPoles: query.mostPoles
+            mostEffort: query.mostEffort
         });
         return isDone && new OppositeGuide(this.mirror.state, endsAt, span);
     };
 
-    #searchBack(endsAt, { target, limit, maxBuses, guide, mostPoles = Infinity }) {
+    #searchBack(endsAt, { target, limit, maxBuses, guide, mostEffort = Infinity }) {
         const { query } = this.main.state;
         return this.mirror.run({
             heading: this.mirrorHeading,
@@ -151,7 +151,7 @@ export class Searches {
             runs: this.runs,
             guide,
             guideAfter: null,
-            mostPoles
+            mostEffort
         });
     }
 }
