@@ -52,16 +52,16 @@ function walkingJourney({ origin, destination, minute, arriveBy }) {
 /** The buses of the departures that follow the best, each searched from just after the one before. */
 function followingRides(searches, best, weigh) {
     const following = [];
-    let likelyWithin = best.minutes + GAIN_PER_BUS + LIKELY_EXTRA_MINUTES;
+    let guess = { minutes: best.minutes + GAIN_PER_BUS + LIKELY_EXTRA_MINUTES, buses: ROUTE.maxBuses };
     for (let after = best.spare + 1; following.length < ROUTE.results - 1;) {
-        const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS, likelyWithin }).at(-1);
+        const found = searches.soonest({ after, weigh, gainPerBus: GAIN_PER_BUS, guess }).at(-1);
         if (!found) {
             break;
         }
         const { rides, spare } = searches.tighten(found);
         following.push(rides);
         after += spare + 1;
-        likelyWithin = found.minutes + LIKELY_EXTRA_MINUTES;
+        guess = { minutes: found.minutes + LIKELY_EXTRA_MINUTES, buses: found.buses };
     }
     return following;
 }

@@ -67,7 +67,7 @@ export class Searches {
     /**
      * The soonest journeys that start `after` minutes or more from the asked time, one for each number of buses that
      * gains `gainPerBus` minutes. `weigh` alters the ends' poles. In a large search, long detours are passed over
-     * unless it is `exact`, and journeys with fewer buses unless `likelyWithin` is Infinity.
+     * unless it is `exact`, and so is anything beyond a `guess` of `{minutes, buses}` that holds a journey.
      */
     soonest(options) {
         const {
@@ -79,14 +79,14 @@ export class Searches {
             exact = false
         } = options;
         const bounds = this.#bounds;
-        const search = (limit, longest = maxTransferMinutes) =>
+        const search = (limit, longest = maxTransferMinutes, buses = maxBuses) =>
             this.main.run({
                 heading: this.heading,
                 origin: weigh(this.origin),
                 target: weigh(this.target),
                 startMinute: this.minute + Math.imul(this.heading.sign, after),
                 limit,
-                maxBuses,
+                maxBuses: buses,
                 maxTransferMinutes: Math.min(longest, maxTransferMinutes),
                 gainPerBus,
                 timing: this.timing,
@@ -99,9 +99,9 @@ export class Searches {
             return search(this.horizon - after) ?? (this.mayConnect() ? this.soonest(options) : []);
         }
         // A close limit prunes from the first round on, so a guess pays even though it may mean searching twice.
-        const guess = options.likelyWithin ?? bounds.radius;
-        const found =
-            guess < this.horizon - after ? search(guess, exact ? maxTransferMinutes : CITY_TRANSFER_MINUTES) : [];
+        const { minutes = bounds.radius, buses } = options.guess ?? {};
+        const longest = exact ? maxTransferMinutes : CITY_TRANSFER_MINUTES;
+        const found = minutes < this.horizon - after ? search(minutes, longest, buses) : [];
         return found.length > 0 ? found : search(this.horizon - after);
     }
 
