@@ -81,7 +81,7 @@ export function findJourneys(network, request) {
     }
     const tight = soonest.map(found => searches.tighten(found));
     const fewer = searches.isLarge
-        ? searches.soonest({ exact: true, maxBuses: soonest[0].buses - 1, expected: Infinity })
+        ? searches.soonest({ exact: true, maxBuses: soonest[0].buses - 1, guess: { minutes: Infinity } })
         : [];
     const fewerRides = fewer.map(found => searches.tighten(found).rides);
     const fewestBuses = (fewer[0] ?? soonest[0]).buses;

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
+import { range } from '../../functions/common/Lists.js';
+import { LowerBounds } from '../../functions/routing/LowerBounds.js';
 import { describeRoute, hhmm, iso, startBackend } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
@@ -190,4 +192,24 @@ test('a coach that set out three days before is still boarded', async t => {
         routes.map(route => route.departAt),
         [iso('8:00')]
     );
+});
+
+test('a search that a dense district makes large still gives the soonest, the following and the direct buses', async t => {
+    const district = range(0, 450).map(number => [
+        `Z${number}`,
+        [40_000 + (number % 21) * 30, Math.floor(number / 21) * 30]
+    ]);
+    const trips = [
+        `Tour: A 7:30, ${district.map(([name]) => `${name} 7:50`).join(', ')}`,
+        ...[8, 9].flatMap(hour => [`R1: A ${hour}:00, B ${hour}:10`, `R2: B ${hour}:15, C ${hour}:25`]),
+        'R3: A 18:00, C 18:40'
+    ];
+    const api = await startBackend(t, [tinyFeed(trips, { at: Object.fromEntries(district) })]);
+    const measure = t.mock.method(LowerBounds.prototype, 'measure');
+    const { routes } = await api.plan('A', 'C', '7:20');
+    assert.deepEqual(
+        routes.map(route => `${hhmm(route.arriveAt)} ${route.transfers}`),
+        ['8:25 1', '9:25 1', '18:40 0']
+    );
+    assert.equal(measure.mock.callCount(), 1);
 });
