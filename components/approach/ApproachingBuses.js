@@ -53,7 +53,7 @@ export default function ApproachingBuses({ stopId, answer, footer, onRefresh }) 
             )}
             {!isOffline && alerts.length > 0 && <Alerts alerts={alerts} />}
             {buses.length === 0 && <NothingHere icon="bus-clock" title={t(emptyReason)} />}
-            {isOverForToday && <Banner icon="weather-night" text={t('approach.noMoreToday')} />}
+            {isOverForToday && <Banner text={t('approach.noMoreToday')} />}
             {first && <FirstBusCard {...propsOf(first)} stopName={stop.name} />}
             <NextReminder
                 stopId={stopId}

@@ -23,7 +23,7 @@ export default function BusSheet({ stopId, stopName, bus, line, remark, onClose 
                 </Label>
                 {bus.note && <Label size="small">{bus.note}</Label>}
             </Column>
-            <Pills statuses={busStatuses(bus)} />
+            <Pills statuses={busStatuses(bus, { showsForecast: true })} />
             {isAhead && <Rule />}
             {isAhead && <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} line={line} onDone={onClose} />}
         </Sheet>

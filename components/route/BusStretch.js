@@ -29,6 +29,7 @@ export default function BusStretch({ leg, line }) {
             )}
             <Pills statuses={busStatuses(leg, { isQuiet: true })} />
             {leg.note && <Label size="small">{leg.note}</Label>}
+            {line.kind !== 'local' && !leg.needsBooking && <Label size="small">{t('route.mayNeedBooking')}</Label>}
             <Row apart wraps>
                 {leg.passing.length > 0 ? (
                     <Button

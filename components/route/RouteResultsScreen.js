@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { calendarDayAt } from '../../functions/common/Time.js';
+import { calendarDayAt, DAY_MS, isoAt } from '../../functions/common/Time.js';
 import { dayAndTime, dayLabel } from '../../includes/text/Format.js';
 import { tripTitle } from '../../includes/text/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -37,7 +37,13 @@ export default function RouteResultsScreen({ navigation, route: { params } }) {
             return (
                 <NothingHere icon="sign-direction-remove" title={t('route.none')} text={t(`route.reasons.${reason}`)}>
                     <Button label={t('route.changeSearch')} onPress={navigation.goBack} />
-                    {reason !== 'no_service' && (
+                    {reason === 'no_service' ? (
+                        <Button
+                            kind="plain"
+                            label={t('route.nextDay')}
+                            onPress={() => change({ time: isoAt(Date.parse(request.time) + DAY_MS) })}
+                        />
+                    ) : (
                         <Button
                             kind="plain"
                             label={t('search.seeOperators')}

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { IconButton } from '../ui/Buttons.js';
@@ -8,7 +9,7 @@ import { Column } from '../ui/Layout.js';
 
 // A timeline is stops and the stretches between them, in three columns: times, a rail, and words.
 
-const useTimeColumn = () => ({ minWidth: 58 * Math.min(1.5, useWindowDimensions().fontScale) });
+const useTimeColumn = () => ({ minWidth: 58 * Math.min(1.5, useTextScale()) });
 
 export function TimelineStop({ times, name, details = [], onMenu }) {
     const colors = useColors();

@@ -22,15 +22,16 @@ export default function Countdown({ bus, size }) {
             )
         );
     }
+    const isStacked = !unit && !isHero;
     const wordSize = isHero ? 'title' : 'small';
     return (
-        <Row gap={isHero ? 'xs' : 'none'} style={styles.figure}>
+        <Row gap={isHero ? 'xs' : 'none'} wraps={isHero} style={[styles.figure, isStacked && styles.stacked]}>
             {lead !== '' && (
                 <Label size={wordSize} bold={!unit}>
                     {lead}
                 </Label>
             )}
-            <Label bold size={unit || isHero ? size : 'headline'} style={styles.number}>
+            <Label bold size={isStacked ? 'headline' : size} style={styles.number}>
                 {figure}
             </Label>
             {unit && <Label size={wordSize}>{unit}</Label>}
@@ -50,5 +51,6 @@ export function Ticking({ as: Frame, labelAt, ...rest }) {
 
 const styles = StyleSheet.create({
     figure: { alignItems: 'baseline', justifyContent: 'center', flexShrink: 0 },
+    stacked: { flexDirection: 'column', alignItems: 'flex-end' },
     number: { paddingHorizontal: 2 }
 });

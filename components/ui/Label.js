@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
+import { MOST_TEXT_SCALE } from '../../includes/hooks/useTextScale.js';
 import { FONT, useColors } from '../../includes/Theme.js';
 
 /** Large figures are legible already, and would push everything else off the screen at twice their size. */
@@ -10,7 +11,7 @@ export default function Label({ size = 'body', tone = 'text', bold = false, cent
     const colors = useColors();
     return (
         <Text
-            maxFontSizeMultiplier={MOST_SCALE[size] ?? 2}
+            maxFontSizeMultiplier={MOST_SCALE[size] ?? MOST_TEXT_SCALE}
             textBreakStrategy={centred ? 'balanced' : 'highQuality'}
             lineBreakStrategyIOS="standard"
             style={[

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { inkOn, lineColor } from '../../includes/LineColors.js';
 import { boundFor } from '../../includes/text/Format.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
@@ -28,7 +29,7 @@ const NUMBERED_SIGN = /^(\d{1,3}) (.+)$/;
 
 export function BusTitle({ line, headsign, fills }) {
     // Beside a badge, large text would be left a character or two to the line.
-    const wraps = useWindowDimensions().fontScale > 1.3;
+    const wraps = useTextScale() > 1.3;
     const [, number, destination = headsign] = (!line.shortName && NUMBERED_SIGN.exec(headsign)) || [];
     return (
         <Row fills={fills} wraps={wraps}>

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
@@ -24,7 +25,7 @@ export default function ListRow({
     ...rest
 }) {
     const Frame = rest.onPress ? Tappable : View;
-    const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
+    const flexBasis = LEAST_WIDTH * useTextScale();
     return (
         <Row gap="xs" wraps style={styles.withAction}>
             <Frame label={isLocked ? t('lock.spoken', { label }) : label} style={[styles.row, { flexBasis }]} {...rest}>

@@ -7,14 +7,14 @@ import { regionAround } from '../../includes/MapContent.js';
 import { FONT, RADIUS, useColors } from '../../includes/Theme.js';
 
 const RADII = { place: 8, bus: 10, stop: 7, minor: 4 };
+const BY_IMPORTANCE = Object.keys(RADII);
 const LABEL_SIZE = 12;
 
-/** Gives a label to as many markers as have room on either side, the more important first. */
+/** Gives a label to as many markers as have room on either side, in their order. */
 function placeLabels(markers, width) {
-    const order = Object.keys(RADII);
     const dots = markers.filter(({ kind }) => kind !== 'minor').map(({ x, y }) => ({ left: x - 8, length: 16, y }));
     const placed = [];
-    for (const { id, label, x, y } of markers.toSorted((a, b) => order.indexOf(a.kind) - order.indexOf(b.kind))) {
+    for (const { id, label, kind, x, y } of markers) {
         const length = label.length * LABEL_SIZE;
         const isClearOf = (others, left) =>
             others.every(
@@ -26,8 +26,8 @@ function placeLabels(markers, width) {
         const sides = [x + 14, x - 14 - length].filter(
             left => left >= 0 && left + length <= width && isClearOf(placed, left)
         );
-        const left = sides.find(side => isClearOf(dots, side)) ?? (placed.length < 2 ? sides[0] : undefined);
-        if (left !== undefined) {
+        const left = sides.find(side => isClearOf(dots, side)) ?? (kind === 'place' ? sides[0] : undefined);
+        if (left !== undefined && !placed.some(other => other.label === label && Math.abs(other.y - y) < 24)) {
             placed.push({ id, label, left, length, y, isBefore: left < x });
         }
     }
@@ -50,7 +50,9 @@ export default function SketchMap({ markers, paths }) {
     const zoomBy = factor => setView({ zoom: zoom * factor, panX: panX * factor, panY: panY * factor });
     const drag = event =>
         event.buttons && setView({ zoom, panX: panX + event.movementX, panY: panY + event.movementY });
-    const spots = markers.map(marker => ({ ...marker, ...project(marker.lat, marker.lon) }));
+    const spots = markers
+        .map(marker => ({ ...marker, ...project(marker.lat, marker.lon) }))
+        .sort((a, b) => BY_IMPORTANCE.indexOf(a.kind) - BY_IMPORTANCE.indexOf(b.kind));
     const barMeters = Number(((90 * METERS_PER_DEGREE) / pixelsPerDegree).toPrecision(1));
 
     return (
@@ -78,7 +80,7 @@ export default function SketchMap({ markers, paths }) {
                         strokeDasharray={isDashed ? '6 6' : undefined}
                     />
                 ))}
-                {spots.map(({ id, x, y, kind, color }) => (
+                {spots.toReversed().map(({ id, x, y, kind, color }) => (
                     <circle
                         key={id}
                         cx={x}

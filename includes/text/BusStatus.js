@@ -39,11 +39,16 @@ const mayBeLate = bus => Boolean(bus.staleTime) && bus.staleTime > bus.scheduled
 
 export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') });
 
-/** Where a bus is, how late, and what else its rider must know. Where 予定 goes without saying, it `isQuiet`. */
-export const busStatuses = (bus, { isQuiet = false, showsWhere = true } = {}) =>
+/**
+ * Where a bus is, how late, and what else its rider must know. Where 予定 goes without saying, it `isQuiet`.
+ * Beside a timetable's time it `showsForecast`, to spare the rider the sum.
+ */
+export const busStatuses = (bus, { isQuiet = false, showsWhere = true, showsForecast = false } = {}) =>
     [
         showsWhere && !(isQuiet && bus.status === 'scheduled') && whereStatus(bus),
         delayStatus(bus),
+        showsForecast &&
+            delayMinutesOf(bus) !== 0 && { tone: 'late', label: t('bus.forecast', { time: expectedTime(bus) }) },
         mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
         bus.needsBooking && bookingStatus()
     ].filter(Boolean);

@@ -61,6 +61,7 @@ export const bus = {
     arrivingNarrow: 'まもなく\n到着',
     late: '約%{minutes}分遅れ',
     early: '約%{minutes}分早め',
+    forecast: '%{time}発の見込み',
     onTime: '遅れなし',
     scheduled: '予定',
     scheduledAt: '予定%{time}',

@@ -28,6 +28,7 @@ export const route = {
     seeLatest: '最新の検索結果を見る',
     longWait: '1時間以上の待ち',
     tightTransfer: '乗換時間わずか',
+    mayNeedBooking: '高速バス・空港バスは、予約が必要な場合があります',
     stayAboard: 'そのまま乗車',
     liveAsOf: '時刻は%{time}時点の遅れを含んでいます',
     fareNote: '運賃は大人の片道料金で、乗継割引などは含みません。',
@@ -38,6 +39,7 @@ export const route = {
     stopMenu: '%{name}のメニュー',
     lineStops: 'この系統のバス停',
     none: 'ルートが見つかりません',
+    nextDay: '翌日で検索する',
     changeSearch: '条件を変える',
     reasons: {
         no_stop_near_origin: '出発地から1km以内に、対応するバス停がありません。',
@@ -62,6 +64,7 @@ export const highway = {
     byTime: '出発が早い順',
     byPrice: '運賃が安い順',
     underWay: '最初の乗車地は発車済み',
+    calls: '乗車地%{boardings}か所・降車地%{alightings}か所',
     overnight: '夜行便',
     none: 'この日の便はありません',
     noneText: '日付や行き先を変えてお試しください。',

@@ -28,6 +28,16 @@ test('the same stop twice is an error, and the last bus runs past midnight', asy
     await expect(rider.journeys.first()).toHaveAccessibleName(/^1:10発、\S+着、最終便、.*6月3日\(水\)発/);
 });
 
+test('a village with no bus today says so, and its route is found on the next day', async ({ rider }) => {
+    await rider.open();
+    await rider.openStop('棚田の里');
+    await expect(rider.text('本日は、このあと出るバスがありません')).toBeVisible();
+    await expect(rider.find('button', /明日9:30、9:30発、要予約、前日の17時までに/)).toBeVisible();
+    await rider.planRoute('棚田の里', 'やまびこ町役場');
+    await rider.tap('翌日で検索する');
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^9:30発.*要予約/);
+});
+
 test('a slow answer to an earlier text does not replace a later one', async ({ rider, page }) => {
     await rider.open();
     await rider.tap('バス停名・よみがなで検索');

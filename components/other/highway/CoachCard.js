@@ -21,7 +21,9 @@ export default function CoachCard({ ride, line, day, onPress }) {
         ride.needsBooking && bookingStatus()
     ].filter(Boolean);
     const about = dotted(line.operatorName, lineName(line));
-    const label = spoken(spokenSpan(ride, day), fare, ends, about, lengthOf(ride), spokenStatuses(marks));
+    const [boardings, alightings] = [ride.boardings.length, ride.alightings.length];
+    const choice = boardings + alightings > 2 && t('highway.calls', { boardings, alightings });
+    const label = spoken(spokenSpan(ride, day), fare, ends, about, lengthOf(ride), choice, spokenStatuses(marks));
     return (
         <Card label={label} onPress={onPress}>
             <Row apart wraps>
@@ -38,6 +40,11 @@ export default function CoachCard({ ride, line, day, onPress }) {
             </Column>
             <Row wraps>
                 <Label bold>{lengthOf(ride)}</Label>
+                {choice && (
+                    <Label size="small" tone="muted">
+                        {choice}
+                    </Label>
+                )}
                 <Pills statuses={marks} />
             </Row>
         </Card>
