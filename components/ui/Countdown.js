@@ -13,13 +13,18 @@ import Pill from './Pill.js';
 export default function Countdown({ bus, size }) {
     const [lead, figure, unit] = useClock(nowMs => countdownParts(bus, nowMs).join()).split(',');
     const isHero = size === 'hero';
+    if (!figure && lead === '') {
+        return null;
+    }
     if (!figure) {
-        return (
-            lead !== '' && (
-                <Label bold centred size={isHero ? 'figure' : 'small'} style={!isHero && styles.figure}>
-                    {t(size === 'figure' ? 'bus.arrivingNarrow' : 'bus.arriving')}
-                </Label>
-            )
+        return isHero ? (
+            <Label bold centred size="figure" maxFontSizeMultiplier={1}>
+                {lead}
+            </Label>
+        ) : (
+            <Label bold centred size="small" style={styles.figure}>
+                {size === 'figure' ? t('bus.arrivingNarrow') : lead}
+            </Label>
         );
     }
     const isStacked = !unit && !isHero;

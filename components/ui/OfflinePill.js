@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: SPACE.l
+        paddingHorizontal: SPACE.l,
+        paddingVertical: SPACE.s
     }
 });

@@ -27,13 +27,14 @@ export default function HighwayResultsScreen({ navigation, route }) {
 
     function coaches({ rides, lines, published }) {
         if (rides.length === 0) {
-            return (
+            const nothing = (
                 <NothingHere
                     icon="bus-side"
                     title={t(published ? 'highway.none' : 'timetable.unpublished')}
                     text={t('highway.noneText')}
                 />
             );
+            return <LongList data={rides} ListEmptyComponent={nothing} />;
         }
         function card({ item: ride }) {
             const coach = { ride, line: lineWithId(lines, ride.lineId), day };
