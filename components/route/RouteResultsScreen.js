@@ -84,11 +84,14 @@ export default function RouteResultsScreen({ navigation, route: { params } }) {
         );
     }
 
+    const detail = shown ? (
+        <RouteDetail key={shown.id} route={shown} lines={lines} fetchedAt={call.fetchedAt} />
+    ) : (
+        <NothingHere icon="sign-direction" text={t('route.detailHere')} />
+    );
     return (
         <Page title={t('route.results')} actions={shown ? [share] : []} fetchedAt={call.fetchedAt}>
-            <Panes
-                detail={shown && <RouteDetail key={shown.id} route={shown} lines={lines} fetchedAt={call.fetchedAt} />}
-            >
+            <Panes detail={detail}>
                 <Scroller onRefresh={call.retry}>
                     <Row>
                         <Column fills>

@@ -2,9 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isCalledOff, isLive } from '../../functions/common/Buses.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { inkOn, lineColor } from '../../includes/LineColors.js';
 import { whereStatus } from '../../includes/text/BusStatus.js';
-import { boundFor, lineName, spoken } from '../../includes/text/Format.js';
+import { boundFor, clockTime, lineName, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { busKey } from '../../includes/timetable/LiveBuses.js';
@@ -12,11 +13,12 @@ import Label from '../ui/Label.js';
 import { TONES } from '../ui/Pill.js';
 import Tappable from '../ui/Tappable.js';
 
+const MOST_HOUR_SCALE = 1.4;
+
 const hasBadge = bus => isLive(bus) || isCalledOff(bus);
 
-const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasGone, isTopped, onOpen }) {
+const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasGone, isTopped, minWidth, onOpen }) {
     const colors = useColors();
-    const [hour, minute] = [Math.floor(bus.minute / 60), bus.minute % 60];
     const status = hasBadge(bus) && whereStatus(bus);
     const tone = isNext ? 'onPrimary' : hasGone ? 'faded' : 'text';
     const fill = tag && lineColor(line);
@@ -24,29 +26,36 @@ const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasG
         <Tappable
             label={spoken(
                 isNext && t('timetable.nextBus'),
-                t('timetable.spokenTime', { hour, minute }),
-                lineName(line),
-                boundFor(bus.headsign),
-                status.label
+                clockTime(bus.scheduledTime),
+                mark,
+                tag,
+                status.label,
+                tag === line.shortName ? line.longName : lineName(line),
+                boundFor(bus.headsign)
             )}
             onPress={() => onOpen(busKey(bus))}
-            style={[styles.cell, isTopped && styles.topped, isNext && { backgroundColor: colors.primary }]}
+            style={[
+                styles.cell,
+                { minWidth },
+                isTopped && styles.topped,
+                isNext && { backgroundColor: colors.primary }
+            ]}
         >
-            {tag && (
-                <Label size="tiny" bold style={[styles.tag, { backgroundColor: fill, color: inkOn(fill) }]}>
-                    {tag}
-                </Label>
-            )}
             <View style={styles.time}>
+                <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
+                    {String(bus.minute % 60).padStart(2, '0')}
+                </Label>
                 {mark !== '' && (
                     <Label size="tiny" tone={tone}>
                         {mark}
                     </Label>
                 )}
-                <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
-                    {String(minute).padStart(2, '0')}
-                </Label>
             </View>
+            {tag && (
+                <Label size="tiny" bold style={[styles.tag, { backgroundColor: fill, color: inkOn(fill) }]}>
+                    {tag}
+                </Label>
+            )}
             {status && (
                 <Label size="tiny" bold tone={isNext ? tone : TONES[status.tone].ink}>
                     {status.label}
@@ -56,33 +65,49 @@ const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasG
     );
 });
 
+/** The widths of an hour's heading and of a cell, which grow with the text so that figures never run together. */
+export function useGridWidths() {
+    const scale = Math.max(1, useTextScale());
+    return { hourWidth: 34 * Math.min(scale, MOST_HOUR_SCALE), cellWidth: TOUCH + 2 + 30 * (scale - 1) };
+}
+
 /** One line of the grid. `cellOf(bus)` gives a cell's props. A busy hour takes several lines, of which the first `opensHour`. */
 export default function HourRow({ hour, buses, opensHour, isRuled, cellOf }) {
+    const { hourWidth, cellWidth } = useGridWidths();
     const colors = useColors();
     return (
         <View style={[styles.row, isRuled && styles.ruled, { borderColor: colors.variant }]}>
-            <Label size="title" bold tone="primary" aria-hidden maxFontSizeMultiplier={1.4} style={styles.hour}>
+            <Label
+                size="title"
+                bold
+                tone="primary"
+                aria-hidden
+                maxFontSizeMultiplier={MOST_HOUR_SCALE}
+                style={[styles.hour, { minWidth: hourWidth }]}
+            >
                 {opensHour && hour}
             </Label>
             <View style={styles.cells}>
                 {buses.map((bus, at) => (
-                    <MinuteCell key={at} bus={bus} isTopped={buses.some(hasBadge)} {...cellOf(bus)} />
+                    <MinuteCell
+                        key={at}
+                        bus={bus}
+                        minWidth={cellWidth}
+                        isTopped={buses.some(hasBadge)}
+                        {...cellOf(bus)}
+                    />
                 ))}
             </View>
         </View>
     );
 }
 
-export const HOUR_WIDTH = 34;
-export const CELL_WIDTH = TOUCH + 2;
-
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH, paddingVertical: 1 },
     ruled: { borderTopWidth: 1 },
-    hour: { minWidth: HOUR_WIDTH, flexShrink: 0, paddingLeft: SPACE.xs },
+    hour: { flexShrink: 0, paddingLeft: SPACE.xs },
     cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
     cell: {
-        minWidth: CELL_WIDTH,
         minHeight: TOUCH,
         padding: 2,
         paddingVertical: SPACE.xs,
@@ -93,6 +118,7 @@ const styles = StyleSheet.create({
     // Keeps a row's minutes on one line when only some cells have a badge below.
     topped: { justifyContent: 'flex-start' },
     tag: { paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, overflow: 'hidden' },
-    time: { flexDirection: 'row' },
+    // The mark stands before its minute, as at a bus stop, but is read after it.
+    time: { flexDirection: 'row-reverse' },
     struck: { textDecorationLine: 'line-through' }
 });

@@ -26,6 +26,8 @@ function CheckRow({ isChecked, style, children, ...rest }) {
 /** A line's checkbox and, once it is ticked, one for each of its directions. */
 export default function LineRow({ line, chosenIds, disabled, onToggle, onToggleDirection }) {
     const toward = towardLabel(unique(line.directions.map(direction => direction.headsigns[0])));
+    const [pole, otherPole] = unique(line.directions.flatMap(direction => direction.poles));
+    const about = dotted(line.operatorName, toward, line.directions.length === 1 && !otherPole && pole);
 
     function directionRow({ id, name, headsigns, poles }) {
         const detail = dotted(t('timetable.nextStop', { name }), ...poles);
@@ -50,7 +52,7 @@ export default function LineRow({ line, chosenIds, disabled, onToggle, onToggleD
             <CheckRow
                 isChecked={Boolean(chosenIds)}
                 disabled={disabled}
-                label={spoken(lineName(line), line.operatorName, toward)}
+                label={spoken(lineName(line), about)}
                 onPress={onToggle}
             >
                 <Row>
@@ -58,7 +60,7 @@ export default function LineRow({ line, chosenIds, disabled, onToggle, onToggleD
                     <Label bold>{line.longName}</Label>
                 </Row>
                 <Label size="small" tone="muted">
-                    {dotted(line.operatorName, toward)}
+                    {about}
                 </Label>
             </CheckRow>
             {chosenIds && line.directions.length > 1 && line.directions.map(directionRow)}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { dotted, lineName, lineWithId } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE, WIDTH } from '../../includes/Theme.js';
@@ -14,7 +13,7 @@ import { Column, Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
 import LockRow from '../ui/Lock.js';
 import { LongList } from '../ui/Page.js';
-import HourRow, { CELL_WIDTH, HOUR_WIDTH } from './HourRow.js';
+import HourRow, { useGridWidths } from './HourRow.js';
 
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
 
@@ -46,23 +45,15 @@ function Legend({ legend, lines, tags }) {
 export default function TimeGrid({ timetable, lines, table, notice }) {
     const { departures, shown, next, hasGone, nowMinute } = table;
     const { width } = useWindowDimensions();
-    const textScale = useTextScale();
+    const { hourWidth, cellWidth } = useGridWidths();
     const [openKey, setOpenKey] = useState(null);
 
     const directionName = bus => lineWithId(lines, bus.lineId).directions.find(({ id }) => id === bus.direction).name;
     const { markOf, legend } = markDepartures(departures, directionName);
     const marksShown = new Set(shown.map(markOf));
     const tags = lineTags(lines);
-    const rows = hourRows(
-        shown,
-        Math.max(
-            1,
-            Math.floor(
-                (Math.min(width, WIDTH.content) - FRAME_WIDTH - HOUR_WIDTH) /
-                    (CELL_WIDTH * Math.max(1, textScale * 0.8))
-            )
-        )
-    );
+    const room = Math.min(width, WIDTH.content) - FRAME_WIDTH - hourWidth;
+    const rows = hourRows(shown, Math.max(1, Math.floor(room / cellWidth)));
     const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
     const openBus = openKey && shown.find(bus => busKey(bus) === openKey);
 
@@ -86,6 +77,11 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
                 ListHeaderComponent={notice}
                 ListFooterComponent={
                     <>
+                        {shown.length > 0 && shown.length < departures.length && (
+                            <Label size="small" tone="muted" centred>
+                                {t('timetable.othersHidden', { buses: departures.length })}
+                            </Label>
+                        )}
                         {departures.length > 0 && <LockRow feature="hours" />}
                         {shown.length > 0 && (
                             <Legend

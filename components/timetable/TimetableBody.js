@@ -4,15 +4,14 @@ import { isLive } from '../../functions/common/Buses.js';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { useToday } from '../../includes/hooks/useClock.js';
 import { useServices } from '../../includes/Services.js';
-import { whereStatus } from '../../includes/text/BusStatus.js';
+import { busStatuses, whereStatus } from '../../includes/text/BusStatus.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import BusPills from '../ui/BusPills.js';
 import { Button } from '../ui/Buttons.js';
 import { Column, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
-import Pill from '../ui/Pill.js';
+import Pill, { Pills } from '../ui/Pill.js';
 import DayNotice from './DayNotice.js';
 import DayTabs from './DayTabs.js';
 import TimeGrid from './TimeGrid.js';
@@ -47,7 +46,9 @@ export default function TimetableBody({ timetable, weeks }) {
                         label={t('timetable.liveBus', { time: clockTime(next.scheduledTime), status: where.label })}
                     />
                 )}
-                {next?.staleTime && <BusPills bus={next} isQuiet />}
+                {next && (
+                    <Pills statuses={busStatuses(next, { showsWhere: false }).filter(({ tone }) => tone === 'late')} />
+                )}
             </Row>
             <Loaded call={call}>
                 {() => (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../includes/hooks/useClock.js';
 import { countdownLabel, countdownParts } from '../../includes/text/BusStatus.js';
 import { t } from '../../includes/text/Text.js';
-import Label from './Label.js';
+import Label, { Figure, FigureLine } from './Label.js';
 import { Row } from './Layout.js';
 import Pill from './Pill.js';
 
@@ -22,9 +22,18 @@ export default function Countdown({ bus, size }) {
                 {lead}
             </Label>
         ) : (
-            <Label bold centred size="small" style={styles.figure}>
+            <Label bold centred size="small" style={styles.rigid}>
                 {size === 'figure' ? t('bus.arrivingNarrow') : lead}
             </Label>
+        );
+    }
+    if (size === 'headline' && unit) {
+        return (
+            <FigureLine style={styles.rigid}>
+                {lead}
+                <Figure>{figure}</Figure>
+                {unit}
+            </FigureLine>
         );
     }
     const isStacked = !unit && !isHero;
@@ -56,6 +65,7 @@ export function Ticking({ as: Frame, labelAt, ...rest }) {
 
 const styles = StyleSheet.create({
     figure: { alignItems: 'baseline', justifyContent: 'center', flexShrink: 0 },
+    rigid: { flexShrink: 0 },
     stacked: { flexDirection: 'column', alignItems: 'flex-end' },
     number: { paddingHorizontal: 2 }
 });

@@ -26,17 +26,20 @@ export default function Label({ size = 'body', tone = 'text', bold = false, cent
     );
 }
 
-/** Small words inside a Label. They keep its line height, since a phone gives a whole line just one. */
-export const Small = ({ children }) => <Text style={[styles.regular, styles.inside]}>{children}</Text>;
+/** A headline of small words around `Figure`s. It sets their line height, since a phone gives a line just one. */
+export const FigureLine = ({ style, ...rest }) => <Label size="headline" style={[styles.words, style]} {...rest} />;
+
+export const Figure = props => <Text style={[styles.bold, styles.amongWords]} {...props} />;
 
 const styles = StyleSheet.create({
     regular: { fontFamily: FONT.regular, includeFontPadding: false, flexShrink: 1 },
     bold: { fontFamily: FONT.bold, includeFontPadding: false, flexShrink: 1 },
     centred: { textAlign: 'center' },
-    inside: { fontSize: 13 },
     hero: { fontSize: 64, lineHeight: 76 },
     figure: { fontSize: 40, lineHeight: 50 },
     headline: { fontSize: 22, lineHeight: 30 },
+    words: { fontSize: 13 },
+    amongWords: { fontSize: 22 },
     title: { fontSize: 18, lineHeight: 26 },
     body: { fontSize: 15, lineHeight: 22 },
     small: { fontSize: 13, lineHeight: 19 },

@@ -28,6 +28,6 @@ export default function NothingHere({ icon, title, text, children }) {
 }
 
 const styles = StyleSheet.create({
-    frame: { alignItems: 'center', gap: SPACE.m, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.s },
+    frame: { alignItems: 'center', gap: SPACE.m, paddingVertical: SPACE.xl },
     disc: { padding: SPACE.l, borderRadius: RADIUS.round }
 });

@@ -22,7 +22,7 @@ export function whereStatus(bus) {
 }
 
 /** Null unless the bus is live. A bus that has not set out is not called punctual. */
-export function delayStatus(bus) {
+function delayStatus(bus) {
     const minutes = delayMinutesOf(bus);
     if (!isLive(bus) || (bus.status === 'waiting' && minutes === 0)) {
         return null;

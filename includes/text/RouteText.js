@@ -12,6 +12,7 @@ export const route = {
     recent: '最近の検索',
     results: '検索結果',
     detail: 'ルート詳細',
+    detailHere: 'ルートが見つかると、詳細がここに表示されます',
     earlier: '1本前',
     later: '1本後',
     takes: '所要%{time}',

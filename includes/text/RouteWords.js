@@ -19,8 +19,6 @@ export const lengthOf = ({ departAt, arriveAt }) => duration(minutesBetween(depa
 export const spanTimes = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
     [departAt, arriveAt].map(time => clockTimeFrom(day, time));
 
-export const timeSpan = (journey, day) => spanTimes(journey, day).join(' → ');
-
 export function spokenSpan(journey, day) {
     const [departs, arrives] = spanTimes(journey, day);
     return spoken(t('bus.departs', { time: departs }), t('bus.arrives', { time: arrives }));
@@ -58,7 +56,7 @@ export function routeAsText(route, lines) {
     );
     return [
         tripTitle(route.legs[0].from, route.legs.at(-1).to),
-        `${dayLabel(day)} ${timeSpan(route, day)}`,
+        `${dayLabel(day)} ${spanTimes(route).join(' → ')}`,
         dotted(lengthOf(route), effortOf(route), routeFare(route)),
         '',
         ...legs

@@ -1,5 +1,4 @@
 export const timetable = {
-    byStop: 'バス停の時刻表',
     between: '区間時刻表',
     betweenText: '2つのバス停を結ぶバスの発着時刻と運賃',
     dayTypes: { weekday: '平日', saturday: '土曜', holiday: '休日' },
@@ -19,7 +18,7 @@ export const timetable = {
     andMore: '%{name}ほか',
     unmarked: '無印',
     legend: '%{mark}：%{text}',
-    spokenTime: '%{hour}時%{minute}分発',
+    othersHidden: '1日%{buses}本のうち、3時間分を表示中',
     nextBus: '次のバス',
     nextBusAt: '次のバスは %{time}発',
     liveBus: '%{time}発は %{status}',

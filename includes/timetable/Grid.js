@@ -1,5 +1,5 @@
 import { groupBy, range } from '../../functions/common/Lists.js';
-import { boundFor, dotted } from '../text/Format.js';
+import { boundFor, dotted, viaAside } from '../text/Format.js';
 import { t } from '../text/Text.js';
 
 const SPARE_MARKS = '◆●▲■★◇○△□☆';
@@ -29,8 +29,7 @@ export function markDepartures(departures, directionName) {
         taken.add(mark);
         buses.forEach(each => marks.set(each, mark));
         const text = dotted(
-            boundFor(bus.headsign),
-            bus.via && t('bus.via', { via: bus.via }),
+            boundFor(bus.headsign) + viaAside(bus.via),
             varies('direction') && t('bus.toward', { name: directionName(bus) }),
             varies('pole') && bus.pole,
             bus.needsBooking && t('bus.needsBooking'),

@@ -147,7 +147,7 @@ test('11. Offline timetable', async ({ rider, context }) => {
     await rider.tap(/^みなと駅前、/);
     await rider.tick(/^12 /);
     await rider.tap('時刻表を見る');
-    await expect(rider.find('button', '次のバス、8時48分発、12 病院線、県立病院 行')).toBeVisible();
+    await expect(rider.find('button', '次のバス、8:48、12 病院線、県立病院 行')).toBeVisible();
     await expect(rider.find('button', 'オフライン・6月2日(火) 8:47 時点の情報')).toBeVisible();
     await expect(rider.text(/個前|出発前/)).toBeHidden();
     await context.setOffline(false);

@@ -3,19 +3,12 @@ import axe from 'axe-core';
 import { takeTour, TOURS } from '../../dev/browser/Tour.js';
 import { expect, test } from './Fixtures.js';
 
-/**
- * Runs in the page. A row of figures is named by a sentence on purpose (8:48発、9:16着 for 8:48 → 9:16), so those
- * rows alone are let off the rule that a name must repeat its visible text word for word.
- */
+/** Runs in the page. */
 async function seriousFaults() {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'], elementRef: true });
-    const isSentence = (id, element) =>
-        id === 'label-content-name-mismatch' && element.ariaLabel.split('、').length > 2;
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
     return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) =>
-            nodes.filter(({ element }) => !isSentence(id, element)).map(({ html }) => `${id}: ${html.slice(0, 120)}`)
-        );
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`));
 }
 
 const REDRAW_MS = 150;

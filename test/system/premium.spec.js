@@ -3,12 +3,13 @@ import { expect, test } from './Fixtures.js';
 test('a free rider sees three hours, and buying from the lock returns to the whole day', async ({ rider }) => {
     await rider.open({ rider: 'free' });
     await rider.openTimetable('みなと駅前', /^12 /);
-    await expect(rider.find('button', /^11時33分発/)).toBeVisible();
-    await expect(rider.find('button', /^(8時33分|11時48分)発/)).toHaveCount(0);
+    await expect(rider.find('button', /^11:33、/)).toBeVisible();
+    await expect(rider.find('button', /^(8:33|11:48)、/)).toHaveCount(0);
+    await expect(rider.text('1日76本のうち、3時間分を表示中')).toBeVisible();
     await rider.tap(/^始発から最終まで/);
     await rider.tap('プレミアムを見る');
     await rider.tap('無料体験を始める');
-    await expect(rider.find('button', /^(8時33分|11時48分)発/)).toHaveCount(2);
+    await expect(rider.find('button', /^(8:33|11:48)、/)).toHaveCount(2);
 });
 
 test('a lapsed rider keeps a clip of several lines, finds reordering locked, and can buy a year', async ({ rider }) => {
@@ -20,7 +21,7 @@ test('a lapsed rider keeps a clip of several lines, finds reordering locked, and
     await rider.open({ rider: 'lapsed' });
     await rider.tab('My時刻表');
     await rider.tap(/ 行、/);
-    await expect(rider.find('button', /^9時5分発、15 /)).toBeVisible();
+    await expect(rider.find('button', /^9:05、.*15、.*モール線/)).toBeVisible();
     await rider.back();
     await rider.tap('編集');
     await rider.tap('みなと駅前を並べ替え（プレミアム）');
