@@ -4,10 +4,13 @@ import { PatternQueue } from './PatternQueue.js';
 import { NO_RIDE } from './RideLog.js';
 import { rideScheduled } from './ScheduledRides.js';
 import { SearchState } from './SearchState.js';
-import { NEVER, packedTransfers, POLE_BITS } from './Transfers.js';
+import { SoonerWalks } from './SoonerWalks.js';
+import { NEVER } from './Transfers.js';
 
 /** A pole's buses take about as long to try as this many walks do. */
 const POLE_EFFORT = 30;
+
+const sharedWalks = network => new SoonerWalks(network);
 
 /**
  * RAPTOR (Delling, Pajor and Werneck): round k finds the soonest arrivals that take k buses. A round tries the buses
@@ -17,7 +20,7 @@ export class Raptor {
     constructor(network) {
         this.network = network;
         this.state = new SearchState(network);
-        this.transfers = network.derive(packedTransfers);
+        this.walks = network.derive(sharedWalks);
         this.queue = new PatternQueue(network);
         this.toTarget = new PatternQueue(network);
     }
@@ -157,22 +160,21 @@ export class Raptor {
     }
 
     #walk(firstArrived) {
-        const { walkStarts } = this.network;
-        const { transfers } = this;
+        const { walks } = this;
         const { arrived, ready, round, guide, limit, busesLeft, query } = this.state;
-        const readyTime = ready.time;
-        const poleBits = POLE_BITS;
         for (let at = firstArrived; at < arrived.count; at++) {
             const from = arrived.improved[at];
             const arrival = arrived.time[from];
-            const tooLate = Math.min(limit, arrival + query.maxTransferMinutes + 1);
-            for (let walk = walkStarts[from], end = walkStarts[from + 1]; walk < end; walk++) {
-                const time = arrival + (transfers[walk] >> poleBits);
-                const pole = transfers[walk] & ((1 << poleBits) - 1);
-                if (time >= tooLate) {
-                    break;
-                }
-                if (time < readyTime[pole] && time < guide.enterBefore(pole, busesLeft, limit)) {
+            const count = walks.pick(
+                from,
+                arrival,
+                Math.min(limit - arrival - 1, query.maxTransferMinutes),
+                ready.time
+            );
+            for (let pick = 0; pick < count; pick++) {
+                const time = arrival + walks.minutesOf(pick);
+                const pole = walks.farPoleOf(pick);
+                if (time < guide.enterBefore(pole, busesLeft, limit)) {
                     ready.improve(pole, round, time, arrived.ride[from], arrived.call[from]);
                 }
             }

@@ -8,17 +8,6 @@ export const TRANSFER_MINUTES = new Uint8Array(WALK.maxMeters + 1).map((_, meter
     Math.max(ROUTE.transferMinutes, walkMinutes(meters))
 );
 
-export const POLE_BITS = 24;
-
-/** Each stored walk as one number, which is quicker to read than two: a change's minutes above its far pole. */
-export function packedTransfers({ walkPole, walkMeters }) {
-    const packed = new Int32Array(walkPole.length);
-    for (let walk = 0; walk < packed.length; walk++) {
-        packed[walk] = (TRANSFER_MINUTES[walkMeters[walk]] << POLE_BITS) | walkPole[walk];
-    }
-    return packed;
-}
-
 const NO_WALK = { meters: 0, followsStreets: false };
 
 /** The stored walk from each of a journey's rides to the next. */
