@@ -13,7 +13,7 @@ import {
     spokenStatuses,
     whereStatus
 } from '../../includes/text/BusStatus.js';
-import { clockTime, dotted, laterDayLabel, lineWithId, spoken } from '../../includes/text/Format.js';
+import { clockTime, dotted, laterDayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { comingBuses } from '../../includes/timetable/Weeks.js';
 import Card from '../ui/Card.js';
@@ -48,10 +48,11 @@ export default function ClipCard({ clip }) {
     const coming = useComing(clip, weeks);
     const isGone = weeks?.length === 0;
     const bus = coming?.buses[0] ?? coming?.laterBus;
+    const line = bus && weeks.find(week => week.line.id === bus.lineId).line;
 
     const open = () =>
         navigation.push(isGone ? 'LinePicker' : 'Timetable', { stopId, stopName, directions, clipId: clip.id });
-    const place = dotted(clip.name !== stopName && stopName, bus?.pole);
+    const place = dotted(clip.name !== stopName && stopName, !line?.shortName && line?.longName, bus?.pole);
     const head = (
         <Row apart wraps>
             <Label size="title" bold>
@@ -82,10 +83,6 @@ export default function ClipCard({ clip }) {
     }
 
     const isRunning = coming.state === 'running';
-    const line = lineWithId(
-        weeks.map(week => week.line),
-        bus.lineId
-    );
     const footnote = isRunning ? afterThat(coming.buses) : t(`timetable.${coming.state}`);
     const where = whereStatus(bus);
     const time = clockTime(bus.scheduledTime);

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 
-import { isLive } from '../../functions/common/Buses.js';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { useToday } from '../../includes/hooks/useClock.js';
 import { useServices } from '../../includes/Services.js';
-import { busStatuses, whereStatus } from '../../includes/text/BusStatus.js';
+import { busStatuses } from '../../includes/text/BusStatus.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { Column, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
-import Pill, { Pills } from '../ui/Pill.js';
+import Pill from '../ui/Pill.js';
 import DayNotice from './DayNotice.js';
 import DayTabs from './DayTabs.js';
 import TimeGrid from './TimeGrid.js';
@@ -26,10 +25,12 @@ export default function TimetableBody({ timetable, weeks }) {
     const day = Math.max(today, chosenDay);
     const table = useTimetableDay(timetable, weeks, day);
     const { call, next } = table;
-    const where = next && isLive(next) && whereStatus(next);
+    const statuses = next ? busStatuses(next, { isQuiet: true }) : [];
+    // The bus's own cell says where it is, so a warning comes first here.
+    const news = statuses.find(({ tone }) => tone === 'late') ?? statuses[0];
     const dayName = t('timetable.dayOf', { date: dayLabel(day) });
     return (
-        <Column fills>
+        <Column fills gap="xs">
             <DayTabs day={day} onChange={setChosenDay} />
             <Row wraps apart isRigid>
                 <Button
@@ -40,14 +41,11 @@ export default function TimetableBody({ timetable, weeks }) {
                     onPress={gate('hours', () => setPicking(true))}
                 />
                 {call.answer?.special && <Pill tone="late" label={t('timetable.special')} />}
-                {where && (
+                {news && (
                     <Pill
-                        {...where}
-                        label={t('timetable.liveBus', { time: clockTime(next.scheduledTime), status: where.label })}
+                        {...news}
+                        label={t('timetable.liveBus', { time: clockTime(next.scheduledTime), status: news.label })}
                     />
-                )}
-                {next && (
-                    <Pills statuses={busStatuses(next, { showsWhere: false }).filter(({ tone }) => tone === 'late')} />
                 )}
             </Row>
             <Loaded call={call}>

@@ -75,7 +75,10 @@ export async function afterTheLastBus(rider, look, { now, stop, lines, trip, coa
 export async function lapsedPremium(rider, look, { stop, lines }) {
     await rider.open({ rider: 'premium' });
     await rider.clip(stop, lines[0], lines[1]);
-    await rider.text('追加しました').waitFor();
+    await rider.tab('My時刻表');
+    await rider.tap('編集');
+    await rider.tap(/を並べ替え$/);
+    await look('clip-move', '上へ移動');
     await rider.loseClippedLine(0);
     await rider.open({ rider: 'lapsed' });
     await rider.tab('その他');
