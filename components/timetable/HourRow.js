@@ -52,7 +52,15 @@ const MinuteCell = memo(function MinuteCell({ bus, line, tag, mark, isNext, hasG
                 )}
             </View>
             {tag && (
-                <Label size="tiny" bold style={[styles.tag, { backgroundColor: fill, color: inkOn(fill) }]}>
+                <Label
+                    size="tiny"
+                    bold
+                    style={[
+                        styles.tag,
+                        isNext && styles.outlined,
+                        { borderColor: colors.onPrimary, backgroundColor: fill, color: inkOn(fill) }
+                    ]}
+                >
                     {tag}
                 </Label>
             )}
@@ -118,6 +126,8 @@ const styles = StyleSheet.create({
     // Keeps a row's minutes on one line when only some cells have a badge below.
     topped: { justifyContent: 'flex-start' },
     tag: { paddingHorizontal: SPACE.xs, borderRadius: SPACE.xs, overflow: 'hidden' },
+    // A line's colour may be that of the next bus's cell.
+    outlined: { borderWidth: 1 },
     // The mark stands before its minute, as at a bus stop, but is read after it.
     time: { flexDirection: 'row-reverse' },
     struck: { textDecorationLine: 'line-through' }
