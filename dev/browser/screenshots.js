@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
 import { chromium } from '@playwright/test';
 
 import { chromiumOptions } from '../../scripts/Chromium.js';
@@ -19,9 +21,15 @@ await supervise({}, async (_args, watch) => {
     for (const tour of Object.values(TOURS)) {
         const page = await browser.newPage({ viewport: PHONE });
         await takeTour(tour, new Rider(page, `http://127.0.0.1:${PORT}`), async name => {
-            pictures[name] = await page.screenshot({ path: `.cache/screens/${name}.png` });
+            pictures[name] = await page.screenshot();
         });
         await page.close();
+    }
+
+    // Written only now, because Metro watches the folder and would put its refresh badge in the next picture.
+    await mkdir('.cache/screens', { recursive: true });
+    for (const [name, picture] of Object.entries(pictures)) {
+        await writeFile(`.cache/screens/${name}.png`, picture);
     }
 
     const sheet = await browser.newPage({
