@@ -1,6 +1,6 @@
 import { timetableDayAt, timetableDayOfMinute, timetableSpan } from '../common/Days.js';
 import { ROUTE, walkMinutes } from '../common/Limits.js';
-import { sumOf } from '../common/Lists.js';
+import { range, sumOf } from '../common/Lists.js';
 import { isoOfMinute, minuteAt, minuteNotBefore } from '../common/Time.js';
 import { loadFares } from '../fares/RideFares.js';
 import { ALIGHT, BOARD } from '../network/CallFlags.js';
@@ -29,26 +29,31 @@ function anchorOf(mode, ms) {
 const boardCalls = journeys => journeys.flatMap(journey => journey.rides.map(ride => ride.boardCall));
 
 function callsNear({ poleCalls }, end) {
-    return end.access.poles.flatMap(pole => [
-        ...poleCalls.items.subarray(poleCalls.starts[pole], poleCalls.starts[pole + 1])
-    ]);
+    return end.access.poles.flatMap(pole =>
+        range(poleCalls.starts[pole], poleCalls.starts[pole + 1]).map(at => poleCalls.items[at])
+    );
 }
 
-/** Plans with the live data of the operators at both ends, then again if the journeys turn out to use others. */
+/** Plans with the live data of the operators at both ends, then again if another's has news of a bus that was chosen. */
 async function findLiveJourneys(network, request, liveFeeds) {
-    const linesOf = calls => linesOfCalls(network, calls);
-    let lines = request.isNear
-        ? linesOf([request.origin, request.destination].flatMap(end => callsNear(network, end)))
-        : [];
-    for (let plans = 1; ; plans++) {
+    const linesOf = calls => (request.isNear ? linesOfCalls(network, calls) : []);
+    async function liveFor(lines) {
         const view = await liveFeeds.viewOf(network, lines);
-        const timing = new Timing(network, view.freshRuns());
-        const found = findJourneys(network, { ...request, timing });
-        const missing = request.isNear ? linesOf(boardCalls(found.journeys)).filter(line => view.lacks(line)) : [];
-        if (missing.length === 0 || plans === MOST_PLANS) {
-            return { ...found, live: { view, timing } };
+        return { lines, view, timing: new Timing(network, view.freshRuns()) };
+    }
+    const ends = request.isNear ? [request.origin, request.destination] : [];
+    let live = await liveFor(ends.flatMap(end => linesOf(callsNear(network, end))));
+    for (let plans = 1; ; plans++) {
+        const { timing } = live;
+        const { journeys, mayConnect } = findJourneys(network, { ...request, timing });
+        const missing = plans < MOST_PLANS ? linesOf(boardCalls(journeys)).filter(line => live.view.lacks(line)) : [];
+        if (missing.length > 0) {
+            live = await liveFor([...live.lines, ...missing]);
         }
-        lines = [...lines, ...missing];
+        const isNews = ride => missing.includes(network.lineOfCall(ride.boardCall)) && live.timing.isChanged(ride);
+        if (!journeys.some(journey => journey.rides.some(isNews))) {
+            return { journeys, mayConnect, live: { view: live.view, timing } };
+        }
     }
 }
 

@@ -94,8 +94,9 @@ export class Raptor {
 
     #ride(pattern, from, closing) {
         const { heading, timing } = this.state.query;
-        rideScheduled(this.state, pattern, from, closing);
-        if (heading.continues[pattern] === 1 || timing.changedRunsOf(pattern).length > 0) {
+        const hasChanges = timing.changedRunsOf(pattern).length > 0;
+        rideScheduled(this.state, pattern, from, closing, hasChanges);
+        if (hasChanges || heading.continues[pattern] === 1) {
             rideExceptions(this.state, pattern, from, closing);
         }
     }

@@ -42,7 +42,7 @@ function ride(search, place, enterCall, until) {
  * Rides a pattern from the call `from` to `closing` on the first run that can be caught, and on a sooner one from
  * wherever that can be. Runs that live data has changed are passed over.
  */
-export function rideScheduled(search, pattern, from, closing) {
+export function rideScheduled(search, pattern, from, closing, hasChanges) {
     const { query } = search;
     const { runs, timing } = query;
     const { sign } = query.heading;
@@ -51,7 +51,7 @@ export function rideScheduled(search, pattern, from, closing) {
         const isLongGone = runs.timeAt(place - sign, closing, query) < search.soonestReady;
         const until = isLongGone ? closing : firstCatch(search, place - sign, call, closing);
         for (const deadline = search.rideBefore(call); runs.timeAt(place, call, query) < deadline; place += sign) {
-            if (!timing.hasChanges || !timing.isChanged(runs.runAt(place))) {
+            if (!hasChanges || !timing.isChanged(runs.runAt(place))) {
                 ride(search, place, call, until);
                 break;
             }
