@@ -1,6 +1,9 @@
 import { ROUTE } from '../common/Limits.js';
 import { sumOf, unique } from '../common/Lists.js';
 
+/** An easier or cheaper journey is put before sooner ones only if it is no further behind the best than this. */
+const MOST_MINUTES_BEHIND = 2 * 60;
+
 const priceOf = journey => journey.totalFareYen ?? Infinity;
 const metersOf = journey => sumOf(journey.walks, walk => walk.meters);
 const byEase = (a, b) => a.transfers - b.transfers || a.walkMinutes - b.walkMinutes;
@@ -47,7 +50,8 @@ export function selectJourneys(journeys, arriveBy) {
         Math.max(...journey.waits) <= ROUTE.maxWaitMinutes && !journeys.some(other => isRoundabout(other, journey));
     const ranked = journeys.toSorted(byRank).filter((journey, at) => at === 0 || isSensible(journey));
     const worthwhile = ranked.filter((journey, at) => !ranked.slice(0, at).some(other => beats(other, journey)));
-    const picks = [worthwhile[0], worthwhile.toSorted(byEase)[0], worthwhile.toSorted(byPrice)[0], ...worthwhile];
+    const timely = worthwhile.filter(journey => byTime(journey, worthwhile[0]) <= MOST_MINUTES_BEHIND);
+    const picks = [worthwhile[0], timely.toSorted(byEase)[0], timely.toSorted(byPrice)[0], ...worthwhile];
     const chosen = unique(picks).filter(Boolean).slice(0, ROUTE.results).sort(byRank);
 
     const winners = {

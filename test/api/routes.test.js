@@ -213,3 +213,17 @@ test('a search that a dense district makes large still gives the soonest, the fo
     );
     assert.equal(measure.mock.callCount(), 1);
 });
+
+test('a direct bus displaces a sooner journey only if it is within two hours of the best', async t => {
+    const withTransfer = range(0, 5).flatMap(tens => [
+        `R1: A 8:${tens}0, B 8:${tens}2`,
+        `R2: B 8:${tens}5, C 8:${tens}9`
+    ]);
+    const lastArrival = async direct =>
+        hhmm(
+            (await (await startBackend(t, [tinyFeed([...withTransfer, direct])])).plan('A', 'C', '7:55')).routes.at(-1)
+                .arriveAt
+        );
+    assert.equal(await lastArrival('R3: A 9:50, C 10:09'), '10:09');
+    assert.equal(await lastArrival('R3: A 9:50, C 10:10'), '8:49');
+});
