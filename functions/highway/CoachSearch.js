@@ -1,5 +1,5 @@
 import { timetableSpan } from '../common/Days.js';
-import { minBy, unique } from '../common/Lists.js';
+import { minBy, sortBy, unique } from '../common/Lists.js';
 import { DAY_MINUTES, dayOfMinute, isoOfMinute } from '../common/Time.js';
 import { loadFares } from '../fares/RideFares.js';
 import { BOOK_TO_BOARD } from '../network/CallFlags.js';
@@ -26,9 +26,10 @@ function fareRange(fares) {
 function presentCoach(network, coach, { boardCalls, alightCalls }, fareOf) {
     const line = network.lineOfCall(coach.boardCall);
     const operator = network.operators[line.operator];
-    // A coach may go on to a lay-by at the edge of town, so it arrives at the area's busiest stop.
-    const mainCall = minBy(alightCalls.toReversed(), call => -network.callsAtStop(network.stopOfCall(call)).length);
-    const arrival = network.arrivalMinute(coach, mainCall);
+    // A coach may run from a car park and on to a lay-by, so it is timed between each area's busiest stop.
+    const busiest = calls => minBy(calls, call => -network.callsAtStop(network.stopOfCall(call)).length);
+    const departure = network.departureMinute(coach, busiest(boardCalls));
+    const arrival = network.arrivalMinute(coach, busiest(alightCalls.toReversed()));
     const faresBetween = (from, to) =>
         fareRange(from.flatMap(boardCall => to.map(alightCall => fareOf({ boardCall, alightCall }))));
     const presentCall = (call, minute, fare) => ({
@@ -45,7 +46,7 @@ function presentCoach(network, coach, { boardCalls, alightCalls }, fareOf) {
         lineId: line.id,
         operatorId: operator.id,
         headsign: network.text(network.callHeadsign[coach.boardCall]),
-        departAt: isoOfMinute(coach.minute),
+        departAt: isoOfMinute(departure),
         arriveAt: isoOfMinute(arrival),
         ...faresBetween(boardCalls, alightCalls),
         overnight:
@@ -83,9 +84,10 @@ export async function searchCoaches(network, { from, to, day }) {
         departuresWithin(network, firstCalls, { from: day * DAY_MINUTES, to: timetableSpan(day).to })
     );
     const fareOf = await loadFares(network, coaches);
+    const rides = coaches.map(coach => presentCoach(network, coach, byFirstCall.get(coach.boardCall), fareOf));
     return {
         published: linesOfCalls(network, firstCalls).every(line => network.isPublished(line, day)),
-        rides: coaches.map(coach => presentCoach(network, coach, byFirstCall.get(coach.boardCall), fareOf)),
+        rides: sortBy(rides, ride => Date.parse(ride.departAt)),
         lines: presentLinesOf(
             network,
             coaches.map(coach => coach.boardCall)

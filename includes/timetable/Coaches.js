@@ -1,6 +1,7 @@
-/** A coach's first boarding and main alighting, with the fare between those two and not that of every pair. */
+/** A coach's main boarding and alighting, with the fare between those two and not that of every pair. */
 export function mainRide(ride) {
-    const [from, to] = [ride.boardings[0], ride.alightings.find(call => call.time === ride.arriveAt)];
+    const from = ride.boardings.find(call => call.time === ride.departAt);
+    const to = ride.alightings.find(call => call.time === ride.arriveAt);
     // Each end's range covers all of its pairs, so this pair's fare is where the known ranges overlap.
     const known = [from, to].filter(call => call.fareYen !== null);
     return {

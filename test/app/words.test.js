@@ -39,7 +39,8 @@ test("a late bus gives its forecast beside the timetable's time", () => {
 
 test("a coach's fare is that between the two stops that its card names", () => {
     const call = (time, lowestFareYen, fareYen = lowestFareYen) => ({ time: iso(time), lowestFareYen, fareYen });
-    const fareOf = (boarding, ...alightings) => mainRide({ arriveAt: iso('10:00'), boardings: [boarding], alightings });
+    const fareOf = (boarding, ...alightings) =>
+        mainRide({ departAt: boarding.time, arriveAt: iso('10:00'), boardings: [boarding], alightings });
     expect(fareOf(call('09:00', 1720, 2070), call('10:00', 1720), call('10:20', 2070))).toMatchObject({
         lowestFareYen: 1720,
         fareYen: 1720
