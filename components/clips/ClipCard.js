@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { useLiveBuses } from '../../includes/hooks/useLiveBuses.js';
 import { useWeeks } from '../../includes/hooks/useWeeks.js';
 import { useServices } from '../../includes/Services.js';
@@ -29,7 +29,7 @@ function useComing(clip, weeks) {
     const liveBuses = useLiveBuses(clip.stopId, Boolean(weeks?.some(week => week.line.hasRealtime)));
     const coming = weeks && comingBuses(weeks, clip.directions, liveBuses, clock.now());
     // Drawn again when a bus's time passes or the day turns, and not with every minute.
-    useClock(
+    useTicking(
         nowMs => `${timetableDayAt(nowMs)} ${coming?.buses.findIndex(bus => Date.parse(bus.scheduledTime) >= nowMs)}`
     );
     return (

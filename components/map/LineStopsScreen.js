@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isFresh } from '../../functions/common/Buses.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { lineContent } from '../../includes/MapContent.js';
 import { useIsOffline } from '../../includes/Services.js';
 import { dotted, lineName } from '../../includes/text/Format.js';
@@ -65,7 +65,7 @@ export default function LineStopsScreen({ route: { params } }) {
     );
     const { answer } = call;
     const isOffline = useIsOffline();
-    const freshIds = useClock(nowMs =>
+    const freshIds = useTicking(nowMs =>
         answer?.buses
             .filter(bus => isFresh(bus, nowMs))
             .map(bus => bus.tripId)

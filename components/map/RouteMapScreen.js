@@ -1,5 +1,5 @@
 import { useAnswers } from '../../includes/hooks/useAnswer.js';
-import { useIsPremium } from '../../includes/hooks/useClock.js';
+import { useIsPremium } from '../../includes/hooks/useTicking.js';
 import { routeContent } from '../../includes/MapContent.js';
 import { t } from '../../includes/text/Text.js';
 import { useColors } from '../../includes/Theme.js';

@@ -1,4 +1,4 @@
-import { useIsPremium } from '../../includes/hooks/useClock.js';
+import { useIsPremium } from '../../includes/hooks/useTicking.js';
 import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import Banner from '../ui/Banner.js';

@@ -1,5 +1,5 @@
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { useIsPremium } from '../../includes/hooks/useClock.js';
+import { useIsPremium } from '../../includes/hooks/useTicking.js';
 import { useStored } from '../../includes/Services.js';
 import { dotted, fullDate } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';

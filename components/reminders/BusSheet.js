@@ -1,5 +1,5 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { busStatuses } from '../../includes/text/BusStatus.js';
 import { aboutLine, dayAndTime, dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -12,7 +12,7 @@ import ReminderChoices from './ReminderChoices.js';
 
 /** One departure in full, with its reminder. */
 export default function BusSheet({ stopId, stopName, bus, line, remark, onClose }) {
-    const isAhead = useClock(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
+    const isAhead = useTicking(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
     return (
         <Sheet title={t('bus.departs', { time: dayAndTime(bus.scheduledTime) })} onClose={onClose}>
             <BusTitle line={line} headsign={bus.headsign} />

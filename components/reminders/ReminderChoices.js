@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { REMINDER_MINUTES, reminderChoices, reminderIdOf } from '../../includes/stores/Reminders.js';
@@ -38,17 +38,17 @@ export function ReminderButton({
 
 /** The reminder button of the first of some buses that is still far enough off to be reminded of. */
 export function NextReminder({ stopId, buses, onOpen }) {
-    const bus = buses[useClock(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
+    const bus = buses[useTicking(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
     const label = bus && bus !== buses[0] ? t('reminder.askFor', { time: expectedTime(bus) }) : undefined;
     return bus && <ReminderButton stopId={stopId} bus={bus} label={label} onPress={() => onOpen(bus)} />;
 }
 
 export default function ReminderChoices({ stopId, stopName, bus, line, onDone }) {
-    const { reminders, notices } = useServices();
+    const { reminders, notices, notifications } = useServices();
     const { openSettings } = useOpeners();
     const [isDenied, setDenied] = useState(false);
     const reminder = useReminder(stopId, bus);
-    const choiceCount = useClock(nowMs => reminderChoices(bus, nowMs).length);
+    const choiceCount = useTicking(nowMs => reminderChoices(bus, nowMs).length);
     const note = line.hasRealtime ? 'reminder.followNote' : 'reminder.fixedNote';
 
     async function choose(minutes) {
@@ -95,6 +95,12 @@ export default function ReminderChoices({ stopId, stopName, bus, line, onDone })
             <Label size="small" tone="muted">
                 {t(choiceCount > 0 ? note : 'reminder.tooLate')}
             </Label>
+            {notifications.mayRingLate && choiceCount > 0 && !isDenied && (
+                <Banner
+                    text={t('reminder.mayRingLate')}
+                    action={{ label: t('common.openSettings'), onPress: openSettings }}
+                />
+            )}
             {reminder && <Button kind="danger" icon="bell-off-outline" label={t('reminder.cancel')} onPress={cancel} />}
         </>
     );

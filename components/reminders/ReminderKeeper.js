@@ -5,7 +5,7 @@ import { LIVE } from '../../functions/common/Limits.js';
 import { unique } from '../../functions/common/Lists.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { answerQuery } from '../../includes/hooks/useAnswer.js';
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { approachCall } from '../../includes/hooks/useLiveBuses.js';
 import { useServices, useStored } from '../../includes/Services.js';
 
@@ -24,7 +24,7 @@ function StopWatcher({ stopId }) {
 /** Keeps reminders in step with their buses while the app is open, whichever screen shows. */
 export default function ReminderKeeper() {
     const reminders = useStored('reminders');
-    const stopIds = useClock(nowMs => {
+    const stopIds = useTicking(nowMs => {
         const isNear = ({ departAt }) =>
             Date.parse(departAt) > nowMs && Date.parse(departAt) <= nowMs + LIVE.dueMinutes * MINUTE_MS;
         return unique(reminders.filter(isNear).map(reminder => reminder.stopId)).join();

@@ -1,4 +1,4 @@
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { ringMsOf } from '../../includes/stores/Reminders.js';
 import { boundFor, dayAndTime, dotted } from '../../includes/text/Format.js';
@@ -12,7 +12,7 @@ import Page, { Scroller } from '../ui/Page.js';
 export default function ReminderListScreen() {
     const { reminders, notices } = useServices();
     const inOrder = [...useStored('reminders')].sort((a, b) => ringMsOf(a) - ringMsOf(b));
-    const pending = inOrder.slice(useClock(nowMs => inOrder.filter(reminder => ringMsOf(reminder) <= nowMs).length));
+    const pending = inOrder.slice(useTicking(nowMs => inOrder.filter(reminder => ringMsOf(reminder) <= nowMs).length));
     const row = ({ id, stopName, headsign, departAt, minutesBefore }) => (
         <ListRow
             key={id}

@@ -10,9 +10,9 @@ import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
 import { Pills } from '../ui/Pill.js';
-import { TimelineStretch } from './TimelineRows.js';
+import { StopMenuButton, TimelineStretch } from './TimelineRows.js';
 
-export default function BusStretch({ leg, line }) {
+export default function BusStretch({ leg, line, onMenu }) {
     const [isUnfolded, setUnfolded] = useState(false);
     const summary = dotted(t('bus.stopCount', { stops: leg.passing.length + 1 }), lengthOf(leg));
     const isRetimed = clockTime(leg.departAt) !== clockTime(leg.scheduledTime);
@@ -46,8 +46,11 @@ export default function BusStretch({ leg, line }) {
                 <Label>{fareLabel(leg.fareYen, leg.lowestFareYen)}</Label>
             </Row>
             {isUnfolded &&
-                leg.passing.map(({ name, time }, at) => (
-                    <Label key={at} size="small" tone="muted">{`${clockTime(time)}  ${name}`}</Label>
+                leg.passing.map(({ stopId, name, time }, at) => (
+                    <Row key={at} apart>
+                        <Label size="small" tone="muted">{`${clockTime(time)}  ${name}`}</Label>
+                        <StopMenuButton name={name} onPress={() => onMenu({ stopId, label: name })} />
+                    </Row>
                 ))}
         </TimelineStretch>
     );

@@ -2,7 +2,7 @@ import { timetableDayAt } from '../../functions/common/Days.js';
 import { isSamePlace } from '../../functions/common/Places.js';
 import { calendarDayAt, isoAt, noonOf } from '../../functions/common/Time.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
-import { useToday } from '../../includes/hooks/useClock.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { useEndsForm } from '../../includes/hooks/useEndsForm.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { dayAndTime, dayLabel, placeName } from '../../includes/text/Format.js';

@@ -45,7 +45,9 @@ export default function StopMenu({ place, leg, line, onClose }) {
                         ? addClip({ ...timetable, headsign: towardLabel([leg.headsign]) })
                         : navigation.push('LinePicker', { ...stop, isClipping: true })
                 )}
-                {item('map-outline', t('map.title'), () => navigation.push('StopMap', { ...stop, pole: leg && place }))}
+                {item('map-outline', t('map.title'), () =>
+                    navigation.push('StopMap', { ...stop, pole: [leg?.from, leg?.to].find(end => end === place) })
+                )}
                 {item('bus-clock', t('tabs.approach'), () => navigation.push('StopApproach', stop))}
                 {leg &&
                     item(

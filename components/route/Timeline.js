@@ -43,9 +43,10 @@ function FootStretch({ walk, nextBus }) {
 
 export default function Timeline({ legs, lines, day }) {
     const [menu, setMenu] = useState(null);
+    const openMenu = (place, leg) => setMenu({ place, leg, line: leg && lineWithId(lines, leg.lineId) });
 
     function stop(place, times, leg, remark) {
-        const onMenu = place.stopId && (() => setMenu({ place, leg, line: leg && lineWithId(lines, leg.lineId) }));
+        const onMenu = place.stopId && (() => openMenu(place, leg));
         return (
             <TimelineStop
                 times={unique(times.map(time => clockTimeFrom(day, time)))}
@@ -70,7 +71,7 @@ export default function Timeline({ legs, lines, day }) {
                 {leg.stayAboard
                     ? stop(leg.from, [before.arriveAt, leg.departAt], leg, t('route.stayAboard'))
                     : stop(leg.from, [leg.departAt], leg)}
-                <BusStretch leg={leg} line={lineWithId(lines, leg.lineId)} />
+                <BusStretch leg={leg} line={lineWithId(lines, leg.lineId)} onMenu={place => openMenu(place, leg)} />
                 {!after?.stayAboard && stop(leg.to, [leg.arriveAt], leg)}
             </Fragment>
         );

@@ -11,6 +11,10 @@ import { Column } from '../ui/Layout.js';
 
 const useTimeColumn = () => ({ minWidth: 58 * Math.min(1.5, useTextScale()) });
 
+export const StopMenuButton = ({ name, onPress }) => (
+    <IconButton icon="dots-vertical" label={t('route.stopMenu', { name })} onPress={onPress} />
+);
+
 export function TimelineStop({ times, name, details = [], onMenu }) {
     const colors = useColors();
     return (
@@ -35,7 +39,7 @@ export function TimelineStop({ times, name, details = [], onMenu }) {
                     </Label>
                 ))}
             </Column>
-            {onMenu && <IconButton icon="dots-vertical" label={t('route.stopMenu', { name })} onPress={onMenu} />}
+            {onMenu && <StopMenuButton name={name} onPress={onMenu} />}
         </View>
     );
 }

@@ -14,7 +14,7 @@ import NothingHere from '../ui/NothingHere.js';
 import { LongList, Still } from '../ui/Page.js';
 import Unsupported from './Unsupported.js';
 
-function StopRow({ stop, icon, onPick }) {
+function FoundStop({ stop, icon, onPick }) {
     const { recentStops } = useServices();
     function pick() {
         onPick(stop);
@@ -54,7 +54,7 @@ export function RecentStops({ onPick }) {
             </Heading>
             <RowsCard>
                 {stops.map(stop => (
-                    <StopRow key={stop.id} icon="history" stop={stop} onPick={onPick} />
+                    <FoundStop key={stop.id} icon="history" stop={stop} onPick={onPick} />
                 ))}
             </RowsCard>
         </>
@@ -71,7 +71,7 @@ export default function StopResults({ text, onPick }) {
                     <LongList
                         data={stops}
                         keyExtractor={stop => stop.id}
-                        renderItem={({ item }) => <StopRow icon="bus-stop" stop={item} onPick={onPick} />}
+                        renderItem={({ item }) => <FoundStop icon="bus-stop" stop={item} onPick={onPick} />}
                         ItemSeparatorComponent={Rule}
                         ListEmptyComponent={<Unsupported title={t('search.noStops')} />}
                     />

@@ -1,5 +1,5 @@
 import { DAY_TYPES, dayTypeOf, nextDayOfType } from '../../functions/common/Days.js';
-import { useToday } from '../../includes/hooks/useClock.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { dayLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Segments } from '../ui/Choices.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { limitsFor } from '../../functions/common/Limits.js';
 import { stopCall, useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useIsPremium } from '../../includes/hooks/useClock.js';
+import { useIsPremium } from '../../includes/hooks/useTicking.js';
 import { useServices } from '../../includes/Services.js';
 import { towardLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';

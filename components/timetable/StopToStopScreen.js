@@ -2,7 +2,7 @@ import { timetableDayAt } from '../../functions/common/Days.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 import { dateOfDay, DAY_MS, isoAt } from '../../functions/common/Time.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useToday } from '../../includes/hooks/useClock.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { useEndsForm } from '../../includes/hooks/useEndsForm.js';
 import { dayAndTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';

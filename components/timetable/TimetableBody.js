@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
-import { useToday } from '../../includes/hooks/useClock.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { useServices } from '../../includes/Services.js';
 import { busStatuses } from '../../includes/text/BusStatus.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';

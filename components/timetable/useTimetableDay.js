@@ -2,9 +2,10 @@ import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { limitsFor } from '../../functions/common/Limits.js';
 import { dateOfDay, DAY_MINUTES, minuteNotBefore, minuteOfIso } from '../../functions/common/Time.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useClock, useIsPremium, useToday } from '../../includes/hooks/useClock.js';
+import { useTicking, useIsPremium, useToday } from '../../includes/hooks/useTicking.js';
 import { useLiveBuses } from '../../includes/hooks/useLiveBuses.js';
 import { useServices } from '../../includes/Services.js';
+import { isChosen } from '../../includes/timetable/LineChoice.js';
 import { withLive, withoutLive } from '../../includes/timetable/LiveBuses.js';
 import { comingBuses, dayOfWeeks } from '../../includes/timetable/Weeks.js';
 
@@ -26,7 +27,7 @@ function useDay({ stopId, directions }, weeks, day) {
         };
     }
     const departures = call.answer.departures
-        .filter(bus => directions[bus.lineId].includes(bus.direction))
+        .filter(bus => isChosen(directions, bus.lineId, bus.direction))
         .map(bus => ({ ...withoutLive(bus), minute: minuteOfIso(bus.scheduledTime) - day * DAY_MINUTES }));
     return { ...call, answer: { ...call.answer, departures } };
 }
@@ -37,7 +38,7 @@ export function useTimetableDay(timetable, weeks, day) {
     const today = useToday();
     const call = useDay(timetable, weeks, day);
     const liveBuses = useLiveBuses(timetable.stopId, day === today && weeks.some(week => week.line.hasRealtime));
-    const nowMinute = useClock(minuteNotBefore) - today * DAY_MINUTES;
+    const nowMinute = useTicking(minuteNotBefore) - today * DAY_MINUTES;
     const { timetableMinutes } = limitsFor(useIsPremium());
 
     const departures = withLive(call.answer?.departures ?? [], liveBuses);

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useClock } from '../../includes/hooks/useClock.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { countdownLabel, countdownParts } from '../../includes/text/BusStatus.js';
 import { t } from '../../includes/text/Text.js';
 import Label, { Figure, FigureLine } from './Label.js';
@@ -11,7 +11,7 @@ import Pill from './Pill.js';
 
 /** The minutes until a bus as a large figure, or its time if it is far off. */
 export default function Countdown({ bus, size }) {
-    const [lead, figure, unit] = useClock(nowMs => countdownParts(bus, nowMs).join()).split(',');
+    const [lead, figure, unit] = useTicking(nowMs => countdownParts(bus, nowMs).join()).split(',');
     const isHero = size === 'hero';
     if (!figure && lead === '') {
         return null;
@@ -54,13 +54,13 @@ export default function Countdown({ bus, size }) {
 }
 
 export function CountdownPill({ bus }) {
-    const label = useClock(nowMs => countdownLabel(bus, nowMs));
+    const label = useTicking(nowMs => countdownLabel(bus, nowMs));
     return label && <Pill tone="primary" icon="clock-outline" label={label} />;
 }
 
 /** A tappable `Frame` whose sentence for a screen reader, `labelAt(nowMs)`, keeps up with its countdown. */
 export function Ticking({ as: Frame, labelAt, ...rest }) {
-    return <Frame label={useClock(labelAt)} {...rest} />;
+    return <Frame label={useTicking(labelAt)} {...rest} />;
 }
 
 const styles = StyleSheet.create({

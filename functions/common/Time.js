@@ -47,4 +47,4 @@ export function isoAt(ms) {
 export const isoOfMinute = minute => isoAt(msOfMinute(minute));
 
 /** Whole minutes until a moment, rounded up and never below 0. */
-export const minutesUntil = (ms, nowMs) => Math.max(0, Math.ceil(dayjs(ms).diff(nowMs, 'minute', true)));
+export const countdownMinutes = (ms, nowMs) => Math.max(0, Math.ceil(dayjs(ms).diff(nowMs, 'minute', true)));

@@ -1,6 +1,6 @@
 import { isNationalHoliday } from '../common/Days.js';
 import { ensure, groupBy, unique } from '../common/Lists.js';
-import { runsByWeekday } from '../network/ServiceCalendar.js';
+import { daysNamedBy, runsByWeekday } from '../network/ServiceCalendar.js';
 import { weekdayOf } from '../common/Time.js';
 
 const SUNDAY = 0b0000001;
@@ -44,9 +44,7 @@ export function compileServices(buses) {
 
 /** The days that a feed speaks for: feed_info's, ending earlier if all its services do. */
 export function publishedDays(info, services) {
-    const days = services.flatMap(({ weekdays, firstDay, lastDay, added }) =>
-        weekdays ? [firstDay, lastDay, ...added] : added
-    );
+    const days = services.flatMap(daysNamedBy);
     return {
         firstDay: info.firstDay ?? days.reduce((a, b) => Math.min(a, b), Infinity),
         lastDay: Math.min(

@@ -25,7 +25,7 @@ function clusterNamesakes(rows) {
     return [...groupBy(rows.keys(), index => sets.find(index)).values()].map(indexes => indexes.map(at => rows[at]));
 }
 
-function describeStop(key, rows) {
+function stopOfRows(key, rows) {
     // Operators that share a pole each list it. Keeping one makes every search smaller.
     const poles = [...groupBy(rows, row => `${row.lat} ${row.lon} ${row.label}`).values()];
     const centre = axis => Number((sumOf(poles, ([row]) => row[axis]) / poles.length).toFixed(6));
@@ -50,6 +50,6 @@ export function groupStops(rows) {
     const keys = new Map();
     const namesakes = groupBy(rows, row => ensure(keys, row.name, () => fold(row.name)));
     return [...namesakes]
-        .flatMap(([key, members]) => clusterNamesakes(members).map(cluster => describeStop(key, cluster)))
+        .flatMap(([key, members]) => clusterNamesakes(members).map(cluster => stopOfRows(key, cluster)))
         .sort((a, b) => placeOrder(a) - placeOrder(b));
 }

@@ -1,4 +1,4 @@
-import { groupBy, range } from '../common/Lists.js';
+import { ensure, groupBy, range, unique } from '../common/Lists.js';
 import { DAY_MINUTES } from '../common/Time.js';
 import { invert, ownersOf } from './Columns.js';
 import { PointIndex } from './PointIndex.js';
@@ -61,6 +61,7 @@ export class Network {
     cellLinkMeters;
 
     #derived = new Map();
+    #lastDays = new Map();
 
     /** `loadPart(edition, name)` fetches an edition's `fares`, `shapes` or `ids`. */
     constructor(columns, { loadPart, streets }) {
@@ -141,9 +142,21 @@ export class Network {
         return this.editionsByFeed.get(this.operators[line.operator].feedId);
     }
 
-    /** Whether the line's operator has published a timetable for a day. */
+    /** Whether a line's timetable has been published for a day. Its calendar may run out before its feed does. */
     isPublished(line, day) {
-        return this.editionsOf(line).some(edition => day >= edition.firstDay && day <= edition.lastDay);
+        const isInFeed = this.editionsOf(line).some(edition => day >= edition.firstDay && day <= edition.lastDay);
+        return isInFeed && day <= ensure(this.#lastDays, line, () => this.#lastDayOf(line));
+    }
+
+    #lastDayOf(line) {
+        const { patternTripStarts, tripService, calendar } = this;
+        const trips = this.patternsOf(line).flatMap(pattern =>
+            range(patternTripStarts[pattern], patternTripStarts[pattern + 1])
+        );
+        return unique(trips.map(trip => tripService[trip])).reduce(
+            (last, service) => Math.max(last, calendar.lastDayOf(service)),
+            -Infinity
+        );
     }
 
     departureMinute(run, call) {

@@ -10,6 +10,10 @@ const holds = (sortedDays, day) => sortedDays[lowerBound(sortedDays, day)] === d
 export const runsByWeekday = ({ weekdays, firstDay, lastDay }, day, weekday) =>
     day >= firstDay && day <= lastDay && (weekdays & (1 << weekday)) !== 0;
 
+/** The days that a service's calendar names: the ends of its weekly pattern, and those that it adds. */
+export const daysNamedBy = ({ weekdays, firstDay, lastDay, added }) =>
+    weekdays ? [firstDay, lastDay, ...added] : added;
+
 function runsOnServiceDay(service, day) {
     if (day < service.validFrom || day > service.validTo || holds(service.removed, day)) {
         return false;
@@ -23,6 +27,12 @@ export class ServiceCalendar {
         this.services = services;
         // Each slot holds a day and its answer. Only the services that searches reach are ever worked out.
         this.remembered = new Int32Array(services.length * DAYS_REMEMBERED);
+    }
+
+    /** The last day on which a service's buses may set out. */
+    lastDayOf(service) {
+        const rules = this.services[service];
+        return daysNamedBy(rules).reduce((a, b) => Math.max(a, b), -Infinity) + rules.dayShift;
     }
 
     /** Whether a service's buses set out on a calendar day. */

@@ -44,6 +44,7 @@ function busLeg(network, journey, at, live) {
         calls: [ride.boardCall - firstCall, ride.alightCall - firstCall],
         path: toPath(positions),
         passing: calls.slice(1, -1).map(call => ({
+            stopId: stopIdOf(network, network.stopOfCall(call)),
             name: network.stopName(network.stopOfCall(call)),
             time: isoOfMinute(live.timing.departure(ride, call))
         }))

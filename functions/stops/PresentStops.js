@@ -1,17 +1,14 @@
 import { byFrequency, groupBy, sortBy, sumOf, unique } from '../common/Lists.js';
 import { hasLiveBuses } from '../feeds/FeedList.js';
-import { DEPARTURE } from '../network/CallFlags.js';
 import { fieldsAt } from '../network/TextColumn.js';
-import { directionOf, nextStopOf, stopIdOf } from './StopLookup.js';
+import { departureCallsAt, directionNameOf, directionOf } from './Directions.js';
+import { stopIdOf } from './StopLookup.js';
 
 const { compare } = new Intl.Collator('ja', { numeric: true });
 
 const hasRealtime = (network, line) => hasLiveBuses(network.editionsOf(line)[0].feed);
 
 export const linesOfCalls = (network, calls) => unique(calls.map(call => network.lineOfCall(call)));
-
-export const departureCallsAt = (network, stop) =>
-    network.callsAtStop(stop).filter(call => network.callFlags[call] & DEPARTURE);
 
 export function presentLine(network, line) {
     const { id, shortName, longName, color, kind } = line;
@@ -59,7 +56,7 @@ function presentDirections(network, calls) {
             .filter(Boolean);
     return busiestFirst(calls, call => directionOf(network, call)).map(([id, members]) => ({
         id,
-        name: network.stopName(nextStopOf(network, members[0])),
+        name: directionNameOf(network, members[0]),
         headsigns: commonest(members, call => network.callHeadsign[call]),
         poles: commonest(members, call => network.poleLabel[network.callPole[call]])
     }));

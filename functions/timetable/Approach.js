@@ -3,8 +3,9 @@ import { timetableDayAt, timetableDayOfMinute, timetableSpan } from '../common/D
 import { LIVE, NEARBY } from '../common/Limits.js';
 import { sortBy, uniqueBy } from '../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore } from '../common/Time.js';
-import { departureCallsAt, linesOfCalls, presentLine, presentStop } from '../stops/PresentStops.js';
-import { directionOf, nextStopOf, stopIndex } from '../stops/StopLookup.js';
+import { departureCallsAt, directionNameOf, directionOf } from '../stops/Directions.js';
+import { linesOfCalls, presentLine, presentStop } from '../stops/PresentStops.js';
+import { stopIndex } from '../stops/StopLookup.js';
 import { departuresWithin, withoutCopies } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
@@ -75,7 +76,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
     }
     const directions = calls.map(call => ({
         id: directionOf(network, call),
-        name: network.stopName(nextStopOf(network, call))
+        name: directionNameOf(network, call)
     }));
     return {
         stop: presentStop(network, stop),

@@ -1,10 +1,11 @@
+import { isSameDirection } from '../common/DirectionIds.js';
 import { groupBy, minBy, sumOf } from '../common/Lists.js';
 import { calendarDayAt, isoAt, MINUTE_MS, msOfMinute } from '../common/Time.js';
 import { DEPARTURE } from '../network/CallFlags.js';
 import { toPath } from '../network/PackedPaths.js';
 import { tripIdOf } from '../network/TripIds.js';
 import { presentLine, presentStop } from '../stops/PresentStops.js';
-import { directionOf } from '../stops/StopLookup.js';
+import { directionOf } from '../stops/Directions.js';
 import { patternPath } from './TripPaths.js';
 
 /** A line's patterns, grouped by the Stops that they call at: today's edition first, then the busiest. */
@@ -58,7 +59,7 @@ export async function lineStops(network, { line, trip, stop, direction }, { live
     const leavesStop = call =>
         network.stopOfCall(call) === stop &&
         network.callFlags[call] & DEPARTURE &&
-        (!direction || directionOf(network, call) === direction);
+        (!direction || isSameDirection(directionOf(network, call), direction));
     const course =
         courses.find(patterns => patterns.includes(network.tripPattern[trip])) ??
         courses.find(([pattern]) => network.callsOf(pattern).some(leavesStop)) ??

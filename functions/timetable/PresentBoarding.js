@@ -1,10 +1,11 @@
 import { NOT_LIVE } from '../common/Buses.js';
 import { dayTypeOf, timetableDayOfMinute } from '../common/Days.js';
 import { range } from '../common/Lists.js';
-import { isoAt, isoOfMinute, minutesUntil } from '../common/Time.js';
+import { isoAt, isoOfMinute, countdownMinutes } from '../common/Time.js';
 import { BOOK_TO_ALIGHT, BOOK_TO_BOARD } from '../network/CallFlags.js';
 import { tripIdOf } from '../network/TripIds.js';
-import { directionOf, stopIdOf } from '../stops/StopLookup.js';
+import { directionOf } from '../stops/Directions.js';
+import { stopIdOf } from '../stops/StopLookup.js';
 
 const TRACK_STOPS = 3;
 
@@ -35,7 +36,7 @@ function liveState(network, boarding, view) {
             tripId: tripIdOf(network, trip),
             stopId: stopIdOf(network, network.stopOfCall(boardCall)),
             stopsAway: run.hasSetOut ? at - run.reached : null,
-            minutesToArrival: minutesUntil(expectedMs, view.nowMs),
+            minutesToArrival: countdownMinutes(expectedMs, view.nowMs),
             updatedAt: isoAt(run.updatedMs),
             previousStops: range(Math.max(0, at - TRACK_STOPS), at).map(nameAt),
             lastReachedStop: run.hasSetOut ? nameAt(run.reached) : null

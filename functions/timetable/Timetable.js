@@ -2,7 +2,8 @@ import { DAY_TYPES, daysFrom, nextDayOfType, timetableDayAt, timetableSpan } fro
 import { PLAN_LIMITS } from '../common/Limits.js';
 import { ensure, groupBy, unique } from '../common/Lists.js';
 import { DAY_MINUTES, dateOfDay } from '../common/Time.js';
-import { departureCallsAt, presentLine, presentLineAtStop, presentStop } from '../stops/PresentStops.js';
+import { departureCallsAt } from '../stops/Directions.js';
+import { presentLine, presentLineAtStop, presentStop } from '../stops/PresentStops.js';
 import { departuresWithin, withoutCopies } from './Departures.js';
 import { presentDeparture, presentSign } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';

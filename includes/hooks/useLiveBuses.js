@@ -2,14 +2,14 @@ import { busAt, isStillToCome } from '../../functions/common/Buses.js';
 import { useIsOffline, useServices } from '../Services.js';
 import { withoutLive } from '../timetable/LiveBuses.js';
 import { useAnswer } from './useAnswer.js';
-import { useClock } from './useClock.js';
+import { useTicking } from './useTicking.js';
 
 /** Buses as they stand now: redrawn when live data goes stale or a time passes, and with nothing live when offline. */
 export function useBusesNow(buses = []) {
     const { clock } = useServices();
     const isOffline = useIsOffline();
     const at = nowMs => buses.map(bus => (isOffline ? withoutLive(bus) : busAt(bus, nowMs)));
-    useClock(nowMs =>
+    useTicking(nowMs =>
         at(nowMs)
             .map(bus => `${bus.status} ${isStillToCome(bus, nowMs)}`)
             .join()

@@ -25,6 +25,9 @@ export function createDeviceNotifications() {
         })
     });
     return {
+        /** From Android 14 an alarm is exact only if the rider allows it, and the library cannot tell whether they have. */
+        mayRingLate: Platform.OS === 'android' && Platform.Version >= 34,
+
         async requestPermission() {
             // Android 13 shows its permission dialog only once a channel exists.
             const hasChannel = Platform.OS !== 'android' || (await openChannel());

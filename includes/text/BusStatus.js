@@ -1,5 +1,5 @@
 import { expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
-import { minutesUntil } from '../../functions/common/Time.js';
+import { countdownMinutes } from '../../functions/common/Time.js';
 import { delayMinutesOf } from '../timetable/LiveBuses.js';
 import { boundFor, clockTime, dotted, duration, laterDayLabel, spoken } from './Format.js';
 import { t } from './Text.js';
@@ -74,7 +74,7 @@ export function afterThat([first, ...later]) {
 
 /** Null when there is nothing to count to: the bus is called off, or overdue with no live data. */
 const minutesLeft = (bus, nowMs) =>
-    isCalledOff(bus) || (!isLive(bus) && expectedMs(bus) < nowMs) ? null : minutesUntil(expectedMs(bus), nowMs);
+    isCalledOff(bus) || (!isLive(bus) && expectedMs(bus) < nowMs) ? null : countdownMinutes(expectedMs(bus), nowMs);
 
 export function countdownLabel(bus, nowMs) {
     const minutes = minutesLeft(bus, nowMs);

@@ -1,7 +1,11 @@
+import { isSameDirection } from '../../functions/common/DirectionIds.js';
 import { fold } from '../../functions/common/Folding.js';
 import { unique } from '../../functions/common/Lists.js';
 
 // A choice is an object from line id to the ids of its chosen directions.
+
+export const isChosen = (choice, lineId, directionId) =>
+    (choice[lineId] ?? []).some(id => isSameDirection(id, directionId));
 
 const mentions = (texts, filter) => texts.some(text => fold(text).includes(fold(filter)));
 const leadsTo = (direction, filter) => mentions([direction.name, ...direction.headsigns], filter);
@@ -32,12 +36,12 @@ export function toggleDirection(choice, lineId, directionId) {
 
 /** One line, going the next of its ways. */
 export function nextDirection(choice, { id, directions }) {
-    const current = directions.findIndex(direction => direction.id === choice[id][0]);
+    const current = directions.findIndex(direction => isChosen(choice, id, direction.id));
     return { [id]: [directions[(current + 1) % directions.length].id] };
 }
 
 export const chosenDirections = (lines, choice) =>
-    lines.flatMap(line => line.directions.filter(({ id }) => choice[line.id]?.includes(id)));
+    lines.flatMap(line => line.directions.filter(({ id }) => isChosen(choice, line.id, id)));
 
 /** Only what the lines still offer, for a choice that was made before a revision. */
 export function stillOffered(choice, lines) {

@@ -2,12 +2,13 @@ import { expectedMs, isCalledOff, isStillToCome, NOT_LIVE } from '../../function
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { ensure } from '../../functions/common/Lists.js';
 import { dateOfDay, DAY_MINUTES, dayOfDate, isoOfMinute } from '../../functions/common/Time.js';
+import { isChosen } from './LineChoice.js';
 import { withLive } from './LiveBuses.js';
 
 export const weekCacheKey = (stopId, lineId) => `week.${stopId}.${lineId}`;
 
 /** Whether a revision has ended every chosen direction of a line. */
-export const isGone = ({ line }, directions) => !line.directions.some(({ id }) => directions[line.id].includes(id));
+export const isGone = ({ line }, directions) => !line.directions.some(({ id }) => isChosen(directions, line.id, id));
 
 const tableOn = (week, day) => week.tables.find(table => table.validOn.includes(dateOfDay(day)));
 
@@ -41,7 +42,7 @@ export function dayOfWeeks(weeks, directions, day) {
     }
     return {
         departures: weeks
-            .flatMap(week => unpack(week, day).filter(each => directions[each.lineId].includes(each.direction)))
+            .flatMap(week => unpack(week, day).filter(each => isChosen(directions, each.lineId, each.direction)))
             .sort((a, b) => a.minute - b.minute),
         published: tables.every(table => table.published),
         special: tables.some(table => table.specialOn.includes(dateOfDay(day)))
@@ -54,7 +55,7 @@ function firstLaterDeparture(weeks, directions, today) {
         const days = week.tables.flatMap(table => table.validOn.map(dayOfDate)).sort((a, b) => a - b);
         const hasBus = day =>
             day > today &&
-            tableOn(week, day).signs.some(sign => directions[week.line.id].includes(week.signs[sign].direction));
+            tableOn(week, day).signs.some(sign => isChosen(directions, week.line.id, week.signs[sign].direction));
         const day = days.find(hasBus);
         return day ? dayOfWeeks([week], directions, day).departures[0] : [];
     });

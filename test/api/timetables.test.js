@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
+import { isSameDirection } from '../../functions/common/DirectionIds.js';
 import { LineStopsAnswer, TripPathAnswer, WeekAnswer } from '../../functions/common/schemas/Answers.js';
 import { hhmm, iso, startBackend, TUESDAY } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
@@ -201,4 +202,43 @@ test("a trip that a revision has replaced still gives its line's stops, on a cou
         stops.map(each => each.name),
         ['C', 'D']
     );
+});
+
+test('a line that leaves a terminal by one road for two ways has two directions, and a short working adds none', async t => {
+    const at = { T_1: [0, 0], T_2: [30, 0] };
+    const directionsOf = async trips =>
+        (await (await startBackend(t, [tinyFeed(trips, { at })])).detail('T')).lines[0].directions;
+    const parted = await directionsOf(['R1: T_1 8:00, B 8:05, C 8:10, D 8:15', 'R1: T_2 8:00, B 8:05, E 8:10']);
+    const [whole, ...others] = await directionsOf([
+        'R1: T_1 8:00, B 8:05, C 8:10, D 8:15',
+        'R1: T_2 9:00, B 9:05, C 9:10'
+    ]);
+    assert.deepEqual([parted.map(({ name }) => name), whole.name, others], [['C', 'E'], 'B', []]);
+    assert.deepEqual(
+        [
+            [parted[0], parted[1]],
+            [whole, parted[0]],
+            [parted[1], whole]
+        ].map(([a, b]) => isSameDirection(a.id, b.id)),
+        [false, true, true]
+    );
+});
+
+test('a line whose calendar runs out before its feed does is not published, rather than without buses', async t => {
+    const feed = tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=may: A 9:00, C 9:10'], {
+        calendar_dates: [{ service_id: 'may', date: '20260531', exception_type: 1 }]
+    });
+    const api = await startBackend(t, [feed]);
+    const { stop, lines } = await api.detail('A');
+    const isPublished = async (line, date) =>
+        (await api.send('/timetable', { query: { stopId: stop.id, lineIds: line.id, date } })).body.published;
+    assert.deepEqual(
+        [
+            await isPublished(lines[0], TUESDAY),
+            await isPublished(lines[1], '2026-05-30'),
+            await isPublished(lines[1], TUESDAY)
+        ],
+        [true, true, false]
+    );
+    assert.equal((await api.plan('A', 'C', '7:00')).reason, 'not_published');
 });

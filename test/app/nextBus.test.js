@@ -89,3 +89,16 @@ test('fares, later days and signs are worded as riders expect, and outside text 
     expect(clockTimeFrom(20605, '2026-06-02T06:30:00+09:00')).toBe('翌6:30');
     expect(['右回り', '%{time}$&'].map(boundFor)).toEqual(['右回り', '%{time}$& 行']);
 });
+
+test('a clip keeps its buses when a revision parts its direction in two, or joins the two again', () => {
+    const stateOf = (stored, served) => {
+        const week = weekOf({ '02': [540] });
+        const signs = week.signs.map(sign => ({ ...sign, direction: served }));
+        return comingBuses([{ ...week, signs }], { line: [stored] }, [], at('02 08:00')).state;
+    };
+    expect([stateOf('north', 'north-a'), stateOf('north-a', 'north'), stateOf('north-a', 'north-b')]).toEqual([
+        'running',
+        'running',
+        'noService'
+    ]);
+});

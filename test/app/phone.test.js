@@ -197,3 +197,9 @@ test("a launch starts from the phone's recent fix if it has one, and a refresh o
     Location.getLastKnownPositionAsync.mockResolvedValueOnce(null);
     expect(await latitude({ mayAsk: true })).toBe(34.2);
 });
+
+test.each([33, 34])('a reminder may ring late only from Android 14, here at level %i', level => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(level);
+    expect(createDeviceNotifications().mayRingLate).toBe(Platform.OS === 'android' && level === 34);
+    version.mockRestore();
+});

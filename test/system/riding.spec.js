@@ -186,3 +186,14 @@ test('from 720 px a list and its detail stand side by side', async ({ rider, pag
     await expect(rider.find('button', '県立病院のメニュー')).toBeVisible();
     await expect(rider.journeys).toHaveCount(5);
 });
+
+test('a stop that a route only passes has its timetable too', async ({ rider }) => {
+    await rider.open();
+    await rider.planRoute(TERMINAL, '県立病院');
+    await rider.journeys.first().click();
+    await rider.tap(/^\d+停留所/);
+    await rider.tap('市役所前のメニュー');
+    await rider.tap('時刻表');
+    await expect(rider.find('heading', '市役所前')).toBeVisible();
+    await expect(rider.find('checkbox', /^12 /)).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { dayTypeOf, timetableDayAt } from '../../functions/common/Days.js';
-import { dateOfDay, dayOfDate, isoAt, japanClock, minutesUntil } from '../../functions/common/Time.js';
+import { dateOfDay, dayOfDate, isoAt, japanClock, countdownMinutes } from '../../functions/common/Time.js';
 import { SEED } from '../support/Fuzzing.js';
 
 process.env.TZ = 'America/Los_Angeles';
@@ -28,7 +28,7 @@ test('Sundays and national holidays are holidays, on a Saturday too', () => {
 
 test('minutes to arrival round up and stop at 0', () => {
     assert.deepEqual(
-        [-90_000, 0, 1, 60_000, 60_001].map(ms => minutesUntil(ms, 0)),
+        [-90_000, 0, 1, 60_000, 60_001].map(ms => countdownMinutes(ms, 0)),
         [0, 0, 1, 1, 2]
     );
 });

@@ -1,4 +1,4 @@
-import { useClock } from '../../../includes/hooks/useClock.js';
+import { useTicking } from '../../../includes/hooks/useTicking.js';
 import { bookingStatus, spokenStatuses } from '../../../includes/text/BusStatus.js';
 import { dotted, fareLabel, lineName, spoken } from '../../../includes/text/Format.js';
 import { lengthOf, spokenSpan } from '../../../includes/text/RouteWords.js';
@@ -14,7 +14,7 @@ export default function CoachCard({ ride, line, day, onPress }) {
     const { from, to, fareYen, lowestFareYen } = mainRide(ride);
     const fare = fareLabel(fareYen, lowestFareYen);
     const ends = `${from.name} → ${to.name}`;
-    const chances = useClock(nowMs => boardingsLeft(ride, nowMs));
+    const chances = useTicking(nowMs => boardingsLeft(ride, nowMs));
     const marks = [
         chances < ride.boardings.length && { tone: 'alarm', label: t(chances > 0 ? 'highway.underWay' : 'bus.passed') },
         ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { HIGHWAY_DAYS_AHEAD } from '../../../functions/common/Limits.js';
 import { calendarDayAt, dateOfDay } from '../../../functions/common/Time.js';
 import { useAnswer } from '../../../includes/hooks/useAnswer.js';
-import { useClock } from '../../../includes/hooks/useClock.js';
+import { useTicking } from '../../../includes/hooks/useTicking.js';
 import { useServices } from '../../../includes/Services.js';
 import { dayLabel, lineWithId } from '../../../includes/text/Format.js';
 import { t } from '../../../includes/text/Text.js';
@@ -21,7 +21,7 @@ import CoachCard from './CoachCard.js';
 export default function HighwayResultsScreen({ navigation, route }) {
     const { from, to, day } = route.params;
     const { clock } = useServices();
-    const today = useClock(calendarDayAt);
+    const today = useTicking(calendarDayAt);
     const [order, setOrder] = useState('byTime');
     const call = useAnswer('highway', { from: from.id, to: to.id, date: dateOfDay(day) });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { HIGHWAY_DAYS_AHEAD } from '../../../functions/common/Limits.js';
 import { calendarDayAt, noonOf } from '../../../functions/common/Time.js';
-import { useClock } from '../../../includes/hooks/useClock.js';
+import { useTicking } from '../../../includes/hooks/useTicking.js';
 import { useEndsForm } from '../../../includes/hooks/useEndsForm.js';
 import { dayLabel } from '../../../includes/text/Format.js';
 import { t } from '../../../includes/text/Text.js';
@@ -14,7 +14,7 @@ import Label from '../../ui/Label.js';
 import Page, { Scroller } from '../../ui/Page.js';
 
 export default function HighwaySearchScreen({ navigation }) {
-    const firstDay = useClock(calendarDayAt);
+    const firstDay = useTicking(calendarDayAt);
     const lastDay = firstDay + HIGHWAY_DAYS_AHEAD;
     const form = useEndsForm({
         isSame: (from, to) => from.id === to.id,

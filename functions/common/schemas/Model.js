@@ -128,7 +128,7 @@ const BusLeg = z.object({
     tightTransfer: z.boolean(),
     /** Where the leg starts and ends among its trip's calls. */
     calls: z.tuple([z.int(), z.int()]),
-    passing: z.array(z.object({ name: z.string(), time: Moment }))
+    passing: z.array(z.object({ stopId: Id, name: z.string(), time: Moment }))
 });
 
 export const Route = z.object({

@@ -19,15 +19,15 @@ function everySecond(listener) {
 }
 
 /** A number, text or flag that depends on the time. The component is redrawn only when that value changes. */
-export function useClock(valueAt) {
+export function useTicking(valueAt) {
     const { clock } = useServices();
     return useSyncExternalStore(everySecond, () => valueAt(clock.now()));
 }
 
-export const useToday = () => useClock(timetableDayAt);
+export const useToday = () => useTicking(timetableDayAt);
 
 export function useIsPremium() {
     const { entitlement } = useServices();
     useStored('entitlement');
-    return useClock(() => entitlement.current().premium);
+    return useTicking(() => entitlement.current().premium);
 }
