@@ -18,6 +18,9 @@ const createPlatformParts = choices =>
     isBrowser ? createBrowserParts(choices) : require('../../components/phone/PhoneParts.js').createPhoneParts();
 
 function locatorFor({ location, position }) {
+    if (location === 'undetermined' || location === 'noFix') {
+        return { locate: async () => ({ status: location }) };
+    }
     const [lat, lon] = location?.split(',').map(Number) ?? [];
     const fixed = location ? { lat, lon } : position;
     return location === 'device' || !fixed

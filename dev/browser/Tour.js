@@ -1,5 +1,5 @@
 import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
-import { disruptions } from './tour/Disruptions.js';
+import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
 import { freeScreens, premiumScreens } from './tour/Screens.js';
 
@@ -22,6 +22,7 @@ export const TOURS = {
     premiumScreens,
     freeScreens,
     disruptions,
+    agingData,
     failedCalls,
     offline,
     withoutStops,

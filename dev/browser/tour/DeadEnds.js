@@ -6,6 +6,10 @@ export async function withoutStops(rider, look, { stop }) {
     await rider.page.context().grantPermissions([]);
     await rider.open({ location: 'device' });
     await look('location-denied', '位置情報が許可されていない');
+    await rider.open({ location: 'undetermined' });
+    await look('location-ask', '位置情報を許可する');
+    await rider.open({ location: 'noFix' });
+    await look('location-no-fix', '現在地を取得できません');
     await rider.open({ location: OUT_AT_SEA, rider: 'premium' });
     await look('none-nearby', '近くに対応するバス停がありません');
     await rider.tab('ルート検索');

@@ -29,3 +29,23 @@ export async function disruptions(rider, look) {
     await rider.tab('接近情報');
     await look('recovery', '画面を表示できませんでした');
 }
+
+/** What becomes of live data as time passes. */
+export async function agingData(rider, look, { now, trip }) {
+    const { page } = rider;
+    await page.clock.install({ time: now });
+    await rider.open({ clock: 'device' });
+    await rider.planRoute(...trip);
+    await rider.journeys.nth(1).click();
+    await page.route('**/api/route', async call =>
+        call.fulfill({ json: { ...(await (await call.fetch()).json()), routes: [], reason: 'no_service' } })
+    );
+    await page.clock.fastForward(31_000);
+    await look('route-changed', '運行状況が変わりました');
+
+    await rider.openStop('みなと駅前');
+    await rider.tab('1番のりば');
+    await page.route('**/approach?*', call => call.fulfill({ status: 500 }));
+    await page.clock.fastForward(125_000);
+    await look('stale', rider.find('button', '再試行'));
+}
