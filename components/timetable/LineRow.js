@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { isParted } from '../../functions/common/DirectionIds.js';
 import { unique } from '../../functions/common/Lists.js';
 import { dotted, lineName, spoken, towardLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -30,7 +31,7 @@ export default function LineRow({ line, chosenIds, disabled, onToggle, onToggleD
     const about = dotted(line.operatorName, toward, line.directions.length === 1 && !otherPole && pole);
 
     function directionRow({ id, name, headsigns, poles }) {
-        const detail = dotted(t('timetable.nextStop', { name }), ...poles);
+        const detail = dotted(t(isParted(id) ? 'timetable.byWayOf' : 'timetable.nextStop', { name }), ...poles);
         return (
             <CheckRow
                 key={id}

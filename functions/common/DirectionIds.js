@@ -5,3 +5,5 @@ export const makeDirectionId = (next, parting) => (parting ? `${next}-${parting}
 
 /** Whether two ids name one direction. A revision may part a stored direction in two, or join two again. */
 export const isSameDirection = (a, b) => a === b || a.startsWith(`${b}-`) || b.startsWith(`${a}-`);
+
+export const isParted = id => id.includes('-');

@@ -1,5 +1,5 @@
 import { timetableSpan } from '../common/Days.js';
-import { minBy, sortBy, unique } from '../common/Lists.js';
+import { minBy, sortBy, sumOf, unique } from '../common/Lists.js';
 import { DAY_MINUTES, dayOfMinute, isoOfMinute } from '../common/Time.js';
 import { loadFares } from '../fares/RideFares.js';
 import { BOOK_TO_BOARD } from '../network/CallFlags.js';
@@ -13,6 +13,8 @@ import { coachAreas, ridesOutOf } from './Areas.js';
 const DEAD_OF_NIGHT = 2 * 60;
 const SHORTEST_NIGHT_MINUTES = 4 * 60;
 
+const SAME_PLACE_METERS = 300;
+
 /** The span of several fares. It is unknown if any of them is, since that one may be the dearest. */
 function fareRange(fares) {
     return fares.some(fare => fare.fareYen === null)
@@ -23,11 +25,17 @@ function fareRange(fares) {
           };
 }
 
+/** How busy a place is. At a station, coaches often have a stop of their own beside that of the town's buses. */
+function callsAround({ poleIndex, poleCalls: { starts }, poleLat, poleLon }, pole) {
+    const around = poleIndex.within({ lat: poleLat[pole], lon: poleLon[pole] }, SAME_PLACE_METERS);
+    return sumOf(around, ({ index }) => starts[index + 1] - starts[index]);
+}
+
 function presentCoach(network, coach, { boardCalls, alightCalls }, fareOf) {
     const line = network.lineOfCall(coach.boardCall);
     const operator = network.operators[line.operator];
     // A coach may run from a car park and on to a lay-by, so it is timed between each area's busiest stop.
-    const busiest = calls => minBy(calls, call => -network.callsAtStop(network.stopOfCall(call)).length);
+    const busiest = calls => minBy(calls, call => -callsAround(network, network.callPole[call]));
     const departure = network.departureMinute(coach, busiest(boardCalls));
     const arrival = network.arrivalMinute(coach, busiest(alightCalls.toReversed()));
     const faresBetween = (from, to) =>

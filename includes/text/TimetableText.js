@@ -15,6 +15,7 @@ export const timetable = {
     setDownOnly: 'このバス停は降車専用です',
     show: '時刻表を見る',
     nextStop: '次は %{name}',
+    byWayOf: '%{name} 経由',
     andMore: '%{name}ほか',
     unmarked: '無印',
     legend: '%{mark}：%{text}',

@@ -44,6 +44,16 @@ test("Gunma's coaches are found between the places that people name", async t =>
 
     const isEarly = call => call.name === 'ＪＲ前橋駅南口' && call.time === '2019-05-15T03:15:00+09:00';
     assert.equal((await coaches('前橋', '成田空港')).find(ride => ride.boardings.some(isEarly)).fareYen, 4650);
+    assert.deepEqual(
+        [
+            ...new Set(
+                (await coaches('前橋', '成田空港')).map(
+                    ride => ride.boardings.find(call => call.time === ride.departAt).name
+                )
+            )
+        ],
+        ['ＪＲ前橋駅南口']
+    );
     const night = await coaches('前橋', '大阪');
     assert(night.length > 0 && night.every(ride => ride.overnight && ride.arriveAt.startsWith('2019-05-16')));
     assert.deepEqual(

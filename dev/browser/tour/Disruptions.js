@@ -37,6 +37,7 @@ export async function agingData(rider, look, { now, trip }) {
     await rider.open({ clock: 'device' });
     await rider.planRoute(...trip);
     await rider.journeys.nth(1).click();
+    await rider.find('button', '地図').waitFor();
     await page.route('**/api/route', async call =>
         call.fulfill({ json: { ...(await (await call.fetch()).json()), routes: [], reason: 'no_service' } })
     );

@@ -37,14 +37,15 @@ export async function offline(rider, look, { stop, lines }) {
         .find('button', /徒歩\d+分/)
         .first()
         .click();
-    await rider.text('このあとのバス').waitFor();
+    await rider.text('更新').waitFor();
+    await rider.settled();
     await rider.clip(stop, lines[0]);
     await rider.text('追加しました').waitFor();
     await disconnect();
     await rider.open();
     await look('offline-nearby', '時点の情報');
     await rider.tap(/徒歩\d+分/);
-    await look('offline-stop', 'このあとのバス');
+    await look('offline-stop', rider.find('button', '時刻表を見る'));
     await rider.tab('My時刻表');
     await look('offline-clips');
     await rider.tap(new RegExp(`^${stop}、`));
