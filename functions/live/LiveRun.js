@@ -6,6 +6,8 @@ import { matchRun, scheduledCalls } from './MatchRuns.js';
 import { timeOfEntity } from './Messages.js';
 import { delayByPosition, fixOf, locateBus, NOT_SET_OUT } from './Progress.js';
 
+const isWithdrawn = entity => ['CANCELED', 'DELETED'].includes(entity?.trip?.scheduleRelationship);
+
 /** What live data says about one run. Its lists go by the place of a call in the trip. */
 class LiveRun {
     /** The router's form of this run, kept for as long as the run is. */
@@ -19,8 +21,7 @@ class LiveRun {
         this.trip = run.trip;
         this.day = run.day;
         this.firstCall = network.patternCallStarts[network.tripPattern[run.trip]];
-        this.isCancelled =
-            ['CANCELED', 'DELETED'].includes(update?.trip.scheduleRelationship) || times.skipped.every(Boolean);
+        this.isCancelled = isWithdrawn(update) || times.skipped.every(Boolean);
         // A cancellation is announced once and then left in the feed, so it is as fresh as the feed is.
         this.updatedMs = this.isCancelled
             ? update.feedMs || timeOfEntity(update)
@@ -58,7 +59,8 @@ export function readLiveRuns(network, sources, { updates, vehicles }, nowMs) {
     for (const [kind, entities] of Object.entries({ update: updates, vehicle: vehicles })) {
         for (const entity of entities.toSorted((a, b) => timeOfEntity(a) - timeOfEntity(b))) {
             const isExtraBus = ['ADDED', 'DUPLICATED'].includes(entity.trip?.scheduleRelationship);
-            const run = !isExtraBus && matchRun(network, sources, entity.trip, nowMs);
+            const reportedMs = Math.min(nowMs, (isWithdrawn(entity) && entity.feedMs) || timeOfEntity(entity) || nowMs);
+            const run = !isExtraBus && matchRun(network, sources, entity.trip, reportedMs);
             if (run) {
                 ensure(reports, runKey(run.trip, run.day), () => ({ run }))[kind] = entity;
             }

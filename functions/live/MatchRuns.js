@@ -2,7 +2,7 @@ import { groupBy, minBy, range } from '../common/Lists.js';
 import { calendarDayAt, DAY_MINUTES, minuteAt, msOfMinute } from '../common/Time.js';
 import { readDay, readSeconds } from '../feeds/Values.js';
 
-/** A trip that is not due within this long of now is not the one that a feed is reporting on. */
+/** A trip that is not due within this long of a report is not the one that is meant. */
 const FARTHEST_MINUTES = 18 * 60;
 
 const tripIndexes = new WeakMap();
@@ -17,9 +17,12 @@ function tripsNamed(ids, tripId) {
     return tripIndexes.get(ids).get(tripId) ?? [];
 }
 
-/** The run that a trip descriptor names, among a feed's `{edition, ids}`. Without a start_date, the one nearest to now. */
-export function matchRun(network, sources, { tripId, startDate, startTime } = {}, nowMs) {
-    const today = calendarDayAt(nowMs);
+/**
+ * The run that a trip descriptor names, among a feed's `{edition, ids}`. Without a start_date it is the one nearest to
+ * when it was reported, so that a feed that froze yesterday says nothing of today's buses.
+ */
+export function matchRun(network, sources, { tripId, startDate, startTime } = {}, reportedMs) {
+    const today = calendarDayAt(reportedMs);
     const runs = sources.flatMap(({ edition, ids }) => {
         const named = tripsNamed(ids, tripId).map(index => edition.tripStart + index);
         // One trip_id stands for many buses only in frequencies.txt, where start_time tells them apart.
@@ -41,8 +44,8 @@ export function matchRun(network, sources, { tripId, startDate, startTime } = {}
         const calls = network.callsOf(network.tripPattern[run.trip]);
         return Math.max(
             0,
-            network.departureMinute(run, calls[0]) - minuteAt(nowMs),
-            minuteAt(nowMs) - network.arrivalMinute(run, calls.at(-1))
+            network.departureMinute(run, calls[0]) - minuteAt(reportedMs),
+            minuteAt(reportedMs) - network.arrivalMinute(run, calls.at(-1))
         );
     };
     return minBy(

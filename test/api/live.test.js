@@ -150,6 +150,17 @@ liveCase('without trip updates the delay is worked out from the vehicle', {
     expected: { B: '', C: 'running 8:14 0', E: 'running 8:24 2' }
 });
 
+liveCase("a report left over from yesterday does not send today's bus away", {
+    now: '7:50',
+    entities: [
+        update([{ stopSequence: 5, departure: { time: seconds('2026-06-01 8:25') } }], {
+            timestamp: seconds('2026-06-01 8:27')
+        }),
+        vehicle({ position: gps(8500), timestamp: seconds('2026-06-01 8:27') })
+    ],
+    expected: { B: 'scheduled 8:05', G: 'scheduled 8:30' }
+});
+
 test('stop_sequence is a label, not an index', async t => {
     const feed = tinyFeed(LONG_LINE);
     feed.stop_times.forEach(row => (row.stop_sequence *= 10));
