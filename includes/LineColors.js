@@ -10,10 +10,20 @@ export function lineColor(line) {
     return line.color ?? named ?? PALETTE[sumOf([...line.id], character => character.charCodeAt(0)) % PALETTE.length];
 }
 
+const channelsOf = color => [1, 3, 5].map(at => parseInt(color.slice(at, at + 2), 16) / 255);
+
 /** Black or white, whichever stands out more on a colour. By WCAG's measure one of them always reaches 4.5:1. */
 export function inkOn(color) {
-    const [red, green, blue] = [1, 3, 5]
-        .map(at => parseInt(color.slice(at, at + 2), 16) / 255)
-        .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+    const [red, green, blue] = channelsOf(color).map(channel =>
+        channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
+    );
     return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.179 ? '#000000' : '#FFFFFF';
+}
+
+const WHITE_SHARE = 0.4;
+
+/** A deep colour mixed with enough white to show as a thin line on a dark map. */
+export function brightened(color) {
+    const mix = channel => Math.round(255 * (channel + (1 - channel) * WHITE_SHARE)).toString(16);
+    return inkOn(color) === '#FFFFFF' ? `#${channelsOf(color).map(mix).join('')}` : color;
 }

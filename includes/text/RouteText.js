@@ -43,8 +43,8 @@ export const route = {
     nextDay: '翌日で検索する',
     changeSearch: '条件を変える',
     reasons: {
-        no_stop_near_origin: '出発地から1km以内に、対応するバス停がありません。',
-        no_stop_near_destination: '目的地から1km以内に、対応するバス停がありません。',
+        no_stop_near_origin: '出発地から1km以内に対応バス停がありません。',
+        no_stop_near_destination: '目的地から1km以内に対応バス停がありません。',
         not_published: 'この日の時刻表はまだ公開されていません。',
         not_connected: '対応するバス（5本まで）と徒歩では、この2か所はつながっていません。',
         no_service: 'この日時から24時間以内に乗り継げるバスがありません。日付や時刻を変えてお試しください。'

@@ -1,3 +1,4 @@
+import { brightened } from '../../includes/LineColors.js';
 import { afterThat, busStatuses, spokenCountdown, spokenStatuses } from '../../includes/text/BusStatus.js';
 import { towardLabel } from '../../includes/text/Format.js';
 import { mainRide } from '../../includes/timetable/Coaches.js';
@@ -47,4 +48,8 @@ test("a coach's fare is that between the two stops that its card names", () => {
     });
     expect(fareOf(call('09:00', null), call('10:00', 1720), call('10:20', null)).fareYen).toBe(1720);
     expect(fareOf(call('09:00', null), call('10:00', null), call('10:20', 2070)).fareYen).toBeNull();
+});
+
+test('a deep line colour is brightened for a dark map, and a light one is left alone', () => {
+    expect(['#000080', '#FFD08A'].map(brightened)).toEqual(['#6666b3', '#FFD08A']);
 });
