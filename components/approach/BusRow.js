@@ -4,11 +4,11 @@ import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } fr
 import { dotted, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
+import BusFacts from '../ui/BusFacts.js';
 import Countdown, { Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import { Pills } from '../ui/Pill.js';
 import Tappable from '../ui/Tappable.js';
 
 /** `isAmongLive` is for a stop where other lines have live data, so that a line without it has to say so. */
@@ -24,12 +24,7 @@ export default function BusRow({ bus, line, isAmongLive, onPress }) {
                 <BusTitle fills line={line} headsign={bus.headsign} />
                 <Countdown bus={bus} size="headline" />
             </Row>
-            <Row wraps apart>
-                <Label size="small" tone="muted">
-                    {detail}
-                </Label>
-                <Pills statuses={statuses} />
-            </Row>
+            <BusFacts detail={detail} statuses={statuses} />
             {noLive && (
                 <Label size="tiny" tone="muted">
                     {noLive}

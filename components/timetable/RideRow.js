@@ -2,11 +2,11 @@ import { busStatuses, signOf, spokenStatuses } from '../../includes/text/BusStat
 import { dotted, fareLabel, spoken } from '../../includes/text/Format.js';
 import { lengthOf, spokenSpan } from '../../includes/text/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
+import BusFacts from '../ui/BusFacts.js';
 import Card from '../ui/Card.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import { Pills } from '../ui/Pill.js';
 import TimeSpan from '../ui/TimeSpan.js';
 
 export default function RideRow({ ride, line, onPress }) {
@@ -21,12 +21,7 @@ export default function RideRow({ ride, line, onPress }) {
                 <Label bold>{fare}</Label>
             </Row>
             <BusTitle line={line} headsign={ride.headsign} />
-            <Row wraps apart>
-                <Label size="small" tone="muted">
-                    {detail}
-                </Label>
-                <Pills statuses={statuses} />
-            </Row>
+            <BusFacts detail={detail} statuses={statuses} />
         </Card>
     );
 }

@@ -21,6 +21,7 @@ export const timetable = {
     legend: '%{mark}：%{text}',
     othersHidden: '1日%{buses}本のうち、3時間分を表示中',
     nextBus: '次のバス',
+    longPause: '次のバスは %{time}発\n共同運行の路線は、別のバス会社の系統もご確認ください。',
     nextBusAt: '次のバスは %{time}発',
     liveBus: '%{time}発は %{status}',
     ended: '本日の運行は終了しました',
