@@ -69,14 +69,20 @@ function rideThrough(search, pattern, call) {
 
 /** Rides a pattern's exceptional runs, entering them from the call `from` up to `closing`. */
 export function rideExceptions(search, pattern, from, closing) {
-    const { heading, timing } = search.query;
+    const { query } = search;
+    const { heading, timing } = query;
+    const isOnTheRoad = run => timeOf(query, run, closing, heading.enterFlag) >= search.soonestReady;
+    const changed = timing.changedRunsOf(pattern).filter(isOnTheRoad);
+    if (changed.length === 0 && heading.continues[pattern] === 0) {
+        return;
+    }
     const entries = [];
     for (let call = from; call !== closing; call += heading.sign) {
         if (search.isEntry(call) && search.readyAt(call) < search.rideBefore(call)) {
             entries.push(call);
         }
     }
-    timing.changedRunsOf(pattern).forEach(run => rideChanged(search, run, entries));
+    changed.forEach(run => rideChanged(search, run, entries));
     if (heading.continues[pattern] === 1) {
         entries.forEach(call => rideThrough(search, pattern, call));
     }
