@@ -4,6 +4,8 @@ import globals from 'globals';
 
 const APP = ['./index.js', './App.js', './components', './includes'];
 
+const MEET_AT_THE_NETWORK = 'The nightly side and the serving side meet only at the stored network.';
+
 const BORDERS = [
     {
         target: [...APP, './functions', './scripts'],
@@ -13,6 +15,8 @@ const BORDERS = [
     { target: APP, from: './functions', except: ['./common'], message: 'The app shares only functions/common.' },
     { target: './functions', from: [...APP, './scripts'], message: 'functions/ is deployed on its own.' },
     { target: './functions/common', from: './functions', except: ['./common'], message: 'This runs on phones too.' },
+    { target: './functions/serving', from: './functions/nightly', message: MEET_AT_THE_NETWORK },
+    { target: './functions/nightly', from: './functions/serving', message: MEET_AT_THE_NETWORK },
     { target: './includes', from: './components', message: 'includes/ holds nothing visual.' }
 ];
 

@@ -4,34 +4,22 @@ import { useEffect } from 'react';
 
 import { t } from '../includes/text/Text.js';
 import Approach from './approach/ApproachScreen.js';
-import StopApproach from './approach/StopApproachScreen.js';
-import ClipEdit from './clips/ClipEditScreen.js';
+import approachScreens from './approach/Screens.js';
 import Clips from './clips/ClipsScreen.js';
-import LineStops from './map/LineStopsScreen.js';
-import RouteMap from './map/RouteMapScreen.js';
-import StopMap from './map/StopMapScreen.js';
-import AppInfo from './other/AppInfoScreen.js';
-import Credits from './other/CreditsScreen.js';
-import HomeWork from './other/HomeWorkScreen.js';
-import Libraries from './other/LibrariesScreen.js';
-import Operators from './other/OperatorsScreen.js';
+import clipsScreens from './clips/Screens.js';
+import highwayScreens from './highway/Screens.js';
+import mapScreens from './map/Screens.js';
 import Other from './other/OtherScreen.js';
-import Premium from './other/PremiumScreen.js';
-import AreaPicker from './other/highway/AreaPickerScreen.js';
-import CoachDetail from './other/highway/CoachDetailScreen.js';
-import HighwayResults from './other/highway/HighwayResultsScreen.js';
-import HighwaySearch from './other/highway/HighwaySearchScreen.js';
-import ReminderList from './reminders/ReminderListScreen.js';
-import RouteDetail from './route/RouteDetailScreen.js';
-import RouteResults from './route/RouteResultsScreen.js';
+import otherScreens from './other/Screens.js';
+import premiumScreens from './premium/Screens.js';
+import remindersScreens from './reminders/Screens.js';
+import ridesScreens from './rides/Screens.js';
 import RouteSearch from './route/RouteSearchScreen.js';
-import PlaceSearch from './search/PlaceSearchScreen.js';
-import StopSearch from './search/StopSearchScreen.js';
-import LinePicker from './timetable/LinePickerScreen.js';
-import StopToStop from './timetable/StopToStopScreen.js';
-import TimetableHome from './timetable/TimetableHomeScreen.js';
-import Timetable from './timetable/TimetableScreen.js';
+import routeScreens from './route/Screens.js';
+import searchScreens from './search/Screens.js';
 import TabBar from './TabBar.js';
+import timetableScreens from './timetable/Screens.js';
+import TimetableHome from './timetable/TimetableHomeScreen.js';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -46,29 +34,17 @@ const TABS = {
 
 // Every tab can open every screen, so a rider never leaves the tab that they are in and Back always leads back.
 const SCREENS = {
-    StopApproach,
-    ClipEdit,
-    LineStops,
-    RouteMap,
-    StopMap,
-    AppInfo,
-    Credits,
-    HomeWork,
-    Libraries,
-    Operators,
-    Premium,
-    AreaPicker,
-    CoachDetail,
-    HighwayResults,
-    HighwaySearch,
-    ReminderList,
-    RouteDetail,
-    RouteResults,
-    PlaceSearch,
-    StopSearch,
-    LinePicker,
-    StopToStop,
-    Timetable
+    ...approachScreens,
+    ...clipsScreens,
+    ...highwayScreens,
+    ...mapScreens,
+    ...otherScreens,
+    ...premiumScreens,
+    ...remindersScreens,
+    ...ridesScreens,
+    ...routeScreens,
+    ...searchScreens,
+    ...timetableScreens
 };
 
 function TabStack({ route }) {

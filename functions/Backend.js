@@ -1,7 +1,8 @@
-import { createEntitlements } from './entitlement/Entitlements.js';
-import { createApi } from './http/Api.js';
-import { createLiveFeeds } from './live/LiveFeeds.js';
-import { createNetworkStore } from './network/NetworkStore.js';
+import { download } from './download/Download.js';
+import { createEntitlements } from './serving/entitlement/Entitlements.js';
+import { createApi } from './serving/http/Api.js';
+import { createLiveFeeds } from './serving/live/LiveFeeds.js';
+import { createNetworkStore } from './serving/NetworkStore.js';
 
 /**
  * The backend, built from its outside parts: `documents`, `verifyToken`, `clock`, `log`, `listFeeds` and `readPlaces`.
@@ -12,7 +13,7 @@ export function createBackend({ documents, verifyToken, clock, log, listFeeds, r
     const loadPlaces = () => (places ??= readPlaces());
     const entitlements = createEntitlements({ documents, clock });
     const currentNetwork = createNetworkStore({ documents, log, checkEveryMs: limits.pointerCheckMs });
-    const liveFeeds = createLiveFeeds({ clock, log, limits: limits.live });
+    const liveFeeds = createLiveFeeds({ clock, log, download, limits: limits.live });
     return {
         entitlements,
         currentNetwork,
@@ -30,7 +31,7 @@ export function createBackend({ documents, verifyToken, clock, log, listFeeds, r
 
         async refresh() {
             // Loaded here so that an API instance starts without the importer.
-            const { refreshNetwork } = await import('./refresh/Refresh.js');
+            const { refreshNetwork } = await import('./nightly/refresh/Refresh.js');
             return refreshNetwork({ documents, clock, log, loadPlaces, feeds: listFeeds(), limits: limits.feed });
         }
     };

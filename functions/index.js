@@ -1,7 +1,7 @@
 import { defineInt } from 'firebase-functions/params';
 
 import { createCloudFunctions } from './CloudFunctions.js';
-import { readSupportedFeeds } from './feeds/FeedList.js';
+import { readSupportedFeeds } from './nightly/list/FeedList.js';
 import { BUNDLED_INDEX, readPlaceIndex } from './places/PlaceIndex.js';
 
 const minInstances = defineInt('API_MIN_INSTANCES', {

@@ -2,8 +2,9 @@ import { getBounds } from 'geolib';
 
 import { uniqueBy } from '../functions/common/Lists.js';
 import { lineColor } from './LineColors.js';
-import { statusOfDelay } from './text/BusStatus.js';
-import { boundFor, dotted, lineWithId } from './text/Format.js';
+import { statusOfDelay } from './live/BusStatus.js';
+import { dotted } from './text/Format.js';
+import { boundFor, lineWithId } from './text/LineWords.js';
 
 /** About 150 m, so that one stop's poles are not shown at the closest zoom. */
 const SMALLEST_SPAN = 0.0014;

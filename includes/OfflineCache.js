@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { sumOf } from '../functions/common/Lists.js';
-import { Moment } from '../functions/common/schemas/Model.js';
+import { Moment } from '../functions/common/schemas/Basics.js';
 import { DAY_MS, isoAt } from '../functions/common/Time.js';
 import { parseJson } from './stores/StoredList.js';
 

@@ -7,11 +7,11 @@ import { createApi } from './api/Api.js';
 import { createClient } from './api/Client.js';
 import { createConnection, watchConnection } from './api/Connection.js';
 import { createOfflineCache } from './OfflineCache.js';
-import { createClips } from './stores/Clips.js';
-import { createEntitlement } from './stores/Entitlement.js';
+import { createClips } from './clips/Clips.js';
+import { createEntitlement } from './premium/Entitlement.js';
 import { createNotices } from './stores/Notices.js';
 import { createPreferences } from './stores/Preferences.js';
-import { createReminders } from './stores/Reminders.js';
+import { createReminders } from './reminders/Reminders.js';
 import { weekCacheKey } from './timetable/Weeks.js';
 
 /** Everything that screens share, built once from the outside parts that App is handed. */

@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
-import { lowerBound } from '../functions/network/Columns.js';
-import { toDegrees, toSteps } from '../functions/network/PackedPaths.js';
+import { lowerBound } from '../functions/containers/Columns.js';
+import { toDegrees, toSteps } from '../functions/containers/PackedPaths.js';
 
 /** Streams an OpenStreetMap extract to `visit`. `withTags` names the tags wanted on nodes and on ways. */
 export async function readOsm(path, withTags, visit) {

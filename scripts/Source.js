@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { download } from '../functions/feeds/Download.js';
+import { download } from '../functions/download/Download.js';
 
 export const isUrl = source => /^https?:\/\//.test(source);
 

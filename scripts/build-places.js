@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
-import { inMegabytes } from '../functions/feeds/FeedLimits.js';
+import { inMegabytes } from '../functions/download/Sizes.js';
 import { BUNDLED_INDEX } from '../functions/places/PlaceIndex.js';
 import { progress, runCommand } from './Command.js';
 import { buildPlaceIndex } from './places/BuildIndex.js';

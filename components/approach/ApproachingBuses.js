@@ -1,21 +1,22 @@
 import { useState } from 'react';
 
 import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
-import { useBusesNow } from '../../includes/hooks/useLiveBuses.js';
+import { busFilters } from '../../includes/approach/BusFilters.js';
+import { busKey } from '../../includes/live/LiveBuses.js';
+import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
-import { laterDayLabel, lineWithId } from '../../includes/text/Format.js';
+import { laterDayLabel } from '../../includes/text/Format.js';
+import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import { busFilters } from '../../includes/timetable/BusFilters.js';
-import { busKey } from '../../includes/timetable/LiveBuses.js';
+import Alerts from '../live/Alerts.js';
 import BusSheet from '../reminders/BusSheet.js';
 import { NextReminder } from '../reminders/ReminderChoices.js';
 import Banner from '../ui/Banner.js';
 import { Chips } from '../ui/Choices.js';
+import { LongList } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import { Column, Rule } from '../ui/Layout.js';
 import NothingHere from '../ui/NothingHere.js';
-import { LongList } from '../ui/Page.js';
-import Alerts from './Alerts.js';
 import BusRow from './BusRow.js';
 import FirstBusCard from './FirstBusCard.js';
 

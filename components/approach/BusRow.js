@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/text/BusStatus.js';
+import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';

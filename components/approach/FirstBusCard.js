@@ -7,10 +7,11 @@ import {
     spokenCountdown,
     spokenStatuses,
     whereStatus
-} from '../../includes/text/BusStatus.js';
-import { aboutLine, clockTime, spoken } from '../../includes/text/Format.js';
+} from '../../includes/live/BusStatus.js';
+import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
+import { clockTime, spoken } from '../../includes/text/Format.js';
+import { aboutLine } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import { delayMinutesOf } from '../../includes/timetable/LiveBuses.js';
 import Card from '../ui/Card.js';
 import Countdown, { Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';

@@ -1,10 +1,11 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { walkMinutes } from '../../functions/common/Limits.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { approachCall, useBusesNow } from '../../includes/hooks/useLiveBuses.js';
+import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { approachCall, useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useServices } from '../../includes/Services.js';
-import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/text/BusStatus.js';
-import { dotted, lineWithId, spoken } from '../../includes/text/Format.js';
+import { dotted, spoken } from '../../includes/text/Format.js';
+import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import Card from '../ui/Card.js';
 import Countdown, { Ticking } from '../ui/Countdown.js';

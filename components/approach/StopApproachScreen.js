@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { approachCall } from '../../includes/hooks/useLiveBuses.js';
+import { approachCall } from '../../includes/live/useLiveBuses.js';
 import { clockTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Button, IconButton } from '../ui/Buttons.js';
+import { Fixed } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Column, Gap, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
-import Page, { Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import ApproachingBuses from './ApproachingBuses.js';
 
 /** These stand above the buses as well as below them, since a terminal lists hundreds. */
@@ -39,13 +40,13 @@ function StopApproach({ call, stopId, actions, children }) {
         </Column>
     );
     return (
-        <Still fills>
+        <Fixed fills>
             {children}
             <Loaded call={call}>
                 {answer => <ApproachingBuses stopId={stopId} answer={answer} footer={footer} onRefresh={call.retry} />}
             </Loaded>
             {!call.answer && footer}
-        </Still>
+        </Fixed>
     );
 }
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { useLiveBuses } from '../../includes/hooks/useLiveBuses.js';
-import { useWeeks } from '../../includes/hooks/useWeeks.js';
+import { useLiveBuses } from '../../includes/live/useLiveBuses.js';
+import { useWeeks } from '../../includes/timetable/useWeeks.js';
 import { useServices } from '../../includes/Services.js';
 import {
     afterThat,
@@ -12,7 +12,7 @@ import {
     signOf,
     spokenStatuses,
     whereStatus
-} from '../../includes/text/BusStatus.js';
+} from '../../includes/live/BusStatus.js';
 import { clockTime, dotted, laterDayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { comingBuses } from '../../includes/timetable/Weeks.js';
@@ -21,7 +21,7 @@ import { CountdownPill, Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import { Bone } from '../ui/Loaded.js';
+import { SkeletonLine } from '../ui/Loaded.js';
 import Pill, { Pills } from '../ui/Pill.js';
 
 function useComing(clip, weeks) {
@@ -72,7 +72,7 @@ export default function ClipCard({ clip }) {
             <Card label={label} onPress={open}>
                 {head}
                 <Label bold>{clip.headsign}</Label>
-                {message ? <Label tone={isGone ? 'late' : 'muted'}>{message}</Label> : <Bone width="60%" />}
+                {message ? <Label tone={isGone ? 'late' : 'muted'}>{message}</Label> : <SkeletonLine width="60%" />}
                 {remedy && (
                     <Label bold tone="primary">
                         {remedy}

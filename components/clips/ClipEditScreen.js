@@ -9,12 +9,13 @@ import { t } from '../../includes/text/Text.js';
 import { SPACE, useColors } from '../../includes/Theme.js';
 import { IconButton } from '../ui/Buttons.js';
 import Card from '../ui/Card.js';
+import { Fixed } from '../ui/Content.js';
 import { Dialog, Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import LockRow, { useLock } from '../ui/Lock.js';
-import Page, { Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import NoClips from './NoClips.js';
 import RenameDialog from './RenameDialog.js';
 
@@ -101,7 +102,7 @@ export default function ClipEditScreen() {
     return (
         <Page title={t('clips.editTitle')}>
             <Animated.ScrollView ref={scroller}>
-                <Still>
+                <Fixed>
                     {clips.length === 0 ? (
                         <NoClips />
                     ) : (
@@ -127,7 +128,7 @@ export default function ClipEditScreen() {
                         onDragEnd={({ data }) => reorder(data.map(each => each.id))}
                     />
                     {clips.length > 0 && <LockRow feature="reorder" />}
-                </Still>
+                </Fixed>
             </Animated.ScrollView>
             {question === 'rename' && <RenameDialog clip={clip} onClose={close} />}
             {question === 'move' && (

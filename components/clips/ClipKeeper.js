@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { answerQuery } from '../../includes/hooks/useAnswer.js';
-import { weekCall } from '../../includes/hooks/useWeeks.js';
+import { weekCall } from '../../includes/timetable/useWeeks.js';
 import { useServices, useStored } from '../../includes/Services.js';
 
 /** Keeps every clip's coming week in the offline cache, even if My Timetable is never opened. */

@@ -1,7 +1,8 @@
 import { useServices, useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
+import { LongList, Fixed } from '../ui/Content.js';
 import { Gap } from '../ui/Layout.js';
-import Page, { LongList, Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import ClipCard from './ClipCard.js';
 import NoClips from './NoClips.js';
 
@@ -13,7 +14,7 @@ export default function ClipsScreen({ navigation }) {
     const edit = { icon: 'pencil-outline', label: t('clips.edit'), onPress: () => navigation.push('ClipEdit') };
     return (
         <Page title={t('tabs.clips')} actions={clips.length > 0 ? [edit] : []}>
-            <Still fills>
+            <Fixed fills>
                 <LongList
                     // The list would move its views without reordering them, and a screen reader would keep the old order.
                     key={clips.map(clip => clip.id).join()}
@@ -24,7 +25,7 @@ export default function ClipsScreen({ navigation }) {
                     ListEmptyComponent={NoClips}
                     onRefresh={() => queries.refetchQueries({ type: 'active' })}
                 />
-            </Still>
+            </Fixed>
         </Page>
     );
 }

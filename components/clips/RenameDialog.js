@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { useServices } from '../../includes/Services.js';
-import { ClipName } from '../../includes/stores/Clips.js';
+import { ClipName } from '../../includes/clips/Clips.js';
 import { t } from '../../includes/text/Text.js';
 import { FONT, RADIUS, SPACE, useColors } from '../../includes/Theme.js';
 import { Dialog } from '../ui/Dialogs.js';

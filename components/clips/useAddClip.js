@@ -1,5 +1,5 @@
 import { PLAN_LIMITS } from '../../functions/common/Limits.js';
-import { useIsPremium } from '../../includes/hooks/useTicking.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 

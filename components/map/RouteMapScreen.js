@@ -1,12 +1,13 @@
 import { useAnswers } from '../../includes/hooks/useAnswer.js';
-import { useIsPremium } from '../../includes/hooks/useTicking.js';
 import { routeContent } from '../../includes/MapContent.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { t } from '../../includes/text/Text.js';
 import { useColors } from '../../includes/Theme.js';
+import { Fixed } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import LockRow from '../ui/Lock.js';
-import Page, { Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import MapFrame from './MapFrame.js';
 
 export default function RouteMapScreen({ route: { params } }) {
@@ -22,7 +23,7 @@ export default function RouteMapScreen({ route: { params } }) {
         <Page title={t('map.title')}>
             <MapFrame {...routeContent(route, lines, { showsWalks, roadOf, walkColor: colors.muted })} />
             {walks.length > 0 && (
-                <Still>
+                <Fixed>
                     <Column>
                         <LockRow feature="walks" />
                         {showsWalks && walks.some(walk => !walk.followsStreets) && (
@@ -36,7 +37,7 @@ export default function RouteMapScreen({ route: { params } }) {
                             </Label>
                         )}
                     </Column>
-                </Still>
+                </Fixed>
             )}
         </Page>
     );

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { unique } from '../../functions/common/Lists.js';
+import { byPoleNumber } from '../../includes/approach/BusFilters.js';
 import { stopCall, useAnswer } from '../../includes/hooks/useAnswer.js';
 import { stopContent } from '../../includes/MapContent.js';
 import { useColors } from '../../includes/Theme.js';
-import { byPoleNumber } from '../../includes/timetable/BusFilters.js';
 import { Chips } from '../ui/Choices.js';
+import { Fixed } from '../ui/Content.js';
 import Loaded from '../ui/Loaded.js';
-import Page, { Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import MapFrame from './MapFrame.js';
 
 /** A terminal's poles stand too close to read, so one can be picked out by its number. */
@@ -19,13 +20,13 @@ function PoleMap({ stop, given }) {
     return (
         <>
             {labels.length > 1 && (
-                <Still isPadded={false}>
+                <Fixed isPadded={false}>
                     <Chips
                         options={labels.map(value => ({ value, label: value }))}
                         value={label ?? given?.pole}
                         onChange={setLabel}
                     />
-                </Still>
+                </Fixed>
             )}
             <MapFrame key={label} {...stopContent(stop, chosen, colors)} />
         </>
@@ -39,9 +40,9 @@ export default function StopMapScreen({ route: { params } }) {
             {call.answer ? (
                 <PoleMap stop={call.answer.stop} given={params.pole} />
             ) : (
-                <Still>
+                <Fixed>
                     <Loaded call={call} />
-                </Still>
+                </Fixed>
             )}
         </Page>
     );

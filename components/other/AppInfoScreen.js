@@ -5,11 +5,12 @@ import icon from '../../assets/icon.png';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Card, { RowsCard } from '../ui/Card.js';
+import { Scroller } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function AppInfoScreen({ navigation }) {
     return (

@@ -2,9 +2,10 @@ import { DATA_CREDITS } from '../../includes/Credits.js';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { t } from '../../includes/text/Text.js';
 import { RowsCard } from '../ui/Card.js';
+import { Scroller } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import ListRow from '../ui/ListRow.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function CreditsScreen({ navigation }) {
     const { openLink } = useOpeners();

@@ -4,9 +4,10 @@ import { PLACE_ICONS } from '../search/PlaceResults.js';
 import { usePicker } from '../search/usePicker.js';
 import { IconButton } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
+import { Scroller } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import ListRow from '../ui/ListRow.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function HomeWorkScreen() {
     const { userPlaces, notices } = useServices();

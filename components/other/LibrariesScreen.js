@@ -4,18 +4,19 @@ import libraries from '../../assets/libraries.json';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
+import { LongList, Fixed } from '../ui/Content.js';
 import { Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
 import { Rule } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
-import Page, { LongList, Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function LibrariesScreen() {
     const { openLink } = useOpeners();
     const [opened, setOpened] = useState(null);
     return (
         <Page title={t('about.libraries')}>
-            <Still fills>
+            <Fixed fills>
                 <LongList
                     data={libraries}
                     renderItem={({ item }) => (
@@ -23,7 +24,7 @@ export default function LibrariesScreen() {
                     )}
                     ItemSeparatorComponent={Rule}
                 />
-            </Still>
+            </Fixed>
             {opened && (
                 <Sheet title={opened.name} onClose={() => setOpened(null)}>
                     {opened.copyright && <Label size="small">{opened.copyright}</Label>}

@@ -10,13 +10,14 @@ import { fullDate, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import SearchField from '../search/SearchField.js';
+import { LongList, Fixed } from '../ui/Content.js';
 import { Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
-import Page, { LongList, Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import Pill from '../ui/Pill.js';
 
 function OperatorSheet({ operator, onClose }) {
@@ -87,7 +88,7 @@ export default function OperatorsScreen() {
 
     return (
         <Page title={t('operators.title')} fetchedAt={call.fetchedAt}>
-            <Still fills>
+            <Fixed fills>
                 <SearchField hint={t('operators.hint')} onSearch={setFilter} />
                 <Loaded call={call}>
                     {() => (
@@ -105,7 +106,7 @@ export default function OperatorsScreen() {
                         />
                     )}
                 </Loaded>
-            </Still>
+            </Fixed>
             {opened && <OperatorSheet operator={opened} onClose={() => setOpened(null)} />}
         </Page>
     );

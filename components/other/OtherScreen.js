@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { useServices, useStored } from '../../includes/Services.js';
 import { THEME_CHOICES } from '../../includes/stores/Preferences.js';
 import { t } from '../../includes/text/Text.js';
+import { usePlanStatus } from '../premium/usePlanStatus.js';
+import { useRestore } from '../premium/useRestore.js';
 import { RowsCard } from '../ui/Card.js';
 import { Segments } from '../ui/Choices.js';
+import { Scroller } from '../ui/Content.js';
 import { Dialog } from '../ui/Dialogs.js';
 import Heading from '../ui/Heading.js';
 import ListRow from '../ui/ListRow.js';
 import { useLock } from '../ui/Lock.js';
-import Page, { Scroller } from '../ui/Page.js';
-import { usePlanStatus } from './usePlanStatus.js';
-import { useRestore } from './useRestore.js';
+import Page from '../ui/Page.js';
 
 export default function OtherScreen({ navigation }) {
     const { theme, cache, notices } = useServices();

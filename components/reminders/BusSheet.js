@@ -1,7 +1,8 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { busStatuses } from '../../includes/text/BusStatus.js';
-import { aboutLine, dayAndTime, dotted } from '../../includes/text/Format.js';
+import { busStatuses } from '../../includes/live/BusStatus.js';
+import { dayAndTime, dotted } from '../../includes/text/Format.js';
+import { aboutLine } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';

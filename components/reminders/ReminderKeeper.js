@@ -6,7 +6,7 @@ import { unique } from '../../functions/common/Lists.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { answerQuery } from '../../includes/hooks/useAnswer.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { approachCall } from '../../includes/hooks/useLiveBuses.js';
+import { approachCall } from '../../includes/live/useLiveBuses.js';
 import { useServices, useStored } from '../../includes/Services.js';
 
 function StopWatcher({ stopId }) {

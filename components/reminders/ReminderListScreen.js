@@ -1,13 +1,15 @@
 import { useTicking } from '../../includes/hooks/useTicking.js';
+import { ringMsOf } from '../../includes/reminders/Reminders.js';
 import { useServices, useStored } from '../../includes/Services.js';
-import { ringMsOf } from '../../includes/stores/Reminders.js';
-import { boundFor, dayAndTime, dotted } from '../../includes/text/Format.js';
+import { dayAndTime, dotted } from '../../includes/text/Format.js';
+import { boundFor } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { IconButton } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
+import { Scroller } from '../ui/Content.js';
 import ListRow from '../ui/ListRow.js';
 import NothingHere from '../ui/NothingHere.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function ReminderListScreen() {
     const { reminders, notices } = useServices();

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { lineColor } from '../../includes/LineColors.js';
-import { busStatuses } from '../../includes/text/BusStatus.js';
-import { aboutLine, clockTime, dotted, fareLabel } from '../../includes/text/Format.js';
-import { lengthOf } from '../../includes/text/RouteWords.js';
+import { busStatuses } from '../../includes/live/BusStatus.js';
+import { lengthOf } from '../../includes/route/RouteWords.js';
+import { clockTime, dotted, fareLabel } from '../../includes/text/Format.js';
+import { aboutLine } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';

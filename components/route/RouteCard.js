@@ -2,12 +2,13 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { bookingStatus, spokenStatuses, statusOfDelay } from '../../includes/text/BusStatus.js';
-import { dayLabel, lineWithId, minutesBetween, spoken } from '../../includes/text/Format.js';
-import { effortOf, isOnFoot, lengthOf, routeFare, spokenSpan } from '../../includes/text/RouteWords.js';
+import { bookingStatus, spokenStatuses, statusOfDelay } from '../../includes/live/BusStatus.js';
+import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
+import { effortOf, isOnFoot, lengthOf, routeFare, spokenSpan } from '../../includes/route/RouteWords.js';
+import { dayLabel, minutesBetween, spoken } from '../../includes/text/Format.js';
+import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, useColors } from '../../includes/Theme.js';
-import { delayMinutesOf } from '../../includes/timetable/LiveBuses.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import { towardLabel } from '../../includes/text/Format.js';
+import { towardLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { useAddClip } from '../clips/useAddClip.js';
 import { Sheet } from '../ui/Dialogs.js';

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { ROUTE } from '../../functions/common/Limits.js';
 import { unique } from '../../functions/common/Lists.js';
-import { clockTimeFrom, dotted, duration, lineWithId } from '../../includes/text/Format.js';
-import { walkLabel } from '../../includes/text/RouteWords.js';
+import { walkLabel } from '../../includes/route/RouteWords.js';
+import { clockTimeFrom, dotted, duration } from '../../includes/text/Format.js';
+import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import Card from '../ui/Card.js';

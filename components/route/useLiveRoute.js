@@ -1,4 +1,4 @@
-import { useBusesNow } from '../../includes/hooks/useLiveBuses.js';
+import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 
 /** A route whose bus legs stand as they do now: nothing that is stale, or seen offline, is called live. */
 export function useLiveRoute(route) {

@@ -1,6 +1,6 @@
 import { isoOfMinute, minuteNotBefore } from '../../functions/common/Time.js';
 import { useServices, useStored } from '../../includes/Services.js';
-import { placeName } from '../../includes/text/Format.js';
+import { placeName } from '../../includes/text/PlaceWords.js';
 import { t } from '../../includes/text/Text.js';
 import { useLock } from '../ui/Lock.js';
 

@@ -1,13 +1,13 @@
-import { Place } from '../../functions/common/schemas/Model.js';
+import { Place } from '../../functions/common/schemas/Stops.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useLastPosition } from '../../includes/hooks/usePosition.js';
 import { dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
+import { LongList, Fixed } from '../ui/Content.js';
 import { Rule } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
-import { LongList, Still } from '../ui/Page.js';
 
 export const PLACE_ICONS = {
     currentLocation: 'crosshairs-gps',
@@ -30,7 +30,7 @@ export default function PlaceResults({ text, kind, onPick }) {
         />
     );
     return (
-        <Still fills>
+        <Fixed fills>
             <Loaded call={call}>
                 {({ places }) => (
                     <LongList
@@ -43,6 +43,6 @@ export default function PlaceResults({ text, kind, onPick }) {
                     />
                 )}
             </Loaded>
-        </Still>
+        </Fixed>
     );
 }

@@ -7,10 +7,11 @@ import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
 import { Segments } from '../ui/Choices.js';
+import { Scroller, Fixed } from '../ui/Content.js';
 import ListRow from '../ui/ListRow.js';
 import { useLock } from '../ui/Lock.js';
 import NothingHere from '../ui/NothingHere.js';
-import Page, { Scroller, Still } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import PlaceResults, { PLACE_ICONS } from './PlaceResults.js';
 import SearchField from './SearchField.js';
 import StopResults, { RecentStops } from './StopResults.js';
@@ -68,7 +69,7 @@ export default function PlaceSearchScreen({ route }) {
     const isStop = kind === 'stop';
     return (
         <Page title={title}>
-            <Still>
+            <Fixed>
                 <SearchField
                     autoFocus
                     hint={t(isStop ? 'search.stopHint' : `place.hints.${kind}`)}
@@ -83,7 +84,7 @@ export default function PlaceSearchScreen({ route }) {
                     value={kind}
                     onChange={value => (value === 'stop' ? setKind(value) : gate('places', setKind)(value))}
                 />
-            </Still>
+            </Fixed>
             {text === '' ? (
                 <Scroller>
                     {hasShortcuts && <Shortcuts onPick={answer} />}

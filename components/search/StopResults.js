@@ -5,13 +5,13 @@ import { dotted, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
+import { LongList, Fixed } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import Icon from '../ui/Icon.js';
 import { Rule } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
-import { LongList, Still } from '../ui/Page.js';
 import Unsupported from './Unsupported.js';
 
 function FoundStop({ stop, icon, onPick }) {
@@ -65,7 +65,7 @@ export function RecentStops({ onPick }) {
 export default function StopResults({ text, onPick }) {
     const call = useAnswer('searchStops', { q: text, ...useLastPosition() }, { keepsLast: true });
     return (
-        <Still fills>
+        <Fixed fills>
             <Loaded call={call}>
                 {({ stops }) => (
                     <LongList
@@ -77,6 +77,6 @@ export default function StopResults({ text, onPick }) {
                     />
                 )}
             </Loaded>
-        </Still>
+        </Fixed>
     );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { t } from '../../includes/text/Text.js';
-import Page, { Scroller, Still } from '../ui/Page.js';
+import { Scroller, Fixed } from '../ui/Content.js';
+import Page from '../ui/Page.js';
 import SearchField from './SearchField.js';
 import StopResults, { RecentStops } from './StopResults.js';
 import { usePickerAnswer } from './usePicker.js';
@@ -15,9 +16,9 @@ export default function StopSearchScreen({ navigation, route }) {
         next ? navigation.push(next, { ...nextParams, stopId: stop.id, stopName: stop.name }) : answer(stop);
     return (
         <Page title={title}>
-            <Still>
+            <Fixed>
                 <SearchField autoFocus hint={t('search.stopHint')} onSearch={setText} />
-            </Still>
+            </Fixed>
             {text ? (
                 <StopResults text={text} onPick={pick} />
             ) : (

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { limitsFor } from '../../functions/common/Limits.js';
 import { stopCall, useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useIsPremium } from '../../includes/hooks/useTicking.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { useServices } from '../../includes/Services.js';
-import { towardLabel } from '../../includes/text/Format.js';
+import { towardLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import {
     chooseLine,
@@ -17,13 +17,14 @@ import {
 import { useAddClip } from '../clips/useAddClip.js';
 import SearchField from '../search/SearchField.js';
 import { Button } from '../ui/Buttons.js';
+import { Fitted, LongList } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Rule } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import LockRow from '../ui/Lock.js';
 import NothingHere from '../ui/NothingHere.js';
-import Page, { Fitted, LongList } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import LineRow from './LineRow.js';
 
 function LinePicker({ lines, given, doneLabel, onDone }) {

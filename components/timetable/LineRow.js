@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { isParted } from '../../functions/common/DirectionIds.js';
 import { unique } from '../../functions/common/Lists.js';
-import { dotted, lineName, spoken, towardLabel } from '../../includes/text/Format.js';
+import { dotted, spoken } from '../../includes/text/Format.js';
+import { lineName, towardLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { dotted, lineName, lineWithId } from '../../includes/text/Format.js';
+import { busKey } from '../../includes/live/LiveBuses.js';
+import { dotted } from '../../includes/text/Format.js';
+import { lineName, lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE, WIDTH } from '../../includes/Theme.js';
 import { hourRows, lineTags, markDepartures } from '../../includes/timetable/Grid.js';
-import { busKey } from '../../includes/timetable/LiveBuses.js';
 import BusSheet from '../reminders/BusSheet.js';
 import Card from '../ui/Card.js';
+import { LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
 import LockRow from '../ui/Lock.js';
-import { LongList } from '../ui/Page.js';
 import HourRow, { useGridWidths } from './HourRow.js';
 
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);

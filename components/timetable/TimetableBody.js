@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { useServices } from '../../includes/Services.js';
-import { busStatuses } from '../../includes/text/BusStatus.js';
+import { busStatuses } from '../../includes/live/BusStatus.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';

@@ -2,8 +2,9 @@ import { t } from '../../includes/text/Text.js';
 import { SearchButton } from '../search/SearchField.js';
 import { RecentStops } from '../search/StopResults.js';
 import { RowsCard } from '../ui/Card.js';
+import { Scroller } from '../ui/Content.js';
 import ListRow from '../ui/ListRow.js';
-import Page, { Scroller } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 
 export default function TimetableHomeScreen({ navigation }) {
     return (

@@ -1,19 +1,21 @@
 import { unique } from '../../functions/common/Lists.js';
-import { useWeeks } from '../../includes/hooks/useWeeks.js';
+import { findClip } from '../../includes/clips/Clips.js';
 import { useStored } from '../../includes/Services.js';
-import { findClip } from '../../includes/stores/Clips.js';
-import { dotted, towardLabel } from '../../includes/text/Format.js';
+import { dotted } from '../../includes/text/Format.js';
+import { towardLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { chosenDirections, destinationsOf, nextDirection } from '../../includes/timetable/LineChoice.js';
+import { useWeeks } from '../../includes/timetable/useWeeks.js';
 import { useAddClip } from '../clips/useAddClip.js';
 import Banner from '../ui/Banner.js';
 import { Button, IconButton } from '../ui/Buttons.js';
+import { Fitted } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
 import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
-import Page, { Fitted } from '../ui/Page.js';
+import Page from '../ui/Page.js';
 import TimetableBody from './TimetableBody.js';
 
 function ChosenLines({ lines, directions, onTurn, onChange }) {

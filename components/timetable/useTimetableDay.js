@@ -2,11 +2,12 @@ import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { limitsFor } from '../../functions/common/Limits.js';
 import { dateOfDay, DAY_MINUTES, minuteNotBefore, minuteOfIso } from '../../functions/common/Time.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useTicking, useIsPremium, useToday } from '../../includes/hooks/useTicking.js';
-import { useLiveBuses } from '../../includes/hooks/useLiveBuses.js';
+import { useTicking, useToday } from '../../includes/hooks/useTicking.js';
+import { withLive, withoutLive } from '../../includes/live/LiveBuses.js';
+import { useLiveBuses } from '../../includes/live/useLiveBuses.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { useServices } from '../../includes/Services.js';
 import { isChosen } from '../../includes/timetable/LineChoice.js';
-import { withLive, withoutLive } from '../../includes/timetable/LiveBuses.js';
 import { comingBuses, dayOfWeeks } from '../../includes/timetable/Weeks.js';
 
 /** The cached weeks serve most days. The backend is asked for a later date, or to merge what two operators both list. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { countdownLabel, countdownParts } from '../../includes/text/BusStatus.js';
+import { countdownLabel, countdownParts } from '../../includes/live/BusStatus.js';
 import { t } from '../../includes/text/Text.js';
 import Label, { Figure, FigureLine } from './Label.js';
 import { Row } from './Layout.js';

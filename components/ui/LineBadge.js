@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { inkOn, lineColor } from '../../includes/LineColors.js';
-import { boundFor } from '../../includes/text/Format.js';
+import { boundFor } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';

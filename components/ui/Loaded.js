@@ -7,8 +7,8 @@ import Banner from './Banner.js';
 import Card from './Card.js';
 import { Column } from './Layout.js';
 
-export function Bone({ width }) {
-    return <View style={[styles.bone, { width, backgroundColor: useColors().variant }]} />;
+export function SkeletonLine({ width }) {
+    return <View style={[styles.line, { width, backgroundColor: useColors().variant }]} />;
 }
 
 export function Skeleton() {
@@ -17,7 +17,7 @@ export function Skeleton() {
             {[0, 1, 2].map(card => (
                 <Card key={card}>
                     {['45%', '85%', '60%'].map(width => (
-                        <Bone key={width} width={width} />
+                        <SkeletonLine key={width} width={width} />
                     ))}
                 </Card>
             ))}
@@ -53,5 +53,5 @@ export default function Loaded({ call, children }) {
 }
 
 const styles = StyleSheet.create({
-    bone: { height: 18, marginVertical: 2, borderRadius: RADIUS.badge }
+    line: { height: 18, marginVertical: 2, borderRadius: RADIUS.badge }
 });

@@ -1,4 +1,4 @@
-import { useIsPremium } from '../../includes/hooks/useTicking.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from './Buttons.js';

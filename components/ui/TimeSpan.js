@@ -1,4 +1,4 @@
-import { spanTimes } from '../../includes/text/RouteWords.js';
+import { spanTimes } from '../../includes/route/RouteWords.js';
 import { t } from '../../includes/text/Text.js';
 import { Figure, FigureLine } from './Label.js';
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
 import { NO_ENTITLEMENT } from '../../functions/common/Entitlements.js';
-import { Entitlement } from '../../functions/common/schemas/Model.js';
+import { Entitlement } from '../../functions/common/schemas/Entitlement.js';
 import { BillingError, BillingService } from '../../includes/BillingService.js';
 import { parseJson } from '../../includes/stores/StoredList.js';
 

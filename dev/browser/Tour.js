@@ -1,7 +1,8 @@
+import { freeScreens } from './tour/Clips.js';
 import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
 import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
-import { freeScreens, premiumScreens } from './tour/Screens.js';
+import { premiumScreens } from './tour/Screens.js';
 
 /** When and where a tour goes in the demo town. */
 export const DEMO_SIGHTS = {

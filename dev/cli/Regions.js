@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { checkFeedList, readSupportedFeeds } from '../../functions/feeds/FeedList.js';
+import { checkFeedList, readSupportedFeeds } from '../../functions/nightly/list/FeedList.js';
 import { isUrl } from '../../scripts/Source.js';
 import { liveFeed } from '../demo/LiveFeed.js';
 import { OPERATORS } from '../demo/Operators.js';

@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 
 import { createCloudFunctions, REGION } from '../../functions/CloudFunctions.js';
-import { checkFeedList } from '../../functions/feeds/FeedList.js';
+import { checkFeedList } from '../../functions/nightly/list/FeedList.js';
 import { readPlaceIndex } from '../../functions/places/PlaceIndex.js';
 import { createStoreServer } from './StoreServer.js';
 

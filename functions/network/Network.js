@@ -1,70 +1,22 @@
 import { ensure, groupBy, range, unique } from '../common/Lists.js';
 import { DAY_MINUTES } from '../common/Time.js';
-import { invert, ownersOf } from './Columns.js';
-import { PointIndex } from './PointIndex.js';
+import { invert, ownersOf } from '../containers/Columns.js';
+import { PointIndex } from '../containers/PointIndex.js';
 import { ServiceCalendar } from './ServiceCalendar.js';
-import { textAt } from './TextColumn.js';
+import { StoredColumns } from './StoredColumns.js';
+import { textAt } from '../containers/TextColumn.js';
 
 /**
  * The linked columns, with the indexes that are quicker to rebuild than to store. Stops, poles, patterns, calls
  * and trips are plain integers. A *run* is `{trip, day}`: a trip on the calendar day on which it sets out.
  */
-export class Network {
-    // The stored columns. Without these declarations V8 would keep this many in a hash table, and halve search speed.
-    editions;
-    operators;
-    lines;
-    services;
-    municipalities;
-    texts;
-    streetTiles;
-
-    stopNames;
-    stopKeys;
-    stopLat;
-    stopLon;
-    stopMunicipality;
-    stopPoleStarts;
-
-    poleLat;
-    poleLon;
-    poleLabel;
-    poleCell;
-
-    patternLine;
-    patternNote;
-    patternEdition;
-    patternCallStarts;
-    patternTripStarts;
-
-    callPole;
-    callFlags;
-    callHeadsign;
-    callVia;
-    callFastestHop;
-
-    tripStart;
-    tripService;
-    tripProfile;
-    tripNote;
-    arrivalOffsets;
-    departureOffsets;
-    throughFrom;
-    throughTo;
-
-    walkStarts;
-    walkPole;
-    walkMeters;
-    walkFollowsStreets;
-    cellLinkStarts;
-    cellLinkCell;
-    cellLinkMeters;
-
+export class Network extends StoredColumns {
     #derived = new Map();
     #lastDays = new Map();
 
     /** `loadPart(edition, name)` fetches an edition's `fares`, `shapes` or `ids`. */
     constructor(columns, { loadPart, streets }) {
+        super();
         Object.assign(this, columns);
         this.loadPart = loadPart;
         this.streets = streets;

@@ -1,6 +1,6 @@
 import { isNationalHoliday } from '../common/Days.js';
 import { weekdayOf } from '../common/Time.js';
-import { lowerBound } from './Columns.js';
+import { lowerBound } from '../containers/Columns.js';
 
 const SUNDAY = 0;
 const DAYS_REMEMBERED = 64;

@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import { groupBy, range, unique, uniqueBy } from '../common/Lists.js';
-import { digest } from '../network/Digest.js';
-import { searchByName } from '../network/NameSearch.js';
-import { toPath } from '../network/PackedPaths.js';
-import { PointIndex } from '../network/PointIndex.js';
-import { packSearchKeys, packTexts, textAt } from '../network/TextColumn.js';
+import { digest } from '../storage/Digest.js';
+import { searchByName } from '../search/NameSearch.js';
+import { toPath } from '../containers/PackedPaths.js';
+import { PointIndex } from '../containers/PointIndex.js';
+import { packSearchKeys, packTexts, textAt } from '../containers/TextColumn.js';
 import { pack, unpack } from '../storage/Packing.js';
 import { foldPlaceName, municipalitySpellings, splitPrefecture, townReadings, withoutCounty } from './AddressText.js';
 import { CATEGORIES, kindOfCategory } from './Categories.js';

@@ -2,9 +2,9 @@ import Flatbush from 'flatbush';
 import { LRUCache } from 'lru-cache';
 
 import { boxAround, metersApart, projectOnSegment } from '../common/Geo.js';
-import { concatenate, invert } from '../network/Columns.js';
-import { DisjointSets } from '../network/DisjointSets.js';
-import { toDegrees } from '../network/PackedPaths.js';
+import { concatenate, invert } from '../containers/Columns.js';
+import { DisjointSets } from '../containers/DisjointSets.js';
+import { toDegrees } from '../containers/PackedPaths.js';
 
 /** A point farther than this from every street is in a hole of the map. */
 const SNAP_METERS = 100;

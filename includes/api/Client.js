@@ -37,7 +37,8 @@ export function createClient({ baseURL, session, onReach, timeoutMs = TIMEOUT_MS
     async function attempt(schema, request, refreshToken) {
         const token = await withinWait(session.getToken(refreshToken));
         try {
-            const response = await http({ ...request, headers: token ? { Authorization: `Bearer ${token}` } : {} });
+            const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+            const response = await http({ ...request, headers });
             const { data, success } = schema.safeParse(response.data);
             return success ? { data } : { failure: 'bad_answer' };
         } catch (error) {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { useServices, useStored } from '../Services.js';
+import { useServices } from '../Services.js';
 
 const listeners = new Set();
 let timer = null;
@@ -25,9 +25,3 @@ export function useTicking(valueAt) {
 }
 
 export const useToday = () => useTicking(timetableDayAt);
-
-export function useIsPremium() {
-    const { entitlement } = useServices();
-    useStored('entitlement');
-    return useTicking(() => entitlement.current().premium);
-}

@@ -1,25 +1,12 @@
 import { z } from 'zod';
 
 import { isSamePlace } from '../../functions/common/Places.js';
-import { Place, Stop } from '../../functions/common/schemas/Model.js';
+import { Place, Stop } from '../../functions/common/schemas/Stops.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
+import { createRecents } from './Recents.js';
 import { createStoredList } from './StoredList.js';
 
-const RECENT_COUNT = 8;
-
 export const THEME_CHOICES = ['system', 'light', 'dark'];
-
-function createRecents(storage, name, Item, isSame) {
-    const list = createStoredList(storage, name, Item);
-    return Object.assign(list, {
-        // History is a convenience, and no reason to interrupt a rider if it cannot be saved.
-        remember: item =>
-            list
-                .update(items => [item, ...items.filter(other => !isSame(item, other))].slice(0, RECENT_COUNT))
-                .catch(() => {}),
-        forget: () => list.update(() => [])
-    });
-}
 
 /** The small things that a rider sets or leaves behind. All of them stay on the device. */
 export function createPreferences(storage) {

@@ -27,26 +27,3 @@ export const approach = {
     notice: 'お知らせ',
     details: '詳しく見る'
 };
-
-export const reminder = {
-    channel: '発車前のお知らせ',
-    short: '通知',
-    ask: '発車前に通知する',
-    askFor: '%{time}の発車前に通知する',
-    armed: '%{minutes}分前に通知します',
-    choice: '%{minutes}分前',
-    tooLate: '発車が近いため、通知は設定できません。',
-    cancel: '通知を取り消す',
-    cancelNamed: '%{time}発の通知を取り消す',
-    cancelled: '通知を取り消しました',
-    denied: '通知が許可されていません。端末の設定で、そろバスの通知をオンにしてください。',
-    mayRingLate: '時間どおりに通知するには、先に端末の設定で「アラームとリマインダー」を許可してください。',
-    followNote: 'アプリを開いている間は、遅れに合わせて通知の時刻を調整します。',
-    fixedNote: 'この路線には接近情報がないため、時刻表の時刻をもとに通知します。',
-    title: 'あと%{minutes}分でバスが発車します',
-    calledOff: '通知を設定したバスは運休、またはこのバス停に停車しません',
-    body: '%{stop} %{time}発 %{destination}',
-    list: '設定中の通知',
-    noneTitle: '設定中の通知はありません',
-    noneText: '接近情報・時刻表・ルート詳細から、発車前の通知を設定できます。'
-};

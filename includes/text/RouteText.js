@@ -50,29 +50,3 @@ export const route = {
         no_service: 'この日時から24時間以内に乗り継げるバスがありません。日付や時刻を変えてお試しください。'
     }
 };
-
-export const highway = {
-    title: '高速バス・空港バス検索',
-    text: '都市や空港を結ぶバスを探す',
-    date: '乗車日',
-    areaHint: '都市名・空港名で検索',
-    reachable: '%{name}から行ける場所',
-    noAreas: '該当する都市・空港がありません',
-    pastDate: '過去の日付は検索できません',
-    farDate: '検索できるのは60日先までです',
-    dayBefore: '前の日',
-    dayAfter: '次の日',
-    byTime: '出発が早い順',
-    byPrice: '運賃が安い順',
-    underWay: '最初の乗車地は発車済み',
-    calls: '乗車地%{boardings}か所・降車地%{alightings}か所',
-    overnight: '夜行便',
-    none: 'この日の便はありません',
-    noneText: '日付や行き先を変えてお試しください。',
-    detail: '便の詳細',
-    boardings: '乗車地',
-    alightings: '降車地',
-    notes: 'ご案内',
-    book: 'バス会社のサイトで予約・確認',
-    bookNote: '空席や最新の運賃は、バス会社にご確認ください。'
-};

@@ -1,12 +1,34 @@
 import { I18n } from 'i18n-js';
 
 import * as approach from './ApproachText.js';
+import * as clip from './ClipText.js';
 import * as common from './CommonText.js';
+import * as highway from './HighwayText.js';
+import * as live from './LiveText.js';
+import * as map from './MapText.js';
+import * as operator from './OperatorText.js';
 import * as other from './OtherText.js';
+import * as premium from './PremiumText.js';
+import * as ride from './RideText.js';
 import * as route from './RouteText.js';
+import * as search from './SearchText.js';
 import * as timetable from './TimetableText.js';
 
-export const CATALOGUE = { ...common, ...approach, ...timetable, ...route, ...other };
+export const CATALOGUE = {
+    ...approach,
+    ...clip,
+    ...common,
+    ...highway,
+    ...live,
+    ...map,
+    ...operator,
+    ...other,
+    ...premium,
+    ...ride,
+    ...route,
+    ...search,
+    ...timetable
+};
 
 const i18n = new I18n({ ja: CATALOGUE }, { locale: 'ja', defaultLocale: 'ja' });
 

@@ -1,5 +1,6 @@
 import { groupBy, range } from '../../functions/common/Lists.js';
-import { boundFor, dotted, viaAside } from '../text/Format.js';
+import { dotted } from '../text/Format.js';
+import { boundFor, viaAside } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
 const SPARE_MARKS = '◆●▲■★◇○△□☆';

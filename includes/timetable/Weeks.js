@@ -3,7 +3,7 @@ import { timetableDayAt } from '../../functions/common/Days.js';
 import { ensure } from '../../functions/common/Lists.js';
 import { dateOfDay, DAY_MINUTES, dayOfDate, isoOfMinute } from '../../functions/common/Time.js';
 import { isChosen } from './LineChoice.js';
-import { withLive } from './LiveBuses.js';
+import { withLive } from '../live/LiveBuses.js';
 
 export const weekCacheKey = (stopId, lineId) => `week.${stopId}.${lineId}`;
 

@@ -1,7 +1,7 @@
 import { metersApart } from '../../functions/common/Geo.js';
 import { ensure } from '../../functions/common/Lists.js';
-import { isInJapan } from '../../functions/feeds/Values.js';
-import { indexPoints } from '../../functions/network/PointIndex.js';
+import { isInJapan } from '../../functions/gtfs/Values.js';
+import { indexPoints } from '../../functions/containers/PointIndex.js';
 import { foldPlaceName } from '../../functions/places/AddressText.js';
 import { kindOfCategory } from '../../functions/places/Categories.js';
 import { packPlaceIndex } from '../../functions/places/PlaceIndex.js';

@@ -1,6 +1,6 @@
 import { fold } from '../../functions/common/Folding.js';
 import { ensure, groupBy, sumOf } from '../../functions/common/Lists.js';
-import { readNumber } from '../../functions/feeds/Values.js';
+import { readNumber } from '../../functions/gtfs/Values.js';
 import { splitPrefecture, withoutCounty } from '../../functions/places/AddressText.js';
 import { AIRPORTS } from '../../functions/places/Airports.js';
 

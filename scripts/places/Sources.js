@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { listZip } from '../../functions/feeds/Archive.js';
-import { readCsv } from '../../functions/feeds/Csv.js';
+import { listZip } from '../../functions/nightly/feeds/Archive.js';
+import { readCsv } from '../../functions/nightly/feeds/Csv.js';
 import { readSource } from '../Source.js';
 
 const SHELTERS = 'https://hinanmap.gsi.go.jp/hinanjocp/defaultFtpData/geoJSON';

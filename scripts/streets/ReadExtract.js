@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 
-import { NumberList } from '../../functions/network/NumberList.js';
+import { NumberList } from '../../functions/containers/NumberList.js';
 import { readNodePositions, readOsm } from '../Osm.js';
 import { isWalkable, WALKING_TAGS } from './Walkable.js';
 

@@ -1,11 +1,11 @@
 import { WALK } from '../../functions/common/Limits.js';
 import { ensure, range } from '../../functions/common/Lists.js';
-import { digest } from '../../functions/network/Digest.js';
-import { POINTER_PATH } from '../../functions/network/NetworkStore.js';
-import { NumberList } from '../../functions/network/NumberList.js';
-import { toDegrees, toSteps } from '../../functions/network/PackedPaths.js';
-import { takeLease } from '../../functions/refresh/Lease.js';
+import { NumberList } from '../../functions/containers/NumberList.js';
+import { toDegrees, toSteps } from '../../functions/containers/PackedPaths.js';
+import { POINTER_PATH } from '../../functions/network/Format.js';
+import { takeLease } from '../../functions/nightly/refresh/Lease.js';
 import { readBlob, writeBlob } from '../../functions/storage/Blobs.js';
+import { digest } from '../../functions/storage/Digest.js';
 import { readStreetTileNames, STREET_INDEX_PATH } from '../../functions/streets/Streets.js';
 import { tileBlobName, tileKeyOfBlob, tileKeysAround } from '../../functions/streets/Tiles.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { RIDER_POSITION } from '../../dev/demo/TownMap.js';
-import { NearbyAnswer } from '../../functions/common/schemas/Answers.js';
+import { NearbyAnswer } from '../../functions/common/schemas/Boards.js';
 import { isoAt, MINUTE_MS } from '../../functions/common/Time.js';
 import { startDemoTown } from '../support/DemoTown.js';
 

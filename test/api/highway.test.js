@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Answers.js';
+import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Highway.js';
 import { startDemoTown } from '../support/DemoTown.js';
 import { startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';

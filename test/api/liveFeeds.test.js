@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
 import { range } from '../../functions/common/Lists.js';
-import { LIVE_FEED_LIMITS } from '../../functions/live/LiveFeeds.js';
+import { LIVE_FEED_LIMITS } from '../../functions/serving/live/LiveFeeds.js';
 import { startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 

@@ -5,7 +5,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { zipFeed } from '../../dev/GtfsZip.js';
 import { range } from '../../functions/common/Lists.js';
 import { DAY_MS } from '../../functions/common/Time.js';
-import { FEED_LIMITS } from '../../functions/feeds/FeedLimits.js';
+import { FEED_LIMITS } from '../../functions/nightly/feeds/FeedLimits.js';
 import { msAt, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 

@@ -5,9 +5,9 @@ import * as fc from 'fast-check';
 
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
 import { isoAt, MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
-import { createEnd } from '../../functions/routing/Ends.js';
-import { Searches } from '../../functions/routing/Searches.js';
-import { Timing } from '../../functions/routing/Timing.js';
+import { createEnd } from '../../functions/serving/routing/Ends.js';
+import { Searches } from '../../functions/serving/routing/Searches.js';
+import { Timing } from '../../functions/serving/routing/Timing.js';
 import { searchExhaustively } from '../support/ExhaustiveSearch.js';
 import { SEED } from '../support/Fuzzing.js';
 import { randomTown } from '../support/RandomTown.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { range } from '../../functions/common/Lists.js';
-import { LowerBounds } from '../../functions/routing/LowerBounds.js';
+import { LowerBounds } from '../../functions/serving/routing/LowerBounds.js';
 import { describeRoute, hhmm, iso, startBackend } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 

@@ -2,20 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
-import { NearbyAnswer, OperatorsAnswer, StopAnswer } from '../../functions/common/schemas/Answers.js';
+import { StopAnswer } from '../../functions/common/schemas/Timetables.js';
+import { feedOfPoles } from '../support/PoleFeed.js';
 import { hhmm, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
-
-/** One bus through poles written `[name, metres east]`. */
-function feedOfPoles(poles, tables) {
-    const ids = poles.map((_, at) => `P${at}`);
-    const feed = tinyFeed([`R1: ${ids.map((id, at) => `${id} 8:1${at}`).join(', ')}, Z 9:00`], {
-        at: Object.fromEntries(poles.map(([, east], at) => [ids[at], [east, 0]])),
-        ...tables
-    });
-    poles.forEach(([name], at) => (feed.stops[at].stop_name = name));
-    return feed;
-}
 
 test('namesakes within 300 m are one Stop across operators, with platform wording on their poles', async t => {
     const api = await startBackend(t, [
@@ -46,53 +36,6 @@ test('poles under a station are one Stop under its name, even if the station has
         (await api.detail('大手口')).stop.poles.map(pole => pole.label),
         ['上り', null]
     );
-});
-
-test('search goes exact, prefix, substring, nearer first, in any script or width', async t => {
-    const translations = [{ trans_id: '本町', lang: 'ja-hrkt', translation: 'ホンマチ' }];
-    const api = await startBackend(t, [
-        feedOfPoles(
-            [
-                ['東本町', 0],
-                ['本町二丁目', 2000],
-                ['本町一丁目', 1000],
-                ['本町', 9000],
-                ['ＪＲ 駅', 12_000]
-            ],
-            { translations }
-        )
-    ]);
-    const names = async q => (await api.search(q, positionAt(0, 0))).map(stop => stop.name);
-    assert.deepEqual(await names('本町'), ['本町', '本町一丁目', '本町二丁目', '東本町']);
-    for (const typed of ['ほんまち', 'ﾎﾝﾏﾁ', ' ほ ']) {
-        assert.deepEqual(await names(typed), ['本町']);
-    }
-    assert.deepEqual(
-        [await names('jr駅'), await names('東本町バス停'), await names('.*')],
-        [['ＪＲ 駅'], ['東本町'], []]
-    );
-});
-
-test('nearby gives the three nearest within 800 m, each with its soonest bus', async t => {
-    const api = await startBackend(
-        t,
-        [
-            feedOfPoles([
-                ['一', 700],
-                ['二', 100],
-                ['三', 400],
-                ['四', 790],
-                ['五', 2000]
-            ])
-        ],
-        { now: '23:00' }
-    );
-    const near = async east => (await api.ask(NearbyAnswer, '/stops/nearby', positionAt(east, 0))).stops;
-    assert.deepEqual(
-        (await near(0)).map(stop => `${stop.name} ${stop.distanceMeters} ${hhmm(stop.next.scheduledTime)}`),
-        ['二 100 8:11', '三 400 8:12', '一 700 8:10']
-    );
-    assert.deepEqual(await near(2810), []);
 });
 
 test("a clip's ids survive a revision that renames every id, and an operator joining its stop", async t => {
@@ -126,16 +69,5 @@ test('the recipe of stored ids does not change', async t => {
     assert.deepEqual(
         [stop.id, lines[0].id, lines[0].directions[0].id],
         ['ca978112ca1b-qwc-2yit', '286e23e46dd0', '3e23e8160039']
-    );
-});
-
-test('operators come with their region, licence and last date', async t => {
-    const api = await startBackend(t, [
-        { tables: tinyFeed(['R1: A 8:00, B 8:10']), prefecture: '京都府', licence: 'CC BY 4.0' }
-    ]);
-    const [{ name, region, licence, lastDate, hasRealtime }] = (await api.ask(OperatorsAnswer, '/operators')).operators;
-    assert.deepEqual(
-        [name, region, licence, lastDate, hasRealtime],
-        ['テスト交通', '近畿', 'CC BY 4.0', '2026-12-31', false]
     );
 });

@@ -3,17 +3,13 @@ import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { isSameDirection } from '../../functions/common/DirectionIds.js';
-import { LineStopsAnswer, TripPathAnswer, WeekAnswer } from '../../functions/common/schemas/Answers.js';
+import { LineStopsAnswer, WeekAnswer } from '../../functions/common/schemas/Timetables.js';
+import { TripPathAnswer } from '../../functions/common/schemas/Trips.js';
+import { MARINE_DAY, THREE_DAY_TYPES } from '../support/DayTypes.js';
 import { hhmm, iso, startBackend, TUESDAY } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
 const MONDAY = '2026-06-01';
-const MARINE_DAY = '2026-07-20';
-const THREE_DAY_TYPES = [
-    'R1 service=weekday: A 7:00, B 7:10',
-    'R1 service=saturday: A 8:00, B 8:10',
-    'R1 service=sunday: A 9:00, B 9:10'
-];
 
 test("at 01:00 on Tuesday, today's timetable is Monday's, with its 25:10", async t => {
     const api = await startBackend(t, [tinyFeed(['R1 service=monday: A 25:10, B 25:20'])], { now: '1:00' });
@@ -58,32 +54,10 @@ test('A-B-C-B-D has both times at B, in two directions, and C to B is a ride', a
     );
 });
 
-test('a loop that is signed with each next stop is shown by its far end, then by its last stop', async t => {
-    const feed = tinyFeed(['R1: A 8:00, B 8:05, D 8:10, C 8:15, A 8:20']);
-    feed.stop_times.forEach((row, at) => (row.stop_headsign = 'BDCA'[at]));
-    const api = await startBackend(t, [feed]);
-    const signAt = async stop => (await api.timetable(stop)).departures[0].headsign;
-    assert.deepEqual([await signAt('A'), await signAt('D')], ['D 方面', 'A']);
-});
-
 test('a call after which nobody may alight is no departure, and booking is marked', async t => {
     const api = await startBackend(t, [tinyFeed(['R1: A 8:00 book, B 8:05, C 8:10 up'])]);
     assert.deepEqual((await api.detail('B')).lines, []);
     assert.equal((await api.timetable('A')).departures[0].needsBooking, true);
-});
-
-test('a feed that lists no holidays runs its Sunday service on one', async t => {
-    const api = await startBackend(t, [tinyFeed(THREE_DAY_TYPES)]);
-    assert.equal(await api.times('A', MARINE_DAY), '9:00');
-    assert.equal((await api.timetable('A', { date: MARINE_DAY })).dayType, 'holiday');
-});
-
-test('a holiday that the feed does list, or a feed without a Sunday service, is taken at its word', async t => {
-    const listed = tinyFeed(THREE_DAY_TYPES, {
-        calendar_dates: [{ service_id: 'saturday', date: '20260720', exception_type: 1 }]
-    });
-    const api = await startBackend(t, [listed, tinyFeed(['R2 service=weekday: C 7:00, D 7:10'])]);
-    assert.deepEqual([await api.times('A', MARINE_DAY), await api.times('C', MARINE_DAY)], ['7:00 8:00', '7:00']);
 });
 
 test('each tab is the next date of its type, and validOn lists the days like it', async t => {
@@ -117,25 +91,6 @@ test('Obon is special, an ordinary day or holiday is not, and past the feed noth
             [false, false, 0]
         ]
     );
-});
-
-test('the same bus in two feeds is shown once, but two buses in one feed are two', async t => {
-    const bus = 'R1: A 8:00, B 8:10';
-    const api = await startBackend(t, [tinyFeed([bus, bus]), tinyFeed([bus, 'R1: A 9:00, B 9:10'])]);
-    assert.equal(await api.times('A'), '8:00 8:00 9:00');
-    assert.equal((await api.between('A', 'B')).rides.length, 3);
-});
-
-test("stop to stop gives today's five nearest, by departure or by arrival", async t => {
-    const api = await startBackend(t, [
-        tinyFeed([6, 7, 8, 9, 10, 11, 12, 13].map(hour => `R1: A ${hour}:00, B ${hour}:30`))
-    ]);
-    const hours = async (time, mode) =>
-        (await api.between('A', 'B', { time: iso(time), mode })).rides.map(ride => parseInt(hhmm(ride.departAt)));
-    assert.deepEqual(await hours('7:00', 'departure'), [7, 8, 9, 10, 11]);
-    assert.deepEqual(await hours('12:01', 'departure'), [13]);
-    assert.deepEqual(await hours('12:30', 'arrival'), [8, 9, 10, 11, 12]);
-    assert.equal((await api.between('B', 'A')).connected, false);
 });
 
 test('a week shares one table between like days, and reaches the next day with a bus', async t => {

@@ -1,6 +1,7 @@
 import { busAt, isStillToCome } from '../../functions/common/Buses.js';
 import { isoAt } from '../../functions/common/Time.js';
-import { boundFor, clockTimeFrom, dayAndTime, fareLabel } from '../../includes/text/Format.js';
+import { clockTimeFrom, dayAndTime, fareLabel } from '../../includes/text/Format.js';
+import { boundFor } from '../../includes/text/LineWords.js';
 import { hourRows, markDepartures } from '../../includes/timetable/Grid.js';
 import { chooseLine, filterLines } from '../../includes/timetable/LineChoice.js';
 import { comingBuses } from '../../includes/timetable/Weeks.js';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createReminders } from '../../includes/stores/Reminders.js';
+import { createReminders } from '../../includes/reminders/Reminders.js';
 import { at, BUS, clockAt, STOP } from './Fixtures.js';
 
 async function remindFiveMinutesBefore({ isAllowed = true } = {}) {

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { range, sumOf } from '../../functions/common/Lists.js';
-import { WeekAnswer } from '../../functions/common/schemas/Answers.js';
+import { WeekAnswer } from '../../functions/common/schemas/Timetables.js';
+import { ClipName, createClips } from '../../includes/clips/Clips.js';
 import { CACHE_BYTES, createOfflineCache } from '../../includes/OfflineCache.js';
-import { ClipName, createClips } from '../../includes/stores/Clips.js';
-import { createEntitlement } from '../../includes/stores/Entitlement.js';
+import { createEntitlement } from '../../includes/premium/Entitlement.js';
 import { createPreferences } from '../../includes/stores/Preferences.js';
 import { at, clockAt, STOP, weekOf } from './Fixtures.js';
 

@@ -1,7 +1,7 @@
+import { mainRide } from '../../includes/highway/Coaches.js';
 import { brightened } from '../../includes/LineColors.js';
-import { afterThat, busStatuses, spokenCountdown, spokenStatuses } from '../../includes/text/BusStatus.js';
-import { towardLabel } from '../../includes/text/Format.js';
-import { mainRide } from '../../includes/timetable/Coaches.js';
+import { afterThat, busStatuses, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { towardLabel } from '../../includes/text/LineWords.js';
 import { at, BUS } from './Fixtures.js';
 
 const iso = time => `2026-06-02T${time}:00+09:00`;

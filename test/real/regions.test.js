@@ -5,9 +5,9 @@ import { test } from 'node:test';
 import { folderRegion } from '../../dev/cli/Regions.js';
 import { metersApart, projectOnSegment } from '../../functions/common/Geo.js';
 import { minBy, range } from '../../functions/common/Lists.js';
-import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Answers.js';
+import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Highway.js';
 import { openPlaceIndex } from '../../functions/places/PlaceIndex.js';
-import { findStop, stopIdOf } from '../../functions/stops/StopLookup.js';
+import { findStop, stopIdOf } from '../../functions/serving/stops/StopLookup.js';
 import { buildPlaceIndex } from '../../scripts/places/BuildIndex.js';
 import { hhmm, startBackend } from '../support/TestBackend.js';
 

@@ -5,8 +5,11 @@ import { startFeedServer } from '../../dev/cli/FeedServer.js';
 import { zipFeed } from '../../dev/GtfsZip.js';
 import { createBackend } from '../../functions/Backend.js';
 import { placeOfStop } from '../../functions/common/Places.js';
-import * as Answers from '../../functions/common/schemas/Answers.js';
-import { LIVE_FEED_LIMITS } from '../../functions/live/LiveFeeds.js';
+import { ApproachAnswer, StopToStopAnswer } from '../../functions/common/schemas/Boards.js';
+import { RouteAnswer } from '../../functions/common/schemas/Routes.js';
+import { StopSearchAnswer } from '../../functions/common/schemas/Stops.js';
+import { StopAnswer, TimetableAnswer } from '../../functions/common/schemas/Timetables.js';
+import { LIVE_FEED_LIMITS } from '../../functions/serving/live/LiveFeeds.js';
 import { createMemoryDocuments } from './MemoryDocuments.js';
 
 export const TUESDAY = '2026-06-02';
@@ -119,16 +122,15 @@ function connect(url) {
         return schema.parse(body);
     }
 
-    const search = async (q, position) =>
-        (await ask(Answers.StopSearchAnswer, '/stops/search', { q, ...position })).stops;
+    const search = async (q, position) => (await ask(StopSearchAnswer, '/stops/search', { q, ...position })).stops;
     const stop = async name => (await search(name)).find(each => each.name === name);
-    const detail = async name => ask(Answers.StopAnswer, `/stops/${(await stop(name)).id}`);
+    const detail = async name => ask(StopAnswer, `/stops/${(await stop(name)).id}`);
     const place = async end =>
         typeof end === 'string' ? placeOfStop(await stop(end)) : { kind: 'address', label: 'here', ...end };
 
     async function timetable(name, when = { date: TUESDAY }) {
         const { stop: found, lines } = await detail(name);
-        return ask(Answers.TimetableAnswer, '/timetable', {
+        return ask(TimetableAnswer, '/timetable', {
             stopId: found.id,
             lineIds: lines.map(line => line.id).join(),
             ...when
@@ -137,7 +139,7 @@ function connect(url) {
 
     async function plan(from, to, time, { mode = 'departure', token } = {}) {
         const answer = await ask(
-            Answers.RouteAnswer,
+            RouteAnswer,
             '/route',
             {},
             { token, body: { from: await place(from), to: await place(to), time: iso(time), mode } }
@@ -158,12 +160,12 @@ function connect(url) {
         times: async (name, date = TUESDAY) =>
             (await timetable(name, { date })).departures.map(each => hhmm(each.scheduledTime)).join(' '),
         between: async (from, to, when = { date: TUESDAY }) =>
-            ask(Answers.StopToStopAnswer, '/stoptostop', {
+            ask(StopToStopAnswer, '/stoptostop', {
                 fromStopId: (await stop(from)).id,
                 toStopId: (await stop(to)).id,
                 ...when
             }),
-        approach: async name => ask(Answers.ApproachAnswer, '/approach', { stopId: (await stop(name)).id }),
+        approach: async name => ask(ApproachAnswer, '/approach', { stopId: (await stop(name)).id }),
         bestRoute: async (...question) => (await plan(...question)).routes.map(describeRoute)[0]
     };
 }

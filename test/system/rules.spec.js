@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { setLogLevel } from 'firebase/firestore';
 
 import { functionsUrl, PROJECT_ID, signUpRider } from '../../dev/cli/Emulators.js';
-import { POINTER_PATH } from '../../functions/network/NetworkStore.js';
+import { POINTER_PATH } from '../../functions/network/Format.js';
 import { PORTS } from './DevRun.js';
 
 const PREMIUM = { premium: true, plan: 'yearly', expiresAt: '2099-01-01T00:00:00+09:00', inTrial: false };

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { toCsv, zipFeed } from '../../dev/GtfsZip.js';
-import { compileFeed } from '../../functions/feeds/CompileFeed.js';
-import { FeedError } from '../../functions/feeds/FeedError.js';
-import { readSupportedFeeds } from '../../functions/feeds/FeedList.js';
+import { compileFeed } from '../../functions/nightly/feeds/CompileFeed.js';
+import { FeedError } from '../../functions/nightly/feeds/FeedError.js';
+import { readSupportedFeeds } from '../../functions/nightly/list/FeedList.js';
 import { damaged, SEED } from '../support/Fuzzing.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 

@@ -4,7 +4,8 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { createNetworkStore, POINTER_PATH } from '../../functions/network/NetworkStore.js';
+import { POINTER_PATH } from '../../functions/network/Format.js';
+import { createNetworkStore } from '../../functions/serving/NetworkStore.js';
 import { readBlob, writeBlob } from '../../functions/storage/Blobs.js';
 import { damaged, SEED } from '../support/Fuzzing.js';
 import { createMemoryDocuments } from '../support/MemoryDocuments.js';

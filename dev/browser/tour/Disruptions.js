@@ -23,7 +23,7 @@ export async function disruptions(rider, look) {
     await rider.openStop('棚田の里');
     await look('needs-booking', '要予約');
 
-    await rider.page.route('**/stops/nearby?*', async call =>
+    await rider.page.route('**/stops/nearby', async call =>
         call.fulfill({ json: { ...(await (await call.fetch()).json()), lines: [] } })
     );
     await rider.tab('接近情報');

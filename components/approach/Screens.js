@@ -1,0 +1,3 @@
+import StopApproach from './StopApproachScreen.js';
+
+export default { StopApproach };

@@ -1,0 +1,3 @@
+import ClipEdit from './ClipEditScreen.js';
+
+export default { ClipEdit };

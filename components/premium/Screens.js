@@ -1,0 +1,3 @@
+import Premium from './PremiumScreen.js';
+
+export default { Premium };

@@ -1,0 +1,3 @@
+import ReminderList from './ReminderListScreen.js';
+
+export default { ReminderList };

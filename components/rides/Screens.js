@@ -1,0 +1,3 @@
+import StopToStop from './StopToStopScreen.js';
+
+export default { StopToStop };

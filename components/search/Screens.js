@@ -1,0 +1,4 @@
+import PlaceSearch from './PlaceSearchScreen.js';
+import StopSearch from './StopSearchScreen.js';
+
+export default { PlaceSearch, StopSearch };

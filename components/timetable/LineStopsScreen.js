@@ -1,0 +1,108 @@
+import { useState } from 'react';
+
+import { isFresh } from '../../functions/common/Buses.js';
+import { isSameStop } from '../../functions/common/StopIds.js';
+import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
+import { lineContent } from '../../includes/MapContent.js';
+import { useIsOffline } from '../../includes/Services.js';
+import { dotted } from '../../includes/text/Format.js';
+import { lineName } from '../../includes/text/LineWords.js';
+import { t } from '../../includes/text/Text.js';
+import MapFrame from '../map/MapFrame.js';
+import { RowsCard } from '../ui/Card.js';
+import { Chips, Segments } from '../ui/Choices.js';
+import { Fixed } from '../ui/Content.js';
+import { Sheet } from '../ui/Dialogs.js';
+import { Column } from '../ui/Layout.js';
+import ListRow from '../ui/ListRow.js';
+import Loaded from '../ui/Loaded.js';
+import Page from '../ui/Page.js';
+import LineStopList from './LineStopList.js';
+
+function CoursePicker({ answer: { line, courses, tripId }, onChoose }) {
+    const [isOpen, setOpen] = useState(false);
+    const rowOf = course => ({
+        title: t('map.course', course),
+        detail: dotted(lineName(line), t('bus.stopCount', { stops: course.stopCount }))
+    });
+    function choose(course) {
+        setOpen(false);
+        onChoose(course.tripId);
+    }
+    return (
+        <>
+            <RowsCard>
+                <ListRow
+                    {...rowOf(courses.find(course => course.tripId === tripId))}
+                    onPress={courses.length > 1 ? () => setOpen(true) : undefined}
+                />
+            </RowsCard>
+            {isOpen && (
+                <Sheet title={t('map.chooseCourse')} onClose={() => setOpen(false)}>
+                    <Column>
+                        {courses.map(course => (
+                            <ListRow
+                                key={course.tripId}
+                                icon={course.tripId === tripId ? 'radiobox-marked' : 'radiobox-blank'}
+                                {...rowOf(course)}
+                                onPress={() => choose(course)}
+                            />
+                        ))}
+                    </Column>
+                </Sheet>
+            )}
+        </>
+    );
+}
+
+export default function LineStopsScreen({ route: { params } }) {
+    const { lines, stopId, directions } = params;
+    const [{ lineId, tripId }, setCourse] = useState({ lineId: lines[0].id, tripId: params.tripId });
+    const [view, setView] = useState('list');
+    const call = useAnswer(
+        'lineStops',
+        { lineId, tripId, stopId, direction: directions?.[lineId][0] },
+        { isLive: true }
+    );
+    const { answer } = call;
+    const isOffline = useIsOffline();
+    const freshIds = useTicking(nowMs =>
+        answer?.buses
+            .filter(bus => isFresh(bus, nowMs))
+            .map(bus => bus.tripId)
+            .join()
+    );
+    const buses = answer?.buses.filter(bus => !isOffline && freshIds.split(',').includes(bus.tripId));
+    const isHere = stop => isSameStop(stop.id, stopId);
+    return (
+        <Page title={t('map.lineStops')} fetchedAt={call.fetchedAt}>
+            <Fixed>
+                {lines.length > 1 && (
+                    <Chips
+                        options={lines.map(line => ({ value: line.id, label: line.shortName || line.longName }))}
+                        value={lineId}
+                        onChange={id => setCourse({ lineId: id })}
+                    />
+                )}
+                <Segments
+                    options={[
+                        { value: 'list', label: t('map.list') },
+                        { value: 'map', label: t('map.title') }
+                    ]}
+                    value={view}
+                    onChange={setView}
+                />
+                <Loaded call={call}>
+                    {() => <CoursePicker answer={answer} onChoose={id => setCourse({ lineId, tripId: id })} />}
+                </Loaded>
+            </Fixed>
+            {answer && view === 'map' && <MapFrame key={answer.tripId} {...lineContent(answer, buses, isHere)} />}
+            {answer && view === 'list' && (
+                <Fixed fills>
+                    <LineStopList key={answer.tripId} answer={answer} buses={buses} isHere={isHere} />
+                </Fixed>
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,22 @@
+export async function approachScreens(rider, look, { stop }) {
+    await rider
+        .find('button', /徒歩\d+分/)
+        .first()
+        .waitFor();
+    await look('approach');
+    await rider.tap('バス停名・よみがなで検索');
+    await rider.find('searchbox').fill(stop.slice(0, 1));
+    await rider
+        .find('button', new RegExp(`^${stop.slice(0, 1)}`))
+        .first()
+        .waitFor();
+    await look('stop-search');
+    await rider.search(stop);
+    await rider.find('button', /通知する$/).waitFor();
+    await look('stop-approach');
+    await rider.tap(/通知する$/);
+    await look('reminder');
+    await rider.tap('閉じる');
+    await rider.tap('のりばの地図');
+    await look('stop-map');
+}

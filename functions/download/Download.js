@@ -1,0 +1,45 @@
+import axios from 'axios';
+
+import { inMegabytes } from './Sizes.js';
+
+const NOT_MODIFIED = 304;
+
+/**
+ * Fetches a URL within a size and a time, following redirects. Given the `validators` of an earlier answer,
+ * it returns null when nothing has changed. An HTTP refusal is thrown with its `status`.
+ */
+export async function download(url, { maxBytes, timeoutMs, validators }) {
+    try {
+        const response = await axios.get(url, {
+            responseType: 'arraybuffer',
+            maxContentLength: maxBytes,
+            maxRedirects: 5,
+            signal: AbortSignal.timeout(timeoutMs),
+            headers: {
+                accept: '*/*',
+                'user-agent': 'sorobus',
+                'if-none-match': validators?.etag,
+                'if-modified-since': validators?.lastModified
+            },
+            validateStatus: status => status < 300 || (status === NOT_MODIFIED && Boolean(validators))
+        });
+        const { etag = null, 'last-modified': lastModified = null } = response.headers;
+        return response.status === NOT_MODIFIED ? null : { bytes: response.data, validators: { etag, lastModified } };
+    } catch (error) {
+        throw Object.assign(new Error(describeFailure(error, maxBytes, timeoutMs)), {
+            status: error.response?.status
+        });
+    }
+}
+
+function describeFailure(error, maxBytes, timeoutMs) {
+    if (axios.isCancel(error)) {
+        return `the download took more than ${timeoutMs / 1000} s`;
+    }
+    if (error.message.includes('maxContentLength')) {
+        return `the download is larger than ${inMegabytes(maxBytes)}`;
+    }
+    return error.response?.status >= 300
+        ? `the server answered ${error.response.status}`
+        : `the download failed: ${error.message}`;
+}

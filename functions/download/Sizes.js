@@ -1,0 +1,3 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const inMegabytes = bytes => `${Number((bytes / MEGABYTE).toPrecision(4))} MB`;

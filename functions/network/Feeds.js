@@ -1,0 +1,1 @@
+export const hasLiveBuses = feed => Boolean(feed.realtime?.tripUpdates ?? feed.realtime?.vehiclePositions);

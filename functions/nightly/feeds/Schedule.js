@@ -1,0 +1,96 @@
+import { ROUTE } from '../../common/Limits.js';
+import { ensure, groupBy, unique } from '../../common/Lists.js';
+import { DAY_MINUTES } from '../../common/Time.js';
+import { Interner } from '../../containers/Interner.js';
+import { compileServices } from './Calendars.js';
+import { groupIntoLines } from './Lines.js';
+
+/** Pairs of buses in one block that follow closely enough to stay aboard. Linking checks that they meet at one Stop. */
+function findThroughRuns(buses) {
+    const startOf = index => buses[index].dayShift * DAY_MINUTES + buses[index].start;
+    const blocks = groupBy(buses.keys(), index => buses[index].trip.blockId);
+    blocks.delete('');
+    const pairs = [];
+    for (const block of blocks.values()) {
+        block.sort((a, b) => startOf(a) - startOf(b));
+        block.forEach((from, position) => {
+            const { arrivals, departures } = buses[from].profile;
+            const end = startOf(from) + Math.min(arrivals.at(-1), departures.at(-1));
+            for (
+                let at = position + 1;
+                at < block.length && startOf(block[at]) <= end + ROUTE.stayAboardMinutes;
+                at++
+            ) {
+                if (startOf(block[at]) >= end) {
+                    pairs.push([from, block[at]]);
+                }
+            }
+        });
+    }
+    return pairs;
+}
+
+/** For each call, the fewest minutes that any of the pattern's buses takes from it to the next. */
+function fastestHops({ calls, buses }) {
+    const hops = calls.map((_, at) => (at === calls.length - 1 ? 0 : Infinity));
+    for (const { arrivals, departures } of unique(buses.map(bus => bus.profile))) {
+        for (let at = 0; at < calls.length - 1; at++) {
+            hops[at] = Math.min(hops[at], Math.min(arrivals[at + 1], departures[at + 1]) - departures[at]);
+        }
+    }
+    return hops;
+}
+
+function packProfiles(buses) {
+    const [arrivals, departures] = [[], []];
+    const starts = new Map();
+    const tripProfile = Int32Array.from(buses, ({ profile }) =>
+        ensure(starts, profile, () => {
+            profile.arrivals.forEach(offset => arrivals.push(offset));
+            profile.departures.forEach(offset => departures.push(offset));
+            return arrivals.length - profile.arrivals.length;
+        })
+    );
+    return { tripProfile, arrivalOffsets: Uint16Array.from(arrivals), departureOffsets: Uint16Array.from(departures) };
+}
+
+/** One feed's timetable as columns, ready to be linked with the others. docs/formats.md describes them. */
+export function packSchedule({ agencies, variants, patterns }) {
+    const calls = patterns.flatMap(pattern => pattern.calls);
+    const buses = patterns.flatMap(pattern => pattern.buses);
+    const { lines, lineOf } = groupIntoLines(variants);
+    const { services, serviceOf } = compileServices(buses);
+    const poleIndexes = new Map();
+    const callPole = Int32Array.from(calls, call => ensure(poleIndexes, call.pole, () => poleIndexes.size));
+    const texts = new Interner();
+    return {
+        operators: [...agencies.values()]
+            .filter(agency => lines.some(line => line.operatorId === agency.id))
+            .map(({ id, name, url }) => ({ id, name, url })),
+        lines,
+        services,
+        poles: [...poleIndexes.keys()].map(({ name, reading, label, lat, lon, stationId }) => ({
+            name,
+            reading,
+            label,
+            lat,
+            lon,
+            stationId
+        })),
+        patternLine: Int32Array.from(patterns, pattern => lineOf(pattern.route)),
+        patternNote: Int32Array.from(patterns, pattern => texts.add(pattern.route.description)),
+        patternCallCounts: Int32Array.from(patterns, pattern => pattern.calls.length),
+        patternTripCounts: Int32Array.from(patterns, pattern => pattern.buses.length),
+        callPole,
+        callFlags: Uint8Array.from(calls, call => call.flags),
+        callHeadsign: Int32Array.from(calls, call => texts.add(call.headsign)),
+        callVia: Int32Array.from(calls, call => texts.add(call.via)),
+        callFastestHop: Uint16Array.from(patterns.flatMap(fastestHops)),
+        tripStart: Uint16Array.from(buses, bus => bus.start),
+        tripService: Int32Array.from(buses, bus => serviceOf.get(bus)),
+        tripNote: Int32Array.from(buses, bus => texts.add(bus.trip.note)),
+        ...packProfiles(buses),
+        throughRuns: findThroughRuns(buses),
+        texts: texts.values
+    };
+}

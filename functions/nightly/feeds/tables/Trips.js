@@ -1,0 +1,61 @@
+import { FeedError } from '../FeedError.js';
+import { FEED_LIMITS } from '../FeedLimits.js';
+import { readNumber, readSeconds } from '../../../gtfs/Values.js';
+
+/** Bus trips by trip_id. A trip that is left out maps to null, so that its stop times go with it unreported. */
+export async function readTrips(archive, { routes, services }) {
+    const trips = new Map();
+    await archive.read('trips.txt', ['route_id', 'service_id', 'trip_id'], row => {
+        const id = row.get('trip_id');
+        const route = routes.get(row.get('route_id'));
+        const service = services.get(row.get('service_id'));
+        if (trips.has(id)) {
+            return archive.report.leaveOut('row with a repeated trip_id', row, id);
+        }
+        trips.set(id, null);
+        if (route === undefined) {
+            archive.report.leaveOut('trip of an unknown route', row, row.get('route_id'));
+        } else if (route && !service) {
+            archive.report.leaveOut('trip of an unknown service', row, row.get('service_id'));
+        } else if (route) {
+            trips.set(id, {
+                id,
+                route,
+                service,
+                headsign: row.get('trip_headsign'),
+                note: row.get('jp_trip_desc'),
+                blockId: row.get('block_id'),
+                shapeId: row.get('shape_id'),
+                stopTimes: [],
+                starts: null
+            });
+        }
+    });
+    await readFrequencies(archive, trips);
+    return trips;
+}
+
+/** Gives each trip that runs at a headway the `starts` of its buses, in seconds. */
+async function readFrequencies(archive, trips) {
+    let total = trips.size;
+    await archive.readIfPresent('frequencies.txt', ['trip_id', 'start_time', 'end_time', 'headway_secs'], row => {
+        const trip = trips.get(row.get('trip_id'));
+        const first = readSeconds(row.get('start_time'));
+        const end = readSeconds(row.get('end_time'));
+        const headway = readNumber(row.get('headway_secs'));
+        if (!trip) {
+            return;
+        }
+        if (!(end > first && headway >= 60)) {
+            trips.set(trip.id, null);
+            return archive.report.leaveOut('trip with an unreadable frequency', row, row.cells.join());
+        }
+        trip.starts ??= [];
+        for (let start = first; start < end; start += headway, total++) {
+            trip.starts.push(start);
+        }
+        if (total > FEED_LIMITS.trips) {
+            throw new FeedError(`the feed describes more than ${FEED_LIMITS.trips} trips`, row);
+        }
+    });
+}

@@ -1,0 +1,113 @@
+import { fold } from '../../common/Folding.js';
+import { concatenate, ownersOf, startsOf } from '../../containers/Columns.js';
+import { Interner } from '../../containers/Interner.js';
+import { packSearchKeys, packTexts } from '../../containers/TextColumn.js';
+import { groupStops } from './GroupStops.js';
+import { linkCells } from './LinkCells.js';
+import { linkLines } from './LinkLines.js';
+import { linkWalks } from './LinkWalks.js';
+
+function linkStops(editions, texts, places) {
+    const rowsByEdition = editions.map(({ schedule }, edition) =>
+        schedule.poles.map(pole => ({ ...pole, edition, pole: 0 }))
+    );
+    const stops = groupStops(rowsByEdition.flat());
+    const spots = stops.flatMap(stop => stop.poles);
+    spots.forEach((rows, pole) => rows.forEach(row => (row.pole = pole)));
+    const poles = spots.map(([row]) => row);
+    return {
+        poles,
+        poleNumbers: rowsByEdition.map(rows => rows.map(row => row.pole)),
+        columns: {
+            stopNames: packTexts(stops.map(stop => stop.name)),
+            stopKeys: packSearchKeys(stops.map(stop => [stop.key, fold(stop.reading)])),
+            stopLat: Float64Array.from(stops, stop => stop.lat),
+            stopLon: Float64Array.from(stops, stop => stop.lon),
+            municipalities: places?.municipalities ?? [],
+            stopMunicipality: Int16Array.from(stops, stop => places?.municipalityAt(stop) ?? -1),
+            stopPoleStarts: startsOf(stops.map(stop => stop.poles.length)),
+            poleLat: Float64Array.from(poles, pole => pole.lat),
+            poleLon: Float64Array.from(poles, pole => pole.lon),
+            poleLabel: Int32Array.from(poles, pole => texts.add(pole.label))
+        }
+    };
+}
+
+function linkThroughRuns(editions, tripStarts, columns) {
+    const tripPattern = ownersOf(columns.patternTripStarts);
+    const poleStop = ownersOf(columns.stopPoleStarts);
+    const stopAt = call => poleStop[columns.callPole[call]];
+    const firstStop = trip => stopAt(columns.patternCallStarts[tripPattern[trip]]);
+    const lastStop = trip => stopAt(columns.patternCallStarts[tripPattern[trip] + 1] - 1);
+    const pairs = editions
+        .flatMap(({ schedule }, at) => schedule.throughRuns.map(pair => pair.map(trip => trip + tripStarts[at])))
+        .filter(([from, to]) => lastStop(from) === firstStop(to));
+    return {
+        throughFrom: Int32Array.from(pairs, ([from]) => from),
+        throughTo: Int32Array.from(pairs, ([, to]) => to)
+    };
+}
+
+/**
+ * Joins editions, each `{feed, key, firstDay, lastDay, publisher, schedule}`, into the columns of one network.
+ * `places` names each Stop's municipality and `streets` measures the walks.
+ */
+export async function linkNetwork(editions, { places, streets }) {
+    const texts = new Interner();
+    const { poles, poleNumbers, columns: stopColumns } = linkStops(editions, texts, places);
+    const { operators, lines, lineNumbers } = linkLines(editions);
+    const textNumbers = editions.map(({ schedule }) => schedule.texts.map(text => texts.add(text)));
+
+    const startsFor = name => startsOf(editions.map(({ schedule }) => schedule[name].length));
+    const [patternStarts, callStarts, tripStarts] = ['patternLine', 'callPole', 'tripStart'].map(startsFor);
+    const join = (Type, name, convert = column => column) =>
+        concatenate(
+            Type,
+            editions.map(({ schedule }, at) => convert(schedule[name], at))
+        );
+    const renumbered = (name, numbers) =>
+        join(Int32Array, name, (column, at) => column.map(value => numbers[at][value]));
+    const shifted = (name, starts) => join(Int32Array, name, (column, at) => column.map(value => value + starts[at]));
+
+    const columns = {
+        ...stopColumns,
+        patternLine: renumbered('patternLine', lineNumbers),
+        patternNote: renumbered('patternNote', textNumbers),
+        patternEdition: ownersOf(patternStarts),
+        patternCallStarts: startsOf(join(Int32Array, 'patternCallCounts')),
+        patternTripStarts: startsOf(join(Int32Array, 'patternTripCounts')),
+        callPole: renumbered('callPole', poleNumbers),
+        callFlags: join(Uint8Array, 'callFlags'),
+        callHeadsign: renumbered('callHeadsign', textNumbers),
+        callVia: renumbered('callVia', textNumbers),
+        callFastestHop: join(Uint16Array, 'callFastestHop'),
+        tripStart: join(Uint16Array, 'tripStart'),
+        tripService: shifted('tripService', startsFor('services')),
+        tripProfile: shifted('tripProfile', startsFor('arrivalOffsets')),
+        tripNote: renumbered('tripNote', textNumbers),
+        arrivalOffsets: join(Uint16Array, 'arrivalOffsets'),
+        departureOffsets: join(Uint16Array, 'departureOffsets'),
+        ...(await linkWalks(poles, streets))
+    };
+    return {
+        ...columns,
+        ...linkCells(poles, columns),
+        ...linkThroughRuns(editions, tripStarts, columns),
+        editions: editions.map(({ feed, key, firstDay, lastDay }, at) => ({
+            feed,
+            key,
+            firstDay,
+            lastDay,
+            patternStart: patternStarts[at],
+            callStart: callStarts[at],
+            tripStart: tripStarts[at],
+            tripEnd: tripStarts[at + 1]
+        })),
+        services: editions.flatMap(({ schedule, firstDay, lastDay }) =>
+            schedule.services.map(service => ({ ...service, validFrom: firstDay, validTo: lastDay }))
+        ),
+        operators,
+        lines,
+        texts: packTexts(texts.values)
+    };
+}

@@ -1,0 +1,26 @@
+import { minBy } from '../../common/Lists.js';
+import { makeStopId, parseStopId, STOP_ID_REACH_METERS } from '../../common/StopIds.js';
+import { digest } from '../../storage/Digest.js';
+import { PointIndex } from '../../containers/PointIndex.js';
+import { fieldsAt } from '../../containers/TextColumn.js';
+
+export const stopIndex = network => new PointIndex(network.stopLat, network.stopLon);
+const textPerStop = network => new Array(network.stopLat.length).fill('');
+const madeIds = network => ({ nameDigests: textPerStop(network), stopIds: textPerStop(network) });
+
+/** Stands for a Stop's folded name in ids. */
+export const nameDigestOf = (network, stop) =>
+    (network.derive(madeIds).nameDigests[stop] ||= digest(fieldsAt(network.stopKeys, stop)[0]));
+
+export const stopIdOf = (network, stop) =>
+    (network.derive(madeIds).stopIds[stop] ||= makeStopId(nameDigestOf(network, stop), network.stopPosition(stop)));
+
+/** The Stop that an id names, from this revision or an earlier one. */
+export function findStop(network, id) {
+    const { nameDigest, ...position } = parseStopId(id);
+    const nearby = Number.isFinite(position.lat + position.lon)
+        ? network.derive(stopIndex).within(position, STOP_ID_REACH_METERS)
+        : [];
+    const namesakes = nearby.filter(({ index }) => nameDigestOf(network, index) === nameDigest);
+    return minBy(namesakes, ({ meters }) => meters)?.index;
+}

@@ -1,0 +1,17 @@
+import { BOOK_TO_ALIGHT, BOOK_TO_BOARD } from '../../network/CallFlags.js';
+import { directionOf } from '../stops/Directions.js';
+
+/** What a bus's sign and its timetable's footnotes say at a call, on whatever day it runs. */
+export function presentSign(network, { trip, boardCall, alightCall }) {
+    return {
+        direction: directionOf(network, boardCall),
+        headsign: network.text(network.callHeadsign[boardCall]),
+        via: network.text(network.callVia[boardCall]),
+        pole: network.poleLabelOfCall(boardCall),
+        needsBooking: Boolean(
+            network.callFlags[boardCall] & BOOK_TO_BOARD ||
+            (alightCall && network.callFlags[alightCall] & BOOK_TO_ALIGHT)
+        ),
+        note: network.text(network.tripNote[trip])
+    };
+}

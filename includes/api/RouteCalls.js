@@ -1,0 +1,6 @@
+import { RouteAnswer } from '../../functions/common/schemas/Routes.js';
+import { post } from './Requests.js';
+
+export const routeCalls = {
+    route: post(RouteAnswer, '/route')
+};

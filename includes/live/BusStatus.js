@@ -1,0 +1,96 @@
+import { expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
+import { countdownMinutes } from '../../functions/common/Time.js';
+import { clockTime, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
+import { boundFor } from '../text/LineWords.js';
+import { t } from '../text/Text.js';
+import { delayMinutesOf } from './LiveBuses.js';
+
+// A status is `{tone, icon, label}`, ready for a Pill.
+
+export function whereStatus(bus) {
+    if (isCalledOff(bus)) {
+        return { tone: 'alarm', icon: 'cancel', label: t(`bus.${bus.status}`) };
+    }
+    if (bus.status !== 'running') {
+        return { tone: 'plain', label: t(`bus.${bus.status}`) };
+    }
+    const { stopsAway } = bus.approach;
+    return {
+        tone: 'live',
+        icon: 'access-point',
+        label: stopsAway === 0 ? t('bus.here') : t('bus.stopsAway', { stops: stopsAway })
+    };
+}
+
+/** Null unless the bus is live. A bus that has not set out is not called punctual. */
+function delayStatus(bus) {
+    const minutes = delayMinutesOf(bus);
+    if (!isLive(bus) || (bus.status === 'waiting' && minutes === 0)) {
+        return null;
+    }
+    return statusOfDelay(minutes);
+}
+
+export const statusOfDelay = minutes =>
+    minutes === 0
+        ? { tone: 'live', label: t('bus.onTime') }
+        : { tone: 'late', label: t(minutes > 0 ? 'bus.late' : 'bus.early', { minutes: Math.abs(minutes) }) };
+
+const mayBeLate = bus => Boolean(bus.staleTime) && bus.staleTime > bus.scheduledTime;
+
+export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') });
+
+/**
+ * Where a bus is, how late, and what else its rider must know. Where 予定 goes without saying, it `isQuiet`.
+ * Beside a timetable's time it `showsForecast`, to spare the rider the sum.
+ */
+export const busStatuses = (bus, { isQuiet = false, showsWhere = true, showsForecast = false } = {}) =>
+    [
+        showsWhere && !(isQuiet && bus.status === 'scheduled') && whereStatus(bus),
+        delayStatus(bus),
+        showsForecast &&
+            delayMinutesOf(bus) !== 0 && { tone: 'late', label: t('bus.forecast', { time: expectedTime(bus) }) },
+        mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
+        bus.needsBooking && bookingStatus()
+    ].filter(Boolean);
+
+export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));
+
+/** What the front of a bus says: its number, if it has one, and where it is bound. */
+export const signOf = (bus, line) => `${line.shortName} ${boundFor(bus.headsign)}`.trim();
+
+export const expectedTime = bus => clockTime(bus.realtimeTime ?? bus.scheduledTime);
+
+export const departsLabel = bus => t('bus.departs', { time: expectedTime(bus) });
+
+/** The two buses after the first, each with its destination if that is another. */
+export function afterThat([first, ...later]) {
+    const described = later.slice(0, 2).map((bus, at) => {
+        const key = bus === later.at(-1) ? 'last' : ['second', 'third'][at];
+        const aside = bus.headsign === first.headsign ? '' : t('common.aside', { text: boundFor(bus.headsign) });
+        return t(`clips.${key}`, { time: clockTime(bus.scheduledTime) }) + aside;
+    });
+    return dotted(...described) || t('timetable.lastBus');
+}
+
+/** Null when there is nothing to count to: the bus is called off, or overdue with no live data. */
+const minutesLeft = (bus, nowMs) =>
+    isCalledOff(bus) || (!isLive(bus) && expectedMs(bus) < nowMs) ? null : countdownMinutes(expectedMs(bus), nowMs);
+
+export function countdownLabel(bus, nowMs) {
+    const minutes = minutesLeft(bus, nowMs);
+    return minutes === 0 ? t('bus.arriving') : minutes && t('bus.inTime', { time: duration(minutes) });
+}
+
+const LONGEST_COUNT = 99;
+
+/** A countdown as `[lead, figure, unit]`: the minutes left, or the day and time of a bus that is far off. */
+export function countdownParts(bus, nowMs) {
+    const minutes = minutesLeft(bus, nowMs);
+    if (minutes > LONGEST_COUNT) {
+        return [laterDayLabel(bus.scheduledTime, nowMs), expectedTime(bus)];
+    }
+    return minutes ? [t('bus.in'), minutes, t('time.minuteUnit')] : [countdownLabel(bus, nowMs)];
+}
+
+export const spokenCountdown = (bus, nowMs) => countdownParts(bus, nowMs).join('');

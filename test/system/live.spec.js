@@ -1,0 +1,42 @@
+import { MORNING } from './DevRun.js';
+import { expect, test } from './Fixtures.js';
+
+test('live data goes stale by itself when refreshes fail, and a hidden screen is not refreshed', async ({
+    rider,
+    page
+}) => {
+    await page.clock.install({ time: MORNING });
+    await rider.open({ clock: 'device' });
+    await rider.tap(/^市役所前、/);
+    await expect(rider.text('このあとのバス')).toBeVisible();
+    let calls = 0;
+    await page.route('**/approach?*', route => route.fulfill({ status: 500, body: String(calls++) }));
+    await page.clock.fastForward(125_000);
+    await expect(rider.find('button', '再試行')).toBeVisible();
+    await expect(rider.text(/個前/)).toBeHidden();
+    await expect(rider.text('予定')).toBeVisible();
+    await rider.tab('その他');
+    await expect(rider.text('テーマ')).toBeVisible();
+    await page.clock.fastForward(65_000);
+    await page.waitForTimeout(500);
+    expect(calls).toBe(2);
+});
+
+test('a reminder is set and cancelled, and a refused permission is explained', async ({ rider, page }) => {
+    const pending = () =>
+        page.evaluate(() => Object.values(window.scheduledNotifications).map(each => each.afterMs / 60_000));
+    async function remind(choices) {
+        await rider.open(choices);
+        await rider.tap(/^みなと駅前、/);
+        await rider.tap(/県立病院 行、あと18分、9:05発・2番のりば/);
+        await rider.tap('10分前');
+    }
+    await remind();
+    await expect.poll(pending).toEqual([8]);
+    await rider.tab('その他');
+    await rider.tap('設定中の通知');
+    await rider.tap('6月2日(火) 9:05発の通知を取り消す');
+    await expect.poll(pending).toEqual([]);
+    await remind({ notifications: 'denied' });
+    await expect(rider.text('通知が許可されていません')).toBeVisible();
+});
