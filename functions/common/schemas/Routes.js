@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
-import { fare, Id, Moment, optionalText, Path, span, Yen } from './Basics.js';
-import { boarding } from './Buses.js';
+import { DEFAULT_PREFERENCES, PACES } from '../RouteChoices.js';
+import { CalendarDate, fare, Id, Moment, optionalText, Path, span, Yen } from './Basics.js';
+import { Alert, boarding } from './Buses.js';
 import { lines } from './Lines.js';
 import { Time } from './Requests.js';
 import { Place } from './Stops.js';
 
 const LegEnd = Place.extend({ pole: optionalText });
+
+const OptionalSpan = z.object(span).nullable().default(null);
 
 const leg = { from: LegEnd, to: LegEnd, ...span, path: Path };
 
@@ -27,7 +30,15 @@ const BusLeg = z.object({
     scheduledArriveAt: Moment,
     stayAboard: z.boolean(),
     waitMinutes: z.int(),
+    /** Whether the wait before this bus is a night at the stop. */
+    overnightWait: z.boolean().default(false),
+    /** The minutes that the change onto this bus needs, and those in hand beyond them. Null where there is no change. */
+    transferMinutes: z.int().nullable().default(null),
+    spareMinutes: z.int().nullable().default(null),
     tightTransfer: z.boolean(),
+    /** After a tight transfer: the next way on from this pole to the destination, if there is one. */
+    ifMissed: OptionalSpan,
+    alertIds: z.array(z.string()).default([]),
     /** Where the leg starts and ends among its trip's calls. */
     calls: z.tuple([z.int(), z.int()]),
     passing: z.array(z.object({ stopId: Id, name: z.string(), time: Moment }))
@@ -42,6 +53,7 @@ export const Route = z.object({
     transfers: z.int(),
     walkMinutes: z.int(),
     longWait: z.boolean(),
+    overnightWait: z.boolean().default(false),
     merits: z.array(z.enum(['earliest', 'cheapest', 'easiest']))
 });
 
@@ -50,11 +62,28 @@ const RouteEnd = Place.refine(place => place.kind !== 'stop' || place.stopId, {
     message: 'a stop needs its id'
 });
 
+const MOST_TRANSFER_MINUTES = 15;
+
+export const RoutePreferences = z.object({
+    pace: z.enum(Object.keys(PACES)).default(DEFAULT_PREFERENCES.pace),
+    lessWalking: z.boolean().default(DEFAULT_PREFERENCES.lessWalking),
+    transferMinutes: z
+        .int()
+        .min(DEFAULT_PREFERENCES.transferMinutes)
+        .max(MOST_TRANSFER_MINUTES)
+        .default(DEFAULT_PREFERENCES.transferMinutes)
+});
+
 export const RouteRequest = z.object({
     from: RouteEnd,
     to: RouteEnd,
     time: Time,
-    mode: z.enum(['departure', 'arrival', 'first', 'last']).default('departure')
+    mode: z.enum(['departure', 'arrival', 'first', 'last']).default('departure'),
+    preferences: RoutePreferences.default(DEFAULT_PREFERENCES),
+    /** Asks for `lastRoute` too. */
+    namesLast: z.boolean().default(false),
+    /** The rider steps off a bus at `from` at `time`, so boarding the first bus is a transfer. */
+    afterBus: z.boolean().default(false)
 });
 
 export const RouteAnswer = z.object({
@@ -65,5 +94,13 @@ export const RouteAnswer = z.object({
     laterTime: Moment.nullable(),
     reason: z
         .enum(['no_stop_near_origin', 'no_stop_near_destination', 'not_published', 'not_connected', 'no_service'])
-        .nullable()
+        .nullable(),
+    notice: z.enum(['last_bus_gone', 'no_bus_today', 'not_today', 'too_late']).nullable().default(null),
+    /** With `too_late`: the soonest route for a rider who leaves now. */
+    soonestRoute: OptionalSpan,
+    /** The last way of the timetable day. */
+    lastRoute: OptionalSpan,
+    /** The timetable day that the search was about. */
+    date: CalendarDate.optional(),
+    alerts: z.array(Alert).default([])
 });
