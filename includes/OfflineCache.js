@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { sumOf } from '../functions/common/Lists.js';
+import { sortBy, sumOf } from '../functions/common/Lists.js';
 import { Moment } from '../functions/common/schemas/Basics.js';
 import { DAY_MS, isoAt } from '../functions/common/Time.js';
 import { parseJson } from './stores/StoredList.js';
@@ -15,8 +15,11 @@ const CacheMeta = z.object({ version: z.literal(1), key: z.string(), fetchedAt: 
 
 export const isUsable = ({ fetchedAt }, nowMs) => nowMs - Date.parse(fetchedAt) <= MAX_AGE_MS;
 
-/** Answers kept for offline use. Each is two lines: its CacheMeta, and the answer, which is parsed only when wanted. */
-export function createOfflineCache({ storage, clock, pinnedKeys }) {
+/**
+ * Answers kept for offline use. Each is two lines: its CacheMeta, and the answer, which is parsed only when wanted.
+ * `pinnedKeys()` are dropped last. `onClear()` must have answers in memory fetched again, or they would stay unsaved.
+ */
+export function createOfflineCache({ storage, clock, pinnedKeys, onClear }) {
     const entries = new Map();
 
     function remove(keys) {
@@ -73,7 +76,11 @@ export function createOfflineCache({ storage, clock, pinnedKeys }) {
             return answer ? { answer, fetchedAt: entry.meta.fetchedAt } : undefined;
         },
 
+        /** The keys of what is saved, latest first. */
+        keys: () =>
+            sortBy([...entries.values()], ({ meta }) => -Date.parse(meta.fetchedAt)).map(({ meta }) => meta.key),
+
         write: (key, answer) => store(key, answer, isoAt(clock.now())).catch(() => {}),
-        clear: () => remove([...entries.keys()])
+        clear: () => remove([...entries.keys()]).then(onClear)
     };
 }

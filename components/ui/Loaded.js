@@ -25,8 +25,8 @@ export function Skeleton() {
     );
 }
 
-/** A failed call, with its retry button. Beside an answer that is still shown, being offline is the frame's to say. */
-export function CallError({ error, retry, answer }) {
+/** A result's error, with a retry button. When a saved answer is shown offline, the page's offline pill says enough. */
+export function ResultError({ error, retry, answer }) {
     const [isBusy, onPress] = useBusy(retry);
     if (!error || (answer && error.code === 'offline')) {
         return null;
@@ -42,12 +42,14 @@ export function CallError({ error, retry, answer }) {
     );
 }
 
-/** A call's answer drawn by `children(answer)`, or a skeleton before it. A failed refresh leaves the answer showing. */
-export default function Loaded({ call, children }) {
+export const CallError = ResultError;
+
+/** A result's answer drawn by `children(answer)`, or a skeleton before it. A failed refresh leaves the answer showing. */
+export default function Loaded({ call, result = call, children }) {
     return (
         <>
-            <CallError {...call} />
-            {call.answer ? children(call.answer) : !call.error && <Skeleton />}
+            <ResultError {...result} />
+            {result.answer ? children(result.answer) : !result.error && <Skeleton />}
         </>
     );
 }

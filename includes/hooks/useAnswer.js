@@ -9,8 +9,9 @@ import { useWhileShown } from './useWhileShown.js';
 const SCHEDULE_STALE_MS = 30 * MINUTE_MS;
 
 /**
- * React Query's options for a call of the backend. With a `cacheKey` its answer is kept for offline use and shown
- * at once from there. An `isLive` answer is fetched again every 30 s.
+ * React Query's options for a request, which is `[endpoint name, params, options]`. With a `cacheKey` the answer is
+ * saved for offline use and shown at once from there. An `isLive` answer is fetched again every 30 s. With
+ * `keepsLast` the previous answer stays on screen while new params load.
  */
 export function answerQuery(
     { api, cache, clock, entitlement },
@@ -41,9 +42,14 @@ export function answerQuery(
     };
 }
 
-export const stopCall = stopId => ['stop', { stopId }, { cacheKey: `stop.${stopId}` }];
+export const stopRequest = stopId => ['stop', { stopId }, { cacheKey: `stop.${stopId}` }];
+export const stopCall = stopRequest;
 
-function present(query, nowMs) {
+/**
+ * A result: the `answer` and when it was `fetchedAt` (ISO), both undefined until there is one; the last fetch's
+ * `error`; and `retry()`. It `isCurrent` unless the answer came from the offline cache.
+ */
+function resultOf(query, nowMs) {
     const { answer, fetchedAt } = query.data && isUsable(query.data, nowMs) ? query.data : {};
     return {
         answer,
@@ -54,19 +60,16 @@ function present(query, nowMs) {
     };
 }
 
-/**
- * `{answer, fetchedAt, isCurrent, error, retry}` of a call. An answer from the offline cache is not current.
- * Nothing is fetched while the screen is hidden.
- */
+/** The result of a request. Nothing is fetched while the screen is hidden. */
 export function useAnswer(name, params, options) {
     const services = useServices();
     const [query] = useWhileShown([answerQuery(services, name, params, options)]);
-    return present(useQuery(query), services.clock.now());
+    return resultOf(useQuery(query), services.clock.now());
 }
 
-/** The same for several calls, each `[name, params, options]`. */
-export function useAnswers(calls) {
+/** The results of several requests. */
+export function useAnswers(requests) {
     const services = useServices();
-    const queries = useWhileShown(calls.map(call => answerQuery(services, ...call)));
-    return useQueries({ queries }).map(query => present(query, services.clock.now()));
+    const queries = useWhileShown(requests.map(request => answerQuery(services, ...request)));
+    return useQueries({ queries }).map(query => resultOf(query, services.clock.now()));
 }

@@ -1,5 +1,6 @@
 export const clips = {
     add: 'My時刻表に追加',
+    addPair: 'この区間をMy時刻表に追加',
     added: 'My時刻表に追加しました',
     duplicate: 'すでにMy時刻表にあります',
     isAdded: 'My時刻表に追加済み',

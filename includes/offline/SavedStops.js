@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { uniqueBy } from '../../functions/common/Lists.js';
+import { Stop } from '../../functions/common/schemas/Stops.js';
+
+// These list what the offline cache holds, so that whatever was viewed can be found again without a connection.
+// A key is `kind.stopId`, or `kind.fromStopId.toStopId` for a pair, and may go on after that.
+
+const STOP_KINDS = ['approach', 'stop', 'week'];
+const PAIR_KINDS = ['rides', 'rideWeek'];
+
+const AboutStop = z.object({ stop: Stop });
+const AboutPair = z.object({ from: Stop, to: Stop });
+
+/** The latest saved answer about each subject, as `{ids, answer}`, where `idCount` ids of its key name the subject. */
+function latestAnswers(cache, kinds, idCount, schema) {
+    const idsOf = key => key.split('.').slice(1, 1 + idCount);
+    const keys = cache.keys().filter(key => kinds.includes(key.split('.')[0]));
+    return uniqueBy(keys, key => idsOf(key).join())
+        .map(key => ({ ids: idsOf(key), answer: cache.read(key, schema)?.answer }))
+        .filter(({ answer }) => answer);
+}
+
+// A revision can change a Stop's id. Each keeps the id that it was asked for by, since its answers are saved under that.
+
+/** The pairs of Stops that were viewed in the last 7 days, latest first, as `{from, to}`. */
+export const savedPairs = cache =>
+    latestAnswers(cache, PAIR_KINDS, 2, AboutPair).map(({ ids, answer }) => ({
+        from: { ...answer.from, id: ids[0] },
+        to: { ...answer.to, id: ids[1] }
+    }));
+
+/** The Stops that were viewed in the last 7 days, on their own or in a pair. */
+export function savedStops(cache) {
+    const alone = latestAnswers(cache, STOP_KINDS, 1, AboutStop).map(({ ids, answer }) => ({
+        ...answer.stop,
+        id: ids[0]
+    }));
+    return uniqueBy([...alone, ...savedPairs(cache).flatMap(({ from, to }) => [from, to])], stop => stop.id);
+}
