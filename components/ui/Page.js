@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../includes/text/Text.js';
 import { SPACE, TOUCH } from '../../includes/Theme.js';
-import { IconButton } from './Buttons.js';
+import { Button, IconButton } from './Buttons.js';
 import Label from './Label.js';
 import OfflinePill from './OfflinePill.js';
 
@@ -23,8 +23,15 @@ function ClearArea({ children }) {
     );
 }
 
-/** A screen's frame: its title bar, with `actions` of `{icon, label, onPress}`, and the offline pill. */
-export default function Page({ title, actions = [], fetchedAt, children }) {
+function Action({ icon, ...action }) {
+    return icon ? <IconButton icon={icon} {...action} /> : <Button kind="plain" {...action} />;
+}
+
+/**
+ * A screen's frame: its title bar and the offline pill. `actions` are `{icon, label, onPress}`, and one without an
+ * icon shows its label.
+ */
+export default function Page({ title, subtitle, backIcon = 'arrow-left', actions = [], fetchedAt, children }) {
     const navigation = useNavigation();
     const { key } = useRoute();
     const isFirst = useNavigationState(state => state.routes[0].key === key);
@@ -35,23 +42,29 @@ export default function Page({ title, actions = [], fetchedAt, children }) {
         <ClearArea>
             <View style={styles.bar}>
                 <View style={[styles.back, { maxWidth: sideWidth }]}>
-                    {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
+                    {!isFirst && <IconButton icon={backIcon} label={t('common.back')} onPress={navigation.goBack} />}
                 </View>
-                <Label
-                    size="title"
-                    bold
-                    centred
-                    role="heading"
-                    aria-level={1}
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.4}
-                    style={styles.title}
-                >
-                    {title}
-                </Label>
-                <View style={[styles.actions, { width: sideWidth }]}>
+                <View style={styles.title}>
+                    <Label
+                        size="title"
+                        bold
+                        centred
+                        role="heading"
+                        aria-level={1}
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.4}
+                    >
+                        {title}
+                    </Label>
+                    {Boolean(subtitle) && (
+                        <Label size="tiny" centred tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                            {subtitle}
+                        </Label>
+                    )}
+                </View>
+                <View style={[styles.actions, { minWidth: sideWidth }]}>
                     {actions.map(action => (
-                        <IconButton key={action.icon} {...action} />
+                        <Action key={action.label} {...action} />
                     ))}
                 </View>
             </View>
@@ -66,6 +79,6 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xs },
     // It grows to balance the actions and centre the title, unless a long title needs the room.
     back: { width: TOUCH, flexGrow: 1000 },
-    title: { flexGrow: 1 },
+    title: { flexGrow: 1, flexShrink: 1 },
     actions: { flexDirection: 'row' }
 });
