@@ -73,7 +73,7 @@ function Shell() {
 
 /**
  * `parts` is everything outside the app: `clock`, `apiUrl`, `session`, `billing` (null when nothing is on sale),
- * `locator`, `notifications`, `setSystemTheme`, `MapCanvas` and `DatePicker`.
+ * `locator`, `notifications`, `vibrate`, `setSystemTheme`, `MapCanvas` and `DatePicker`.
  */
 export default function App({ parts }) {
     const [services] = useState(() => createServices(parts));

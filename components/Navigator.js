@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
+import { useServices } from '../includes/Services.js';
 import { t } from '../includes/text/Text.js';
 import Approach from './approach/ApproachScreen.js';
 import approachScreens from './approach/Screens.js';
@@ -64,8 +65,9 @@ const PRELOAD_GAP_MS = 200;
 /** Draws the other tabs one by one once the first is up, so that they open at once. They fetch nothing until then. */
 function PreloadedTabs({ navigation, children }) {
     useEffect(() => {
-        const [, ...others] = Object.keys(TABS);
-        const timers = others.map((name, at) =>
+        const { routes, index } = navigation.getState();
+        const others = routes.filter((_, at) => at !== index);
+        const timers = others.map(({ name }, at) =>
             setTimeout(() => navigation.preload(name), PRELOAD_AFTER_MS + at * PRELOAD_GAP_MS)
         );
         return () => timers.forEach(timer => clearTimeout(timer));
@@ -74,8 +76,11 @@ function PreloadedTabs({ navigation, children }) {
 }
 
 export default function Navigator() {
+    const { lastTab } = useServices();
     return (
         <Tabs.Navigator
+            initialRouteName={lastTab.getState().items.find(name => Object.hasOwn(TABS, name))}
+            screenListeners={({ route }) => ({ focus: () => lastTab.remember(route.name) })}
             layout={props => <PreloadedTabs {...props} />}
             tabBar={props => <TabBar {...props} />}
             screenOptions={{ headerShown: false }}

@@ -7,12 +7,13 @@ import { createApi } from './api/Api.js';
 import { createClient } from './api/Client.js';
 import { createConnection, watchConnection } from './api/Connection.js';
 import { createOfflineCache } from './OfflineCache.js';
+import { clipCacheKeys } from './clips/CacheKeys.js';
 import { createClips } from './clips/Clips.js';
 import { createEntitlement } from './premium/Entitlement.js';
+import { createLastTab } from './stores/LastTab.js';
 import { createNotices } from './stores/Notices.js';
 import { createPreferences } from './stores/Preferences.js';
 import { createReminders } from './reminders/Reminders.js';
-import { weekCacheKey } from './timetable/Weeks.js';
 
 /** Everything that screens share, built once from the outside parts that App is handed. */
 export function createServices(parts) {
@@ -26,13 +27,19 @@ export function createServices(parts) {
         clips: createClips({ storage, clock }),
         entitlement: createEntitlement({ storage, clock, api, billing }),
         reminders: createReminders({ storage, clock, notifications }),
+        lastTab: createLastTab(storage),
         ...createPreferences(storage)
     };
-    const pinnedKeys = () =>
-        lists.clips.getState().items.flatMap(clip => clip.lineIds.map(lineId => weekCacheKey(clip.stopId, lineId)));
-    const cache = createOfflineCache({ storage, clock, pinnedKeys });
-    // The client does the one retry that a call gets, and a call made offline fails at once instead of waiting.
+    // The client does the one retry that a request gets, and one made offline fails at once instead of waiting.
     const queries = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
+    const cache = createOfflineCache({
+        storage,
+        clock,
+        pinnedKeys: () => clipCacheKeys(lists.clips.getState().items),
+        onClear() {
+            queries.invalidateQueries();
+        }
+    });
     return {
         ...parts,
         ...lists,

@@ -27,6 +27,10 @@ export function hideTabsBehind() {
 export const createBrowserParts = ({ notifications }) => ({
     persistence: browserLocalPersistence,
     notifications: createBrowserNotifications(notifications !== 'denied'),
+    // Tests read the count.
+    vibrate() {
+        window.vibrations = (window.vibrations ?? 0) + 1;
+    },
     setSystemTheme(choice) {
         document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
     },

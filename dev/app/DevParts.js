@@ -3,10 +3,10 @@ import Constants from 'expo-constants';
 import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import { deviceLocator } from '../../includes/phone/Location.js';
 import { openAuth, startSession } from '../../includes/SignIn.js';
 import { createBrowserParts, hideTabsBehind } from './BrowserParts.js';
 import { LocalBilling } from './LocalBilling.js';
+import { locatorFor } from './Locators.js';
 
 const isBrowser = Platform.OS === 'web';
 if (isBrowser) {
@@ -16,17 +16,6 @@ if (isBrowser) {
 // Required only on a phone, because react-native-maps fails on import in a browser.
 const createPlatformParts = choices =>
     isBrowser ? createBrowserParts(choices) : require('../../components/phone/PhoneParts.js').createPhoneParts();
-
-function locatorFor({ location, position }) {
-    if (location === 'undetermined' || location === 'noFix') {
-        return { locate: async () => ({ status: location }) };
-    }
-    const [lat, lon] = location?.split(',').map(Number) ?? [];
-    const fixed = location ? { lat, lon } : position;
-    return location === 'device' || !fixed
-        ? deviceLocator
-        : { locate: async () => ({ status: 'found', position: fixed }) };
-}
 
 /** App's parts for a dev run. The launcher's settings come first, and a browser's query string overrides them. */
 export async function createDevParts() {

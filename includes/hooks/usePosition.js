@@ -12,8 +12,9 @@ export function usePosition() {
     async function queryFn() {
         const last = queries.getQueryData(KEY);
         const found = await locator.locate({ mayAsk: !last });
-        // One missed fix, as under a roof, should not blank the stops that are on screen.
-        return found.status === 'noFix' && last?.position && !last.isKept ? { ...last, isKept: true } : found;
+        // One missed or poor fix, as under a roof, should not blank the stops that are on screen.
+        const isMiss = found.status === 'noFix' || found.status === 'approximate';
+        return isMiss && last?.position && !last.isKept ? { ...last, isKept: true } : found;
     }
     const [query] = useWhileShown([{ queryKey: KEY, queryFn, refetchInterval: LIVE.refreshMs }]);
     const { data, refetch } = useQuery(query);
@@ -27,6 +28,6 @@ export function usePosition() {
 
 /** Roughly where the rider was last seen, to put nearer search results first. It never asks for a position. */
 export function useLastPosition() {
-    const { position } = useServices().queries.getQueryData(KEY) ?? {};
+    const { roughPosition, position = roughPosition } = useServices().queries.getQueryData(KEY) ?? {};
     return position && { lat: position.lat.toFixed(2), lon: position.lon.toFixed(2) };
 }

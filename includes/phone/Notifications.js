@@ -3,12 +3,13 @@ import { Platform } from 'react-native';
 
 import { t } from '../text/Text.js';
 
-const DEPARTURES_CHANNEL = 'departures';
+/** Android's channels, each with the text that names it in the phone's settings. */
+const CHANNEL_NAMES = { departures: 'reminder.channel', journey: 'journey.channel' };
 
 /** False if the rider has turned the channel off, which leaves the app's own permission granted. */
-async function openChannel() {
-    const channel = await Notifications.setNotificationChannelAsync(DEPARTURES_CHANNEL, {
-        name: t('reminder.channel'),
+async function openChannel(id) {
+    const channel = await Notifications.setNotificationChannelAsync(id, {
+        name: t(CHANNEL_NAMES[id]),
         importance: Notifications.AndroidImportance.HIGH,
         enableVibrate: true
     });
@@ -28,21 +29,21 @@ export function createDeviceNotifications() {
         /** From Android 14 an alarm is exact only if the rider allows it, and the library cannot tell whether they have. */
         mayRingLate: Platform.OS === 'android' && Platform.Version >= 34,
 
-        async requestPermission() {
+        async requestPermission(channel = 'departures') {
             // Android 13 shows its permission dialog only once a channel exists.
-            const hasChannel = Platform.OS !== 'android' || (await openChannel());
+            const hasChannel = Platform.OS !== 'android' || (await openChannel(channel));
             return (await Notifications.requestPermissionsAsync()).granted && hasChannel;
         },
 
         /** Replaces any notification with the same id. */
-        schedule: ({ id, title, body, afterMs }) =>
+        schedule: ({ id, title, body, afterMs, channel = 'departures' }) =>
             Notifications.scheduleNotificationAsync({
                 identifier: id,
                 content: { title, body, sound: true },
                 trigger: {
                     type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
                     seconds: Math.max(1, Math.round(afterMs / 1000)),
-                    channelId: DEPARTURES_CHANNEL
+                    channelId: channel
                 }
             }),
 
