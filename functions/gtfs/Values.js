@@ -43,4 +43,11 @@ export function readCode(text, highest) {
 
 export const readLink = text => (WebLink.safeParse(text).success ? text : null);
 
+/** The first telephone number in a text, as digits and hyphens, or null. */
+export function readPhone(text) {
+    const plain = text.normalize('NFKC').replace(/[\p{Pd}ー−() ]+/gu, '-');
+    const [number] = /(?<!\d)(?:0|\+81)(?:-?\d){9}\d?(?!\d)/.exec(plain) ?? [];
+    return number ?? null;
+}
+
 export const isInJapan = ({ lat, lon }) => lat >= 20 && lat <= 46 && lon >= 122 && lon <= 154;

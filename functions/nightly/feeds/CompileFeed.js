@@ -6,6 +6,7 @@ import { packIds } from './LiveIds.js';
 import { describeOmission } from './Report.js';
 import { packSchedule } from './Schedule.js';
 import { readAgencies, readFeedInfo } from './tables/Agencies.js';
+import { readBookings } from './tables/Bookings.js';
 import { readFares } from './tables/Fares.js';
 import { readPoles } from './tables/Poles.js';
 import { readRoutes } from './tables/Routes.js';
@@ -46,7 +47,8 @@ export async function compileFeed(zipBytes, feed, limits) {
     const poles = await readPoles(archive);
     const routes = await readRoutes(archive, agencies);
     const trips = await readTrips(archive, { routes, services: await readServices(archive) });
-    const variants = groupIntoVariants(trips, await readStopTimes(archive, { trips, poles }));
+    const bookings = await readBookings(archive);
+    const variants = groupIntoVariants(trips, await readStopTimes(archive, { trips, poles, bookings }));
     const patterns = variants.flatMap(splitIntoPatterns);
     const schedule = packSchedule({ agencies, variants, patterns });
     const days = publishedDays(info, schedule.services);

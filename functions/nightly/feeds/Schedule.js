@@ -62,16 +62,19 @@ export function packSchedule({ agencies, variants, patterns }) {
     const { services, serviceOf } = compileServices(buses);
     const poleIndexes = new Map();
     const callPole = Int32Array.from(calls, call => ensure(poleIndexes, call.pole, () => poleIndexes.size));
+    const bookings = new Map([[null, 0]]);
+    const patternBooking = Int32Array.from(patterns, pattern => ensure(bookings, pattern.booking, () => bookings.size));
     const texts = new Interner();
     return {
         operators: [...agencies.values()]
             .filter(agency => lines.some(line => line.operatorId === agency.id))
-            .map(({ id, name, url }) => ({ id, name, url })),
+            .map(({ id, name, url, phone, fareUrl }) => ({ id, name, url, phone, fareUrl })),
         lines,
         services,
-        poles: [...poleIndexes.keys()].map(({ name, reading, label, lat, lon, stationId }) => ({
+        poles: [...poleIndexes.keys()].map(({ name, reading, english, label, lat, lon, stationId }) => ({
             name,
             reading,
+            english,
             label,
             lat,
             lon,
@@ -79,16 +82,20 @@ export function packSchedule({ agencies, variants, patterns }) {
         })),
         patternLine: Int32Array.from(patterns, pattern => lineOf(pattern.route)),
         patternNote: Int32Array.from(patterns, pattern => texts.add(pattern.route.description)),
+        bookings: [...bookings.keys()],
+        patternBooking,
         patternCallCounts: Int32Array.from(patterns, pattern => pattern.calls.length),
         patternTripCounts: Int32Array.from(patterns, pattern => pattern.buses.length),
         callPole,
         callFlags: Uint8Array.from(calls, call => call.flags),
         callHeadsign: Int32Array.from(calls, call => texts.add(call.headsign)),
         callVia: Int32Array.from(calls, call => texts.add(call.via)),
+        callNote: Int32Array.from(calls, call => texts.add(call.note)),
         callFastestHop: Uint16Array.from(patterns.flatMap(fastestHops)),
         tripStart: Uint16Array.from(buses, bus => bus.start),
         tripService: Int32Array.from(buses, bus => serviceOf.get(bus)),
         tripNote: Int32Array.from(buses, bus => texts.add(bus.trip.note)),
+        tripShortName: Int32Array.from(buses, bus => texts.add(bus.trip.shortName)),
         ...packProfiles(buses),
         throughRuns: findThroughRuns(buses),
         texts: texts.values

@@ -29,7 +29,8 @@ function describeCalls(trip, calls) {
             pole: call.pole,
             flags: (call.flags & ~barred) | departs,
             headsign: headsign || calls.at(-1).pole.name,
-            via
+            via,
+            note: ''
         };
     });
 }
@@ -57,9 +58,11 @@ export function groupIntoVariants(trips, callsOf) {
         }
         trip.stopTimes = null;
         const signature = calls.map(call => `${call.pole.index} ${call.flags} ${call.headsign}`).join();
-        const variant = ensure(variants, [trip.route.index, trip.shapeId, trip.headsign, signature].join('\n'), () => ({
+        const key = [trip.route.index, trip.shapeId, trip.headsign, JSON.stringify(trip.booking), signature].join('\n');
+        const variant = ensure(variants, key, () => ({
             route: trip.route,
             shapeId: trip.shapeId,
+            booking: trip.booking,
             calls: describeCalls(trip, calls),
             profiles: new Map(),
             buses: []

@@ -33,6 +33,7 @@ function stopOfRows(key, rows) {
         key,
         name: byFrequency(rows.map(row => row.name))[0],
         reading: rows.find(row => row.reading)?.reading ?? '',
+        english: rows.find(row => row.english)?.english ?? '',
         lat: centre('lat'),
         lon: centre('lon'),
         poles

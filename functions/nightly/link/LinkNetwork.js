@@ -73,6 +73,7 @@ export async function linkNetwork(editions, { places, streets }) {
         ...stopColumns,
         patternLine: renumbered('patternLine', lineNumbers),
         patternNote: renumbered('patternNote', textNumbers),
+        patternBooking: shifted('patternBooking', startsFor('bookings')),
         patternEdition: ownersOf(patternStarts),
         patternCallStarts: startsOf(join(Int32Array, 'patternCallCounts')),
         patternTripStarts: startsOf(join(Int32Array, 'patternTripCounts')),
@@ -80,11 +81,13 @@ export async function linkNetwork(editions, { places, streets }) {
         callFlags: join(Uint8Array, 'callFlags'),
         callHeadsign: renumbered('callHeadsign', textNumbers),
         callVia: renumbered('callVia', textNumbers),
+        callNote: renumbered('callNote', textNumbers),
         callFastestHop: join(Uint16Array, 'callFastestHop'),
         tripStart: join(Uint16Array, 'tripStart'),
         tripService: shifted('tripService', startsFor('services')),
         tripProfile: shifted('tripProfile', startsFor('arrivalOffsets')),
         tripNote: renumbered('tripNote', textNumbers),
+        tripShortName: renumbered('tripShortName', textNumbers),
         arrivalOffsets: join(Uint16Array, 'arrivalOffsets'),
         departureOffsets: join(Uint16Array, 'departureOffsets'),
         ...(await linkWalks(poles, streets))
@@ -106,6 +109,7 @@ export async function linkNetwork(editions, { places, streets }) {
         services: editions.flatMap(({ schedule, firstDay, lastDay }) =>
             schedule.services.map(service => ({ ...service, validFrom: firstDay, validTo: lastDay }))
         ),
+        bookings: editions.flatMap(({ schedule }) => schedule.bookings),
         operators,
         lines,
         texts: packTexts(texts.values)

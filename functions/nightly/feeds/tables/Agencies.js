@@ -1,7 +1,7 @@
 import { fold } from '../../../common/Folding.js';
 import { digest } from '../../../storage/Digest.js';
 import { FeedError } from '../FeedError.js';
-import { readDay, readLink } from '../../../gtfs/Values.js';
+import { readDay, readLink, readPhone } from '../../../gtfs/Values.js';
 
 const CORPORATE_NUMBER = /^\d{13}(_\d{1,2})?$/;
 
@@ -18,7 +18,14 @@ export async function readAgencies(archive, feed) {
         }
         // A corporate number outlives a change of name; other agency ids may change with any revision.
         const id = digest(feed.id, CORPORATE_NUMBER.test(agencyId) ? agencyId : fold(name));
-        agencies.set(agencyId, { index: agencies.size, id, name, url: readLink(row.get('agency_url')) });
+        agencies.set(agencyId, {
+            index: agencies.size,
+            id,
+            name,
+            url: readLink(row.get('agency_url')),
+            phone: readPhone(row.get('agency_phone')),
+            fareUrl: readLink(row.get('agency_fare_url'))
+        });
     });
     if (agencies.size === 0) {
         throw new FeedError('no agency is listed', { file: 'agency.txt' });

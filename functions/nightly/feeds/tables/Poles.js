@@ -1,25 +1,8 @@
 import { labelWithinStation, platformLabel, splitPoleName } from '../names/PoleNames.js';
 import { isInJapan, readCode, readNumber } from '../../../gtfs/Values.js';
+import { readTranslations } from './Translations.js';
 
 const STATION = 1;
-
-/** Kana readings, from either layout of translations.txt, looked up by stop_id and then by name. */
-async function readReadings(archive) {
-    const byId = new Map();
-    const byName = new Map();
-    await archive.readIfPresent('translations.txt', ['translation'], row => {
-        if ((row.get('language') || row.get('lang')).toLowerCase() !== 'ja-hrkt') {
-            return;
-        }
-        if (row.get('trans_id')) {
-            byName.set(row.get('trans_id'), row.get('translation'));
-        } else if (row.get('table_name') === 'stops' && row.get('field_name') === 'stop_name') {
-            const recordId = row.get('record_id');
-            (recordId ? byId : byName).set(recordId || row.get('field_value'), row.get('translation'));
-        }
-    });
-    return stop => byId.get(stop.id) ?? byName.get(stop.name) ?? '';
-}
 
 /** The rows of stops.txt at which a bus can call, by stop_id. A pole under a station takes the station's name. */
 export async function readPoles(archive) {
@@ -53,10 +36,11 @@ export async function readPoles(archive) {
         }
     });
 
-    const readingOf = await readReadings(archive);
+    const translate = await readTranslations(archive);
     const poles = new Map();
     for (const stop of [...rows.values()].filter(isInJapan)) {
         const station = rows.get(stop.parentId) ?? stop;
+        const nameIn = language => translate(station, language) || translate(stop, language);
         poles.set(stop.id, {
             index: poles.size,
             id: stop.id,
@@ -70,7 +54,8 @@ export async function readPoles(archive) {
                     .replace(/\p{Cc}+/gu, ' ')
                     .trim()
             ).name,
-            reading: splitPoleName(readingOf(station) || readingOf(stop)).name,
+            reading: splitPoleName(nameIn('reading')).name,
+            english: nameIn('english'),
             label:
                 platformLabel(stop.platform) ||
                 splitPoleName(stop.name).label ||

@@ -13,7 +13,7 @@ const DROP_OFF_FLAGS = [ALIGHT, 0, ALIGHT | BOOK_TO_ALIGHT, ALIGHT];
 const ROW_WIDTH = 6;
 
 /** Reads stop_times.txt into the trips, and returns `callsOf(trip)`: its calls in order, or null if unusable. */
-export async function readStopTimes(archive, { trips, poles }) {
+export async function readStopTimes(archive, { trips, poles, bookings }) {
     const headsigns = new Interner();
     const knownTimes = new Map([['', BLANK]]);
     const secondsOf = text => ensure(knownTimes, text, () => readSeconds(text));
@@ -45,6 +45,7 @@ export async function readStopTimes(archive, { trips, poles }) {
         } else if (!Number.isInteger(sequence + flags)) {
             dropTrip(row, 'trip with an unreadable stop_sequence, pickup_type or drop_off_type', row.cells.join());
         } else {
+            trip.booking ??= bookings.get(row.get('pickup_booking_rule_id')) ?? null;
             trip.stopTimes.push(
                 sequence,
                 pole.index,

@@ -24,6 +24,8 @@ export async function readTrips(archive, { routes, services }) {
                 service,
                 headsign: row.get('trip_headsign'),
                 note: row.get('jp_trip_desc'),
+                shortName: row.get('trip_short_name'),
+                booking: null,
                 blockId: row.get('block_id'),
                 shapeId: row.get('shape_id'),
                 stopTimes: [],
