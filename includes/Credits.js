@@ -1,8 +1,12 @@
 export const LICENCE_LINKS = {
     'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/deed.ja',
     'CC BY 2.1 JP': 'https://creativecommons.org/licenses/by/2.1/jp/',
-    'CC0 1.0': 'https://creativecommons.org/publicdomain/zero/1.0/deed.ja'
+    'CC0 1.0': 'https://creativecommons.org/publicdomain/zero/1.0/deed.ja',
+    公共交通オープンデータ基本ライセンス: 'https://developer.odpt.org/terms/data_basic_license.html'
 };
+
+/** Whether an operator's data comes through the Public Transportation Open Data Center, which asks for its own notice. */
+export const isFromOdpt = ({ sourceUrl }) => /\.odpt\.org$/.test(sourceUrl);
 
 /** The data behind walks and places, under the names that its publishers ask for. */
 export const DATA_CREDITS = {

@@ -7,8 +7,11 @@ import { PREFECTURES } from '../../common/Prefectures.js';
 import { WebLink } from '../../common/schemas/Basics.js';
 import { Line } from '../../common/schemas/Lines.js';
 
+/** One line of supported.jsonl. docs/operators.md describes its fields. */
 const FeedEntry = z.object({
     id: z.string().min(1),
+    /** The ids of other copies of this feed that were once listed. Clips made on them still find their lines. */
+    formerIds: z.array(z.string().min(1)).optional(),
     name: z.string().min(1),
     prefecture: z.enum(PREFECTURES),
     licence: z.string().min(1),
@@ -31,11 +34,16 @@ export function checkFeedList(entries) {
     return data;
 }
 
-/** The feeds that the app supports, one to a line of supported.jsonl. */
-export function readSupportedFeeds() {
-    const lines = readFileSync(new URL('supported.jsonl', import.meta.url), 'utf8').split('\n');
-    return checkFeedList(lines.filter(line => line.trim()).map(line => JSON.parse(line.trim())));
+function readJsonLines(file) {
+    const lines = readFileSync(new URL(file, import.meta.url), 'utf8').split('\n');
+    return lines.filter(line => line.trim()).map(line => JSON.parse(line.trim()));
 }
+
+/** The feeds that the app supports. */
+export const readSupportedFeeds = () => checkFeedList(readJsonLines('supported.jsonl'));
+
+/** `{url, reason}` for each feed that was looked at and turned down, so that it is not suggested again. */
+export const readDeclinedFeeds = () => readJsonLines('declined.jsonl');
 
 /** Where a feed's coming revision is: as its entry says, or by the convention of the two big hosts. */
 export function nextRevisionUrl(feed) {
