@@ -5,9 +5,14 @@ const PALETTE = ['#28559B', '#B5441E', '#2E7048', '#6B4FA3', '#00707F', '#A8326E
 
 const NAMED_COLORS = { 青: PALETTE[0], 赤: PALETTE[1], 緑: PALETTE[2], 紫: PALETTE[3], 黄: PALETTE[6] };
 
+/** A number without its branch: C1 for C1-2, 王40 for 王40甲. A line without a number goes by its name. */
+const familyOf = ({ shortName, longName }) => /^\D*\d+/.exec(shortName)?.[0] ?? (shortName || longName);
+
+/** The feed's colour, or the one in the line's name, or one that its whole family shares, whoever runs it. */
 export function lineColor(line) {
     const named = NAMED_COLORS[/(.)(?:ルート|コース|バス)$/.exec(line.longName)?.[1]];
-    return line.color ?? named ?? PALETTE[sumOf([...line.id], character => character.charCodeAt(0)) % PALETTE.length];
+    const family = sumOf([...familyOf(line)], character => character.charCodeAt(0));
+    return line.color ?? named ?? PALETTE[family % PALETTE.length];
 }
 
 const channelsOf = color => [1, 3, 5].map(at => parseInt(color.slice(at, at + 2), 16) / 255);

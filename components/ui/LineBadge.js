@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { inkOn, lineColor } from '../../includes/LineColors.js';
-import { boundFor } from '../../includes/text/LineWords.js';
+import { boundFor, viaLabel } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
@@ -24,17 +24,35 @@ export default function LineBadge({ line, text = line.shortName }) {
     );
 }
 
-/** Some operators number destinations, not lines: 25 広江・和崎. */
-const NUMBERED_SIGN = /^(\d{1,3}) (.+)$/;
+/** A line where it stands without a sign: its badge, and its name if the badge has no number. */
+export function LineTag({ line }) {
+    return (
+        <Row gap="xs">
+            <LineBadge line={line} />
+            {!line.shortName && (
+                <Label size="small" bold>
+                    {line.longName}
+                </Label>
+            )}
+        </Row>
+    );
+}
 
-export function BusTitle({ line, headsign, fills }) {
+/** A bus as its front shows it: the badge, the destination and the way there. */
+export function BusTitle({ line, headsign, via, fills }) {
     // Beside a badge, large text would be left a character or two to the line.
     const wraps = useTextScale() > 1.3;
-    const [, number, destination = headsign] = (!line.shortName && NUMBERED_SIGN.exec(headsign)) || [];
     return (
         <Row fills={fills} wraps={wraps}>
-            <LineBadge line={line} text={number} />
-            <Label bold>{boundFor(destination)}</Label>
+            <LineBadge line={line} />
+            <View style={styles.sign}>
+                <Label bold>{boundFor(headsign)}</Label>
+                {Boolean(via) && (
+                    <Label size="small" tone="muted">
+                        {viaLabel(via)}
+                    </Label>
+                )}
+            </View>
         </Row>
     );
 }
@@ -48,5 +66,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.badge,
         alignItems: 'center',
         justifyContent: 'center'
-    }
+    },
+    sign: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.s }
 });

@@ -1,5 +1,5 @@
-import { dotted } from './Format.js';
-import { t } from './Text.js';
+import { dotted, spoken } from './Format.js';
+import { CATALOGUE, t } from './Text.js';
 
 const NAMES_NO_PLACE = /(循環|(?:環状|循環)線|コース|ルート|[回廻]り|まわり|方面|止まり|止)[)）]?$/;
 
@@ -18,8 +18,31 @@ export function towardLabel(headsigns) {
 
 export const lineName = line => [line.shortName, line.longName].filter(Boolean).join(' ');
 
-export const viaAside = via => (via ? t('common.aside', { text: t('bus.via', { via }) }) : '');
+/** The shortest words for a line: its number, or its name where it has none. */
+export const lineTag = line => line.shortName || line.longName;
 
-export const aboutLine = (line, { via }) => dotted(line.operatorName, line.longName) + viaAside(via);
+export const viaLabel = via => via && t('bus.via', { via });
+
+export const viaAside = via => (via ? t('common.aside', { text: viaLabel(via) }) : '');
+
+/** The words that BusTitle shows after its badge. */
+export const signWords = ({ headsign, via }) => spoken(boundFor(headsign), viaLabel(via));
+
+export const aboutLine = line => dotted(line.operatorName, line.longName);
+
+/** Which pole a bus leaves from: its label, or else where its buses go. Null at a Stop with only one. */
+export const poleName = ({ pole, poleToward }) =>
+    pole ?? (poleToward ? t('timetable.poleToward', { toward: towardLabel([poleToward]) }) : null);
+
+/** A pole of a Stop, by its label and where its buses go. */
+export const poleTitle = ({ label, toward }) =>
+    dotted(label, toward.length > 0 ? towardLabel(toward) : t('timetable.setDownPole'));
+
+/** Says that Sunday service is assumed, if it is for any of these buses, legs or answers. */
+export const holidayNote = items => items.some(item => item?.assumedHoliday) && t('timetable.assumedHoliday');
+
+/** Why a timetable has no bus. Beside a word on `otherBuses` it speaks for its own line only. */
+export const noBusTitle = (state, otherBuses) =>
+    t(otherBuses && state in CATALOGUE.timetable.ofLine ? `timetable.ofLine.${state}` : `timetable.${state}`);
 
 export const lineWithId = (lines, id) => lines.find(line => line.id === id);

@@ -26,6 +26,14 @@ export const timetable = {
     liveBus: '%{time}発は %{status}',
     ended: '本日の運行は終了しました',
     noService: '本日は運行していません',
+    ofLine: {
+        ended: 'この系統の本日の運行は終了しました',
+        noService: 'この系統は本日は運行していません',
+        noServiceThatDay: 'この系統は、この日は運行していません'
+    },
+    assumedHoliday: 'この祝日のダイヤは未発表のため、休日ダイヤで表示しています',
+    poleToward: '%{toward}のりば',
+    setDownPole: '降車専用',
     noServiceThatDay: 'この日は運行していません',
     unpublished: 'この日の時刻表はまだ公開されていません',
     partlyUnpublished: '一部の系統は、この日の時刻表がまだ公開されていません',

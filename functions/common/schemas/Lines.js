@@ -2,7 +2,30 @@ import { z } from 'zod';
 
 import { Id, optionalText, position } from './Basics.js';
 
-export const Pole = z.object({ label: optionalText, ...position });
+// A field with a default is missing from the answers that release 0.2.0 saved on the phone.
+
+export const Pole = z.object({
+    label: optionalText,
+    ...position,
+    /** Where its buses go. Empty if they only set down. */
+    toward: z.array(z.string()).default([]),
+    /** The degrees clockwise from north in which they leave, or null if they leave both ways. */
+    bearing: z.number().nullable().default(null)
+});
+
+/** What a bus's sign and its timetable's footnotes say at one call. */
+export const sign = {
+    direction: Id,
+    headsign: z.string(),
+    via: optionalText,
+    pole: optionalText,
+    /** Where its pole's buses go, if the Stop has other poles to tell it from. */
+    poleToward: optionalText.default(null),
+    needsBooking: z.boolean(),
+    note: optionalText,
+    /** It is listed only because Sunday service is assumed on a holiday that its feed says nothing of. */
+    assumedHoliday: z.boolean().default(false)
+};
 
 export const Line = z.object({
     id: Id,

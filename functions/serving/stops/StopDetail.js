@@ -1,5 +1,6 @@
 import { groupBy, sortBy, sumOf } from '../../common/Lists.js';
 import { departureCallsAt, directionNameOf, directionOf } from './Directions.js';
+import { polesAt, presentPole } from './Poles.js';
 import { presentLine } from './PresentLines.js';
 import { presentStop } from './PresentStop.js';
 
@@ -30,9 +31,7 @@ export const presentLineAtStop = (network, line, calls) => ({
 
 /** A Stop with its poles, and the lines that leave it in the order of their numbers. */
 export function presentStopDetail(network, stop) {
-    const poles = network
-        .polesOf(stop)
-        .map(pole => ({ label: network.text(network.poleLabel[pole]), ...network.polePosition(pole) }));
+    const poles = polesAt(network, stop).map(presentPole);
     const byLine = groupBy(departureCallsAt(network, stop), call => network.lineOfCall(call));
     const lines = [...byLine]
         .map(([line, calls]) => presentLineAtStop(network, line, calls))
