@@ -4,8 +4,11 @@ import { unpackPath } from '../../containers/PackedPaths.js';
 /** A shape that lies farther than this from its poles, on average, is not this trip's. */
 const FARTHEST_POLE_METERS = 300;
 
-/** For each pole its piece of the shape, never going back, with the least distance in all. Loops need this much. */
-function placeOnShape(poles, shape) {
+/**
+ * For each pole, the piece of the shape that it stands on. The nearest piece would be wrong on a loop, so this picks
+ * pieces in the shape's order with the least distance in all.
+ */
+function piecesOfPoles(poles, shape) {
     const pieces = shape.length - 1;
     const choices = [];
     let totals = new Float64Array(pieces);
@@ -20,24 +23,45 @@ function placeOnShape(poles, shape) {
         choices.push(choice);
     }
     const least = totals.reduce((a, b) => Math.min(a, b));
-    const places = [totals.indexOf(least)];
+    const chosen = [totals.indexOf(least)];
     choices
         .slice(1)
         .reverse()
-        .forEach(choice => places.unshift(choice[places[0]]));
-    return least / poles.length <= FARTHEST_POLE_METERS ? places : null;
+        .forEach(choice => chosen.unshift(choice[chosen[0]]));
+    return least / poles.length <= FARTHEST_POLE_METERS ? chosen : null;
 }
 
-/** The road between two of a pattern's calls, by their places in it: along shapes.txt, or else from pole to pole. */
-export async function patternPath(network, pattern, from, to) {
-    const edition = network.editionOfPattern(pattern);
-    const { paths, patternPath: pathOf } = await network.loadPart(edition, 'shapes');
-    const shape = unpackPath(paths[pathOf[pattern - edition.patternStart]]);
-    const poles = network.callsOf(pattern).map(call => network.polePosition(network.callPole[call]));
-    const places = shape.length > 1 && placeOnShape(poles, shape);
-    if (!places) {
-        return poles.slice(from, to + 1);
+const polesOf = (network, pattern) =>
+    network.callsOf(pattern).map(call => network.polePosition(network.callPole[call]));
+
+/** The `shapes` part of a pattern's edition, or null while it cannot be loaded. */
+export const loadShapes = (network, pattern) =>
+    network.loadPart(network.editionOfPattern(pattern), 'shapes').catch(() => null);
+
+/** The points of each hop, from one call to the next, along shapes.txt. Null if the pattern has no shape that fits. */
+export function hopsOnShape(network, pattern, shapes) {
+    const { patternStart } = network.editionOfPattern(pattern);
+    const shape = shapes ? unpackPath(shapes.paths[shapes.patternPath[pattern - patternStart]]) : [];
+    const poles = polesOf(network, pattern);
+    const pieces = shape.length > 1 && piecesOfPoles(poles, shape);
+    if (!pieces) {
+        return null;
     }
-    const footOf = at => projectOnSegment(poles[at], shape[places[at]], shape[places[at] + 1]);
-    return [poles[from], footOf(from), ...shape.slice(places[from] + 1, places[to] + 1), footOf(to), poles[to]];
+    const ends = poles.map((pole, at) => projectOnSegment(pole, shape[pieces[at]], shape[pieces[at] + 1]));
+    return ends.slice(1).map((end, at) => [ends[at], ...shape.slice(pieces[at] + 1, pieces[at + 1] + 1), end]);
+}
+
+/** The points of each hop: along the shape, or else straight from pole to pole. */
+export function hopPaths(network, pattern, shapes) {
+    const poles = polesOf(network, pattern);
+    return hopsOnShape(network, pattern, shapes) ?? poles.slice(1).map((pole, at) => [poles[at], pole]);
+}
+
+/** The road from the pole of one of a pattern's calls to that of a later one, by their indexes in it. */
+export async function patternPath(network, pattern, from, to) {
+    const poles = polesOf(network, pattern).slice(from, to + 1);
+    const hops = hopsOnShape(network, pattern, await loadShapes(network, pattern))?.slice(from, to);
+    return hops
+        ? [poles[0], hops[0][0], ...hops.flatMap(hop => hop.slice(1, -1)), hops.at(-1).at(-1), poles.at(-1)]
+        : poles;
 }
