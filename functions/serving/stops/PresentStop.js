@@ -1,7 +1,6 @@
 import { byFrequency, unique } from '../../common/Lists.js';
-import { fieldsAt } from '../../containers/TextColumn.js';
 import { hasRealtime, linesOfCalls } from './PresentLines.js';
-import { stopIdOf } from './StopLookup.js';
+import { stopIdOf, stopReadingOf } from './StopLookup.js';
 
 export function presentStop(network, stop) {
     const lines = linesOfCalls(network, network.callsAtStop(stop));
@@ -10,7 +9,7 @@ export function presentStop(network, stop) {
     return {
         id: stopIdOf(network, stop),
         name: network.stopName(stop),
-        reading: fieldsAt(network.stopKeys, stop)[1] || null,
+        reading: stopReadingOf(network, stop),
         lat: network.stopLat[stop],
         lon: network.stopLon[stop],
         municipality: municipality ? municipality.prefecture + municipality.name : null,

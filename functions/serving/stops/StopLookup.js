@@ -12,6 +12,9 @@ const madeIds = network => ({ nameDigests: textPerStop(network), stopIds: textPe
 export const nameDigestOf = (network, stop) =>
     (network.derive(madeIds).nameDigests[stop] ||= digest(fieldsAt(network.stopKeys, stop)[0]));
 
+/** A Stop's reading in hiragana, or null if no feed gives one. */
+export const stopReadingOf = (network, stop) => fieldsAt(network.stopKeys, stop)[1] || null;
+
 export const stopIdOf = (network, stop) =>
     (network.derive(madeIds).stopIds[stop] ||= makeStopId(nameDigestOf(network, stop), network.stopPosition(stop)));
 

@@ -1,0 +1,28 @@
+import { unique } from '../Lists.js';
+import { soundOfKana, soundOfLatin } from './Sound.js';
+import { spellingOf } from './Spelling.js';
+
+/** Stands before and after each key, so that one `includes` can ask for a whole key, its start or its end. */
+export const EDGE = '\t';
+
+/** What riders say or leave out before a name: the railway of a station, and who runs a school. */
+const PREFIX = /^(jr|ZR|じぇいある|地下鉄)(?=..)|^.{0,4}?[都道府県市区町村私]立(?=..+(小学校|中学|高等学校))/;
+
+export const withoutPrefix = key => key.replace(PREFIX, '');
+
+const withoutBrackets = text => text.replace(/(?!^)[(（[［【〈].*/, '');
+
+function keysOfText(text) {
+    const sound = soundOfLatin(text);
+    if (sound) {
+        return [sound, withoutPrefix(sound)];
+    }
+    const spelling = spellingOf(text);
+    return unique([spelling, withoutPrefix(spelling)]).flatMap(key => [key, soundOfKana(key)]);
+}
+
+/** The *keys* of something with these names, readings and English names: every spelling and sound, in one string. */
+export function keysOf(names) {
+    const texts = unique(names.filter(Boolean).flatMap(name => [name, withoutBrackets(name)]));
+    return EDGE + unique(texts.flatMap(keysOfText)).filter(Boolean).join(EDGE) + EDGE;
+}

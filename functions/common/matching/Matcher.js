@@ -1,0 +1,54 @@
+import { fold } from '../Folding.js';
+import { ensure, sortBy } from '../Lists.js';
+import { EDGE, keysOf } from './Keys.js';
+import { matchQuality, parseQuery } from './Query.js';
+import { withPlainDashes } from './Spelling.js';
+import { termOf } from './Terms.js';
+
+const LINE_NUMBER = /^[a-z]?[\d-]*$/;
+const MOST_REMEMBERED_NAMES = 20_000;
+
+// A list is filtered again at every keystroke, and making keys costs far more than comparing them.
+const keysByName = new Map();
+
+function rememberedKeys(name) {
+    if (keysByName.size > MOST_REMEMBERED_NAMES) {
+        keysByName.clear();
+    }
+    return ensure(keysByName, name, () => keysOf([name]));
+}
+
+const asWritten = text => withPlainDashes(fold(text));
+
+/** `{item, quality}` for each item that matches. */
+function findMatches(items, typed, namesOf) {
+    const matching = (phrases, keysOfName) =>
+        items
+            .map(item => ({
+                item,
+                quality: matchQuality(phrases, namesOf(item).filter(Boolean).map(keysOfName).join(''))
+            }))
+            .filter(({ quality }) => quality > 0);
+
+    const written = asWritten(typed);
+    if (written === '') {
+        return items.map(item => ({ item, quality: 0 }));
+    }
+    // Someone who types 3 or A means a line, and not 三軒町 or あさひ町.
+    if (LINE_NUMBER.test(written)) {
+        return matching([{ terms: [termOf(written)], weight: 1 }], name => EDGE + asWritten(name) + EDGE);
+    }
+    const { phrases, guesses } = parseQuery(typed);
+    const matches = matching(phrases, rememberedKeys);
+    return matches.length > 0 ? matches : matching(guesses, rememberedKeys);
+}
+
+/**
+ * The items that match a typed text, in their own order. `namesOf(item)` gives an item's names and readings, and each
+ * typed word may match another of them. Kana and romaji find a name in kanji only through its reading.
+ */
+export const filterByName = (items, typed, namesOf) => findMatches(items, typed, namesOf).map(({ item }) => item);
+
+/** The same items, best match first. */
+export const rankByName = (items, typed, namesOf) =>
+    sortBy(findMatches(items, typed, namesOf), ({ quality }) => -quality).map(({ item }) => item);

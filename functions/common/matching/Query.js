@@ -1,0 +1,76 @@
+import { range, unique, uniqueBy } from '../Lists.js';
+import { withoutPrefix } from './Keys.js';
+import { soundOfLatin } from './Sound.js';
+import { KANA, spellingOf } from './Spelling.js';
+import { termOf, termQuality } from './Terms.js';
+
+/** How much of a match's quality is left once the typed text has been trimmed, taken as words, or cut up by guess. */
+const WEIGHT = { asTyped: 1, trimmed: 0.9, words: 0.8, guessedWords: 0.6 };
+
+/** Whether a match of this quality is of the whole name, give or take a JR or a 前. */
+export const isWholeName = quality => quality > WEIGHT.words;
+
+const ENDING = /(?<=..)(前|まえ|MAE)?(ばす停|ばすてい|停留所|のりば|乗場|行|ゆき|方面|BUSTOP|BASUTEI)?$/;
+const trimmed = key => withoutPrefix(key).replace(ENDING, '');
+
+const SCRIPT_RUN = new RegExp(`[${KANA}]+|[a-zA-Z]+|\\d+(?=[${KANA}A-Z])|[^${KANA}a-zA-Z]+`, 'g');
+const LONG_ENOUGH_FOR_A_WORD = new RegExp(`[^${KANA}a-zA-Z].|.[^${KANA}a-zA-Z]|[${KANA}]{3}|[A-Z]{5}`);
+const LONGEST_GUESSED_TEXT = 30;
+const MOST_WORDS = 8;
+
+/** Where the words of a text typed without spaces may part: 熊本|えき, 熊本|市役所. */
+function guessWords(key) {
+    const halves = range(2, key.length - 1).map(at => [key.slice(0, at), key.slice(at)]);
+    return [key.match(SCRIPT_RUN), ...halves.filter(words => words.every(word => LONG_ENOUGH_FOR_A_WORD.test(word)))];
+}
+
+const phrasesOf = weighted =>
+    uniqueBy(
+        weighted.filter(([words]) => words.length > 0 && words.length <= MOST_WORDS),
+        ([words]) => words.join(' ')
+    ).map(([words, weight]) => ({ terms: words.map(termOf), weight }));
+
+/**
+ * What a typed text may mean: `{texts, phrases, guesses}`. `texts` are its spelling and, for romaji, its sound.
+ * A phrase is `{terms, weight}` and matches when all its terms do. `guesses` are phrases to try when the others fail.
+ */
+export function parseQuery(typed) {
+    const words = typed.split(/[\s、,，]+/);
+    const conversions = [spellingOf, text => soundOfLatin(text) || spellingOf(text)];
+    const texts = unique(conversions.map(convert => convert(typed))).filter(Boolean);
+    return {
+        texts,
+        phrases: phrasesOf([
+            ...texts.map(text => [[text], WEIGHT.asTyped]),
+            ...texts.map(text => [[trimmed(text)], WEIGHT.trimmed]),
+            ...conversions.map(convert => [words.map(convert).map(trimmed).filter(Boolean), WEIGHT.words])
+        ]),
+        guesses: phrasesOf(
+            texts
+                .filter(text => text.length <= LONGEST_GUESSED_TEXT)
+                .flatMap(text => guessWords(trimmed(text)))
+                .filter(guessed => guessed.length > 1)
+                .map(guessed => [guessed, WEIGHT.guessedWords])
+        )
+    };
+}
+
+/**
+ * How well the best of `phrases` matches some keys, from 0 to 1. All but one of a phrase's terms may instead say where
+ * the thing is, as far as `areaQuality(term)` finds.
+ */
+export function matchQuality(phrases, keys, areaQuality = () => 0) {
+    let best = 0;
+    for (const { terms, weight } of phrases) {
+        let [sum, isNamed] = [0, false];
+        const matchesAll = terms.every(term => {
+            const own = termQuality(term, keys);
+            const quality = terms.length > 1 ? Math.max(own, areaQuality(term)) : own;
+            sum += quality;
+            isNamed ||= own > 0;
+            return quality > 0;
+        });
+        best = matchesAll && isNamed ? Math.max(best, (weight * sum) / terms.length) : best;
+    }
+    return best;
+}
