@@ -1,9 +1,11 @@
-import { isNationalHoliday } from '../common/Days.js';
 import { weekdayOf } from '../common/Time.js';
 import { lowerBound } from '../containers/Columns.js';
 
-const SUNDAY = 0;
 const DAYS_REMEMBERED = 64;
+
+// What is remembered about a service on one day.
+const LISTED = 1;
+const SETS_OUT = 2;
 
 const holds = (sortedDays, day) => sortedDays[lowerBound(sortedDays, day)] === day;
 
@@ -14,18 +16,27 @@ export const runsByWeekday = ({ weekdays, firstDay, lastDay }, day, weekday) =>
 export const daysNamedBy = ({ weekdays, firstDay, lastDay, added }) =>
     weekdays ? [firstDay, lastDay, ...added] : added;
 
-function runsOnServiceDay(service, day) {
+/** Whether a service runs on a day as its feed counts days, where 25:10 belongs to the day before. */
+export function runsOnServiceDay(service, day) {
     if (day < service.validFrom || day > service.validTo || holds(service.removed, day)) {
         return false;
     }
-    const weekday = service.followsHolidays && isNationalHoliday(day) ? SUNDAY : weekdayOf(day);
-    return holds(service.added, day) || runsByWeekday(service, day, weekday);
+    return holds(service.added, day) || runsByWeekday(service, day, weekdayOf(day));
 }
 
+/**
+ * Says on which days trips run. A service is:
+ * - `weekdays`: a mask, with Sunday as bit 0, that holds from `firstDay` to `lastDay`
+ * - `added`, `removed`: the days that are exceptions to it, sorted
+ * - `assumed`: the holidays on which we overrule the feed, sorted. They are already in `added` and `removed`
+ * - `dayShift`: how many days later its trips set out, which is 1 for a trip that starts at 25:10
+ * - `validFrom`, `validTo`: the days on which its edition is in service. Added by linking
+ * - `yieldsTo`: on a copy of another trip, the services of the trips that stand for it. Added by linking
+ */
 export class ServiceCalendar {
     constructor(services) {
         this.services = services;
-        // Each slot holds a day and its answer. Only the services that searches reach are ever worked out.
+        // Each slot holds a day and its answers. Only the services that searches reach are ever worked out.
         this.remembered = new Int32Array(services.length * DAYS_REMEMBERED);
     }
 
@@ -35,13 +46,35 @@ export class ServiceCalendar {
         return daysNamedBy(rules).reduce((a, b) => Math.max(a, b), -Infinity) + rules.dayShift;
     }
 
-    /** Whether a service's buses set out on a calendar day. */
+    /** Whether a service's buses set out on a calendar day. Of a bus that is published twice, only one copy does. */
     setsOutOn(service, day) {
+        return (this.#answersFor(service, day) & SETS_OUT) !== 0;
+    }
+
+    /** Whether a service's own feed lists its buses on a calendar day, copies or not. */
+    isListedOn(service, day) {
+        return (this.#answersFor(service, day) & LISTED) !== 0;
+    }
+
+    /** Whether a service runs, or does not, on a calendar day only because we assume Sunday service. */
+    isAssumedOn(service, day) {
+        const rules = this.services[service];
+        return holds(rules.assumed, day - rules.dayShift);
+    }
+
+    #answersFor(service, day) {
         const slot = service * DAYS_REMEMBERED + (day & (DAYS_REMEMBERED - 1));
-        if (this.remembered[slot] >> 1 !== day) {
-            const rules = this.services[service];
-            this.remembered[slot] = day * 2 + Number(runsOnServiceDay(rules, day - rules.dayShift));
+        if (this.remembered[slot] >> 2 !== day) {
+            this.remembered[slot] = (day << 2) | this.#workOut(this.services[service], day);
         }
-        return (this.remembered[slot] & 1) === 1;
+        return this.remembered[slot];
+    }
+
+    #workOut(rules, day) {
+        const isListed = each => runsOnServiceDay(each, day - each.dayShift);
+        if (!isListed(rules)) {
+            return 0;
+        }
+        return rules.yieldsTo?.some(other => isListed(this.services[other])) ? LISTED : LISTED | SETS_OUT;
     }
 }

@@ -7,7 +7,7 @@
 export class StoredColumns {
     /** `{feed, key, firstDay, lastDay, patternStart, callStart, tripStart, tripEnd}`: its days in service and its rows. */
     editions;
-    /** `{index, id, name, url, phone, fareUrl, feedId, publisher}`. */
+    /** `{index, id, key, name, url, phone, fareUrl, feedId, publisher}`. */
     operators;
     /** The Lines, as nightly/link/LinkLines.js describes them. */
     lines;
@@ -24,8 +24,10 @@ export class StoredColumns {
 
     /** A text column of the names that riders see. */
     stopNames;
-    /** A searchable text column of the folded name and reading. */
+    /** A text column of the folded name, from which ids are made, and the reading. */
     stopKeys;
+    /** A text column of every spelling and sound of the Stop's names, for the matcher. */
+    stopSearchKeys;
     /** The middle of the Stop's poles, in degrees north. */
     stopLat;
     /** The middle of the Stop's poles, in degrees east. */
@@ -89,6 +91,11 @@ export class StoredColumns {
     throughFrom;
     /** The trip that it goes on as, on the days when both run. */
     throughTo;
+
+    /** A trip that is a bus which another trip also publishes. See Copies.js. */
+    copyTrip;
+    /** The trip that stands for it on the days when both run. A copy may have several rows, the preferred first. */
+    copyOriginal;
 
     /** For each pole, the walks from it, shortest first. They include the one of 0 m to itself. */
     walkStarts;

@@ -1,27 +1,18 @@
-import { isNationalHoliday } from '../../common/Days.js';
-import { ensure, groupBy, unique } from '../../common/Lists.js';
-import { daysNamedBy, runsByWeekday } from '../../network/ServiceCalendar.js';
-import { weekdayOf } from '../../common/Time.js';
+import { groupBy } from '../../common/Lists.js';
+import { daysNamedBy } from '../../network/ServiceCalendar.js';
+import { assumeHolidays } from './Holidays.js';
 
-const SUNDAY = 0b0000001;
-const MIDWEEK = 0b0011100;
-
-/**
- * An agency with a Sunday timetable runs it on national holidays, which some feeds never list. A holiday that
- * the agency does list is left as the feed has it, so each of its services gets an exception for that day.
- */
-function compileAgency(services) {
-    const followsHolidays = services.some(({ weekdays }) => weekdays & SUNDAY && !(weekdays & MIDWEEK));
-    const listedHolidays = unique(services.flatMap(service => [...service.exceptions.keys()])).filter(
-        isNationalHoliday
-    );
-    return service => {
-        const exceptions = new Map(service.exceptions);
-        listedHolidays.forEach(day => ensure(exceptions, day, () => runsByWeekday(service, day, weekdayOf(day))));
-        const daysThat = runs =>
-            [...exceptions.keys()].filter(day => exceptions.get(day) === runs).sort((a, b) => a - b);
-        const { weekdays, firstDay, lastDay } = service;
-        return { weekdays, firstDay, lastDay, followsHolidays, added: daysThat(true), removed: daysThat(false) };
+/** A service as it is stored, from its rows in the feed and the holidays on which we overrule them. */
+export function packService({ weekdays, firstDay, lastDay, exceptions }, assumed) {
+    const runsOn = new Map([...exceptions, ...assumed]);
+    const days = [...runsOn.keys()].sort((a, b) => a - b);
+    return {
+        weekdays,
+        firstDay,
+        lastDay,
+        added: days.filter(day => runsOn.get(day)),
+        removed: days.filter(day => !runsOn.get(day)),
+        assumed: days.filter(day => assumed.has(day))
     };
 }
 
@@ -30,12 +21,12 @@ export function compileServices(buses) {
     const services = [];
     const serviceOf = new Map();
     for (const agencyBuses of groupBy(buses, bus => bus.trip.route.agency).values()) {
-        const byService = groupBy(agencyBuses, bus => bus.trip.service);
-        const compile = compileAgency([...byService.keys()]);
-        for (const [service, serviceBuses] of byService) {
+        const assumed = assumeHolidays(agencyBuses.map(bus => bus.trip));
+        for (const [service, serviceBuses] of groupBy(agencyBuses, bus => bus.trip.service)) {
+            const packed = packService(service, assumed.get(service));
             for (const [dayShift, members] of groupBy(serviceBuses, bus => bus.dayShift)) {
                 members.forEach(bus => serviceOf.set(bus, services.length));
-                services.push({ ...compile(service), dayShift });
+                services.push({ ...packed, dayShift });
             }
         }
     }

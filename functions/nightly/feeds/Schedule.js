@@ -68,7 +68,7 @@ export function packSchedule({ agencies, variants, patterns }) {
     return {
         operators: [...agencies.values()]
             .filter(agency => lines.some(line => line.operatorId === agency.id))
-            .map(({ id, name, url, phone, fareUrl }) => ({ id, name, url, phone, fareUrl })),
+            .map(({ id, key, name, url, phone, fareUrl }) => ({ id, key, name, url, phone, fareUrl })),
         lines,
         services,
         poles: [...poleIndexes.keys()].map(({ name, reading, english, label, lat, lon, stationId }) => ({

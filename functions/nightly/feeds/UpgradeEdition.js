@@ -1,8 +1,26 @@
+import { weekdayOf } from '../../common/Time.js';
+import { runsByWeekday } from '../../network/ServiceCalendar.js';
+import { packService } from './Calendars.js';
+import { HOLIDAYS } from './Holidays.js';
+
+const SUNDAY = 0;
+
+/** Format 1 marked a service that keeps Sunday's days on every holiday for which it has no exception. */
+function upgradeService({ followsHolidays, added, removed, dayShift, ...weekly }) {
+    const exceptions = new Map([...added.map(day => [day, true]), ...removed.map(day => [day, false])]);
+    const assumed = HOLIDAYS.filter(day => followsHolidays && !exceptions.has(day))
+        .map(day => [day, runsByWeekday(weekly, day, SUNDAY)])
+        .filter(([day, runs]) => runs !== runsByWeekday(weekly, day, weekdayOf(day)));
+    return { ...packService({ ...weekly, exceptions }, new Map(assumed)), dayShift };
+}
+
 function upgradeSchedule(schedule) {
     const none = column => new Int32Array(column.length);
     return {
         ...schedule,
-        operators: schedule.operators.map(operator => ({ ...operator, phone: null, fareUrl: null })),
+        operators: schedule.operators.map(operator => ({ ...operator, key: '', phone: null, fareUrl: null })),
+        lines: schedule.lines.map(line => ({ ...line, area: '', idParts: [] })),
+        services: schedule.services.map(upgradeService),
         poles: schedule.poles.map(pole => ({ ...pole, english: '' })),
         bookings: [null],
         patternBooking: none(schedule.patternLine),

@@ -1,10 +1,12 @@
-import { fold } from '../../common/Folding.js';
 import { concatenate, ownersOf, startsOf } from '../../containers/Columns.js';
 import { Interner } from '../../containers/Interner.js';
-import { packSearchKeys, packTexts } from '../../containers/TextColumn.js';
+import { packTexts } from '../../containers/TextColumn.js';
+import { Network } from '../../network/Network.js';
 import { groupStops } from './GroupStops.js';
 import { linkCells } from './LinkCells.js';
+import { linkCopies } from './LinkCopies.js';
 import { linkLines } from './LinkLines.js';
+import { linkStopSearch } from './LinkStopSearch.js';
 import { linkWalks } from './LinkWalks.js';
 
 function linkStops(editions, texts, places) {
@@ -19,12 +21,9 @@ function linkStops(editions, texts, places) {
         poles,
         poleNumbers: rowsByEdition.map(rows => rows.map(row => row.pole)),
         columns: {
-            stopNames: packTexts(stops.map(stop => stop.name)),
-            stopKeys: packSearchKeys(stops.map(stop => [stop.key, fold(stop.reading)])),
+            ...linkStopSearch(stops, places),
             stopLat: Float64Array.from(stops, stop => stop.lat),
             stopLon: Float64Array.from(stops, stop => stop.lon),
-            municipalities: places?.municipalities ?? [],
-            stopMunicipality: Int16Array.from(stops, stop => places?.municipalityAt(stop) ?? -1),
             stopPoleStarts: startsOf(stops.map(stop => stop.poles.length)),
             poleLat: Float64Array.from(poles, pole => pole.lat),
             poleLon: Float64Array.from(poles, pole => pole.lon),
@@ -92,7 +91,7 @@ export async function linkNetwork(editions, { places, streets }) {
         departureOffsets: join(Uint16Array, 'departureOffsets'),
         ...(await linkWalks(poles, streets))
     };
-    return {
+    const joined = {
         ...columns,
         ...linkCells(poles, columns),
         ...linkThroughRuns(editions, tripStarts, columns),
@@ -114,4 +113,5 @@ export async function linkNetwork(editions, { places, streets }) {
         lines,
         texts: packTexts(texts.values)
     };
+    return { ...joined, ...linkCopies(new Network(joined, {})) };
 }

@@ -40,11 +40,14 @@ function priceRide(network, fares, ride) {
 
 /**
  * Loads the fares of the feeds that these rides use, and returns `fareOf({boardCall, alightCall})`.
- * An unknown fare is null.
+ * A fare that is unknown, or whose table cannot be loaded just now, is null.
  */
 export async function loadFares(network, rides) {
     const editionOf = ride => network.editionOfPattern(network.callPattern[ride.boardCall]);
     const editions = unique(rides.map(editionOf));
-    const tables = await Promise.all(editions.map(edition => network.loadPart(edition, 'fares')));
-    return ride => priceRide(network, tables[editions.indexOf(editionOf(ride))], ride);
+    const tables = await Promise.allSettled(editions.map(edition => network.loadPart(edition, 'fares')));
+    return ride => {
+        const fares = tables[editions.indexOf(editionOf(ride))].value;
+        return fares ? priceRide(network, fares, ride) : exactly(null);
+    };
 }

@@ -1,8 +1,7 @@
-import { groupBy } from '../../common/Lists.js';
 import { DAY_MINUTES, dayOfMinute } from '../../common/Time.js';
-import { hasLiveBuses } from '../../network/Feeds.js';
+import { oncePerBus } from '../../network/Copies.js';
 
-/** Calls `visit(trip, day, minute)` for each run that leaves a call between two minutes, both included. */
+/** Calls `visit(trip, day, minute)` for each run that leaves a call between two minutes, both included, copy or not. */
 export function eachDeparture(network, call, { from, to }, visit) {
     const { patternTripStarts, tripStart, tripProfile, tripService, departureOffsets, calendar } = network;
     const pattern = network.callPattern[call];
@@ -10,14 +9,14 @@ export function eachDeparture(network, call, { from, to }, visit) {
     for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
         const offset = tripStart[trip] + departureOffsets[tripProfile[trip] + position];
         for (let day = dayOfMinute(from - offset - 1) + 1; day * DAY_MINUTES + offset <= to; day++) {
-            if (calendar.setsOutOn(tripService[trip], day)) {
+            if (calendar.isListedOn(tripService[trip], day)) {
                 visit(trip, day, day * DAY_MINUTES + offset);
             }
         }
     }
 }
 
-/** `{trip, day, boardCall, minute}` for each bus that leaves any of the calls within a span, in time order. */
+/** `{trip, day, boardCall, minute}` for each bus that leaves any of the calls within a span, once and in time order. */
 export function departuresWithin(network, calls, span) {
     const departures = [];
     for (const boardCall of calls) {
@@ -25,28 +24,7 @@ export function departuresWithin(network, calls, span) {
             departures.push({ trip, day, boardCall, minute })
         );
     }
-    return departures.sort((a, b) => a.minute - b.minute);
+    return oncePerBus(network, departures).sort((a, b) => a.minute - b.minute);
 }
 
-/**
- * Drops the copies of a bus that two feeds both publish: it leaves in the same minute, and reaches the same last Stop
- * in the same minute. The copy with live data stays. Two such buses in one feed are really two.
- */
-export function withoutCopies(network, departures) {
-    const feedOf = ({ boardCall }) => network.editionOfPattern(network.callPattern[boardCall]).feed;
-    const ending = departure => {
-        const last = network.patternCallStarts[network.callPattern[departure.boardCall] + 1] - 1;
-        return `${network.stopOfCall(last)} ${network.arrivalMinute(departure, last)}`;
-    };
-    if (departures.every(departure => feedOf(departure) === feedOf(departures[0]))) {
-        return departures;
-    }
-    const copies = new Set();
-    for (const together of groupBy(departures, departure => departure.minute).values()) {
-        for (const alike of together.length > 1 ? groupBy(together, ending).values() : []) {
-            const kept = feedOf(alike.find(each => hasLiveBuses(feedOf(each))) ?? alike[0]);
-            alike.filter(each => feedOf(each).id !== kept.id).forEach(copy => copies.add(copy));
-        }
-    }
-    return departures.filter(departure => !copies.has(departure));
-}
+export const withoutCopies = oncePerBus;

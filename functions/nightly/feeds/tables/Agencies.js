@@ -17,10 +17,11 @@ export async function readAgencies(archive, feed) {
             return archive.report.leaveOut('row with a repeated agency_id', row, agencyId);
         }
         // A corporate number outlives a change of name; other agency ids may change with any revision.
-        const id = digest(feed.id, CORPORATE_NUMBER.test(agencyId) ? agencyId : fold(name));
+        const key = CORPORATE_NUMBER.test(agencyId) ? agencyId : fold(name);
         agencies.set(agencyId, {
             index: agencies.size,
-            id,
+            id: digest(feed.id, key),
+            key,
             name,
             url: readLink(row.get('agency_url')),
             phone: readPhone(row.get('agency_phone')),

@@ -25,6 +25,7 @@ export async function readTrips(archive, { routes, services }) {
                 headsign: row.get('trip_headsign'),
                 note: row.get('jp_trip_desc'),
                 shortName: row.get('trip_short_name'),
+                directionId: ['0', '1'].indexOf(row.get('direction_id')),
                 booking: null,
                 blockId: row.get('block_id'),
                 shapeId: row.get('shape_id'),

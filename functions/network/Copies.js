@@ -1,0 +1,97 @@
+import { metersApart } from '../common/Geo.js';
+import { ensure, groupBy, minBy } from '../common/Lists.js';
+
+// One bus can be published twice: by two operators that share a line, or by a feed that repeats a trip. Linking finds
+// these copies. Each stays a trip of its own line, and on any day one of them, the kept copy, stands for the bus.
+
+/** Two feeds may have different names for a pole. Poles this close are the same one to a bus that calls at both. */
+const SAME_POLE_METERS = 100;
+
+function indexCopies(network) {
+    const { copyTrip, copyOriginal, tripPattern, patternLine } = network;
+    const [originals, copies, lines] = [new Map(), new Map(), new Map()];
+    copyTrip.forEach((copy, at) => {
+        const original = copyOriginal[at];
+        ensure(originals, copy, () => []).push(original);
+        ensure(copies, original, () => []).push(copy);
+        const [own, other] = [copy, original].map(trip => network.lines[patternLine[tripPattern[trip]]]);
+        if (own !== other) {
+            ensure(lines, own, () => new Set()).add(other);
+            ensure(lines, other, () => new Set()).add(own);
+        }
+    });
+    return { originals, copies, lines, trips: new Set([...originals.keys(), ...copies.keys()]) };
+}
+
+const isListed = (network, trip, day) => network.calendar.isListedOn(network.tripService[trip], day);
+
+function keptTripOf(network, { trip, day }) {
+    const original = network
+        .derive(indexCopies)
+        .originals.get(trip)
+        ?.find(each => isListed(network, each, day));
+    return original === undefined ? trip : keptTripOf(network, { trip: original, day });
+}
+
+/** All the runs that are the same bus as `run`, itself included, with the kept one first. */
+export function copiesOf(network, run) {
+    const { copies, trips } = network.derive(indexCopies);
+    if (!trips.has(run.trip)) {
+        return [run];
+    }
+    const found = new Set([keptTripOf(network, run)]);
+    for (const trip of found) {
+        copies.get(trip)?.forEach(copy => isListed(network, copy, run.day) && found.add(copy));
+    }
+    return [...found].map(trip => ({ trip, day: run.day }));
+}
+
+/** The other lines that publish some of a line's buses. */
+export const linesSharingBuses = (network, line) => [...(network.derive(indexCopies).lines.get(line) ?? [])];
+
+/** For each call of `pattern`, the call of `other` at the same Stop, or undefined. Copies end alike, so this goes backwards. */
+function alignCalls(network, pattern, other) {
+    const positionOf = call => network.polePosition(network.callPole[call]);
+    const isSame = (a, b) =>
+        network.stopOfCall(a) === network.stopOfCall(b) ||
+        metersApart(positionOf(a), positionOf(b)) <= SAME_POLE_METERS;
+    const unused = network.callsOf(other);
+    const matchOf = call => {
+        const at = unused.findLastIndex(each => isSame(call, each));
+        return at < 0 ? undefined : unused.splice(at)[0];
+    };
+    return network.callsOf(pattern).reverse().map(matchOf).reverse();
+}
+
+const knownAlignments = () => new Map();
+
+/** The call of `trip` that is the same visit as `call`, which belongs to another copy of the bus. Undefined if it has none. */
+export function matchingCall(network, call, trip) {
+    const { patternCallStarts: starts } = network;
+    const aligned = (short, long) =>
+        ensure(network.derive(knownAlignments), short * starts.length + long, () => alignCalls(network, short, long));
+    const [own, other] = [network.callPattern[call], network.tripPattern[trip]];
+    if (starts[own + 1] - starts[own] <= starts[other + 1] - starts[other]) {
+        return aligned(own, other)[call - starts[own]];
+    }
+    const position = aligned(other, own).indexOf(call);
+    return position < 0 ? undefined : starts[other] + position;
+}
+
+/** The departures `{trip, day, boardCall}` with each bus once: its kept copy if that is among them, or else the first. */
+export function oncePerBus(network, departures) {
+    const { trips } = network.derive(indexCopies);
+    const shared = departures.filter(({ trip }) => trips.has(trip));
+    if (shared.length < 2) {
+        return departures;
+    }
+    const visitOf = departure => {
+        const kept = keptTripOf(network, departure);
+        return `${kept} ${departure.day} ${matchingCall(network, departure.boardCall, kept)}`;
+    };
+    const dropped = new Set(shared);
+    for (const alike of groupBy(shared, visitOf).values()) {
+        dropped.delete(minBy(alike, departure => Number(departure.trip !== keptTripOf(network, departure))));
+    }
+    return departures.filter(departure => !dropped.has(departure));
+}
