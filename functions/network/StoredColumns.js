@@ -91,6 +91,8 @@ export class StoredColumns {
     throughFrom;
     /** The trip that it goes on as, on the days when both run. */
     throughTo;
+    /** What transfers.txt asks of changes between poles, as TransferRules.js reads it. */
+    transfers;
 
     /** A trip that is a bus which another trip also publishes. See Copies.js. */
     copyTrip;

@@ -13,6 +13,7 @@ import { readRoutes } from './tables/Routes.js';
 import { readServices } from './tables/Services.js';
 import { readShapes } from './tables/Shapes.js';
 import { readStopTimes } from './tables/StopTimes.js';
+import { readTransfers } from './tables/Transfers.js';
 import { readTrips } from './tables/Trips.js';
 import { groupIntoVariants, splitIntoPatterns } from './Variants.js';
 
@@ -50,7 +51,8 @@ export async function compileFeed(zipBytes, feed, limits) {
     const bookings = await readBookings(archive);
     const variants = groupIntoVariants(trips, await readStopTimes(archive, { trips, poles, bookings }));
     const patterns = variants.flatMap(splitIntoPatterns);
-    const schedule = packSchedule({ agencies, variants, patterns });
+    const transfers = await readTransfers(archive, { poles, routes, trips });
+    const schedule = packSchedule({ agencies, variants, patterns, transfers });
     const days = publishedDays(info, schedule.services);
     if (days.lastDay < days.firstDay) {
         const causes = archive.report.list().map(describeOmission).join('; ');

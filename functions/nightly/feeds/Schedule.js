@@ -4,6 +4,7 @@ import { DAY_MINUTES } from '../../common/Time.js';
 import { Interner } from '../../containers/Interner.js';
 import { compileServices } from './Calendars.js';
 import { groupIntoLines } from './Lines.js';
+import { packTransfers } from './tables/Transfers.js';
 
 /** Pairs of buses in one block that follow closely enough to stay aboard. Linking checks that they meet at one Stop. */
 function findThroughRuns(buses) {
@@ -55,7 +56,7 @@ function packProfiles(buses) {
 }
 
 /** One feed's timetable as columns, ready to be linked with the others. docs/formats.md describes them. */
-export function packSchedule({ agencies, variants, patterns }) {
+export function packSchedule({ agencies, variants, patterns, transfers }) {
     const calls = patterns.flatMap(pattern => pattern.calls);
     const buses = patterns.flatMap(pattern => pattern.buses);
     const { lines, lineOf } = groupIntoLines(variants);
@@ -98,6 +99,7 @@ export function packSchedule({ agencies, variants, patterns }) {
         tripShortName: Int32Array.from(buses, bus => texts.add(bus.trip.shortName)),
         ...packProfiles(buses),
         throughRuns: findThroughRuns(buses),
+        transfers: packTransfers(transfers, { buses, poleIndexes }),
         texts: texts.values
     };
 }

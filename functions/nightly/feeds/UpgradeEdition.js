@@ -2,6 +2,7 @@ import { weekdayOf } from '../../common/Time.js';
 import { runsByWeekday } from '../../network/ServiceCalendar.js';
 import { packService } from './Calendars.js';
 import { HOLIDAYS } from './Holidays.js';
+import { packTransfers } from './tables/Transfers.js';
 
 const SUNDAY = 0;
 
@@ -22,6 +23,7 @@ function upgradeSchedule(schedule) {
         lines: schedule.lines.map(line => ({ ...line, area: '', idParts: [] })),
         services: schedule.services.map(upgradeService),
         poles: schedule.poles.map(pole => ({ ...pole, english: '' })),
+        transfers: packTransfers([], { buses: [], poleIndexes: new Map() }),
         bookings: [null],
         patternBooking: none(schedule.patternLine),
         callNote: none(schedule.callPole),

@@ -7,6 +7,7 @@ import { linkCells } from './LinkCells.js';
 import { linkCopies } from './LinkCopies.js';
 import { linkLines } from './LinkLines.js';
 import { linkStopSearch } from './LinkStopSearch.js';
+import { linkTransfers } from './LinkTransfers.js';
 import { linkWalks } from './LinkWalks.js';
 
 function linkStops(editions, texts, places) {
@@ -29,21 +30,6 @@ function linkStops(editions, texts, places) {
             poleLon: Float64Array.from(poles, pole => pole.lon),
             poleLabel: Int32Array.from(poles, pole => texts.add(pole.label))
         }
-    };
-}
-
-function linkThroughRuns(editions, tripStarts, columns) {
-    const tripPattern = ownersOf(columns.patternTripStarts);
-    const poleStop = ownersOf(columns.stopPoleStarts);
-    const stopAt = call => poleStop[columns.callPole[call]];
-    const firstStop = trip => stopAt(columns.patternCallStarts[tripPattern[trip]]);
-    const lastStop = trip => stopAt(columns.patternCallStarts[tripPattern[trip] + 1] - 1);
-    const pairs = editions
-        .flatMap(({ schedule }, at) => schedule.throughRuns.map(pair => pair.map(trip => trip + tripStarts[at])))
-        .filter(([from, to]) => lastStop(from) === firstStop(to));
-    return {
-        throughFrom: Int32Array.from(pairs, ([from]) => from),
-        throughTo: Int32Array.from(pairs, ([, to]) => to)
     };
 }
 
@@ -94,7 +80,7 @@ export async function linkNetwork(editions, { places, streets }) {
     const joined = {
         ...columns,
         ...linkCells(poles, columns),
-        ...linkThroughRuns(editions, tripStarts, columns),
+        ...linkTransfers(editions, { poleNumbers, tripStarts, columns }),
         editions: editions.map(({ feed, key, firstDay, lastDay }, at) => ({
             feed,
             key,

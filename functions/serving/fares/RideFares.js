@@ -17,7 +17,8 @@ function loopRideLengths(network, pattern, { boardCall, alightCall }) {
     return unique(lengths);
 }
 
-function priceRide(network, fares, ride) {
+/** `{fareYen, lowestFareYen}` for a ride `{boardCall, alightCall}`, from its edition's `fares` part. */
+export function priceRide(network, fares, ride) {
     const pattern = network.callPattern[ride.boardCall];
     const edition = network.editionOfPattern(pattern);
     const agency = fares.patternAgency[pattern - edition.patternStart];
