@@ -10,8 +10,8 @@ import { createFirestoreDocuments } from './storage/FirestoreDocuments.js';
 
 export const REGION = 'asia-northeast1';
 
-/** The deployed functions, and the `backend` behind them. `apiOptions` are further settings of the API function. */
-export function createCloudFunctions(parts, apiOptions) {
+/** The deployed functions, and the `backend` behind them. Both get the `secrets`, and the API any other option. */
+export function createCloudFunctions(parts, { secrets = [], ...apiOptions }) {
     const firebase = initializeApp();
     const backend = createBackend({
         documents: createFirestoreDocuments(getFirestore(firebase)),
@@ -31,9 +31,9 @@ export function createCloudFunctions(parts, apiOptions) {
     const importing = { memory: '4GiB', cpu: 2, concurrency: 1, maxInstances: 1, timeoutSeconds: 1800 };
     return {
         backend,
-        api: onRequest({ region: REGION, ...serving, ...apiOptions }, backend.api),
+        api: onRequest({ region: REGION, secrets, ...serving, ...apiOptions }, backend.api),
         refreshFeeds: onSchedule(
-            { region: REGION, schedule: '10 3 * * *', timeZone: 'Asia/Tokyo', ...importing },
+            { region: REGION, secrets, schedule: '10 3 * * *', timeZone: 'Asia/Tokyo', ...importing },
             async () => {
                 await backend.refresh();
             }

@@ -6,14 +6,15 @@ const NOT_MODIFIED = 304;
 
 /**
  * Fetches a URL within a size and a time, following redirects. Given the `validators` of an earlier answer,
- * it returns null when nothing has changed. An HTTP refusal is thrown with its `status`.
+ * it returns null when nothing has changed. A failure has the HTTP `status`, or `isTimeout`.
  */
-export async function download(url, { maxBytes, timeoutMs, validators }) {
+export async function download(url, { maxBytes, timeoutMs, validators, beforeRedirect }) {
     try {
         const response = await axios.get(url, {
             responseType: 'arraybuffer',
             maxContentLength: maxBytes,
             maxRedirects: 5,
+            beforeRedirect,
             signal: AbortSignal.timeout(timeoutMs),
             headers: {
                 accept: '*/*',
@@ -27,7 +28,8 @@ export async function download(url, { maxBytes, timeoutMs, validators }) {
         return response.status === NOT_MODIFIED ? null : { bytes: response.data, validators: { etag, lastModified } };
     } catch (error) {
         throw Object.assign(new Error(describeFailure(error, maxBytes, timeoutMs)), {
-            status: error.response?.status
+            status: error.response?.status,
+            isTimeout: axios.isCancel(error)
         });
     }
 }

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import pTimeout from 'p-timeout';
 
 import { partBlobName, POINTER_PATH } from '../network/Format.js';
 import { Network } from '../network/Network.js';
@@ -8,16 +9,25 @@ import { createStreets } from '../streets/Streets.js';
 const POINTER_CHECK_MS = 60_000;
 const PART_CACHE_BYTES = 160 * 1024 * 1024;
 
+/** How long the request that checks the pointer waits before it is answered from the old network. */
+const SWITCH_WAIT_MS = 500;
+
 /**
  * Returns `currentNetwork()`, which is null until a first import. An idle instance gets no CPU, so the pointer is
- * checked inside requests: the one that finds a new network loads it, while the others carry on with the old.
+ * checked inside requests. What a query loads on demand is read through `promptReads`.
  */
-export function createNetworkStore({ documents, log, checkEveryMs = POINTER_CHECK_MS }) {
+export function createNetworkStore({
+    documents,
+    promptReads,
+    log,
+    checkEveryMs = POINTER_CHECK_MS,
+    switchWaitMs = SWITCH_WAIT_MS
+}) {
     const parts = new LRUCache({
         maxSize: PART_CACHE_BYTES,
         sizeCalculation: blob => blob.size,
         ignoreFetchAbort: true,
-        fetchMethod: name => readBlob(documents, name)
+        fetchMethod: name => readBlob(promptReads, name)
     });
     const loadPart = async (edition, part) => (await parts.fetch(partBlobName(edition.key, part))).value;
 
@@ -29,7 +39,7 @@ export function createNetworkStore({ documents, log, checkEveryMs = POINTER_CHEC
         const pointer = await documents.get(POINTER_PATH);
         if (pointer && pointer.name !== loaded.name) {
             const { value } = await readBlob(documents, pointer.name);
-            const streets = createStreets(value.streetTiles, documents);
+            const streets = createStreets(value.streetTiles, promptReads);
             loaded = { name: pointer.name, network: new Network(value, { loadPart, streets }) };
         }
     }
@@ -40,12 +50,12 @@ export function createNetworkStore({ documents, log, checkEveryMs = POINTER_CHEC
         }
         checkedAt = performance.now();
         checking ??= followPointer().finally(() => (checking = null));
-        await checking.catch(error => {
-            if (!loaded.network) {
-                throw error;
-            }
-            log.warn(`Still serving ${loaded.name}: ${error.message}`);
-        });
+        if (loaded.network) {
+            const settled = checking.catch(error => log.warn(`Still serving ${loaded.name}: ${error.message}`));
+            await pTimeout(settled, { milliseconds: switchWaitMs, message: false });
+        } else {
+            await checking;
+        }
         return loaded.network;
     };
 }

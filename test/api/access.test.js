@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
@@ -86,7 +87,52 @@ test('a subscription covers its five latest installs', async t => {
     for (const uid of uids) {
         await entitlements.recordSubscription({ ...SUBSCRIPTION, uid });
     }
-    assert.deepEqual(await Promise.all(uids.map(entitlements.isPremium)), [false, true, true, true, true, true]);
+    assert.deepEqual(await Promise.all(uids.map(uid => entitlements.isPremium(uid))), [
+        false,
+        true,
+        true,
+        true,
+        true,
+        true
+    ]);
+});
+
+test("a notice about a rider's old subscription leaves their new one standing", async t => {
+    const { entitlements } = await town(t, { imports: false });
+    const renewed = { ...SUBSCRIPTION, subscriptionId: 'order-2', plan: 'yearly', expiresAt: iso('2027-06-01 0:00') };
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, uid: 'rider' });
+    await entitlements.recordSubscription({ ...renewed, uid: 'rider' });
+    await entitlements.recordSubscription({ ...SUBSCRIPTION, expiresAt: iso('6:00') });
+    for (const uid of 'abcde') {
+        await entitlements.recordSubscription({ ...SUBSCRIPTION, expiresAt: iso('6:00'), uid });
+    }
+    assert.deepEqual(await entitlements.read('rider'), {
+        premium: true,
+        plan: 'yearly',
+        expiresAt: renewed.expiresAt,
+        inTrial: false
+    });
+    await entitlements.recordSubscription({ ...renewed, expiresAt: iso('6:30') });
+    assert.equal(await entitlements.isPremium('rider'), false);
+});
+
+test('subscriptions that release 0.2.0 stored without their terms lose no premium, and can still be refunded', async t => {
+    const { entitlements, documents } = await town(t, { imports: false });
+    await documents.set('entitlements/rider', {
+        premium: true,
+        plan: 'yearly',
+        expiresAt: iso('2027-06-01 0:00'),
+        inTrial: false
+    });
+    const premiumAfterRefunds = [];
+    for (const subscriptionId of ['old', 'new']) {
+        await documents.set(`subscriptions/${hash('sha256', subscriptionId)}`, { subscriptionId, uids: ['rider'] });
+    }
+    for (const subscriptionId of ['old', 'new']) {
+        await entitlements.recordSubscription({ ...SUBSCRIPTION, subscriptionId, expiresAt: iso('6:00') });
+        premiumAfterRefunds.push(await entitlements.isPremium('rider'));
+    }
+    assert.deepEqual(premiumAfterRefunds, [true, false]);
 });
 
 test('bad input is refused with its cause', async t => {
@@ -116,15 +162,30 @@ test('before the first import the answer is not_ready', async t => {
     assert.equal(await codeOf('/operators'), '200');
 });
 
-test('the rate is limited for each rider, and for each address without a good token', async t => {
-    const { codeOf } = await town(t, { limits: { rate: { perRider: 5, perAddress: 2 } } });
-    const statuses = async (token, times) =>
-        (await Promise.all(Array.from({ length: times }, () => codeOf('/operators', { token }))))
-            .map(code => parseInt(code))
-            .sort();
-    assert.deepEqual(await statuses('busy', 6), [200, 200, 200, 200, 200, 429]);
-    assert.deepEqual(await statuses('quiet', 1), [200]);
-    assert.deepEqual(await statuses('forged', 3), [401, 401, 429]);
+test('the rate is limited by cost, for each rider and for their address', async t => {
+    const { codeOf, trip } = await town(t, { limits: { rate: { perRider: 20, perAddress: 50 } } });
+    const from = address => ({ headers: { 'x-forwarded-for': address } });
+    async function answered(times, path, request) {
+        const codes = await Promise.all(range(0, times).map(() => codeOf(path, request)));
+        return codes.filter(code => code !== '429 rate_limited').length;
+    }
+    const lookUps = (token, address) => answered(60, '/operators', { token, ...from(address) });
+    assert.deepEqual(
+        [await lookUps('a', '192.0.2.1'), await lookUps('b', '192.0.2.1'), await lookUps('c', '192.0.2.1')],
+        [20, 20, 10]
+    );
+    assert.deepEqual([await lookUps('forged', '2001:db8:0:1::1'), await lookUps('d', '2001:db8:0:2::9')], [50, 0]);
+    assert.equal(await answered(5, '/route', { token: 'e', body: trip, ...from('192.0.2.2') }), 2);
+    const nextMonth = { ...trip, time: iso('2026-07-02 7:00') };
+    assert.equal(await answered(5, '/Route/', { token: 'f', body: nextMonth, ...from('192.0.2.2') }), 1);
+});
+
+test('a position in the header is read like one in the query', async t => {
+    const { send, trip } = await town(t);
+    const { lat, lon } = trip.from;
+    const { body } = await send('/stops/nearby', { headers: { 'x-position': `${lat},${lon}` } });
+    assert.equal(body.stops[0].name, 'A');
+    assert.deepEqual(body, (await send('/stops/nearby', { query: { lat, lon } })).body);
 });
 
 test("a fault is logged without the rider's position or token", async t => {

@@ -24,16 +24,21 @@ export function createMemoryDocuments() {
 
         async list(collection, fields) {
             const paths = documents.paths().filter(path => path.startsWith(`${collection}/`));
-            return paths.map(path => ({
-                ...(fields ? {} : structuredClone(stored.get(path))),
-                id: path.split('/')[1]
-            }));
+            return paths.map(path => {
+                const wanted = Object.entries(stored.get(path)).filter(([field]) => fields?.includes(field) ?? true);
+                return { ...structuredClone(Object.fromEntries(wanted)), id: path.split('/')[1] };
+            });
         },
 
         transact(work) {
             const result = lastTransaction.then(async () => {
                 const writes = [];
-                const value = await work({ get: documents.get, set: (path, data) => writes.push([path, data]) });
+                const value = await work({
+                    get: documents.get,
+                    listContaining: async (collection, field, value) =>
+                        (await documents.list(collection)).filter(each => each[field].includes(value)),
+                    set: (path, data) => writes.push([path, data])
+                });
                 await Promise.all(writes.map(write => documents.set(...write)));
                 return value;
             });

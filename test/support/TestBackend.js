@@ -37,7 +37,9 @@ export const describeRoute = ({ legs }) =>
 /** Here a token is its rider's uid, unless it says that it is forged. */
 const verifyToken = async token =>
     token.startsWith('forged')
-        ? Promise.reject(Object.assign(new Error(), { code: 'auth/argument-error' }))
+        ? Promise.reject(
+              Object.assign(new Error('Firebase ID token has invalid signature.'), { code: 'auth/argument-error' })
+          )
         : { uid: token };
 
 /**
@@ -47,12 +49,13 @@ const verifyToken = async token =>
 export async function startBackend(
     t,
     feeds,
-    { now = '7:00', places = null, limits, documents = createMemoryDocuments(), imports = true } = {}
+    { now = '7:00', places = null, limits, documents = createMemoryDocuments(), imports = true, ...parts } = {}
 ) {
     const clock = { ms: msAt(now), now: () => clock.ms };
     const site = await startFeedServer({ clock });
     const logged = [];
-    const note = message => logged.push(message);
+    const levels = new Map();
+    const noteAt = level => message => levels.set(message, level) && logged.push(message);
     const entries = feeds.map((feed, number) => {
         const { tables, live, ...entry } = feed.agency ? { tables: feed } : feed;
         return {
@@ -69,10 +72,19 @@ export async function startBackend(
         documents,
         verifyToken,
         clock,
-        log: { info: note, warn: note, error: note },
+        log: { info: noteAt('info'), warn: noteAt('warn'), error: noteAt('error') },
         listFeeds: () => entries,
         readPlaces: async () => places,
-        limits: { pointerCheckMs: 0, live: { ...LIVE_FEED_LIMITS, timeoutMs: 20_000 }, ...limits }
+        ...parts,
+        // Nothing times out just because the machine is busy.
+        limits: {
+            pointerCheckMs: 0,
+            rate: { perRider: Infinity, perAddress: Infinity },
+            switchWaitMs: 60_000,
+            readWaitMs: 60_000,
+            live: { ...LIVE_FEED_LIMITS, timeoutMs: 20_000 },
+            ...limits
+        }
     });
     const server = backend.api.listen(0, '127.0.0.1');
     await once(server, 'listening');
@@ -97,7 +109,8 @@ export async function startBackend(
         site,
         entries,
         documents,
-        logged
+        logged,
+        loggedAt: level => logged.filter(message => levels.get(message) === level)
     };
 }
 

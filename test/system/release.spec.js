@@ -82,14 +82,14 @@ test('a production build without its settings fails, naming them', async () => {
     );
 });
 
-test('functions/ installs and loads when copied elsewhere on its own', async () => {
+test('functions/ installs from its lockfile and loads when copied elsewhere on its own', async () => {
     cpSync(join(ROOT, readJson(ROOT, 'firebase.json').functions.source), scratch, {
         recursive: true,
         filter: path => !path.endsWith('node_modules')
     });
-    await run('npm', ['install', '--prefer-offline', '--no-audit', '--no-fund'], { cwd: scratch });
+    await run('npm', ['ci', '--prefer-offline', '--no-audit', '--no-fund'], { cwd: scratch });
     const script = `
-        await import('./refresh/Refresh.js');
+        await import('./nightly/refresh/Refresh.js');
         const functions = Object.entries(await import('./index.js'));
         console.log(functions.map(([name, { __endpoint }]) => [name, __endpoint.platform, __endpoint.region].join(' ')).join());`;
     const { stdout } = await node(['--input-type=module', '--eval', script], { cwd: scratch });

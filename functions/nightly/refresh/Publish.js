@@ -1,29 +1,55 @@
 import pLimit from 'p-limit';
 
-import { calendarDayAt, DAY_MS } from '../../common/Time.js';
-import { EDITION_PARTS, partBlobName, POINTER_PATH } from '../../network/Format.js';
-import { deleteBlobs, readBlob, writeBlob } from '../../storage/Blobs.js';
+import { unique } from '../../common/Lists.js';
+import { calendarDayAt } from '../../common/Time.js';
+import { partBlobName, POINTER_PATH, resumedKey } from '../../network/Format.js';
+import { readBlob, readBytes, unlessDamaged, writeBlob } from '../../storage/Blobs.js';
 import { digest } from '../../storage/Digest.js';
 import { createStreets, readStreetTileNames } from '../../streets/Streets.js';
 import { linkNetwork } from '../link/LinkNetwork.js';
-import { editionsInService } from './Editions.js';
+import { spansInService } from './Editions.js';
+import { partBlobNames } from './EditionStore.js';
 
 const READS_AT_ONCE = 16;
 
-const blobsOfEdition = edition => EDITION_PARTS.map(part => partBlobName(edition.key, part));
+function editionsToLink(feed, state, today) {
+    const spans = spansInService(state.editions, today);
+    return spans.map(({ edition, firstDay, lastDay }, at) => {
+        const resumes = spans.findIndex(span => span.edition === edition) < at;
+        return {
+            ...edition,
+            key: resumes ? resumedKey(edition.key, firstDay) : edition.key,
+            firstDay,
+            lastDay,
+            fetchedOn: edition.takenOn,
+            feed
+        };
+    });
+}
+
+async function wholeStreetTiles({ documents, wholeBlobs, log }) {
+    const names = await readStreetTileNames(documents);
+    const whole = names.filter(name => wholeBlobs.has(name));
+    if (whole.length < names.length) {
+        log.warn(
+            `${names.length - whole.length} street tiles are damaged. Walks there are estimates until they are imported again`
+        );
+    }
+    return whole;
+}
 
 /** Links the feeds' editions into a new network and switches the pointer to it, unless nothing has changed. */
-export async function publishNetwork(feeds, stateOf, { documents, clock, log, lease, loadPlaces }) {
-    const today = calendarDayAt(clock.now());
-    const editions = feeds.flatMap(feed =>
-        editionsInService(stateOf(feed), today).map(edition => ({ ...edition, feed }))
-    );
+export async function publishNetwork(feeds, states, context) {
+    const { documents, clock, lease, loadPlaces } = context;
+    const editions = feeds.flatMap(feed => editionsToLink(feed, states.get(feed.id), calendarDayAt(clock.now())));
     const places = await loadPlaces();
-    const streetTiles = await readStreetTileNames(documents);
-    const inputs = editions.map(({ key, firstDay, lastDay, feed }) => [key, firstDay, lastDay, feed]);
+    const streetTiles = await wholeStreetTiles(context);
+    const inputs = editions.map(({ key, builtAt, firstDay, lastDay, feed }) => [key, builtAt, firstDay, lastDay, feed]);
     const fingerprint = digest(JSON.stringify([inputs, places?.version, streetTiles]));
     const previous = await documents.get(POINTER_PATH);
-    if (editions.length === 0 || previous?.fingerprint === fingerprint) {
+    const isUpToDate =
+        previous?.fingerprint === fingerprint && (await unlessDamaged(readBytes(documents, previous.name)));
+    if (editions.length === 0 || isUpToDate) {
         return false;
     }
 
@@ -37,30 +63,8 @@ export async function publishNetwork(feeds, stateOf, { documents, clock, log, le
     await writeBlob(documents, name, { ...columns, streetTiles });
 
     // A network's record lists every blob that it reads. It outlives the switch by a day, for warm instances.
-    const blobs = [name, ...editions.flatMap(blobsOfEdition), ...streetTiles];
+    const blobs = unique([name, ...editions.flatMap(partBlobNames), ...streetTiles]);
     await lease.write(`releases/${name}`, { blobs: blobs.join(' '), publishedAt: clock.now() });
     await lease.write(POINTER_PATH, { name, fingerprint });
-    log.info(`Published a network of ${columns.stopLat.length} stops and ${columns.tripStart.length} trips`);
     return true;
-}
-
-/** Deletes the networks that were replaced over a day ago, and every blob that nothing names any more. */
-export async function removeUnused(states, { documents, clock }) {
-    const { name: current } = (await documents.get(POINTER_PATH)) ?? {};
-    const wanted = new Set(await readStreetTileNames(documents));
-    for (const { earlier, current: present, next } of states) {
-        const editions = [...earlier, present?.edition, next?.edition].filter(Boolean);
-        editions.flatMap(blobsOfEdition).forEach(name => wanted.add(name));
-    }
-    for (const { id, ...release } of await documents.list('releases')) {
-        if (release.retiredAt <= clock.now() - DAY_MS) {
-            await documents.delete(`releases/${id}`);
-            continue;
-        }
-        if (id !== current && !release.retiredAt) {
-            await documents.set(`releases/${id}`, { ...release, retiredAt: clock.now() });
-        }
-        release.blobs.split(' ').forEach(name => wanted.add(name));
-    }
-    await deleteBlobs(documents, name => !wanted.has(name));
 }

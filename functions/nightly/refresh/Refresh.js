@@ -1,62 +1,97 @@
 import pLimit from 'p-limit';
 
-import { ensure } from '../../common/Lists.js';
-import { download } from '../../download/Download.js';
-import { NETWORK_FORMAT } from '../../network/Format.js';
-import { digest } from '../../storage/Digest.js';
-import { FEED_LIMITS } from '../feeds/FeedLimits.js';
+import { sortBy } from '../../common/Lists.js';
+import { DamagedBlob, deleteBlobs, listWholeBlobs } from '../../storage/Blobs.js';
+import { removeUnused } from './CleanUp.js';
+import { createEditionStore } from './EditionStore.js';
+import { readFeedStates, statePath } from './FeedStates.js';
+import { logSummary } from './FeedStatus.js';
+import { createHosts, Postponed } from './Hosts.js';
+import { feedsWithinReach } from './KeyedFeeds.js';
 import { takeLease } from './Lease.js';
-import { publishNetwork, removeUnused } from './Publish.js';
-import { NEW_FEED_STATE, refreshFeed } from './RefreshFeed.js';
+import { publishNetwork } from './Publish.js';
+import { refreshFeed } from './RefreshFeed.js';
+import { REFRESH_LIMITS } from './RefreshLimits.js';
+import { repairFeed } from './Repair.js';
 
-const stateId = feed => digest(NETWORK_FORMAT, feed.id);
+/** Like Promise.all, but nothing is still running when it fails. */
+async function allFinished(promises) {
+    await Promise.allSettled(promises);
+    return Promise.all(promises);
+}
 
-function politeDownloader({ requestsPerHost, packedBytes, downloadMs }) {
-    const queues = new Map();
-    return (url, validators) => {
-        const inTurn = ensure(queues, new URL(url).host, () => pLimit(requestsPerHost));
-        return inTurn(() => download(url, { maxBytes: packedBytes, timeoutMs: downloadMs, validators }));
-    };
+/** Repairs, checks and publishes. `run` is `{feeds, skipped, states, checked, published}`, kept up to date. */
+async function work(run, parts) {
+    const { documents, lease, limits, hosts } = parts;
+    const { feeds, skipped, states } = run;
+    const context = { ...parts, wholeBlobs: await listWholeBlobs(documents) };
+    async function update(feed, change) {
+        const state = await change(feed, states.get(feed.id), context);
+        if (state !== states.get(feed.id)) {
+            await lease.write(statePath(feed), state);
+            states.set(feed.id, state);
+        }
+    }
+
+    const inTurn = pLimit(limits.feedsAtOnce);
+    await allFinished(feeds.map(feed => inTurn(() => update(feed, repairFeed))));
+    const due = feeds.filter(feed => !skipped.includes(feed));
+    await allFinished(
+        sortBy(due, feed => states.get(feed.id).checkedAt).map(feed =>
+            hosts.schedule(feed, () => update(feed, refreshFeed))
+        )
+    );
+    run.checked = due.filter(feed => !states.get(feed.id).isPostponed).length;
+    run.published = await publishNetwork(feeds, states, context);
+    await lease.renew();
+    await removeUnused(feeds, states, context);
+}
+
+/** A blob whose bytes are wrong shows only when it is read. Once deleted, it is repaired like a missing one. */
+async function workThroughDamage(run, parts, deleted = []) {
+    try {
+        await work(run, parts);
+    } catch (error) {
+        if (!(error instanceof DamagedBlob) || deleted.includes(error.blob)) {
+            throw error;
+        }
+        await deleteBlobs(parts.documents, name => name === error.blob);
+        await workThroughDamage(run, parts, [...deleted, error.blob]);
+    }
 }
 
 /**
  * The nightly job: checks each feed, longest unchecked first, then publishes the network. Every feed's progress
  * is saved as it is made, so a run that is out of time, or killed, is carried on by the next.
  */
-export async function refreshNetwork({ feeds, limits = FEED_LIMITS, ...parts }) {
+export async function refreshNetwork({ feeds: listed, hasKey, ...given }) {
+    const parts = { ...given, limits: { ...REFRESH_LIMITS, ...given.limits } };
     const { documents, clock, log } = parts;
-    const deadline = clock.now() + limits.runMs;
+    const deadline = clock.now() + parts.limits.runMs;
+    function assertTimeLeft() {
+        if (clock.now() >= deadline) {
+            throw new Postponed('the run was out of time');
+        }
+    }
+
     const lease = await takeLease(documents, clock);
     if (!lease) {
         log.warn('Another refresh is running, so this one does nothing');
-        return { published: false, checked: 0, failed: 0 };
+        return { published: false, checked: 0, failed: 0, heldBack: 0, lost: 0 };
     }
     try {
-        const states = new Map((await documents.list('feeds')).map(({ id, ...state }) => [id, state]));
-        const stateOf = feed => states.get(stateId(feed)) ?? NEW_FEED_STATE;
-        // Downloads overlap, but compiling two feeds at once would only double the memory.
-        const context = { ...parts, limits, lease, fetchZip: politeDownloader(limits), inTurn: pLimit(1) };
-        const queue = feeds.toSorted((a, b) => stateOf(a).checkedAt - stateOf(b).checkedAt);
-        const checked = [];
-
-        await pLimit(limits.feedsAtOnce).map(queue, async feed => {
-            if (clock.now() < deadline) {
-                const state = { ...(await refreshFeed(feed, stateOf(feed), context)), feedId: feed.id };
-                await lease.write(`feeds/${stateId(feed)}`, state);
-                states.set(stateId(feed), state);
-                checked.push(state);
-            }
-        });
-        if (checked.length < feeds.length) {
-            log.warn(`Out of time: ${feeds.length - checked.length} feeds wait for the next run`);
+        const { feeds, skipped } = feedsWithinReach(listed, hasKey);
+        if (skipped.length > 0) {
+            log.info(`Skipping ${skipped.length} feeds that need a key, since none is set`);
         }
-
-        const published = await publishNetwork(feeds, stateOf, context);
-        const listed = new Set(feeds.map(stateId));
-        await lease.renew();
-        await Promise.all([...states.keys()].filter(id => !listed.has(id)).map(id => documents.delete(`feeds/${id}`)));
-        await removeUnused(feeds.map(stateOf), context);
-        return { published, checked: checked.length, failed: checked.filter(state => state.error).length };
+        const before = await readFeedStates(documents, feeds);
+        const run = { feeds, skipped, before, states: new Map(before), checked: 0, published: false };
+        const tools = { lease, assertTimeLeft, hosts: createHosts(parts), editionStore: createEditionStore(parts) };
+        await workThroughDamage(run, { ...parts, ...tools }).catch(failure => {
+            logSummary({ ...run, failure }, parts);
+            throw failure;
+        });
+        return logSummary(run, parts);
     } finally {
         await lease.release();
     }

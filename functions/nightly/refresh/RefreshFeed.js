@@ -1,65 +1,104 @@
-import { hash } from 'node:crypto';
-
 import { calendarDayAt } from '../../common/Time.js';
-import { EDITION_PARTS, NETWORK_FORMAT, partBlobName } from '../../network/Format.js';
-import { writeBlob } from '../../storage/Blobs.js';
-import { digest } from '../../storage/Digest.js';
-import { compileFeed } from '../feeds/CompileFeed.js';
-import { describeOmission } from '../feeds/Report.js';
+import { partBlobName } from '../../network/Format.js';
+import { readBlob } from '../../storage/Blobs.js';
+import { FeedError } from '../feeds/FeedError.js';
 import { nextRevisionUrl } from '../list/FeedList.js';
-import { editionsInService } from './Editions.js';
+import { doubtAbout } from './Doubts.js';
+import { editionOn, withEdition, withoutSpent } from './Editions.js';
+import { editionKey, zipBlobName, zipDigestOf } from './EditionStore.js';
+import { Postponed } from './Hosts.js';
+import { realFirstDay, serviceLevelOf } from './ServiceLevel.js';
 
-export const NEW_FEED_STATE = { earlier: [], current: null, next: null, checkedAt: 0, error: null };
+/** Hosts answer these when no revision is coming, which includes the day that one becomes current. */
+const NOTHING_COMING = [400, 404];
 
-/** Brings one URL's record up to date. The zip is compiled and stored only if its bytes are new. */
-async function refreshSource(url, known, { feed, state, documents, clock, log, limits, fetchZip, inTurn }) {
-    const recipe = digest(NETWORK_FORMAT, feed.id, feed.encoding ?? '');
-    const isSameRequest = known?.url === url && known.recipe === recipe;
-    const answer = await fetchZip(url, isSameRequest ? known.validators : undefined);
+const LONGEST_CAUSE = 500;
+
+/** What a URL serves now, as a source. The zip is compiled and stored only if we do not hold it already. */
+async function readSource(url, known, { feed, state, hosts, editionStore, wholeBlobs, assertTimeLeft }) {
+    const hasZip = source => source && wholeBlobs.has(zipBlobName(source.edition.zip));
+    assertTimeLeft();
+    const answer = await hosts.fetchZip(url, hasZip(known) && known.url === url ? known.validators : null);
     if (!answer) {
         return known;
     }
-    const key = digest(recipe, hash('sha256', answer.bytes));
-    const seenOn = key === known?.edition.key ? known.seenOn : calendarDayAt(clock.now());
-    const source = { url, recipe, validators: answer.validators, seenOn };
-    const stored = [state.current?.edition, state.next?.edition, ...state.earlier].find(each => each?.key === key);
-    if (stored) {
-        return { ...source, edition: stored };
-    }
-    const { parts, omissions, ...edition } = await inTurn(() => compileFeed(answer.bytes, feed, limits));
-    await Promise.all(EDITION_PARTS.map(part => writeBlob(documents, partBlobName(key, part), parts[part])));
-    log.info(`${feed.name}: imported ${parts.schedule.tripStart.length} trips`);
-    omissions.forEach(omission => log.info(`${feed.name}: left out of ${describeOmission(omission)}`));
-    return { ...source, edition: { ...edition, key } };
+    const key = editionKey(feed, zipDigestOf(answer.bytes));
+    const edition =
+        [state.current, state.next].find(source => hasZip(source) && source.edition.key === key)?.edition ??
+        (await editionStore.add(feed, answer.bytes, assertTimeLeft));
+    return { url, validators: answer.validators, edition, doubt: known?.doubt ?? null };
 }
 
-/** A feed's state after checking its URLs. Whatever fails leaves the last good version in place. */
+/** `{editions, doubt}`: the editions with a source's own among them, or as they were and why it is held back. */
+async function admit(source, editions, { isComing, documents, today }) {
+    const edition = { ...source.edition, takenOn: today, isComing };
+    const held = editionOn(editions, Math.max(today, edition.firstDay));
+    if (!held || held.key === edition.key) {
+        return { editions: held ? editions : withEdition(editions, edition), doubt: null };
+    }
+    const [level, heldLevel] = await Promise.all(
+        [edition, held].map(async ({ key }) =>
+            serviceLevelOf((await readBlob(documents, partBlobName(key, 'schedule'))).value)
+        )
+    );
+    edition.firstDay = realFirstDay(edition, level, heldLevel, today);
+    if (isComing && edition.firstDay <= today) {
+        // It claims to have begun, yet its publisher calls it coming. It waits for the held one's end.
+        edition.firstDay = held.lastDay + 1;
+    }
+    const doubt = doubtAbout({ edition, level }, { edition: held, level: heldLevel }, today);
+    const sinceDay = source.doubt?.sinceDay ?? today;
+    return doubt && today < sinceDay + doubt.days
+        ? { editions, doubt: { cause: doubt.cause, sinceDay } }
+        : { editions: withEdition(editions, edition), doubt: null };
+}
+
+/** A feed's state after checking its URLs. Whatever they serve or fail to, the editions that we hold stay. */
 export async function refreshFeed(feed, before, context) {
     const { clock, log } = context;
-    const state = { ...before, checkedAt: clock.now(), error: null };
-    const check = (url, known) => refreshSource(url, known, { ...context, feed, state });
+    const today = calendarDayAt(clock.now());
+    const state = { ...before, checkedAt: clock.now(), isPostponed: false, error: null };
 
-    try {
-        state.current = await check(feed.static, before.current);
-    } catch (error) {
-        state.error = error.message;
-        log.warn(`${feed.name}: ${before.current ? 'keeps its last good version' : 'not imported'}: ${error.message}`);
-    }
-
-    try {
-        state.next = nextRevisionUrl(feed) && (await check(nextRevisionUrl(feed), before.next));
-    } catch (error) {
-        // Hosts answer 400 or 404 when no revision is coming, which includes the day that one becomes current.
-        if (![400, 404].includes(error.status)) {
-            log.warn(`${feed.name}: its coming revision was not taken: ${error.message}`);
-        } else if (!state.error) {
-            state.next = null;
+    async function check(name, url) {
+        const known = before[name];
+        const source = await readSource(url, known, { ...context, feed, state });
+        if (source.edition.key === known?.edition.key && !source.doubt) {
+            state[name] = source;
+            return;
+        }
+        const { editions, doubt } = await admit(source, state.editions, {
+            ...context,
+            today,
+            isComing: name === 'next'
+        });
+        Object.assign(state, { editions, [name]: { ...source, doubt } });
+        if (doubt) {
+            log.warn(`${feed.name}: a new zip is held back: ${doubt.cause}`);
         }
     }
 
-    const replaced = [...before.earlier, before.current?.edition].filter(
-        each => each && each.key !== state.current.edition.key
-    );
-    const inService = editionsInService({ ...state, earlier: replaced }, calendarDayAt(clock.now()));
-    return { ...state, earlier: replaced.filter(each => inService.some(edition => edition.key === each.key)) };
+    function note(error, outcome) {
+        if (!(error instanceof FeedError || error instanceof Postponed)) {
+            throw error;
+        }
+        state.error ??= `${outcome}: ${error.message.slice(0, LONGEST_CAUSE)}`;
+        if (error instanceof FeedError) {
+            log.warn(`${feed.name}: ${outcome}: ${error.message.slice(0, LONGEST_CAUSE)}`);
+        }
+    }
+
+    await check('current', feed.static).catch(error => {
+        note(error, before.editions.length > 0 ? 'keeps its last good version' : 'not imported');
+        if (error instanceof Postponed) {
+            Object.assign(state, { checkedAt: before.checkedAt, isPostponed: true });
+        }
+    });
+    if (nextRevisionUrl(feed)) {
+        await check('next', nextRevisionUrl(feed)).catch(error =>
+            NOTHING_COMING.includes(error.status)
+                ? (state.next = null)
+                : note(error, 'its coming revision was not taken')
+        );
+    }
+    return { ...state, editions: withoutSpent(state.editions, state.current?.edition.key, today) };
 }

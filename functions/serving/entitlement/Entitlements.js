@@ -1,47 +1,44 @@
-import { hash } from 'node:crypto';
-
 import { LRUCache } from 'lru-cache';
 
-import { entitlementAt, NO_ENTITLEMENT } from '../../common/Entitlements.js';
-import { unique } from '../../common/Lists.js';
-import { Entitlement } from '../../common/schemas/Entitlement.js';
+import { entitlementAt } from '../../common/Entitlements.js';
+import { entitlementIn, entitlementPath, storeSubscription } from './Subscriptions.js';
 
-/** How long an instance goes on trusting a premium record. A refusal is never remembered, so a purchase counts at once. */
-const TRUST_MS = 30_000;
+/** How long an instance goes on trusting what it has read. */
+const TRUST_MS = { premium: 30_000, free: 5 * 60_000 };
 
-/** A subscription covers this many installs. Restoring on one more drops the one that was restored longest ago. */
-const INSTALLS_PER_SUBSCRIPTION = 5;
-
-const entitlementPath = uid => `entitlements/${uid}`;
-
-export function createEntitlements({ documents, clock }) {
-    const recent = new LRUCache({ max: 50_000, ttl: TRUST_MS });
+export function createEntitlements({ documents, promptReads, clock }) {
+    /** `{record, readAt}` by uid. */
+    const recent = new LRUCache({ max: 50_000 });
 
     async function read(uid) {
-        const record = Entitlement.safeParse(await documents.get(entitlementPath(uid))).data ?? NO_ENTITLEMENT;
-        recent.set(uid, record);
+        const record = entitlementIn(await promptReads.get(entitlementPath(uid)));
+        recent.set(uid, { record, readAt: performance.now() });
         return entitlementAt(record, clock.now());
     }
 
-    async function isPremium(uid) {
-        return entitlementAt(recent.get(uid) ?? NO_ENTITLEMENT, clock.now()).premium || (await read(uid)).premium;
+    /**
+     * With `mayHaveBought`, a rider last seen as free is looked up again, so that a purchase counts at once.
+     * While Firestore is down a rider last seen as premium stays so, and for any other this rejects.
+     */
+    async function isPremium(uid, { mayHaveBought = true } = {}) {
+        const known = recent.get(uid);
+        const wasPremium = Boolean(known) && entitlementAt(known.record, clock.now()).premium;
+        const ageMs = performance.now() - known?.readAt;
+        if (wasPremium ? ageMs < TRUST_MS.premium : ageMs < TRUST_MS.free && !mayHaveBought) {
+            return wasPremium;
+        }
+        return read(uid).then(
+            ({ premium }) => premium,
+            error => wasPremium || Promise.reject(error)
+        );
     }
 
     /**
      * Records what a store's server has verified: a purchase or a restore, which name a `uid`, or a renewal or
-     * a refund, which need none. Every install that shares the subscription gets the new terms.
+     * a refund, which need none.
      */
-    async function recordSubscription({ subscriptionId, uid, plan, expiresAt, inTrial }) {
-        const record = Entitlement.parse({ premium: true, plan, expiresAt, inTrial });
-        const path = `subscriptions/${hash('sha256', subscriptionId)}`;
-        const affected = await documents.transact(async ({ get, set }) => {
-            const known = unique([uid, ...((await get(path))?.uids ?? [])]).filter(Boolean);
-            const uids = known.slice(0, INSTALLS_PER_SUBSCRIPTION);
-            set(path, { subscriptionId, uids });
-            known.forEach(each => set(entitlementPath(each), uids.includes(each) ? record : NO_ENTITLEMENT));
-            return known;
-        });
-        affected.forEach(each => recent.delete(each));
+    async function recordSubscription(notice) {
+        (await storeSubscription(documents, notice)).forEach(uid => recent.delete(uid));
     }
 
     return { read, isPremium, recordSubscription };

@@ -2,7 +2,7 @@ import express from 'express';
 
 import { sendAnswer } from './Answers.js';
 import { createGuards } from './Guards.js';
-import { answerErrors, found, ready, Refusal } from './Refusals.js';
+import { answerErrors, found, ready } from './Refusals.js';
 import { boardCalls } from './BoardCalls.js';
 import { highwayCalls } from './HighwayCalls.js';
 import { operatorCalls } from './OperatorCalls.js';
@@ -32,7 +32,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     const app = express();
     // Google's front end adds the caller's address as the last forwarded one. Those before it are the caller's own word.
     app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
-    app.use(createGuards(guardParts));
+    app.use(createGuards({ clock, log, ...guardParts }));
 
     for (const [call, answer] of Object.entries(NETWORK_CALLS)) {
         const [method, path] = call.split(' ');
@@ -47,12 +47,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
         });
     }
 
-    app.get('/entitlement', async ({ rider }, response) => {
-        if (!rider.uid) {
-            throw new Refusal('unauthenticated', 'This call needs a token');
-        }
-        sendAnswer(response, await guardParts.entitlements.read(rider.uid));
-    });
+    app.get('/entitlement', async ({ rider }, response) => sendAnswer(response, await rider.entitlement()));
 
     app.use(() => found(undefined, 'call'));
     app.use(answerErrors(log));

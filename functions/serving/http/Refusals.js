@@ -5,7 +5,8 @@ const STATUS = {
     not_found: 404,
     rate_limited: 429,
     internal: 500,
-    not_ready: 503
+    not_ready: 503,
+    unavailable: 503
 };
 
 export class Refusal extends Error {

@@ -1,0 +1,18 @@
+import { MEGABYTE } from '../../download/Sizes.js';
+import { FEED_LIMITS } from '../feeds/FeedLimits.js';
+
+export const REFRESH_LIMITS = {
+    ...FEED_LIMITS,
+    packedBytes: 150 * MEGABYTE,
+    downloadMs: 120_000,
+    feedsPerHost: 2,
+    feedsAtOnce: 12,
+    /** After this many downloads in a row have timed out, a host's other feeds wait for the next run. */
+    timeoutsPerHost: 4,
+    /** The function has two cores and 4 GiB. */
+    compilesAtOnce: 2,
+    compileBytes: 1280 * MEGABYTE,
+    compileMs: 120_000,
+    /** A run starts no download or compile after this long, which leaves a third of its 30 minutes for linking. */
+    runMs: 20 * 60_000
+};

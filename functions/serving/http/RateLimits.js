@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+
+import { DAY_MS } from '../../common/Time.js';
+import { Refusal } from './Refusals.js';
+
+/** Points a minute. An address gets more, because a mobile carrier puts many riders behind one. */
+const RATE_LIMITS = { perRider: 600, perAddress: 3000 };
+
+/** In points. A route search for another day costs more, because that day's buses have to be listed first. */
+const COST = { lookUp: 1, route: 10, routeOnAnotherDay: 20 };
+
+// Express matches paths without regard to case or a last slash.
+const isRouteSearch = request => /^\/route\/?$/i.test(request.path);
+
+function costOf(request, nowMs) {
+    if (!isRouteSearch(request)) {
+        return COST.lookUp;
+    }
+    const time = request.body?.time;
+    return typeof time === 'string' && Math.abs(Date.parse(time) - nowMs) > DAY_MS
+        ? COST.routeOnAnotherDay
+        : COST.route;
+}
+
+/** One subscriber can have a whole IPv6 /56, so that counts as one address. */
+function addressOf({ ip = '' }) {
+    if (!ip.includes(':') || !ipaddr.isValid(ip)) {
+        return ip;
+    }
+    return ipaddr.process(ip).toByteArray().slice(0, 7).join('.');
+}
+
+/** Charges each request to its rider and to its address, and has an address's route searches take turns. */
+export function limitRate({ clock, rateLimits: { perRider, perAddress } = RATE_LIMITS }) {
+    const [riders, addresses] = [perRider, perAddress].map(
+        points => new RateLimiterMemory({ points: Math.min(points, Number.MAX_SAFE_INTEGER), duration: 60 })
+    );
+    const searchQueues = new LRUCache({ max: 10_000, memoMethod: () => pLimit(1) });
+    return async (request, response, next) => {
+        const [address, cost] = [addressOf(request), costOf(request, clock.now())];
+        try {
+            // The rider first, so that one who is over their own limit uses up nothing of a shared address's.
+            if (request.rider.uid) {
+                await riders.consume(request.rider.uid, cost);
+            }
+            await addresses.consume(address, cost);
+        } catch ({ msBeforeNext }) {
+            response.set('retry-after', Math.ceil(msBeforeNext / 1000));
+            throw new Refusal('rate_limited', 'Too many requests in a minute');
+        }
+        if (isRouteSearch(request)) {
+            // One search for each turn of the event loop, so that a burst of them cannot hold up anyone else.
+            await searchQueues.memo(address)(() => nextTurn());
+        }
+        next();
+    };
+}

@@ -1,0 +1,48 @@
+import pTimeout from 'p-timeout';
+
+/** Checking a token is quick, unless Google's keys have to be fetched and do not come. */
+const VERIFY_MS = 2000;
+const LOG_EVERY_MS = 60_000;
+
+const BAD_TOKEN_CODES = [
+    'auth/invalid-id-token',
+    'auth/id-token-expired',
+    'auth/id-token-revoked',
+    'auth/user-disabled',
+    'auth/user-not-found'
+];
+
+/**
+ * firebase-admin gives one code to a malformed token and to a failed fetch of Google's keys. Only the message tells
+ * them apart: those about the token start with its name or with that of the method.
+ */
+const ABOUT_THE_TOKEN = /^(Decoding )?Firebase ID token|^(First argument to )?verifyIdToken\(\)/;
+
+const isBadToken = ({ code, message }) =>
+    code === 'auth/argument-error' ? ABOUT_THE_TOKEN.test(message) : BAD_TOKEN_CODES.includes(code);
+
+/**
+ * Returns `checkToken(header)`, which gives `{token, uid}`. The `token` is `none`, `good`, `bad`, or `unchecked` when
+ * it could not be checked. Only a good one has a uid.
+ */
+export function createTokenCheck({ verifyToken, log }) {
+    let loggedAt = -Infinity;
+    return async function checkToken(header) {
+        const bearer = /^Bearer (\S+)$/i.exec(header)?.[1];
+        if (!bearer) {
+            return { token: header ? 'bad' : 'none' };
+        }
+        try {
+            return { token: 'good', uid: (await pTimeout(verifyToken(bearer), { milliseconds: VERIFY_MS })).uid };
+        } catch (error) {
+            if (isBadToken(error)) {
+                return { token: 'bad' };
+            }
+            if (performance.now() - loggedAt >= LOG_EVERY_MS) {
+                loggedAt = performance.now();
+                log.error(`Tokens cannot be checked, so riders get only what is free: ${error.message}`);
+            }
+            return { token: 'unchecked' };
+        }
+    };
+}
