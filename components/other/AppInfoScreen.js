@@ -4,9 +4,8 @@ import { Image, StyleSheet } from 'react-native';
 import icon from '../../assets/icon.png';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
-import Card, { RowsCard } from '../ui/Card.js';
+import { RowsCard } from '../ui/Card.js';
 import { Scroller } from '../ui/Content.js';
-import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
@@ -40,10 +39,23 @@ export default function AppInfoScreen({ navigation }) {
                         onPress={() => navigation.push('Libraries')}
                     />
                 </RowsCard>
-                <Card>
-                    <Heading size="body" title={t('about.locationTitle')} />
-                    <Label size="small">{t('about.locationText')}</Label>
-                </Card>
+                <RowsCard>
+                    <ListRow
+                        icon="shield-account-outline"
+                        title={t('legal.privacy.title')}
+                        onPress={() => navigation.push('Legal', { name: 'privacy' })}
+                    />
+                    <ListRow
+                        icon="file-document-outline"
+                        title={t('legal.terms.title')}
+                        onPress={() => navigation.push('Legal', { name: 'terms' })}
+                    />
+                    <ListRow
+                        icon="email-outline"
+                        title={t('contact.title')}
+                        onPress={() => navigation.push('Contact')}
+                    />
+                </RowsCard>
                 <Label size="small" tone="muted">
                     {t('about.caution')}
                 </Label>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { BillingError } from '../../includes/BillingService.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
@@ -54,20 +55,28 @@ export default function PlanOffer({ onBought }) {
     const { billing, entitlement } = useServices();
     const { data: offers, error, refetch } = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
     const [plan, setPlan] = useState('monthly');
-    const [setback, setSetback] = useState(null);
+    const [refusal, setRefusal] = useState(null);
+    const isUnconfirmed = useStore(entitlement, state => state.isUnconfirmed);
     const offer = offers?.find(each => each.plan === plan) ?? offers?.[0];
 
     const [isBuying, buy] = useBusy(async () => {
-        // Any failure but the store's own comes after the rider has paid, and must not invite a second purchase.
-        const outcome = await entitlement.purchase(offer.plan).then(
-            ({ premium }) => (premium ? null : 'pending'),
-            failure => (failure instanceof BillingError ? failure.reason : 'pending')
-        );
-        setSetback(outcome);
-        if (!outcome) {
+        setRefusal(null);
+        const bought = await entitlement.purchase(offer?.plan).catch(failure => {
+            setRefusal(failure instanceof BillingError ? failure.reason : null);
+        });
+        if (bought?.premium) {
             onBought();
         }
     });
+
+    if (isUnconfirmed) {
+        return (
+            <>
+                <Banner tone="late" icon="timer-sand" text={t('premium.pending')} />
+                <Button kind="main" label={t('premium.confirm')} isBusy={isBuying} onPress={buy} />
+            </>
+        );
+    }
 
     function choices() {
         const terms = { price: priceOf(offer), days: offer.trialDays };
@@ -83,8 +92,8 @@ export default function PlanOffer({ onBought }) {
                         />
                     ))}
                 </Column>
-                {setback && (
-                    <Banner tone={setback === 'cancelled' ? 'plain' : 'alarm'} text={t(`premium.${setback}`)} />
+                {refusal && (
+                    <Banner tone={refusal === 'cancelled' ? 'plain' : 'alarm'} text={t(`premium.${refusal}`)} />
                 )}
                 <Button
                     kind="main"

@@ -57,6 +57,16 @@ export default function PremiumScreen({ navigation }) {
                         <Banner tone="late" text={t('premium.unavailable')} />
                     ))}
                 <Button kind="plain" label={t('premium.restore')} isBusy={isRestoring} onPress={restore} />
+                <Row centred wraps gap="xl">
+                    {['terms', 'privacy'].map(name => (
+                        <Button
+                            key={name}
+                            kind="quiet"
+                            label={t(`legal.${name}.title`)}
+                            onPress={() => navigation.push('Legal', { name })}
+                        />
+                    ))}
+                </Row>
             </Scroller>
         </Page>
     );

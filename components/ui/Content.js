@@ -23,12 +23,13 @@ function usePullToRefresh(onRefresh) {
     );
 }
 
-/** Content that scrolls, and refreshes on a pull if it has `onRefresh`. */
-export function Scroller({ onRefresh, children }) {
+/** Content that scrolls, and refreshes on a pull if it has `onRefresh`. Text alone takes the keyboard's focus itself. */
+export function Scroller({ onRefresh, isTextOnly = false, children }) {
     return (
         <ScrollView
             {...KEYBOARD}
             refreshControl={usePullToRefresh(onRefresh)}
+            tabIndex={isTextOnly ? 0 : undefined}
             style={styles.fill}
             contentContainerStyle={[styles.column, styles.scrolled]}
         >

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -11,6 +12,13 @@ export default function Notices() {
     const navigation = useNavigation();
     const { notices } = useServices();
     const { toast, lock } = useStore(notices);
+
+    // The snackbar is a live region, which Android reads out and iOS does not.
+    useEffect(() => {
+        if (toast && Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibilityWithOptions(toast.text, { queue: true });
+        }
+    }, [toast]);
 
     function seePremium() {
         notices.showLock(null);

@@ -1,4 +1,5 @@
 import { freeScreens } from './tour/Clips.js';
+import { legalScreens } from './tour/About.js';
 import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
 import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
@@ -29,7 +30,8 @@ export const TOURS = {
     withoutStops,
     emptySearches,
     afterTheLastBus,
-    lapsedPremium
+    lapsedPremium,
+    legalScreens
 };
 
 /** Takes one of the tours, calling `visit(name)` on each screen once it has loaded. */

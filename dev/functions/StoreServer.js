@@ -7,13 +7,13 @@ const TRIAL_DAYS = 7;
 const PLANS = { monthly: { priceLabel: '300円', days: 30 }, yearly: { priceLabel: '3,000円', days: 365 } };
 
 /** Plays an app store's server: it remembers each store account's subscription, and tells the backend about it. */
-export function createStoreServer({ clock, auth, firestore, entitlements }) {
-    const accountOf = request => firestore.doc(`devStoreAccounts/${request.params.account}`);
-    const subscriptionOf = async request => (await accountOf(request).get()).data();
+export function createStoreServer({ clock, verifyToken, documents, entitlements }) {
+    const accountOf = request => `devStoreAccounts/${request.params.account}`;
+    const subscriptionOf = request => documents.get(accountOf(request));
 
     async function settle(request, subscription) {
-        const { uid } = await auth.verifyIdToken(request.get('authorization')?.replace('Bearer ', ''));
-        await accountOf(request).set(subscription);
+        const { uid } = await verifyToken(request.get('authorization')?.replace('Bearer ', ''));
+        await documents.set(accountOf(request), subscription);
         await entitlements.recordSubscription({ subscriptionId: request.params.account, uid, ...subscription });
         return entitlementAt({ premium: true, ...subscription }, clock.now());
     }

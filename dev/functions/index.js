@@ -7,6 +7,7 @@ import { onRequest } from 'firebase-functions/https';
 import { createCloudFunctions, REGION } from '../../functions/CloudFunctions.js';
 import { checkFeedList } from '../../functions/nightly/list/FeedList.js';
 import { readPlaceIndex } from '../../functions/places/PlaceIndex.js';
+import { createFirestoreDocuments } from '../../functions/storage/FirestoreDocuments.js';
 import { createStoreServer } from './StoreServer.js';
 
 // Read on every use, because the dev server can move the clock while the emulators run.
@@ -31,8 +32,8 @@ export const store = onRequest(
     { region: REGION, cors: true },
     createStoreServer({
         clock,
-        auth: getAuth(),
-        firestore: getFirestore(),
+        verifyToken: token => getAuth().verifyIdToken(token),
+        documents: createFirestoreDocuments(getFirestore()),
         entitlements: functions.backend.entitlements
     })
 );

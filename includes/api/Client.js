@@ -30,14 +30,21 @@ function withinWait(promise) {
     });
 }
 
-/** Returns `call(schema, request)`. `onReach(reached)` hears whether each call got any answer from the backend. */
-export function createClient({ baseURL, session, onReach, timeoutMs = TIMEOUT_MS }) {
+/**
+ * Returns `call(schema, request)`. `onReach(reached)` hears whether each request got any answer from the backend.
+ * While `isPremium()`, requests say so, and a server that last saw the rider as free looks again.
+ */
+export function createClient({ baseURL, session, onReach, isPremium = () => false, timeoutMs = TIMEOUT_MS }) {
     const http = create({ baseURL, timeout: timeoutMs });
 
     async function attempt(schema, request, refreshToken) {
         const token = await withinWait(session.getToken(refreshToken));
         try {
-            const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+            const headers = {
+                ...request.headers,
+                ...(isPremium() && { 'x-plan': 'premium' }),
+                ...(token && { Authorization: `Bearer ${token}` })
+            };
             const response = await http({ ...request, headers });
             const { data, success } = schema.safeParse(response.data);
             return success ? { data } : { failure: 'bad_answer' };

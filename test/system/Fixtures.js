@@ -6,11 +6,18 @@ import { MORNING, PORTS } from './DevRun.js';
 export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
 
 export const test = base.extend({
-    /** A rider on a fresh install. The test fails if the app throws, or calls anything beyond this machine. */
+    /** A rider on a fresh install. The test fails if the app throws, calls beyond this machine or puts a position in a URL. */
     async rider({ page }, provide) {
         const faults = [];
         page.on('pageerror', error => faults.push(error.message));
         page.on('request', request => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && faults.push(request.url()));
+        page.on(
+            'request',
+            request =>
+                /[?&](lat|lon)=|\b138\.\d/.test(request.url()) &&
+                request.url().includes('/api/') &&
+                faults.push(request.url())
+        );
         await provide(new Rider(page, APP_URL));
         expect(faults).toEqual([]);
     },

@@ -48,6 +48,22 @@ for (const [purchase, message] of Object.entries({
     });
 }
 
+test('a purchase that the server has yet to confirm can be checked, and not bought again', async ({ rider, page }) => {
+    let purchases = 0;
+    page.on('request', request => (purchases += Number(request.url().endsWith('/purchase'))));
+    await rider.open({ rider: 'free' });
+    await rider.tab('その他');
+    await rider.tap(/^プレミアム/);
+    await page.route('**/entitlement', route => route.fulfill({ status: 500 }));
+    await rider.tap('無料体験を始める');
+    await rider.tap('購入を確認する');
+    await expect(rider.find('button', '購入を確認する')).toBeEnabled();
+    await page.unroute('**/entitlement');
+    await rider.tap('購入を確認する');
+    await expect(rider.text('プレミアムが有効になりました')).toBeVisible();
+    expect(purchases).toBe(1);
+});
+
 test('premium written into AsyncStorage gains nothing from the server', async ({ rider, page }) => {
     await page.addInitScript(() => {
         const item = { premium: true, plan: 'yearly', expiresAt: '2099-01-01T00:00:00+09:00', inTrial: false };

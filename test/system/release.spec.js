@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { expect, test } from '@playwright/test';
 
+import withSettings from '../../app.config.js';
 import { EXPO_CLI } from '../../dev/cli/Expo.js';
 import { OFFLINE_ENV } from '../../dev/cli/Processes.js';
 import { describeLibraries } from '../../scripts/Libraries.js';
@@ -14,7 +15,7 @@ import { PORTS } from './DevRun.js';
 const ROOT = join(import.meta.dirname, '../..');
 const readJson = (...path) => JSON.parse(readFileSync(join(...path)));
 const SETTING_NAMES = readFileSync(join(ROOT, '.env.example'), 'utf8').match(/^\w+(?==)/gm);
-const SETTINGS = Object.fromEntries(SETTING_NAMES.map(name => [name, `https://setting.example/${name}`]));
+const SETTINGS = Object.fromEntries(SETTING_NAMES.map(name => [name, `https://${name}@setting.example`]));
 
 const run = promisify(execFile);
 const node = (args, { env, cwd = ROOT } = {}) =>
@@ -55,9 +56,17 @@ test('the native projects get their map keys, and ask only for what the app uses
     const { ios, android } = JSON.parse(stdout)._internal.modResults;
     expect(ios.entitlements).toEqual({});
     expect(ios.infoPlist).toMatchObject({ GMSApiKey: SETTINGS.GOOGLE_MAPS_IOS_KEY, CFBundleLocalizations: ['ja'] });
-    expect(Object.entries(ios.infoPlist).filter(([key]) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
-        ['NSLocationWhenInUseUsageDescription', expect.stringContaining('位置情報を使います')]
+    // expo-location always links the motion API, and the App Store refuses that without a description.
+    expect(
+        Object.entries(ios.infoPlist)
+            .filter(([key]) => /UsageDescription|BackgroundModes/.test(key))
+            .sort()
+    ).toEqual([
+        ['NSLocationWhenInUseUsageDescription', expect.stringContaining('位置情報を使います')],
+        ['NSMotionUsageDescription', expect.stringContaining('使いません')]
     ]);
+    // iOS 27 ends an app at launch if it has no scene.
+    expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
 
     const {
         application: [application],
@@ -80,6 +89,17 @@ test('a production build without its settings fails, naming them', async () => {
     expect(await failureOf(node([EXPO_CLI, 'export', '--output-dir', scratch]))).toContain(
         `Settings are missing: ${SETTING_NAMES.join(', ')}.`
     );
+});
+
+test('settings are read from .env even before Expo has loaded it', async () => {
+    writeFileSync(
+        join(scratch, '.env'),
+        Object.entries(SETTINGS)
+            .map(pair => pair.join('='))
+            .join('\n')
+    );
+    const config = withSettings({ config: readJson(ROOT, 'app.json').expo, projectRoot: scratch });
+    expect(config.extra).toMatchObject({ apiUrl: SETTINGS.API_URL, supportEmail: SETTINGS.SUPPORT_EMAIL });
 });
 
 test('functions/ installs from its lockfile and loads when copied elsewhere on its own', async () => {
