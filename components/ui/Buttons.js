@@ -9,6 +9,7 @@ import Tappable from './Tappable.js';
 const KINDS = {
     main: { fill: 'primary', tone: 'onPrimary' },
     tonal: { fill: 'container', tone: 'primary' },
+    outlined: { tone: 'text', isOutlined: true },
     plain: { tone: 'primary' },
     quiet: { tone: 'muted', isSmall: true },
     danger: { tone: 'alarm' }
@@ -26,7 +27,7 @@ export function Button({
     onPress
 }) {
     const colors = useColors();
-    const { fill, tone, isSmall } = KINDS[kind];
+    const { fill, tone, isSmall, isOutlined } = KINDS[kind];
     return (
         <Tappable
             label={spokenLabel}
@@ -36,8 +37,9 @@ export function Button({
                 styles.button,
                 !fill && styles.bare,
                 isSmall && styles.small,
+                isOutlined && styles.outlined,
                 fills && styles.fills,
-                { backgroundColor: colors[fill] }
+                { backgroundColor: colors[fill], borderColor: colors.border }
             ]}
         >
             {isBusy ? (
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
     },
     bare: { paddingHorizontal: SPACE.m },
     small: { paddingHorizontal: 0, gap: SPACE.xs, borderRadius: RADIUS.control },
+    outlined: { borderWidth: 1, borderRadius: RADIUS.control },
     fills: { flex: 1 },
     round: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' }
 });

@@ -61,6 +61,15 @@ function Overlay({ title, isSheet, keepsInput, onClose, children }) {
 
 export const Sheet = props => <Overlay isSheet {...props} />;
 
+/** iOS will not present another dialog while a sheet is still closing. */
+const SHEET_CLOSING_MS = Platform.OS === 'ios' ? 400 : 0;
+
+/** A press handler that closes a sheet and then does its `action`. */
+export const afterClosing = (onClose, action) => () => {
+    onClose();
+    setTimeout(action, SHEET_CLOSING_MS);
+};
+
 /** A question, with its `confirm` button. One that `keepsInput` ignores a stray tap outside it. */
 export function Dialog({
     text,
