@@ -14,6 +14,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ClipKeeper from './components/clips/ClipKeeper.js';
+import JourneyKeeper from './components/journey/JourneyKeeper.js';
 import Navigator from './components/Navigator.js';
 import ReminderKeeper from './components/reminders/ReminderKeeper.js';
 import Notices from './components/ui/Notices.js';
@@ -35,6 +36,7 @@ function Keepers() {
         useDeferredValue(true, false) && (
             <>
                 <ClipKeeper />
+                <JourneyKeeper />
                 <ReminderKeeper />
             </>
         )

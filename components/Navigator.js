@@ -9,6 +9,7 @@ import approachScreens from './approach/Screens.js';
 import Clips from './clips/ClipsScreen.js';
 import clipsScreens from './clips/Screens.js';
 import highwayScreens from './highway/Screens.js';
+import journeyScreens from './journey/Screens.js';
 import mapScreens from './map/Screens.js';
 import Other from './other/OtherScreen.js';
 import otherScreens from './other/Screens.js';
@@ -38,6 +39,7 @@ const SCREENS = {
     ...approachScreens,
     ...clipsScreens,
     ...highwayScreens,
+    ...journeyScreens,
     ...mapScreens,
     ...otherScreens,
     ...premiumScreens,

@@ -1,7 +1,9 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, useColors, WIDTH } from '../includes/Theme.js';
+import JourneyBar from './journey/JourneyBar.js';
 import Icon from './ui/Icon.js';
 import Label from './ui/Label.js';
 import Tappable from './ui/Tappable.js';
@@ -41,19 +43,21 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             navigation={navigation}
         />
     );
+    const current = state.routes[state.index];
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     return (
-        <View
-            style={{
-                backgroundColor: colors.variant,
-                paddingBottom: insets.bottom,
-                paddingLeft: insets.left,
-                paddingRight: insets.right
-            }}
-        >
-            <View role="tablist" style={styles.tabs}>
-                {state.routes.map(tab)}
+        <>
+            {getFocusedRouteNameFromRoute(current) !== 'Journey' && (
+                <View style={sides}>
+                    <JourneyBar onPress={() => navigation.navigate(current.name, { screen: 'Journey', pop: true })} />
+                </View>
+            )}
+            <View style={[sides, { backgroundColor: colors.variant, paddingBottom: insets.bottom }]}>
+                <View role="tablist" style={styles.tabs}>
+                    {state.routes.map(tab)}
+                </View>
             </View>
-        </View>
+        </>
     );
 }
 

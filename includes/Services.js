@@ -9,7 +9,10 @@ import { createConnection, watchConnection } from './api/Connection.js';
 import { createOfflineCache } from './OfflineCache.js';
 import { clipCacheKeys } from './clips/CacheKeys.js';
 import { createClips } from './clips/Clips.js';
+import { createJourneyStore } from './journey/JourneyStore.js';
+import { createSavedRoutes } from './journey/SavedRoutes.js';
 import { createEntitlement } from './premium/Entitlement.js';
+import { createRoutePreferences } from './route/RoutePreferences.js';
 import { createLastTab } from './stores/LastTab.js';
 import { createNotices } from './stores/Notices.js';
 import { createPreferences } from './stores/Preferences.js';
@@ -17,16 +20,24 @@ import { createReminders } from './reminders/Reminders.js';
 
 /** Everything that screens share, built once from the outside parts that App is handed. */
 export function createServices(parts) {
-    const { clock, apiUrl, session, billing, notifications } = parts;
+    const { clock, apiUrl, session, billing, notifications, locator, vibrate } = parts;
     const storage = AsyncStorage;
     const connection = createConnection();
     const api = createApi(
-        createClient({ baseURL: apiUrl, session, onReach: reached => connection.setState({ isOffline: !reached }) })
+        createClient({
+            baseURL: apiUrl,
+            session,
+            isPremium: () => lists.entitlement.current().premium,
+            onReach: reached => connection.setState({ isOffline: !reached })
+        })
     );
     const lists = {
         clips: createClips({ storage, clock }),
         entitlement: createEntitlement({ storage, clock, api, billing }),
         reminders: createReminders({ storage, clock, notifications }),
+        journeys: createJourneyStore({ storage, clock, notifications, locator, vibrate }),
+        savedRoutes: createSavedRoutes({ storage, clock }),
+        routePreferences: createRoutePreferences(storage),
         lastTab: createLastTab(storage),
         ...createPreferences(storage)
     };

@@ -3,8 +3,11 @@ import { browserLocalPersistence } from 'firebase/auth';
 import BrowserDatePicker from './BrowserDatePicker.js';
 import SketchMap from './SketchMap.js';
 
+/** As on a phone. It also lets the screen be drawn before the alert stops the page. */
+const LEAST_WAIT_MS = 1000;
+
 /** Rings with the browser's own alert while the page is open. Tests read `window.scheduledNotifications`. */
-function createBrowserNotifications(isAllowed) {
+function createBrowserNotifications(isAllowed, speed) {
     const scheduled = (window.scheduledNotifications = {});
     async function cancel(id) {
         clearTimeout(scheduled[id]?.timer);
@@ -12,9 +15,10 @@ function createBrowserNotifications(isAllowed) {
     }
     async function schedule({ id, title, body, afterMs }) {
         await cancel(id);
-        scheduled[id] = { title, body, afterMs, timer: setTimeout(() => window.alert(`${title}\n${body}`), afterMs) };
+        const ring = () => isAllowed && window.alert(`${title}\n${body}`);
+        scheduled[id] = { title, body, afterMs, timer: setTimeout(ring, Math.max(LEAST_WAIT_MS, afterMs / speed)) };
     }
-    return { requestPermission: async () => isAllowed, schedule, cancel };
+    return { requestPermission: async () => isAllowed, hasPermission: async () => isAllowed, schedule, cancel };
 }
 
 /** A phone detaches the tabs that are not in front. A browser only stacks them behind, where the Tab key finds them. */
@@ -24,9 +28,9 @@ export function hideTabsBehind() {
     document.adoptedStyleSheets.push(sheet);
 }
 
-export const createBrowserParts = ({ notifications }) => ({
+export const createBrowserParts = ({ notifications, ride = 1 }) => ({
     persistence: browserLocalPersistence,
-    notifications: createBrowserNotifications(notifications !== 'denied'),
+    notifications: createBrowserNotifications(notifications !== 'denied', Number(ride)),
     // Tests read the count.
     vibrate() {
         window.vibrations = (window.vibrations ?? 0) + 1;

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { openAuth, startSession } from '../../includes/SignIn.js';
 import { createBrowserParts, hideTabsBehind } from './BrowserParts.js';
+import { createDemoRide } from './DemoRide.js';
 import { LocalBilling } from './LocalBilling.js';
 import { locatorFor } from './Locators.js';
 
@@ -36,6 +37,17 @@ export async function createDevParts() {
     connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
     const session = startSession(auth);
 
+    const demoRide =
+        Number(choices.ride) > 0 &&
+        createDemoRide({
+            speed: Number(choices.ride),
+            jamMinutes: Number(choices.jam ?? 0),
+            startMs: nowMs ?? Date.now(),
+            position: choices.position,
+            // A ride goes on without a signal too.
+            setBackendClock: time => axios.post(`http://${hostname}:${ports.feeds}/clock/${time}`).catch(() => {})
+        });
+
     return {
         ...platformParts,
         clock: nowMs && choices.clock !== 'device' ? { now: () => nowMs } : { now: () => Date.now() },
@@ -45,6 +57,7 @@ export async function createDevParts() {
             choices.purchase === 'unavailable'
                 ? null
                 : new LocalBilling({ ...choices, session, storeUrl: `${functionsUrl}/store` }),
-        locator: locatorFor(choices)
+        locator: locatorFor(choices),
+        ...demoRide
     };
 }

@@ -1,6 +1,10 @@
+import { DepartedAnswer, RidesAnswer, RunStopsAnswer } from '../../functions/common/schemas/Journeys.js';
 import { TripPathAnswer } from '../../functions/common/schemas/Trips.js';
-import { get } from './Requests.js';
+import { get, post } from './Requests.js';
 
 export const tripCalls = {
-    tripPath: get(TripPathAnswer, '/trips/:tripId/path')
+    tripPath: get(TripPathAnswer, '/trips/:tripId/path'),
+    rides: post(RidesAnswer, '/rides'),
+    runStops: get(RunStopsAnswer, '/rides/stops'),
+    departed: get(DepartedAnswer, '/departed')
 };

@@ -16,6 +16,12 @@ async function openChannel(id) {
     return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
+async function isAllowed(getPermission, channel = 'departures') {
+    // Android 13 shows its permission dialog only once a channel exists.
+    const hasChannel = Platform.OS !== 'android' || (await openChannel(channel));
+    return (await getPermission()).granted && hasChannel;
+}
+
 export function createDeviceNotifications() {
     Notifications.setNotificationHandler({
         handleNotification: async () => ({
@@ -29,11 +35,8 @@ export function createDeviceNotifications() {
         /** From Android 14 an alarm is exact only if the rider allows it, and the library cannot tell whether they have. */
         mayRingLate: Platform.OS === 'android' && Platform.Version >= 34,
 
-        async requestPermission(channel = 'departures') {
-            // Android 13 shows its permission dialog only once a channel exists.
-            const hasChannel = Platform.OS !== 'android' || (await openChannel(channel));
-            return (await Notifications.requestPermissionsAsync()).granted && hasChannel;
-        },
+        requestPermission: channel => isAllowed(Notifications.requestPermissionsAsync, channel),
+        hasPermission: channel => isAllowed(Notifications.getPermissionsAsync, channel),
 
         /** Replaces any notification with the same id. */
         schedule: ({ id, title, body, afterMs, channel = 'departures' }) =>

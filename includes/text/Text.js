@@ -4,6 +4,8 @@ import * as approach from './ApproachText.js';
 import * as clip from './ClipText.js';
 import * as common from './CommonText.js';
 import * as highway from './HighwayText.js';
+import * as journey from './JourneyText.js';
+import * as legal from './LegalText.js';
 import * as live from './LiveText.js';
 import * as map from './MapText.js';
 import * as operator from './OperatorText.js';
@@ -19,6 +21,8 @@ export const CATALOGUE = {
     ...clip,
     ...common,
     ...highway,
+    ...journey,
+    ...legal,
     ...live,
     ...map,
     ...operator,

@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+
+import { useOpeners } from '../../includes/hooks/useOpeners.js';
+import { coachNoticeMinutes } from '../../includes/journey/Alarms.js';
+import { rearmed } from '../../includes/journey/Changes.js';
+import { legsOf } from '../../includes/journey/Legs.js';
+import { useJourney } from '../../includes/journey/useJourney.js';
+import { useServices } from '../../includes/Services.js';
+import { t } from '../../includes/text/Text.js';
+import { SPACE } from '../../includes/Theme.js';
+import Banner from '../ui/Banner.js';
+import { Button } from '../ui/Buttons.js';
+import Card from '../ui/Card.js';
+import Label from '../ui/Label.js';
+import { Row } from '../ui/Layout.js';
+import SwitchRow from './SwitchRow.js';
+
+export default function AlarmCard({ itinerary, guidance }) {
+    const { journeys } = useServices();
+    const { openSettings } = useOpeners();
+    const wantsAlarm = useJourney(({ journey }) => journey?.wantsAlarm);
+    const keepsAwake = useJourney(({ journey }) => journey?.keepsAwake);
+    const mayNotify = useJourney(state => state.mayNotify);
+    const leg = legsOf(itinerary)[guidance.legIndex];
+    const minutes = coachNoticeMinutes(leg);
+    const rangEarly = leg.isCoach
+        ? guidance.minutesLeft > minutes + 1
+        : guidance.stopsLeft > 1 && guidance.minutesLeft > 1;
+    const set = field => value => journeys.change(journey => ({ ...journey, [field]: value }));
+    return (
+        <>
+            {wantsAlarm && !mayNotify && (
+                <Banner
+                    tone="late"
+                    icon="bell-off-outline"
+                    text={t('journey.noNotifications')}
+                    action={{ label: t('common.openSettings'), onPress: openSettings }}
+                />
+            )}
+            <Card style={styles.card}>
+                <SwitchRow
+                    icon="bell-ring-outline"
+                    label={leg.isCoach ? t('journey.coachAlarm', { minutes }) : t('journey.alarm')}
+                    isOn={wantsAlarm}
+                    onChange={set('wantsAlarm')}
+                />
+                {wantsAlarm && (
+                    <Row apart wraps>
+                        <Label size="small" tone="muted">
+                            {t(guidance.hasRung ? 'journey.hasRung' : 'journey.alarmNote')}
+                        </Label>
+                        {guidance.hasRung && rangEarly && (
+                            <Button
+                                kind="plain"
+                                label={t('journey.ringAgain')}
+                                onPress={() => journeys.change(rearmed)}
+                            />
+                        )}
+                    </Row>
+                )}
+                <SwitchRow
+                    icon="cellphone"
+                    label={t('journey.keepAwake')}
+                    isOn={keepsAwake}
+                    onChange={set('keepsAwake')}
+                />
+            </Card>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingVertical: SPACE.xs }
+});

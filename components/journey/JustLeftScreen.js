@@ -1,0 +1,85 @@
+import { StyleSheet } from 'react-native';
+
+import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useBusy } from '../../includes/hooks/useBusy.js';
+import { boardedLately } from '../../includes/journey/Changes.js';
+import { runKeyOf } from '../../includes/journey/Itinerary.js';
+import { signOf, statusOfDelay } from '../../includes/live/BusStatus.js';
+import { useServices } from '../../includes/Services.js';
+import { clockTime, dotted, minutesBetween, spoken } from '../../includes/text/Format.js';
+import { lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { t } from '../../includes/text/Text.js';
+import { SPACE } from '../../includes/Theme.js';
+import BusFacts from '../ui/BusFacts.js';
+import { Fixed, LongList } from '../ui/Content.js';
+import Label from '../ui/Label.js';
+import { Rule } from '../ui/Layout.js';
+import { BusTitle } from '../ui/LineBadge.js';
+import Loaded from '../ui/Loaded.js';
+import NothingHere from '../ui/NothingHere.js';
+import Page from '../ui/Page.js';
+import Tappable from '../ui/Tappable.js';
+import { useStartJourney } from './useStartJourney.js';
+
+function DepartedRow({ bus, line, ...rest }) {
+    const detail = dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus));
+    const status = bus.leftAt
+        ? statusOfDelay(Math.max(0, minutesBetween(bus.scheduledTime, bus.leftAt)))
+        : { label: t('bus.scheduled') };
+    return (
+        <Tappable label={spoken(signOf(bus, line), detail, status.label)} style={styles.row} {...rest}>
+            <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
+            <BusFacts detail={detail} statuses={[status]} />
+        </Tappable>
+    );
+}
+
+/** For a rider who is already aboard: the buses that have left their stop. */
+export default function JustLeftScreen({ navigation, route: { params } }) {
+    const { stopId, toStopId } = params;
+    const { clock } = useServices();
+    const result = useAnswer('departed', { stopId, toStopId }, { isLive: true });
+    const { startRide, question } = useStartJourney();
+    const [isBusy, choose] = useBusy(bus => {
+        const run = runKeyOf(bus, stopId);
+        return toStopId
+            ? startRide({ ...run, toStopId }, journey => boardedLately(journey, clock.now()))
+            : navigation.push('AlightPicker', { run, isAboard: true });
+    });
+    return (
+        <Page title={t('journey.aboardTitle')}>
+            <Fixed fills>
+                <Loaded result={result}>
+                    {({ buses, lines }) => (
+                        <LongList
+                            data={buses}
+                            extraData={isBusy}
+                            ListHeaderComponent={
+                                buses.length > 0 && (
+                                    <Label size="small" tone="muted">
+                                        {t('journey.aboardHint')}
+                                    </Label>
+                                )
+                            }
+                            ListEmptyComponent={<NothingHere icon="bus-clock" text={t('journey.noneLeft')} />}
+                            ItemSeparatorComponent={Rule}
+                            renderItem={({ item }) => (
+                                <DepartedRow
+                                    bus={item}
+                                    line={lineWithId(lines, item.lineId)}
+                                    disabled={isBusy}
+                                    onPress={() => choose(item)}
+                                />
+                            )}
+                        />
+                    )}
+                </Loaded>
+            </Fixed>
+            {question}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { gap: SPACE.xs, paddingVertical: SPACE.m }
+});

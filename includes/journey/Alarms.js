@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '../../functions/common/Time.js';
+
+/** Where the last hop is short, the stop before comes too late to reach the door. */
+const LEAST_NOTICE = { ms: MINUTE_MS, meters: 200 };
+
+const LONG_COACH_MS = 90 * MINUTE_MS;
+
+/** The share of its running time that a late bus can make up while the phone is in a pocket. */
+const CATCH_UP = 0.2;
+
+/** While fixes show that the bus has not come that far, the alarm is kept this long ahead of the last one. */
+const HOLD_MS = 15_000;
+
+/** Times are rounded down to this, so that the notification is not moved at every fix. */
+const STEP_MS = 5000;
+
+/** A notification this close to its time may have rung already, so moving it could ring twice. */
+const TOO_LATE_TO_MOVE_MS = 1000;
+
+export const coachNoticeMinutes = ({ calls }) => (calls.at(-1).arriveMs - calls[0].departMs >= LONG_COACH_MS ? 10 : 5);
+
+/** The metres along the road from which the alarm is due, whatever the time. */
+function dueMeters({ calls }) {
+    const noSoonerThan = calls.length > 2 ? calls.at(-3).meters + LEAST_NOTICE.meters / 4 : 0;
+    return Math.max(noSoonerThan, calls.at(-1).meters - LEAST_NOTICE.meters);
+}
+
+function isDue(leg, { passed, meters, isAboard, hasArrived }) {
+    return hasArrived || (isAboard && meters >= dueMeters(leg)) || (!leg.isCoach && passed >= leg.calls.length - 2);
+}
+
+function bestKnownMs(leg, { delayMs, learntMs }, { arrivals, departures }) {
+    const expectedMs = leg.isCoach
+        ? arrivals.at(-1) - coachNoticeMinutes(leg) * MINUTE_MS
+        : Math.min(departures.at(-2), arrivals.at(-1) - LEAST_NOTICE.ms);
+    const runningMs = expectedMs - Math.max(learntMs, departures[0]);
+    return Math.max(departures[0], expectedMs - Math.max(0, Math.min(delayMs, runningMs * CATCH_UP)));
+}
+
+/** A rider seen at the pole, or short of the last stop but one, needs no alarm yet. A coach's goes by time alone. */
+function isHeld({ calls, isCoach }, { isAboard, matches }) {
+    return !isAboard || (!isCoach && matches?.at(-1).most < calls.at(-2).meters + LEAST_NOTICE.meters / 2);
+}
+
+/** When a leg's alarm should ring by what is known now: no sooner than `notBeforeMs`, unless the bus is already there. */
+export function alarmTime(leg, progress, times, { nowMs, notBeforeMs }) {
+    if (isDue(leg, progress)) {
+        return nowMs;
+    }
+    const heldMs = progress.seenMs !== null && isHeld(leg, progress) ? progress.seenMs + HOLD_MS : 0;
+    const ms = Math.max(bestKnownMs(leg, progress, times), heldMs, notBeforeMs);
+    return Math.max(nowMs, ms - (ms % STEP_MS));
+}
+
+/** A leg's progress with its alarm at `alarmMs`, or with none for null. An alarm that has rung stays as it is. */
+export function withAlarm(progress, alarmMs, nowMs) {
+    const hasCome = ms => ms !== null && ms <= nowMs + TOO_LATE_TO_MOVE_MS;
+    return progress.hasRung || hasCome(progress.alarmMs)
+        ? { ...progress, hasRung: true }
+        : { ...progress, alarmMs, hasRung: hasCome(alarmMs) };
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { RideReport } from '../../functions/common/schemas/Journeys.js';
+import { MINUTE_MS } from '../../functions/common/Time.js';
+import { alarmTime, withAlarm } from './Alarms.js';
+import { Itinerary } from './Itinerary.js';
+import { legsOf } from './Legs.js';
+import { isUsable } from './Matching.js';
+import { afterFix, afterForecast, Progress } from './Progress.js';
+import { expectedTimes, followedForecast, isRecent } from './Times.js';
+import { isBusLost } from './Trouble.js';
+
+/**
+ * An itinerary that is being followed. It has a `progress` for each leg, and for each ride its last live report and
+ * whether it has gone from the timetable. In memory it also has the `lastFix`, with its time `ms`.
+ */
+export const Journey = z.object({
+    itinerary: Itinerary,
+    progress: z.array(Progress),
+    // A report is only a copy, so one that a later release cannot read does not cost the journey.
+    reports: z.array(RideReport.nullable().catch(null)),
+    unlisted: z.array(z.boolean()),
+    wantsAlarm: z.boolean(),
+    keepsAwake: z.boolean()
+});
+
+export const journeyOf = itinerary => ({
+    itinerary,
+    progress: legsOf(itinerary).map(() => Progress.parse({})),
+    reports: [],
+    unlisted: [],
+    wantsAlarm: true,
+    keepsAwake: false
+});
+
+/** The first leg that is not over, or else the last. */
+export function currentLegIndex({ progress }) {
+    const index = progress.findIndex(({ hasArrived }) => !hasArrived);
+    return index < 0 ? progress.length - 1 : index;
+}
+
+/** The rider may have changed buses with the phone in a pocket, so a fix is also tried on the legs to come. */
+function observeFix(journey, seen) {
+    const { itinerary, reports } = journey;
+    const current = currentLegIndex(journey);
+    const progress = [...journey.progress];
+    for (const [at, leg] of legsOf(itinerary).entries()) {
+        if (progress[at].hasArrived) {
+            continue;
+        }
+        const forecast = followedForecast(leg, progress[at], reports, seen.nowMs);
+        progress[at] = afterFix(progress[at], leg, { ...seen, forecast });
+        if (progress[at].seenMs === seen.nowMs) {
+            return progress.map((each, index) => (index < at ? { ...each, hasArrived: true } : each));
+        }
+        const isOnItsRoad = progress[at].matches?.at(-1).ms === seen.nowMs;
+        if (at > current) {
+            progress[at] = { ...progress[at], isLeftBehind: false };
+        }
+        if (isOnItsRoad || seen.nowMs < leg.calls.at(-1).arriveMs) {
+            break;
+        }
+    }
+    return progress;
+}
+
+function observeLive(journey, nowMs) {
+    const current = currentLegIndex(journey);
+    return legsOf(journey.itinerary).map((leg, at) => {
+        const progress = journey.progress[at];
+        const forecast = followedForecast(leg, progress, journey.reports, nowMs);
+        const isSeen = isRecent(progress.seenMs, nowMs);
+        if (!forecast || progress.hasArrived || (isSeen && progress.isAboard)) {
+            return progress;
+        }
+        // Where a bus is says nothing of a rider who is still on the bus before, or who is seen at the pole.
+        return afterForecast(progress, leg, {
+            ...forecast,
+            isLocated: forecast.isLocated && at === current && !isSeen
+        });
+    });
+}
+
+function planAlarms(journey, nowMs) {
+    let notBeforeMs = 0;
+    return legsOf(journey.itinerary).map((leg, at) => {
+        const progress = journey.progress[at];
+        const times = expectedTimes(leg, progress, journey.reports, nowMs);
+        const isWanted = journey.wantsAlarm && notBeforeMs !== null && !isBusLost(journey, at);
+        const alarmMs = isWanted ? alarmTime(leg, progress, times, { nowMs, notBeforeMs }) : null;
+        // No alarm for a bus comes before that of the bus which takes the rider to it.
+        notBeforeMs = progress.hasArrived ? 0 : alarmMs && alarmMs + MINUTE_MS;
+        return withAlarm(progress, alarmMs, nowMs);
+    });
+}
+
+/** The journey at `nowMs`, after its live reports and a new `fix`, if there is one. */
+export function advance(journey, { nowMs, fix }) {
+    const located = isUsable(fix)
+        ? { ...journey, lastFix: { ...fix, ms: nowMs }, progress: observeFix(journey, { fix, nowMs }) }
+        : journey;
+    const informed = { ...located, progress: observeLive(located, nowMs) };
+    return { ...informed, progress: planAlarms(informed, nowMs) };
+}

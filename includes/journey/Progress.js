@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import { metersApart } from '../../functions/common/Geo.js';
+import { WALK } from '../../functions/common/Limits.js';
+import { MINUTE_MS } from '../../functions/common/Time.js';
+import { agreedMeters, isRiding, passesOf, reachOf, withMatch } from './Matching.js';
+import { delayAt } from './Times.js';
+
+const optionalNumber = z.number().nullable().default(null);
+
+/** What is known of one leg. Only a position, live data or the rider's own word changes it, and never the clock. */
+export const Progress = z.object({
+    /** The last call that the bus has left, and the metres along the road that it has surely come. Neither goes back. */
+    passed: z.int().default(-1),
+    meters: z.number().default(0),
+    isAboard: z.boolean().default(false),
+    isLeftBehind: z.boolean().default(false),
+    hasArrived: z.boolean().default(false),
+    /** The last known delay, and when it was learnt. */
+    delayMs: z.number().default(0),
+    learntMs: optionalNumber,
+    /** When a position last showed the rider at the pole or aboard, and when it first showed them at the pole. */
+    seenMs: optionalNumber,
+    reachedPoleMs: optionalNumber,
+    /** When the alarm rings, or rang. */
+    alarmMs: optionalNumber,
+    hasRung: z.boolean().default(false)
+});
+
+/** A bus stops some way from where the feed puts its pole. */
+const PAST_POLE_METERS = 20;
+
+/** A rider who is still on the street this long after their bus left is not on it. */
+const GONE_MS = 1.5 * MINUTE_MS;
+
+export const isAtPole = (fix, call) => metersApart(fix, call) <= reachOf(fix);
+
+function whileAboard(progress, leg, matches, nowMs) {
+    const match = matches.at(-1);
+    const end = leg.calls.at(-1);
+    const meters = Math.max(progress.meters, agreedMeters(matches));
+    const passed = leg.calls.findLastIndex(call => call.meters + PAST_POLE_METERS + match.accuracyMeters <= meters);
+    return {
+        ...progress,
+        isAboard: true,
+        meters,
+        passed: Math.max(0, progress.passed, passed),
+        hasArrived: end.meters - meters <= reachOf(match) && isAtPole(match, end),
+        // In doubt the bus is taken to be farther on, so that the alarm is early and not late.
+        delayMs: delayAt(leg, { meters: match.most, toleranceMeters: match.accuracyMeters }, nowMs),
+        learntMs: nowMs,
+        seenMs: nowMs
+    };
+}
+
+function beforeBoarding(progress, { calls: [pole], road }, { fix, nowMs, forecast }) {
+    const isLongDue = nowMs - (forecast?.departures[0] ?? pole.departMs + progress.delayMs) >= GONE_MS;
+    const isSeenGone = isLongDue && forecast?.isLocated && forecast.reached > 0;
+    if (isAtPole(fix, pole)) {
+        return {
+            ...progress,
+            isLeftBehind: progress.isLeftBehind || Boolean(isSeenGone),
+            // The bus is at least as late as the rider has waited.
+            delayMs: Math.max(progress.delayMs, nowMs - pole.departMs),
+            learntMs: nowMs,
+            seenMs: nowMs,
+            reachedPoleMs: progress.reachedPoleMs ?? nowMs
+        };
+    }
+    // A fix on the road, or far away on a diversion, may be from aboard.
+    const isOnFoot = metersApart(fix, pole) <= WALK.maxMeters && passesOf(road, fix).length === 0;
+    const cameTooLate = isLongDue && !forecast && progress.reachedPoleMs === null;
+    return isOnFoot && (isSeenGone || cameTooLate) ? { ...progress, isLeftBehind: true } : progress;
+}
+
+/** A leg's progress after a fix. It carries the recent `matches`, which are never stored. */
+export function afterFix(progress, leg, seen) {
+    const matches = withMatch(progress.matches ?? [], leg, { ...seen, from: progress.meters });
+    const next = matches ? { ...progress, matches } : progress;
+    if (!progress.isAboard && !(matches && isRiding(matches))) {
+        return beforeBoarding(next, leg, seen);
+    }
+    return matches && agreedMeters(matches) !== null ? whileAboard(next, leg, matches, seen.nowMs) : next;
+}
+
+/** A leg's progress by live data. A bus that was placed by its forecast times has not been seen to pass anything. */
+export function afterForecast(progress, { calls }, forecast) {
+    const last = calls.length - 1;
+    const next = Math.min(last, forecast.passed + 1);
+    const delayMs =
+        next === 0 ? forecast.departures[0] - calls[0].departMs : forecast.arrivals[next] - calls[next].arriveMs;
+    const seen = forecast.isLocated && {
+        passed: Math.max(progress.passed, Math.min(last - 1, forecast.passed)),
+        hasArrived: forecast.reached >= last
+    };
+    return { ...progress, ...seen, delayMs, learntMs: forecast.updatedMs };
+}

@@ -1,0 +1,97 @@
+import { dotted, duration } from '../text/Format.js';
+import { poleName } from '../text/LineWords.js';
+import { placeName } from '../text/PlaceWords.js';
+import { t } from '../text/Text.js';
+import { fareOf, timeOn } from './JourneyWords.js';
+import { legsOf } from './Legs.js';
+
+/** A longer wait is given as a time of day. */
+const LONGEST_COUNT = 99;
+
+/** On a long last hop it is too soon to ask for the button. */
+const PRESS_WITHIN_MINUTES = 10;
+
+const walking = minutes => [t('journey.onFoot'), minutes, t('time.minuteUnit')];
+
+function whereTheBusIs({ basis, minutesLeft, delayMinutes }, { stopsAway, time }) {
+    if (stopsAway === 0) {
+        return t('bus.here');
+    }
+    if (stopsAway > 0) {
+        return ['', stopsAway, t('journey.stopsAwayUnit')];
+    }
+    if (minutesLeft === 0) {
+        return t(basis === 'timetable' && delayMinutes > 0 ? 'journey.overdue' : 'journey.dueToLeave');
+    }
+    return minutesLeft > LONGEST_COUNT
+        ? ['', time, t('bus.departsMark')]
+        : [t('bus.in'), minutesLeft, t('time.minuteUnit')];
+}
+
+function beforeBoarding(legs, guidance, { today, stopsAway }) {
+    const { stage, legIndex, minutesLeft, minutesToLeave, walkMinutes, delayMinutes } = guidance;
+    const { calls, rides } = legs[legIndex];
+    const isOverdue = guidance.basis === 'timetable' && minutesLeft === 0 && delayMinutes > 0;
+    const time = timeOn(today, guidance.minutes[0] - (isOverdue ? delayMinutes : 0));
+    const leaveTime = timeOn(today, guidance.leaveMinute);
+    const answers = {
+        leave:
+            minutesToLeave > LONGEST_COUNT
+                ? ['', leaveTime, t('journey.leaves')]
+                : [t('bus.in'), minutesToLeave, t('journey.leaveUnit')],
+        walk: walking(walkMinutes),
+        wait: whereTheBusIs(guidance, { stopsAway, time })
+    };
+    return {
+        before: stage === 'walk' && legIndex > 0 && t('journey.getOffFirst', legs[legIndex - 1].calls.at(-1)),
+        place: calls[0],
+        verb: t(stage === 'walk' ? 'journey.walkTo' : 'journey.departsFrom'),
+        pole: poleName(rides[0]),
+        answer: answers[stage],
+        facts: dotted(
+            stage === 'leave' && t('route.walk', { minutes: walkMinutes }),
+            t('bus.departs', { time }) +
+                (minutesLeft > 0 ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
+            fareOf(rides)
+        ),
+        warning: (guidance.isTooFar && t('journey.tooFar')) || (isOverdue && t('journey.overdueNote'))
+    };
+}
+
+function onBoard(legs, guidance, { today }) {
+    const { stage, minutesLeft, stopsLeft, isEstimate } = guidance;
+    const { calls, rides } = legs[guidance.legIndex];
+    const left = minutesLeft > 0 && stage !== 'arrive' ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : '';
+    const answers = {
+        ride: [(isEstimate ? t('journey.about') : '') + t('bus.in'), stopsLeft, t('journey.stopsUnit')],
+        alight: t('journey.alight'),
+        due: t('journey.due'),
+        arrive: t('journey.arrived')
+    };
+    return {
+        place: calls.at(-1),
+        verb: stage === 'ride' || stage === 'due' ? t('journey.alightsAt') : '',
+        answer: answers[stage],
+        facts: dotted(t('bus.arrives', { time: timeOn(today, guidance.minutes.at(-1)) }) + left, fareOf(rides)),
+        warning: stage === 'alight' && minutesLeft <= PRESS_WITHIN_MINUTES && t('journey.pressButton')
+    };
+}
+
+/**
+ * What a stage's card says, from top to bottom: `before`, a `place` (`{name, reading}`) with its `verb`, the `pole`,
+ * the `answer` in the largest type (a phrase, or `[lead, figure, unit]`), `facts` and a `warning`. `known` has the
+ * calendar day `today`, and `stopsAway` if live data tells.
+ */
+export function stageWords(itinerary, guidance, known) {
+    const legs = legsOf(itinerary);
+    if (guidance.stage === 'arrive' && itinerary.lastWalkMinutes > 0) {
+        return {
+            before: t('journey.getOffFirst', legs.at(-1).calls.at(-1)),
+            place: { name: placeName(itinerary.to) },
+            verb: t('journey.walkTo'),
+            answer: walking(itinerary.lastWalkMinutes),
+            facts: t('bus.arrives', { time: timeOn(known.today, guidance.minutes.at(-1) + itinerary.lastWalkMinutes) })
+        };
+    }
+    return (guidance.isRiding ? onBoard : beforeBoarding)(legs, guidance, known);
+}
