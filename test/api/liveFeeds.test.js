@@ -9,7 +9,8 @@ import { LIVE_FEED_LIMITS } from '../../functions/serving/live/LiveFeeds.js';
 import { startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
-const onTime = nowMs => encodeMessage([{ tripUpdate: { trip: { tripId: 't1' }, delay: 0 } }], nowMs);
+const onTime = nowMs =>
+    encodeMessage([{ tripUpdate: { trip: { tripId: 't1' }, delay: 0, vehicle: { id: 'bus' } } }], nowMs);
 
 const FAULTS = {
     slow: () => {},

@@ -10,6 +10,7 @@ export function packIds(agencies, patterns) {
         stopIds: patterns.flatMap(pattern => pattern.calls.map(call => call.pole.id)),
         stationIds: patterns.flatMap(pattern => pattern.calls.map(call => call.pole.stationId)),
         tripIds: buses.map(bus => bus.trip.id),
+        tripDirections: Int8Array.from(buses, bus => bus.trip.directionId),
         tripNumbering: Int32Array.from(buses, bus => ensure(numberings, bus.sequences, () => numberings.size)),
         numberings: [...numberings.keys()]
     };

@@ -1,88 +1,113 @@
-import { ensure, groupBy, unique, uniqueBy } from '../../common/Lists.js';
-import { readLiveRuns } from './LiveRun.js';
-import { LiveView } from './LiveView.js';
-import { readMessage } from './Messages.js';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-export const LIVE_FEED_LIMITS = { shareMs: 15_000, timeoutMs: 2000, maxBytes: 8 * 1024 * 1024 };
+import { LRUCache } from 'lru-cache';
+
+import { ensure, unique, uniqueBy } from '../../common/Lists.js';
+import { MINUTE_MS } from '../../common/Time.js';
+import { LIVE_FEED_LIMITS, LiveUrl } from './feed/LiveUrl.js';
+import { FeedSet } from './FeedSet.js';
+import { FeedSnapshot } from './FeedSnapshot.js';
+import { liveFeedsOf, LiveView } from './LiveView.js';
+import { KnownRuns } from './runs/KnownRuns.js';
+
+export { LIVE_FEED_LIMITS };
+
+/** Alerts that could not be fetched again for this long may well have been withdrawn. */
+const ALERTS_KEPT_MS = 180 * MINUTE_MS;
+
+const FEED_SETS_KEPT = 30;
 
 const snapshotsByFeed = () => new Map();
+const knownByFeedSet = () => new LRUCache({ max: FEED_SETS_KEPT });
 
-function snapshotFrom(network, feed, { sources, alerts, runs }) {
-    const runsByPattern = groupBy(runs.values(), run => network.tripPattern[run.trip]);
-    return { feedId: feed.id, sources, alerts, runs, runsByPattern };
-}
+const isSameList = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);
 
-/** Fetches live feeds when a request needs them, and shares each fetch with every request for 15 s. */
+/** Fetches live feeds when a request needs them, and shares what it fetches and works out with every request. */
 export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMITS }) {
-    const fetches = new Map();
+    const liveUrls = new Map();
 
-    /** A URL that fails keeps its last message, which goes stale by its own timestamps. */
-    async function fetchMessages(feed, previous) {
-        const urls = unique(Object.values(feed.realtime));
-        const messages = urls.map(async url => {
-            try {
-                return [url, readMessage((await download(url, limits)).bytes)];
-            } catch (error) {
-                log.warn(`${feed.name}: no live data: ${error.message}`);
-                return [url, (await previous)?.get(url)];
-            }
-        });
-        return new Map(await Promise.all(messages));
+    /** `{messages, checkedMs}`. Times are waited for first, so that alerts never hold them up for long. */
+    async function fetchFeed(feed, deadlines) {
+        const { tripUpdates, vehiclePositions, alerts } = feed.realtime;
+        const warn = error => log.warn(`${feed.name}: no live data: ${error.message}`);
+        const all = unique([tripUpdates, vehiclePositions, alerts].filter(Boolean)).map(url =>
+            ensure(liveUrls, url, () => new LiveUrl(url, { clock, download, limits, warn }))
+        );
+        const hasTimes = ({ url }) => url === tripUpdates || url === vehiclePositions;
+        all.forEach(each => each.refresh());
+        const times = Promise.all(all.filter(hasTimes).map(each => each.waitForTimes()));
+        await Promise.race([times.then(() => all.find(each => !hasTimes(each))?.waitForAlerts()), ...deadlines]);
+        // Until the alerts have had their chance to come in, we cannot say that nothing is called off.
+        const isComplete = all.every(each => hasTimes(each) || each.hasBeenTried);
+        return {
+            messages: all.map(each => each.message).filter(Boolean),
+            checkedMs: (isComplete && all[0]?.message?.checkedMs) || NaN
+        };
     }
 
-    function latestFetch(feed) {
-        const last = ensure(fetches, feed.id, () => ({ startedMs: -Infinity, messages: null }));
-        if (Math.abs(clock.now() - last.startedMs) >= limits.shareMs) {
-            Object.assign(last, { startedMs: clock.now(), messages: fetchMessages(feed, last.messages) });
-        }
-        return last.messages;
+    function loadSources(network, feed) {
+        const loadSource = async edition => {
+            const loadingShapes = network.loadPart(edition, 'shapes').catch(() => null);
+            return { edition, ids: await network.loadPart(edition, 'ids'), shapes: await loadingShapes };
+        };
+        return Promise.all(network.editionsByFeed.get(feed.id).map(loadSource));
     }
 
-    async function takeSnapshot(network, feed, fetched, previous) {
-        const editions = network.editionsByFeed.get(feed.id);
-        const [byUrl, ...idParts] = await Promise.all([
-            fetched,
-            ...editions.map(edition => network.loadPart(edition, 'ids'))
+    /** Null while the feed's ids cannot be loaded. */
+    async function snapshotOf(network, feed, deadlines) {
+        const [{ messages, checkedMs }, sources] = await Promise.all([
+            fetchFeed(feed, deadlines),
+            loadSources(network, feed).catch(() => null)
         ]);
-        const all = kind => [...byUrl.values()].flatMap(message => message?.[kind] ?? []);
-        const sources = editions.map((edition, at) => ({ edition, ids: idParts[at] }));
-        const runs = readLiveRuns(
-            network,
-            sources,
-            { updates: all('updates'), vehicles: all('vehicles') },
-            clock.now()
-        );
-        // A bus that drops out of its feed may still be coming, late, so its last forecast is kept to its end.
-        const lost = [...((await previous)?.runs ?? [])].filter(
-            ([, run]) => run.endMs > clock.now() && !run.isCancelled
-        );
-        return snapshotFrom(network, feed, { sources, alerts: all('alerts'), runs: new Map([...lost, ...runs]) });
-    }
-
-    function snapshotOf(network, feed) {
-        const fetched = latestFetch(feed);
-        const last = ensure(network.derive(snapshotsByFeed), feed.id, () => ({}));
-        if (last.fetched !== fetched) {
-            last.fetched = fetched;
-            last.snapshot = takeSnapshot(network, feed, fetched, last.snapshot).catch(error => {
-                log.warn(`${feed.name}: no live data: ${error.message}`);
-                return snapshotFrom(network, feed, { sources: [], alerts: [], runs: new Map() });
+        if (!sources) {
+            return null;
+        }
+        const withAlerts = messages.filter(message => clock.now() - message.fetchedMs <= ALERTS_KEPT_MS);
+        const inputs = [...messages, withAlerts.length, checkedMs || 0];
+        const last = ensure(network.derive(snapshotsByFeed), feed.id, () => ({ inputs: [] }));
+        if (!isSameList(last.inputs, inputs)) {
+            const alerts = withAlerts.flatMap(message => message.alerts);
+            Object.assign(last, {
+                inputs,
+                snapshot: new FeedSnapshot(network, { sources, messages, alerts, checkedMs })
             });
         }
         return last.snapshot;
     }
 
+    /** What has been worked out from these snapshots. Some of it depends on the time, so it is shared only briefly. */
+    function knownFrom(network, feedIds, snapshots) {
+        const kept = network.derive(knownByFeedSet);
+        const last = kept.get(feedIds.join());
+        if (last && isSameList(last.snapshots, snapshots) && Math.abs(clock.now() - last.runs.nowMs) < limits.shareMs) {
+            return last;
+        }
+        const feeds = new FeedSet(network, new Map(feedIds.map((id, at) => [id, snapshots[at]])));
+        const known = { snapshots, feeds, runs: new KnownRuns(network, feeds, clock.now()) };
+        kept.set(feedIds.join(), known);
+        return known;
+    }
+
     return {
-        /** The live data of the feeds that these lines come from. */
-        async viewOf(network, lines) {
+        /** The live data on these lines' buses. A request that took an `earlier` view waits only once in all. */
+        async viewOf(network, lines, earlier) {
+            const askedAt = earlier?.askedAt ?? performance.now();
+            const leftMs = Math.max(limits.briefWaitMs, askedAt + limits.waitMs - performance.now());
+            const deadlines = earlier ? [sleep(leftMs, null, { ref: false })] : [];
             const feeds = uniqueBy(
-                lines.map(line => network.editionsOf(line)[0].feed),
+                lines.flatMap(line => liveFeedsOf(network, line)),
                 feed => feed.id
+            ).sort((a, b) => (a.id < b.id ? -1 : 1));
+            const snapshots = await Promise.all(feeds.map(feed => snapshotOf(network, feed, deadlines)));
+            return new LiveView(
+                network,
+                knownFrom(
+                    network,
+                    feeds.map(feed => feed.id),
+                    snapshots
+                ),
+                { nowMs: clock.now(), askedAt }
             );
-            const snapshots = await Promise.all(
-                feeds.filter(feed => feed.realtime).map(feed => snapshotOf(network, feed))
-            );
-            return new LiveView(network, snapshots, clock.now());
         }
     };
 }

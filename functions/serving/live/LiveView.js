@@ -1,39 +1,122 @@
-import { uniqueBy } from '../../common/Lists.js';
+import { LIVE } from '../../common/Limits.js';
+import { ensure, range } from '../../common/Lists.js';
+import { calendarDayAt } from '../../common/Time.js';
+import { ALIGHT, BOARD } from '../../network/CallFlags.js';
+import { linesSharingBuses } from '../../network/Copies.js';
 import { hasLiveBuses } from '../../network/Feeds.js';
-import { runKey } from '../../network/Network.js';
-import { alertsAt } from './Alerts.js';
+import { presentAlerts } from './alerts/PresentAlerts.js';
+import { RunState } from './runs/RunState.js';
+
+const NO_RUNS = Object.freeze([]);
+
+// The two states that one set of facts gives as it ages.
+const [liveStates, staleStates] = [new WeakMap(), new WeakMap()];
+
+/** The feeds whose live data may speak of a line's buses: its own, and those that publish some of them too. */
+export const liveFeedsOf = (network, line) =>
+    [line, ...linesSharingBuses(network, line)]
+        .map(each => network.editionsOf(each)[0].feed)
+        .filter(feed => feed.realtime);
 
 /** The live data that one request works from, at the moment `nowMs`. */
 export class LiveView {
-    constructor(network, snapshots, nowMs) {
-        Object.assign(this, { network, snapshots, nowMs });
+    #feeds;
+    #runs;
+    #checkedMsByLine = new Map();
+    #matchesByAlertId = new Map();
+
+    /** `askedAt` is when its request began to wait for live data, by `performance.now()`. */
+    constructor(network, { feeds, runs }, { nowMs, askedAt }) {
+        Object.assign(this, { network, nowMs, askedAt, hasNews: feeds.hasNews });
+        this.#feeds = feeds;
+        this.#runs = runs;
     }
 
-    /** The live data on a run, fresh or not. */
-    find({ trip, day }) {
-        const key = runKey(trip, day);
-        return this.snapshots.find(snapshot => snapshot.runs.has(key))?.runs.get(key);
+    /** The RunState of `{trip, day, extra}`, or undefined if it is just as timetabled. */
+    find(run) {
+        const facts = this.hasNews && this.#runs.factsOf(run);
+        return facts ? this.#stateOf(facts) : undefined;
     }
 
-    /** The live data on a pattern's runs, fresh or not. */
-    runsOf(pattern) {
-        return this.snapshots.find(snapshot => snapshot.runsByPattern.has(pattern))?.runsByPattern.get(pattern) ?? [];
+    /** The RunStates of a pattern's runs around a calendar day that are not just as timetabled, extra buses included. */
+    runsOf(pattern, day = calendarDayAt(this.nowMs)) {
+        const all = this.hasNews ? this.#runs.factsOfPattern(pattern, day) : NO_RUNS;
+        return all.length === 0 ? NO_RUNS : all.map(facts => this.#stateOf(facts));
     }
 
     freshRuns() {
-        return []
-            .concat(...this.snapshots.map(({ runs }) => [...runs.values()]))
-            .filter(run => run.isFresh(this.nowMs));
+        return (this.hasNews ? range(0, this.network.patternLine.length) : [])
+            .flatMap(pattern => this.runsOf(pattern))
+            .filter(run => !run.extra && (run.isLive || run.calledOffMs))
+            .map(run => Object.assign(Object.create(RunState.prototype), run));
+    }
+
+    /** False for a ride that an extra bus does not offer, because it makes only some of its pattern's calls. */
+    serves(ride) {
+        const { unserved = [], firstCall } = (ride.extra && this.find(ride)) || {};
+        return !(unserved[ride.boardCall - firstCall] & BOARD || unserved[ride.alightCall - firstCall] & ALIGHT);
     }
 
     /** Whether a line has live data that this view was not asked to fetch. */
     lacks(line) {
-        const { feed } = this.network.editionsOf(line)[0];
-        return hasLiveBuses(feed) && !this.snapshots.some(snapshot => snapshot.feedId === feed.id);
+        return liveFeedsOf(this.network, line).some(feed => !this.#feeds.snapshots.has(feed.id));
     }
 
-    alertsAt(calls) {
-        const alerts = this.snapshots.flatMap(snapshot => alertsAt(this.network, snapshot, calls, this.nowMs));
-        return uniqueBy(alerts, alert => alert.title + alert.text);
+    /** The moment that the live data on a line speaks for, NaN if there is none. */
+    checkedMsOf(line) {
+        const ofFeed = feed => this.#feeds.snapshots.get(feed.id)?.checkedMs;
+        return ensure(
+            this.#checkedMsByLine,
+            line,
+            () => liveFeedsOf(this.network, line).map(ofFeed).find(Boolean) ?? NaN
+        );
+    }
+
+    /** Whether a line should have live buses, but its feed has failed or stands still. */
+    isSilent(line) {
+        return (
+            hasLiveBuses(this.network.editionsOf(line)[0].feed) &&
+            !(this.nowMs - this.checkedMsOf(line) <= LIVE.freshMs)
+        );
+    }
+
+    /** The matches (see FeedAlerts.js) for a rider who boards a run at `fromMs` and, if it is a ride, alights at `toMs`. */
+    alertsOnBoarding(boarding, { fromMs, toMs }) {
+        if (!this.#feeds.hasAlerts) {
+            return [];
+        }
+        const at = (call, ms) => this.#feeds.alertsOnRun(boarding, call, { fromMs: ms, toMs: ms, nowMs: this.nowMs });
+        const matches = [
+            ...at(boarding.boardCall, fromMs),
+            ...(boarding.alightCall ? at(boarding.alightCall, toMs) : [])
+        ];
+        matches.forEach(match => ensure(this.#matchesByAlertId, match.alert.id, () => new Set()).add(match));
+        return matches;
+    }
+
+    /** The alerts that concern buses which were presented with this view. */
+    alertsOf(buses) {
+        return this.alertsAt([], buses);
+    }
+
+    /** The alerts in force now at some calls, with those of `buses`. */
+    alertsAt(calls, buses = []) {
+        const { network } = this;
+        const atCall = call => {
+            const matches = this.#feeds.snapshotOf(network.callPattern[call])?.alerts.atCall(call, this.nowMs) ?? [];
+            return matches.map(match => ({ ...match, lineId: network.lineOfCall(call).id }));
+        };
+        const onBus = ({ alertIds = [], lineId }) =>
+            alertIds.flatMap(id => [...(this.#matchesByAlertId.get(id) ?? [])]).map(match => ({ ...match, lineId }));
+        return this.#feeds.hasAlerts ? presentAlerts([...calls.flatMap(atCall), ...buses.flatMap(onBus)]) : [];
+    }
+
+    #stateOf(facts) {
+        const isLive = facts.estimate?.liveUntilMs >= this.nowMs;
+        return ensure(
+            isLive ? liveStates : staleStates,
+            facts,
+            () => new RunState(this.network, facts, { isLive, nowMs: this.nowMs })
+        );
     }
 }

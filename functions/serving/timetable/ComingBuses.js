@@ -1,34 +1,87 @@
-import { expectedMs, isStillToCome } from '../../common/Buses.js';
+import { expectedMs, isCalledOff, isLive, isStillToCome } from '../../common/Buses.js';
 import { timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
 import { LIVE } from '../../common/Limits.js';
-import { sortBy } from '../../common/Lists.js';
-import { MINUTE_MS, minuteAt, minuteNotBefore } from '../../common/Time.js';
-import { departuresWithin, withoutCopies } from './Departures.js';
+import { sortBy, unique } from '../../common/Lists.js';
+import { MINUTE_MS, minuteAt, minuteNotBefore, msOfMinute } from '../../common/Time.js';
+import { oncePerBus } from '../../network/Copies.js';
+import { departuresWithin } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
 
-function presentInOrder(network, departures, view) {
-    const buses = withoutCopies(network, departures).map(departure => presentDeparture(network, departure, view));
-    return sortBy(buses, expectedMs);
+/** How many buses after the hour a board tells of changes to. A snow day can cancel a thousand at one stop. */
+const MOST_CHANGED = 100;
+
+/** At a stop that is closed until further notice, the search for a later bus ends after this many days of service. */
+const MOST_CLOSED_DAYS = 3;
+
+/** `{trip, day, extra, boardCall, minute}` for each run at the calls that live data knows of and that `isWanted(run, at)`. */
+function reportedDepartures(network, calls, view, isWanted) {
+    const departures = [];
+    for (const boardCall of calls) {
+        for (const run of view.runsOf(network.callPattern[boardCall])) {
+            const at = boardCall - run.firstCall;
+            if (isWanted(run, at)) {
+                const minute = minuteAt(run.scheduledDepartures[at]);
+                departures.push({ trip: run.trip, day: run.day, extra: run.extra, boardCall, minute });
+            }
+        }
+    }
+    return departures.filter(departure => view.serves(departure));
 }
 
-/** Every bus that is under way toward the calls, and every one due within the hour. `leftEarly` are those that would be due. */
+/** `departuresWithin` as live data has it: with extra buses, and without those that are not to be shown. */
+export function liveDepartures(network, calls, span, view) {
+    const timetabled = departuresWithin(network, calls, span).filter(departure => !view.find(departure)?.isRemoved);
+    const extra = reportedDepartures(network, calls, view, run => run.extra).filter(
+        ({ minute }) => minute >= span.from && minute <= span.to
+    );
+    return extra.length === 0 ? timetabled : sortBy([...timetabled, ...extra], departure => departure.minute);
+}
+
+/** The departures that live data knows of and that may not have gone yet, with the others up to the minute `to`. */
+function departuresAhead(network, calls, view, to) {
+    const mayBeAhead = (run, at) =>
+        run.scheduledDepartures[at] >= view.nowMs ||
+        run.lastDepartures[at] >= view.nowMs ||
+        (run.isLive && !run.hasPassed(at));
+    const reported = reportedDepartures(network, calls, view, mayBeAhead);
+    return [
+        ...oncePerBus(
+            network,
+            reported.filter(departure => !departure.extra)
+        ),
+        ...reported.filter(departure => departure.extra),
+        ...departuresWithin(network, calls, { from: minuteNotBefore(view.nowMs), to }).filter(each => !view.find(each))
+    ];
+}
+
+/**
+ * A stop's board. `buses` is every bus that is under way toward the calls, and every one due within the hour.
+ * `leftEarly` are those that would be due. schemas/Buses.js describes `changed` and `silentLineIds`.
+ */
 export function approachingBuses(network, calls, view) {
     const dueMs = view.nowMs + LIVE.dueMinutes * MINUTE_MS;
-    const reported = calls.flatMap(boardCall =>
-        view.runsOf(network.callPattern[boardCall]).map(run => ({
-            trip: run.trip,
-            day: run.day,
-            boardCall,
-            minute: network.departureMinute(run, boardCall)
-        }))
-    );
-    const scheduled = departuresWithin(network, calls, { from: minuteNotBefore(view.nowMs), to: minuteAt(dueMs) });
-    const all = presentInOrder(network, [...reported, ...scheduled.filter(each => !view.find(each))], view);
-    const isDue = bus => bus.status === 'running' || Math.min(expectedMs(bus), Date.parse(bus.scheduledTime)) <= dueMs;
+    const departures = sortBy(departuresAhead(network, calls, view, minuteAt(dueMs)), departure => departure.minute);
+    const board = { buses: [], leftEarly: [], changed: [] };
+    for (const departure of departures) {
+        const bus = presentDeparture(network, departure, view);
+        const scheduledMs = msOfMinute(departure.minute);
+        const isDue = bus.status === 'running' || Math.min(expectedMs(bus), scheduledMs) <= dueMs;
+        const isChanged =
+            bus.isExtra || isCalledOff(bus) || (isLive(bus) && minuteAt(expectedMs(bus)) !== departure.minute);
+        if (!isStillToCome(bus, view.nowMs)) {
+            board.leftEarly.push(...(scheduledMs >= view.nowMs ? [bus] : []));
+        } else if (isDue && !bus.isRemoved) {
+            board.buses.push(bus);
+        } else if (isChanged && board.changed.length < MOST_CHANGED) {
+            board.changed.push(bus);
+        }
+    }
+    const lines = unique(calls.map(call => network.lineOfCall(call)));
     return {
-        buses: all.filter(bus => isStillToCome(bus, view.nowMs) && isDue(bus)),
-        leftEarly: all.filter(bus => bus.status === 'passed' && Date.parse(bus.scheduledTime) >= view.nowMs)
+        ...board,
+        buses: sortBy(board.buses, expectedMs),
+        silentLineIds: lines.filter(line => view.isSilent(line)).map(line => line.id)
     };
 }
 
@@ -37,12 +90,10 @@ export function laterBuses(network, calls, view, count) {
     const from = minuteAt(view.nowMs) + LIVE.dueMinutes + 1;
     const days = new ServiceDays(network, calls);
     const buses = [];
-    for (let day = timetableDayOfMinute(from); day !== null; day = days.nextAfter(day)) {
+    let day = timetableDayOfMinute(from);
+    for (let tried = 0; day !== null && tried <= MOST_CLOSED_DAYS; tried++, day = days.nextAfter(day)) {
         const { from: dayStart, to } = timetableSpan(day);
-        const departures = withoutCopies(
-            network,
-            departuresWithin(network, calls, { from: Math.max(from, dayStart), to })
-        );
+        const departures = liveDepartures(network, calls, { from: Math.max(from, dayStart), to }, view);
         for (let at = 0; at < departures.length && buses.length < count; at++) {
             const bus = presentDeparture(network, departures[at], view);
             if (bus.status === 'scheduled' || bus.status === 'waiting') {

@@ -1,56 +1,55 @@
 import { NOT_LIVE } from '../../common/Buses.js';
 import { dayTypeOf, timetableDayOfMinute } from '../../common/Days.js';
-import { range } from '../../common/Lists.js';
-import { countdownMinutes, isoAt, isoOfMinute } from '../../common/Time.js';
-import { tripIdOf } from '../../network/TripIds.js';
+import { unique } from '../../common/Lists.js';
+import { isoAt, isoOfMinute, minuteAt, msOfMinute } from '../../common/Time.js';
+import { tripIdOfRun } from '../../network/TripIds.js';
+import { presentState } from './PresentState.js';
 import { stopIdOf } from '../stops/StopLookup.js';
 import { presentSign } from './PresentSign.js';
 
-const TRACK_STOPS = 3;
+/** When a ride ends by its timetable. An extra bus has a timetable of its own. */
+export function scheduledArrivalMinute(network, ride, view) {
+    const extra = ride.extra && view.find(ride);
+    return extra
+        ? minuteAt(extra.scheduledArrivals[ride.alightCall - extra.firstCall])
+        : network.arrivalMinute(ride, ride.alightCall);
+}
 
-function liveState(network, boarding, view) {
-    const { trip, boardCall, alightCall = boardCall } = boarding;
-    const run = view.find(boarding);
-    if (!run) {
-        return NOT_LIVE;
-    }
-    const at = boardCall - run.firstCall;
-    const expectedMs = Math.floor(run.departures[at] / 1000) * 1000;
-    const isFresh = run.isFresh(view.nowMs);
-    if (run.hasPassed(at) && (isFresh || !(expectedMs > view.nowMs))) {
-        return { ...NOT_LIVE, status: 'passed' };
-    }
-    if (isFresh && (run.isCancelled || run.skipped[at] || run.skipped[alightCall - run.firstCall])) {
-        return { ...NOT_LIVE, status: run.isCancelled ? 'cancelled' : 'skipped' };
-    }
-    if (!isFresh || !expectedMs) {
-        return { ...NOT_LIVE, staleTime: expectedMs ? isoAt(expectedMs) : null };
-    }
-    const nameAt = place => network.stopName(network.stopOfCall(run.firstCall + place));
-    return {
-        status: run.hasSetOut ? 'running' : 'waiting',
-        realtimeTime: isoAt(expectedMs),
-        staleTime: null,
-        approach: {
-            tripId: tripIdOf(network, trip),
-            stopId: stopIdOf(network, network.stopOfCall(boardCall)),
-            stopsAway: run.hasSetOut ? at - run.reached : null,
-            minutesToArrival: countdownMinutes(expectedMs, view.nowMs),
-            updatedAt: isoAt(run.updatedMs),
-            previousStops: range(Math.max(0, at - TRACK_STOPS), at).map(nameAt),
-            lastReachedStop: run.hasSetOut ? nameAt(run.reached) : null
+/** An extra bus shows its own destination, and none of the footnotes of the trip that it borrows. */
+function asExtraBus(bus, run) {
+    const headsign = bus.newHeadsign ?? run.headsign;
+    const sign = headsign && { headsign, via: null, newHeadsign: undefined };
+    return Object.assign(bus, sign, { isExtra: true, note: null, assumedHoliday: false });
+}
+
+function presentAlertsOn(network, boarding, minute, view) {
+    const toMs = boarding.alightCall && msOfMinute(scheduledArrivalMinute(network, boarding, view));
+    const matches = view.alertsOnBoarding(boarding, { fromMs: msOfMinute(minute), toMs });
+    const own = matches.find(match => match.selector.scope === 'bus')?.alert;
+    return (
+        matches.length > 0 && {
+            alertIds: unique(matches.map(match => match.alert.id)),
+            notice: own && (own.text || own.title)
         }
-    };
+    );
 }
 
 /** A run at its `boardCall`, as departures, rides and bus legs all describe it. */
 export function presentBoarding(network, boarding, view) {
-    const run = {
-        tripId: tripIdOf(network, boarding.trip),
-        lineId: network.lineOfCall(boarding.boardCall).id,
-        scheduledTime: isoOfMinute(network.departureMinute(boarding, boarding.boardCall))
-    };
-    return Object.assign(run, presentSign(network, boarding), liveState(network, boarding, view));
+    const { boardCall } = boarding;
+    const [run, line] = [view.find(boarding), network.lineOfCall(boardCall)];
+    const minute = run
+        ? minuteAt(run.scheduledDepartures[boardCall - run.firstCall])
+        : network.departureMinute(boarding, boardCall);
+    const checkedMs = view.checkedMsOf(line);
+    const bus = Object.assign(
+        { tripId: tripIdOfRun(network, boarding), lineId: line.id, scheduledTime: isoOfMinute(minute) },
+        presentSign(network, boarding),
+        run ? presentState(network, run, boarding, view.nowMs) : NOT_LIVE,
+        checkedMs > 0 && { checkedAt: isoAt(checkedMs) },
+        presentAlertsOn(network, boarding, minute, view)
+    );
+    return boarding.extra ? asExtraBus(bus, run) : bus;
 }
 
 export function presentDeparture(network, departure, view) {

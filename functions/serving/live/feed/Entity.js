@@ -1,0 +1,114 @@
+import protobuf from 'protobufjs';
+
+import { msOfField, TRIP, TYPES } from './Schema.js';
+
+const fieldNumbers = type => Object.fromEntries(type.fieldsArray.map(field => [field.name, field.id]));
+
+const FIELDS = new Map([TYPES.TripUpdate, TYPES.VehiclePosition].map(type => [type, fieldNumbers(type)]));
+
+/** The bytes of `schedule_relationship: SKIPPED` in a row. */
+const SKIPPED_BYTES = Buffer.from([0x28, 0x01]);
+
+/**
+ * A trip update or a vehicle position, of which only the outline is read until someone asks about its bus. A city's
+ * feed holds thousands, and a request needs a few dozen.
+ */
+export class Entity {
+    /** Its TripDescriptor. */
+    trip = null;
+    /** Its own timestamp, NaN if it has none. */
+    ownMs = NaN;
+    namesVehicle = false;
+    /** It says something of the whole trip, such as a delay, besides its rows. */
+    hasTripFields = false;
+    /** The feed no longer lists it. */
+    isDropped = false;
+
+    #bytes;
+    #start;
+    #end;
+    #firstRow = -1;
+    #lastRow = -1;
+    #decoded = null;
+
+    /** Reads the outline at the reader's position. `feedMs` and `checkedMs` are its message's. */
+    constructor(type, reader, { feedMs, checkedMs }) {
+        this.type = type;
+        this.feedMs = feedMs;
+        this.checkedMs = checkedMs;
+        this.#bytes = reader.buf;
+        this.#end = reader.uint32() + reader.pos;
+        this.#start = reader.pos;
+        const { trip, stopTimeUpdate, timestamp, vehicle } = FIELDS.get(type);
+        while (reader.pos < this.#end) {
+            const tag = reader.uint32();
+            const field = tag >>> 3;
+            if (field === stopTimeUpdate) {
+                this.#lastRow = reader.pos - this.#start;
+                this.#firstRow = this.#firstRow < 0 ? this.#lastRow : this.#firstRow;
+                reader.skip(reader.uint32());
+            } else if (field === trip) {
+                this.trip = TYPES.TripDescriptor.decode(reader, reader.uint32());
+            } else if (field === timestamp) {
+                this.ownMs = msOfField(reader.uint64());
+            } else if (field === vehicle) {
+                const { id, label } = TYPES.VehicleDescriptor.decode(reader, reader.uint32());
+                this.namesVehicle = Boolean(id || label);
+            } else {
+                this.hasTripFields = true;
+                reader.skipType(tag & 7);
+            }
+        }
+    }
+
+    /** When it was last brought up to date: by its own timestamp, else by its feed's. */
+    get updatedMs() {
+        return this.ownMs || this.feedMs;
+    }
+
+    get isCancellation() {
+        return this.trip.scheduleRelationship === TRIP.CANCELED || this.trip.scheduleRelationship === TRIP.DELETED;
+    }
+
+    /** All its fields. */
+    get fields() {
+        return (this.#decoded ??= decode(this.type, () => this.type.decode(this.#ownBytes())));
+    }
+
+    /** False if it surely skips no stop. Searching the bytes is far quicker than decoding them. */
+    get maySkipStops() {
+        return this.#ownBytes().includes(SKIPPED_BYTES);
+    }
+
+    /** Its first and its last row, or none. */
+    get endRows() {
+        const reader = protobuf.Reader.create(this.#bytes);
+        const rowAt = offset => {
+            reader.pos = this.#start + offset;
+            return decode(TYPES.StopTimeUpdate, () => TYPES.StopTimeUpdate.decodeDelimited(reader));
+        };
+        return this.#firstRow < 0 ? [] : [rowAt(this.#firstRow), rowAt(this.#lastRow)];
+    }
+
+    /** Marks it as gone from the feed, and copies its bytes so that the rest of its message can be freed. */
+    drop() {
+        if (!this.isDropped) {
+            this.#bytes = Buffer.from(this.#ownBytes());
+            [this.#start, this.#end, this.isDropped] = [0, this.#bytes.length, true];
+        }
+        return this;
+    }
+
+    #ownBytes() {
+        return this.#bytes.subarray(this.#start, this.#end);
+    }
+}
+
+/** Damaged bytes read as an empty message, so that they cost only their own entity. */
+export function decode(type, read) {
+    try {
+        return read();
+    } catch {
+        return type.create();
+    }
+}

@@ -1,0 +1,113 @@
+import protobuf from 'protobufjs';
+
+import { LIVE } from '../../../common/Limits.js';
+import { ensure } from '../../../common/Lists.js';
+import { MINUTE_MS } from '../../../common/Time.js';
+import { readAlert } from './ReadAlert.js';
+import { decode, Entity } from './Entity.js';
+import { msOfField, TRIP, TYPES } from './Schema.js';
+
+const { header, entity } = TYPES.FeedMessage.fields;
+const { isDeleted, tripUpdate, vehicle, alert, tripModifications } = TYPES.FeedEntity.fields;
+
+/** How long the last word on a bus is kept after the feed has stopped listing it. */
+const DROPPED_KEPT_MS = 180 * MINUTE_MS;
+
+export const EXTRA_BUSES_KEY = '\nextra';
+
+/** The key of the entities that name a run by its route and start time, without a trip_id. */
+export const routeKey = routeId => `\nroute ${routeId}`;
+
+function keyOf({ scheduleRelationship: relationship, tripId, routeId }) {
+    const isExtra = relationship === TRIP.ADDED || relationship === TRIP.NEW || relationship === TRIP.DUPLICATED;
+    return isExtra ? EXTRA_BUSES_KEY : tripId || routeKey(routeId);
+}
+
+/** Calls `visit(field)` for each field up to `end`, with the reader at its value, which `visit` need not read. */
+function eachField(reader, end, visit) {
+    while (reader.pos < end) {
+        const tag = reader.uint32();
+        const position = reader.pos;
+        visit(tag >>> 3);
+        reader.pos = position;
+        reader.skipType(tag & 7);
+    }
+}
+
+function addEntity(message, reader) {
+    let isGone = false;
+    eachField(reader, reader.uint32() + reader.pos, field => {
+        if (field === isDeleted.id) {
+            isGone = reader.bool();
+        } else if (!isGone) {
+            addPart(message, field, reader);
+        }
+    });
+}
+
+function addPart(message, field, reader) {
+    const whole = type => decode(type, () => type.decodeDelimited(reader));
+    if (field === tripUpdate.id || field === vehicle.id) {
+        const found = new Entity(field === vehicle.id ? TYPES.VehiclePosition : TYPES.TripUpdate, reader, message);
+        if (found.trip) {
+            ensure(message.entities, keyOf(found.trip), () => []).push(found);
+        }
+    } else if (field === alert.id) {
+        message.alerts.push(readAlert(whole(TYPES.Alert)));
+    } else if (field === tripModifications.id) {
+        message.detours.push(whole(TYPES.TripModifications));
+    }
+}
+
+/**
+ * Reads a GTFS-Realtime message as far as is needed to find things in it. Throws if the bytes are not one.
+ *
+ *     feedMs      the time in its header; NaN if that is missing or in the future
+ *     fetchedMs   when we fetched it
+ *     checkedMs   the moment that it speaks for: `feedMs`, or else `fetchedMs`
+ *     entities    a Map to lists of Entity, from a trip_id, a `routeKey` or EXTRA_BUSES_KEY
+ *     alerts      as `readAlert` gives them
+ *     detours     its TripModifications
+ */
+export function readMessage(bytes, fetchedMs) {
+    const reader = protobuf.Reader.create(bytes);
+    const positions = { [header.id]: [], [entity.id]: [] };
+    eachField(reader, reader.len, field => positions[field]?.push(reader.pos));
+    if (positions[header.id].length === 0) {
+        throw new Error('the answer is not GTFS-Realtime');
+    }
+    reader.pos = positions[header.id][0];
+    const headerMs = msOfField(TYPES.FeedHeader.decodeDelimited(reader).timestamp);
+    const feedMs = headerMs <= fetchedMs + LIVE.freshMs ? headerMs : NaN;
+    const message = { feedMs, fetchedMs, checkedMs: feedMs || fetchedMs, entities: new Map(), alerts: [], detours: [] };
+    for (const position of positions[entity.id]) {
+        reader.pos = position;
+        addEntity(message, reader);
+    }
+    return message;
+}
+
+const isSameSubject = (a, b) =>
+    a.type === b.type &&
+    a.trip.tripId === b.trip.tripId &&
+    a.trip.startDate === b.trip.startDate &&
+    a.trip.startTime === b.trip.startTime;
+
+/**
+ * The message to work from, given the one before. A bus that drops out of its feed may still be coming, so its last
+ * entity is carried over. A message older than the one before comes from a lagging cache, and is passed over.
+ */
+export function latestMessage(before, message) {
+    if (message.feedMs < before.feedMs) {
+        return before;
+    }
+    for (const [key, entities] of before.entities) {
+        for (const old of entities) {
+            const isListed = message.entities.get(key)?.some(each => isSameSubject(each, old));
+            if (!isListed && message.checkedMs - old.checkedMs <= DROPPED_KEPT_MS) {
+                ensure(message.entities, key, () => []).push(old.drop());
+            }
+        }
+    }
+    return message;
+}

@@ -1,0 +1,24 @@
+import { readFileSync } from 'node:fs';
+
+import protobuf from 'protobufjs';
+
+const { root } = protobuf.parse(readFileSync(new URL('gtfs-realtime.proto', import.meta.url), 'utf8'));
+
+/** The message types of GTFS-Realtime, by name. */
+export const TYPES = root.resolveAll();
+
+// Its enums, each from a name to its number.
+export const TRIP = TYPES.TripDescriptor.Relationship;
+export const ROW = TYPES.StopTimeUpdate.Relationship;
+export const ACCESS = TYPES.StopTimeProperties.Access;
+export const VEHICLE_STATUS = TYPES.VehiclePosition.Status;
+export const WHEELCHAIR = TYPES.VehicleDescriptor.Wheelchair;
+export const OCCUPANCY = TYPES.Occupancy;
+export const EFFECT = TYPES.Alert.Effect;
+export const SEVERITY = TYPES.Alert.Severity;
+
+/** A 64-bit field of Unix seconds in ms. NaN if it is missing, which some producers write as 0. */
+export const msOfField = seconds => (seconds && seconds.toNumber() * 1000) || NaN;
+
+/** An enum field, or null if it is missing. The decoder would read a missing one as the enum's first value. */
+export const enumOf = (message, name) => (message && Object.hasOwn(message, name) ? message[name] : null);

@@ -1,0 +1,90 @@
+import { LRUCache } from 'lru-cache';
+
+import { LIVE } from '../../../common/Limits.js';
+import { MINUTE_MS, msOfMinute } from '../../../common/Time.js';
+import { hopPaths } from '../../timetable/TripPaths.js';
+import { msOfField, TRIP } from '../feed/Schema.js';
+import { LATEST_MS } from './BelievedTimes.js';
+import { readChanges } from './Changes.js';
+import { estimateByUpdate, estimateByVehicle } from './Estimate.js';
+import { spanOf } from '../feed/MatchRuns.js';
+import { labelledCalls, rowsByCall } from './RunCalls.js';
+
+/** Nobody can know the delay of a bus with no vehicle this long before it sets out. */
+const FORESEEABLE_MS = 180 * MINUTE_MS;
+
+const PATHS_KEPT = 500;
+
+const pathsByPattern = () => new LRUCache({ max: PATHS_KEPT, memoMethod: (_pattern, _old, { context }) => context() });
+
+/** Some cities send an update for every trip of the day. One with no vehicle and no timestamp is *untracked*. */
+const isUntracked = ({ update, vehicle }) => !vehicle && update && !update.namesVehicle && !update.ownMs;
+
+const isOnTime = (ms, scheduledMs) => !(Math.abs(ms - scheduledMs) >= MINUTE_MS);
+
+/** Whether an update plainly only repeats the timetable, told from its first and last rows without decoding the rest. */
+function repeatsTimetable(update, [startMs, endMs]) {
+    const isPlain =
+        update.trip.scheduleRelationship === TRIP.SCHEDULED && !update.hasTripFields && !update.maySkipStops;
+    const keepsTo = (event, scheduledMs) => !event?.delay && isOnTime(msOfField(event?.time), scheduledMs);
+    const [first, last] = isPlain ? update.endRows : [];
+    return (
+        isPlain &&
+        keepsTo(first?.departure ?? first?.arrival, startMs) &&
+        keepsTo(last?.arrival ?? last?.departure, endMs)
+    );
+}
+
+function isWorthReading(network, report, nowMs) {
+    const { from, to } = spanOf(network, report.run);
+    const [startMs, endMs] = [msOfMinute(from), msOfMinute(to)];
+    const isAboutNow = nowMs >= startMs - LIVE.dueMinutes * MINUTE_MS && nowMs <= endMs;
+    const isEcho = () => isUntracked(report) && !report.detours && repeatsTimetable(report.update, [startMs, endMs]);
+    return isAboutNow || (nowMs <= endMs + LATEST_MS && !isEcho());
+}
+
+function estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs }) {
+    // A timestamp in the future has the wrong zone or unit, so there is no telling how old the data is.
+    const dated = entity => (entity?.updatedMs <= nowMs + LIVE.freshMs ? entity : undefined);
+    const isVehicleGone = vehicle?.isDropped && update && !update.isDropped;
+    const parts = { update: dated(update), vehicle: isVehicleGone ? undefined : dated(vehicle), rows, hopPaths: paths };
+    const byUpdate = parts.update && !update.isCancellation ? estimateByUpdate(calls, parts) : null;
+    const isVehicleSurer =
+        parts.vehicle && (!byUpdate || (byUpdate.liveUntilMs < nowMs && vehicle.updatedMs > byUpdate.updatedMs));
+    return (isVehicleSurer && estimateByVehicle(calls, parts)) || byUpdate;
+}
+
+/** Whether an untracked update shows that its bus is followed after all: it has a delay, or has lost the rows of the stops behind. */
+function showsProgress(calls, rows, { forecast }, nowMs) {
+    const isOff = (call, at) =>
+        !isOnTime(forecast.departures[at], call.departure) || !isOnTime(forecast.arrivals[at], call.arrival);
+    const hasLostRows = rows.size > 0 && !rows.has(0) && calls[0].departure <= nowMs;
+    return hasLostRows || (calls[0].departure - nowMs <= FORESEEABLE_MS && calls.some(isOff));
+}
+
+/**
+ * What a report says of `run`, which is the report's own or a copy of that bus: its `calls`, its `changes` (see
+ * Changes.js) and its `estimate` or null. Undefined if it says nothing. A run `wasFollowed` if an
+ * untracked update has shown a delay before, so that being back on time is news too.
+ */
+export function readReport(network, run, report, { nowMs, wasFollowed }) {
+    if (!run.extra && !wasFollowed && !isWorthReading(network, report, nowMs)) {
+        return undefined;
+    }
+    const { source, update, vehicle } = report;
+    const calls = report.calls ?? labelledCalls(network, run, source, report.run.trip);
+    const byStopOnly = update?.trip.scheduleRelationship === TRIP.REPLACEMENT;
+    const rows = report.rows ?? rowsByCall(calls, update?.fields.stopTimeUpdate ?? [], { byStopOnly });
+
+    const pattern = network.tripPattern[run.trip];
+    const shapes = network.editionOfPattern(pattern) === source.edition ? source.shapes : null;
+    const findPaths = () => hopPaths(network, pattern, shapes);
+    const paths = shapes ? () => network.derive(pathsByPattern).memo(pattern, { context: findPaths }) : findPaths;
+    const estimate = estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs });
+    const isFollowed = estimate && (!isUntracked(report) || wasFollowed || showsProgress(calls, rows, estimate, nowMs));
+    return {
+        calls,
+        changes: readChanges(network, calls, rows, report),
+        estimate: isFollowed ? Object.assign(estimate, { isUntracked: Boolean(isUntracked(report)) }) : null
+    };
+}

@@ -1,0 +1,107 @@
+import { ARRIVING_STOPS } from '../../../common/Buses.js';
+import { BOARD } from '../../../network/CallFlags.js';
+import { NO_STOP } from './Changes.js';
+import { withoutGaps } from './Forecast.js';
+import { NOT_SET_OUT } from './Progress.js';
+
+/** No bus gets from one stop to the next quicker than this. */
+const QUICKEST_HOP_MS = 15_000;
+
+const NO_FORECAST = { arrivals: [], departures: [] };
+
+/**
+ * Times to plan by, which never go back: the forecast, and the timetable where there is none. A bus that is too
+ * late to keep to the timetable there takes its timetabled time for each hop.
+ */
+function timesToPlanBy(calls, forecast, { reached, nowMs }) {
+    const first = forecast.departures.findIndex(Boolean);
+    const headStartMs = Math.min(0, forecast.arrivals[first] - calls[first]?.arrival) || 0;
+    const times = { arrivals: [], departures: [] };
+    calls.forEach((call, at) => {
+        const hopMs = at > 0 ? call.arrival - calls[at - 1].departure : 0;
+        const leftMs = at > 0 ? times.departures[at - 1] : -Infinity;
+        if (forecast.departures[at]) {
+            const stopsAway = at - reached;
+            const byPositionMs = stopsAway > ARRIVING_STOPS ? nowMs + (stopsAway - 1) * QUICKEST_HOP_MS : -Infinity;
+            const soonestMs = Math.max(leftMs + Math.min(hopMs, QUICKEST_HOP_MS), byPositionMs);
+            times.arrivals.push(Math.max(soonestMs, forecast.arrivals[at]));
+            times.departures.push(Math.max(soonestMs, forecast.departures[at]));
+        } else {
+            const isTooLate = at > 0 && leftMs > calls[at - 1].departure && leftMs + hopMs / 2 >= call.arrival;
+            const delayMs = isTooLate ? leftMs + hopMs - call.arrival : at < first ? headStartMs : 0;
+            times.arrivals.push(call.arrival + delayMs);
+            times.departures.push(call.departure + delayMs);
+        }
+    });
+    return times;
+}
+
+/**
+ * The best-known state of one run, which every endpoint works from. It never changes. Its lists go by the index of a
+ * call in the run, and its times are in ms.
+ *
+ *     trip, day, firstCall       the run, and the network's number for its first call
+ *     extra                      the id of an extra bus, whose `trip` only lends it a pattern; else undefined
+ *     scheduledArrivals, scheduledDepartures
+ *     arrivals, departures       the forecast while that is live, else the timetable
+ *     lastArrivals, lastDepartures   by the last delay that we knew, however old; NaN if we never knew one
+ *     isLive                     its forecast is at most 2 minutes old; `hasForecast` tells which calls it covers
+ *     updatedMs                  how old that forecast is
+ *     reached, isStanding, isLocated, fix   see Estimate.js
+ *     isCancelled, isRemoved, skipped       what is called off, since `calledOffMs`
+ *     flags                      its CallFlags as they now stand
+ *     changes                    see Changes.js
+ *     unserved, headsign         see ExtraBuses.js
+ */
+export class RunState {
+    constructor(network, { run, calls, changes, estimate, calledOffMs, unserved = [], headsign }, { isLive, nowMs }) {
+        this.trip = run.trip;
+        this.day = run.day;
+        this.extra = run.extra;
+        this.firstCall = network.patternCallStarts[network.tripPattern[run.trip]];
+        this.unserved = unserved;
+        this.headsign = headsign;
+
+        this.changes = changes;
+        this.skipped = calls.map((_, at) => changes.barred[at] === NO_STOP);
+        this.isCancelled = changes.isCancelled || this.skipped.every(Boolean);
+        this.isRemoved = changes.isRemoved;
+        this.calledOffMs = calledOffMs;
+
+        const known = this.isCancelled ? null : estimate;
+        const last = estimate && withoutGaps(calls, estimate.forecast);
+        this.isLive = isLive && known !== null;
+        this.updatedMs = known?.updatedMs ?? NaN;
+        this.isLocated = Boolean(known?.isLocated);
+        this.fix = known?.fix ?? null;
+        // Old data is trusted to have taken a bus past a stop only once its time there has come.
+        const dueBy = known && !this.isLive ? last.departures.findLastIndex(ms => ms <= nowMs) : Infinity;
+        this.reached = Math.min(known?.reached ?? NOT_SET_OUT, dueBy);
+        this.isStanding = Boolean(known?.isStanding) && this.reached === known.reached;
+
+        const forecast = this.isLive ? known.forecast : NO_FORECAST;
+        const times = timesToPlanBy(calls, forecast, { reached: this.reached, nowMs });
+        this.hasForecast = calls.map((_, at) => Boolean(forecast.departures[at]));
+        this.scheduledArrivals = calls.map(call => call.arrival);
+        this.scheduledDepartures = calls.map(call => call.departure);
+        this.arrivals = times.arrivals;
+        this.departures = times.departures;
+        this.lastArrivals = last?.arrivals ?? calls.map(() => NaN);
+        this.lastDepartures = last?.departures ?? this.lastArrivals;
+        this.flags = calls.map((_, at) => {
+            const barred = this.isCancelled
+                ? NO_STOP
+                : changes.barred[at] | unserved[at] | (this.hasPassed(at) ? BOARD : 0);
+            return network.callFlags[this.firstCall + at] & ~barred;
+        });
+        Object.freeze(this);
+    }
+
+    get hasSetOut() {
+        return this.reached !== NOT_SET_OUT;
+    }
+
+    hasPassed(at) {
+        return at < this.reached || (at === this.reached && !this.isStanding);
+    }
+}
