@@ -99,12 +99,14 @@ export async function startBackend(
     const stop = await busyStop(apiUrl);
     const position = isDemo ? RIDER_POSITION : stop && { lat: stop.lat, lon: stop.lon };
     server.app
-        .get('/app-settings', (_request, response) => {
-            response
-                .set('access-control-allow-origin', '*')
-                .json({ projectId: PROJECT_ID, ports, nowMs: settings.nowMs, position, rider });
+        .use((_request, response, next) => {
+            response.set('access-control-allow-origin', '*');
+            next();
         })
-        .put('/clock/:time', (request, response) => {
+        .get('/app-settings', (_request, response) =>
+            response.json({ projectId: PROJECT_ID, ports, nowMs: settings.nowMs, position, rider })
+        )
+        .all('/clock/:time', (request, response) => {
             save({ nowMs: readMoment(request.params.time) });
             response.end();
         });
