@@ -1,32 +1,14 @@
 import { fold } from '../common/Folding.js';
+import { KANJI_NUMBER, kanjiNumber, withPlainDashes } from '../common/matching/Spelling.js';
 import { PREFECTURES } from '../common/Prefectures.js';
 
-const DIGITS = '一二三四五六七八九';
+export { withoutCounty } from '../search/AreaText.js';
 
-function kanjiNumber(text) {
-    const digit = character => (character ? DIGITS.indexOf(character) + 1 : 0);
-    const [tens, ones] = text.split('十');
-    return ones === undefined ? digit(tens) : (digit(tens) || 1) * 10 + digit(ones);
-}
+const NUMBER_OF_A_BLOCK = new RegExp(`(${KANJI_NUMBER})(?=丁目|条[東西南北通])`, 'g');
 
-/** Folds a place's name so that 一丁目 and 1丁目 are alike, as are the many dashes that people type between numbers. */
-export function foldPlaceName(text) {
-    return fold(text)
-        .replace(
-            /([二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])(?=丁目|条[東西南北通])/g,
-            kanjiNumber
-        )
-        .replace(/(?<=\d)[ー−‐‑–—―](?=\d)/g, '-')
-        .replace(/大字/g, '');
-}
-
-export const withoutCounty = text => text.replace(/^.+?郡(?=.+[町村])/, '');
-
-/** The ways of writing a municipality at the head of an address: 熊本市中央区, 熊本市 or 中央区; with or without its 郡. */
-export function municipalitySpellings(name) {
-    const [, city, ward] = /^(.+市)(.+区)$/.exec(name) ?? [];
-    return [name, withoutCounty(name), city, ward].filter(Boolean).map(foldPlaceName);
-}
+/** Folds an address so that its numbers can be read: 一丁目 becomes 1丁目, while 三田 stays a name. */
+export const foldAddress = text =>
+    withPlainDashes(fold(text).replace(NUMBER_OF_A_BLOCK, kanjiNumber)).replace(/大字/g, '');
 
 /** Takes the postcode and prefecture off the head of a folded address. */
 export function splitPrefecture(text) {
@@ -36,7 +18,7 @@ export function splitPrefecture(text) {
 }
 
 /** The towns that `水前寺1-2-3` may mean, likeliest first. They are `approximate` when a house number had to be dropped. */
-export function townReadings(text) {
+export function possibleTowns(text) {
     const [, town, number, tail] = /^(.*?\D)(\d+)(丁目.*|[-番号の].*|)$/.exec(text) ?? [];
     return town
         ? [

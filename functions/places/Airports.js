@@ -93,12 +93,25 @@ const TABLE = [
     ['与那国空港', 47, 24.467, 122.981]
 ];
 
+/** The airports that people travel to from far beyond their own prefecture. */
+const HUBS = [
+    '新千歳空港',
+    '成田空港',
+    '羽田空港',
+    '中部空港（セントレア）',
+    '伊丹空港',
+    '関西空港',
+    '福岡空港',
+    '那覇空港'
+];
+
 export const AIRPORTS = TABLE.map(([name, prefectureCode, lat, lon, ...aliases]) => ({
     name,
     prefecture: PREFECTURES[prefectureCode - 1],
     lat,
     lon,
-    aliases
+    aliases,
+    isHub: HUBS.includes(name)
 }));
 
 const TERMINAL_NAME =

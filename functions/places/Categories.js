@@ -1,17 +1,25 @@
-/** Kinds of place, in the order in which they win a tie. The index stores a place's position in this list. */
-export const CATEGORIES = [
-    'station',
-    'airport',
-    'townHall',
-    'hospital',
-    'university',
-    'sight',
-    'shop',
-    'hotel',
-    'school',
-    'park',
-    'hall',
-    'address'
-];
+/** How well known a place of each category is, in points of a search's score. */
+const IMPORTANCE = {
+    station: 4,
+    airport: 6.5,
+    townHall: 4,
+    hospital: 1.5,
+    university: 3,
+    sight: 2.5,
+    shop: 1,
+    hotel: 1,
+    school: 1,
+    park: 0.5,
+    hall: 0,
+    address: 1
+};
+
+/** What a place gains by a `renown` of 1: a hub airport, a prefectural office, the largest of hospitals, a whole city. */
+const RENOWN_POINTS = 1.75;
+
+/** The index stores a place's position in this list, so a new category goes last. */
+export const CATEGORIES = Object.keys(IMPORTANCE);
+
+export const importanceOf = ({ category, renown = 0 }) => IMPORTANCE[category] + renown * RENOWN_POINTS;
 
 export const kindOfCategory = category => (category === 'station' || category === 'address' ? category : 'facility');

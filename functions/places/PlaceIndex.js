@@ -1,56 +1,50 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { groupBy, range, unique, uniqueBy } from '../common/Lists.js';
-import { digest } from '../storage/Digest.js';
-import { searchByName } from '../search/NameSearch.js';
+import { groupBy, range, uniqueBy } from '../common/Lists.js';
+import { isWholeName, literalPhrase, parseQuery } from '../common/matching/Query.js';
+import { spellingOf } from '../common/matching/Spelling.js';
 import { toPath } from '../containers/PackedPaths.js';
 import { PointIndex } from '../containers/PointIndex.js';
-import { packSearchKeys, packTexts, textAt } from '../containers/TextColumn.js';
+import { textAt } from '../containers/TextColumn.js';
+import { municipalityNames, withoutCounty } from '../search/AreaText.js';
+import { NameSearch } from '../search/NameSearch.js';
 import { pack, unpack } from '../storage/Packing.js';
-import { foldPlaceName, municipalitySpellings, splitPrefecture, townReadings, withoutCounty } from './AddressText.js';
+import { foldAddress, possibleTowns, splitPrefecture } from './AddressText.js';
 import { CATEGORIES, kindOfCategory } from './Categories.js';
+import { isCurrentFormat, placeColumns, upgradeColumns } from './PlaceColumns.js';
 
 export const BUNDLED_INDEX = new URL('index.bin', import.meta.url);
 
 const RESULTS = 30;
 
-/**
- * The bytes of an index. A municipality is `{prefecture, name, reading}`, and a place is
- * `{name, aliases, category, lat, lon, municipality}` with its municipality's number.
- */
-export function packPlaceIndex({ municipalities, places }) {
-    const keys = packSearchKeys(
-        places.map(place => unique([place.name, ...place.aliases].map(foldPlaceName)).filter(Boolean))
-    );
-    return pack({
-        version: digest(keys.text, JSON.stringify(municipalities)),
-        municipalities,
-        keys,
-        names: packTexts(places.map(place => place.name)),
-        lats: Float32Array.from(places, place => place.lat),
-        lons: Float32Array.from(places, place => place.lon),
-        category: Uint8Array.from(places, place => CATEGORIES.indexOf(place.category)),
-        municipality: Int16Array.from(places, place => place.municipality)
-    });
-}
+/** An exact match counts for less than it does among Stops: a hall that is named just 市役所 is not the one meant. */
+const pointsOf = quality => quality * 6;
+
+/** The bytes of an index of `{municipalities, places}`. */
+export const packPlaceIndex = contents => pack(placeColumns(contents));
 
 /** The index in a file, or null if it has not been built. */
 export async function readPlaceIndex(path) {
     return existsSync(path) ? openPlaceIndex(await readFile(path)) : null;
 }
 
-export const openPlaceIndex = async bytes => new PlaceIndex((await unpack(bytes)).value);
+export async function openPlaceIndex(bytes) {
+    const { value } = await unpack(bytes);
+    return new PlaceIndex(isCurrentFormat(value) ? value : upgradeColumns(value));
+}
 
 class PlaceIndex {
     #points = null;
+    #names = null;
+    #bySpelling;
 
     constructor(columns) {
         Object.assign(this, columns);
         const spellings = this.municipalities.flatMap(({ name }, number) =>
-            municipalitySpellings(name).map(text => ({ text, number }))
+            municipalityNames(name).map(text => ({ text: foldAddress(text), number }))
         );
-        this.bySpelling = groupBy(spellings, spelling => spelling.text);
+        this.#bySpelling = groupBy(spellings, spelling => spelling.text);
     }
 
     /** The number of the municipality of the nearest place. The index holds no borders, so near one this can be wrong. */
@@ -60,60 +54,72 @@ class PlaceIndex {
     }
 
     search({ q, kind, position }) {
-        const find = ({ text, within, only = kind, approximate = false }) =>
-            searchByName(this.keys, text, {
-                limit: RESULTS,
-                position,
-                lats: this.lats,
-                lons: this.lons,
-                prominence: row => CATEGORIES.length - this.category[row],
+        const options = { limit: RESULTS, position, accepts: row => !kind || this.#kindOf(row) === kind };
+        const { text, within } = this.#splitMunicipality(foldAddress(q));
+        const findWithin = (name, onlyKind) =>
+            this.#search.findPhrases([spellingOf(name)].filter(Boolean).map(literalPhrase), {
+                ...options,
                 accepts: row =>
-                    (!only || kindOfCategory(CATEGORIES[this.category[row]]) === only) &&
-                    (!within || within.has(this.municipality[row]))
-            }).map(row => ({ row, approximate }));
+                    (!onlyKind || this.#kindOf(row) === onlyKind) && (!within || within.has(this.municipality[row]))
+            });
 
-        const whole = foldPlaceName(q);
-        const { text, within } = this.#splitMunicipality(whole);
-        const towns = (kind ?? 'address') === 'address' ? townReadings(text) : [];
-        const found = [
-            ...towns.reduce((rows, town) => (rows.length > 0 ? rows : find({ ...town, within, only: 'address' })), []),
-            ...find({ text: whole }),
-            ...(text === whole ? [] : find({ text, within }))
-        ].sort((a, b) => a.approximate - b.approximate);
+        const towns = ((kind ?? 'address') === 'address' ? possibleTowns(text) : [])
+            .map(town => findWithin(town.text, 'address').map(match => ({ ...match, approximate: town.approximate })))
+            .find(matches => matches.length > 0);
+        const named = this.#search.find(parseQuery(q), options);
+        const isNamed = named.some(({ quality }) => isWholeName(quality));
+        const byName = [...(within && !isNamed ? findWithin(text, kind) : []), ...named];
+        const found = towns?.[0].approximate ? [...byName, ...towns] : [...(towns ?? []), ...byName];
         return {
             places: uniqueBy(found, ({ row }) => row)
                 .slice(0, RESULTS)
-                .map(each => this.#present(each))
+                .map(match => this.#present(match))
         };
+    }
+
+    /** The stations and facilities that a parsed query names with at least `leastQuality`, best first. */
+    landmarks({ phrases }, { limit, position, leastQuality }) {
+        return this.#search
+            .findPhrases(phrases, { limit, position, accepts: row => this.#kindOf(row) !== 'address' })
+            .filter(({ quality }) => quality >= leastQuality)
+            .map(match => this.#present(match));
+    }
+
+    get #search() {
+        return (this.#names ??= new NameSearch({ ...this, pointsOf }));
+    }
+
+    #kindOf(row) {
+        return kindOfCategory(CATEGORIES[this.category[row]]);
     }
 
     /** What is left of a text after its prefecture and municipality, and the municipalities that those leave `within`. */
     #splitMunicipality(whole) {
         const { prefecture, rest: address } = splitPrefecture(whole);
-        const headLength = text => range(1, text.length).findLast(end => this.bySpelling.has(text.slice(0, end))) ?? 0;
+        const headLength = text => range(1, text.length).findLast(end => this.#bySpelling.has(text.slice(0, end))) ?? 0;
         const rest = [address, withoutCounty(address)].find(headLength) ?? address;
         const length = headLength(rest);
         const numbers =
             length > 0
-                ? this.bySpelling.get(rest.slice(0, length)).map(({ number }) => number)
+                ? this.#bySpelling.get(rest.slice(0, length)).map(({ number }) => number)
                 : prefecture && [...this.municipalities.keys()];
         const isInPrefecture = number => !prefecture || this.municipalities[number].prefecture === prefecture;
         return { text: rest.slice(length), within: numbers && new Set(numbers.filter(isInPrefecture)) };
     }
 
-    #present({ row, approximate }) {
-        const category = CATEGORIES[this.category[row]];
+    #present({ row, quality, approximate = false }) {
         const { prefecture, name } = this.municipalities[this.municipality[row]];
         const [[lat, lon]] = toPath([{ lat: this.lats[row], lon: this.lons[row] }]);
         return {
-            kind: kindOfCategory(category),
+            kind: this.#kindOf(row),
             label: textAt(this.names, row),
             lat,
             lon,
             stopId: null,
-            category,
+            category: CATEGORIES[this.category[row]],
             area: prefecture + name,
-            approximate
+            approximate,
+            isExact: isWholeName(quality)
         };
     }
 }

@@ -1,34 +1,111 @@
-import FlatQueue from 'flatqueue';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/Geo.js';
+import { ensure } from '../common/Lists.js';
+import { isWholeName, matchQuality } from '../common/matching/Query.js';
+import { needleOf, QUALITY } from '../common/matching/Terms.js';
+import { AreaNames } from './AreaNames.js';
+import { BestRows } from './BestRows.js';
+import { KeyIndex } from './KeyColumn.js';
+import { slipPasses } from './Slips.js';
 
-import { longitudeScale } from '../common/Geo.js';
-import { findAnywhere, findPrefix } from '../containers/TextColumn.js';
+/** A row loses a point at 2 km, and about another each time that the distance doubles: 4 at 30 km, 9 at 1,000 km. */
+const FIRST_POINT_DEGREES = 2000 / METERS_PER_DEGREE;
+const costOf = squaredDegrees => Math.log2(1 + Math.sqrt(squaredDegrees) / FIRST_POINT_DEGREES);
+const squaredDegreesCosting = points => (points < 0 ? -1 : ((2 ** points - 1) * FIRST_POINT_DEGREES) ** 2);
 
-const MATCH = { exact: 0, prefix: 1, inside: 2 };
+/** A prime above any number of rows, so that stepping by it round a list visits each row once. */
+const PRIME_STRIDE = 100_000_007;
+
+function passesOf({ terms, weight }, areasOf) {
+    if (terms.length === 1) {
+        const atStart = terms[0].patterns.filter(({ quality }) => quality >= QUALITY.start);
+        return [...atStart, { needle: needleOf(terms[0]), quality: QUALITY.end }].map(({ needle, quality }) => ({
+            needles: [needle],
+            ceiling: weight * quality
+        }));
+    }
+    // A word that names no area must be in the keys. If every word names one, any of them may be.
+    const required = terms.filter(term => areasOf(term).size === 0);
+    const choices = required.length > 0 ? [required] : terms.map(term => [term]);
+    return choices.map(choice => ({ needles: choice.map(needleOf), ceiling: weight }));
+}
 
 /**
- * The best rows of a text column for a folded text: exact matches, then prefixes, then the rest. Within each,
- * rows nearer to `position` come first, or without one those of greater `prominence(row)`.
+ * Searches Stops or places by name. A row's score adds up `pointsOf(quality)` for its match and its `importance` in
+ * points, less points for its distance.
+ *
+ * A search takes the options `{limit, position, accepts(row)}` and gives `{row, quality}`, best first. It is made of
+ * *passes*. A pass `{needles, missable, ceiling, qualityOf}` rates the index's candidates for some needles, and its
+ * ceiling is the best quality that a row can have if no earlier pass has met it.
  */
-export function searchByName(column, text, { limit, position, lats, lons, prominence, accepts = () => true }) {
-    const scale = position && longitudeScale(position.lat);
-    const squaredDegrees = row => (lats[row] - position.lat) ** 2 + ((lons[row] - position.lon) * scale) ** 2;
-    const worstFirst = new FlatQueue();
-    const taken = new Set();
-    function offer(row, match) {
-        // Between 0 and 1, so that it orders rows only within one kind of match.
-        const appeal = position ? 1 / (2 + squaredDegrees(row)) : 1 - 1 / (2 + prominence(row));
-        const score = appeal - match;
-        if ((worstFirst.length < limit || score > worstFirst.peekValue()) && !taken.has(row) && accepts(row)) {
-            taken.add(row);
-            worstFirst.push(row, score);
-            if (worstFirst.length > limit) {
-                worstFirst.pop();
+export class NameSearch {
+    #columns;
+    #index;
+    #areas;
+    #mostImportance;
+
+    /** `columns` are `{keys, lats, lons, importance, municipality}` by row, with `municipalities` and `pointsOf`. */
+    constructor(columns) {
+        this.#columns = columns;
+        this.#index = new KeyIndex(columns.keys);
+        this.#areas = new AreaNames(columns.municipalities);
+        this.#mostImportance = columns.importance.reduce((most, points) => Math.max(most, points), 0);
+    }
+
+    /** The rows that match a parsed query. If no whole name does, those that match by a guess come too, as `isGuess`. */
+    find({ phrases, guesses }, options) {
+        const found = this.findPhrases(phrases, options);
+        const isEnough = found.length === options.limit || found.some(({ quality }) => isWholeName(quality));
+        if (isEnough || guesses.length === 0) {
+            return found;
+        }
+        const sure = new Set(found.map(({ row }) => row));
+        return this.findPhrases([...phrases, ...guesses], options).map(match => ({
+            ...match,
+            isGuess: !sure.has(match.row)
+        }));
+    }
+
+    findPhrases(phrases, options) {
+        const { municipality } = this.#columns;
+        const areasByTerm = new Map();
+        const areasOf = term => ensure(areasByTerm, term, () => this.#areas.named(term));
+        const qualityOf = (keys, row) => matchQuality(phrases, keys, term => areasOf(term).get(municipality[row]) ?? 0);
+        const passes = phrases.flatMap(phrase => passesOf(phrase, areasOf)).map(pass => ({ ...pass, qualityOf }));
+        return this.#best(passes, options);
+    }
+
+    /** The rows that would match but for a slip. */
+    findSimilar(query, options) {
+        return this.#best(slipPasses(query), options);
+    }
+
+    #best(passes, { limit, position, accepts = () => true }) {
+        const { lats, lons, importance, pointsOf } = this.#columns;
+        const scale = position && longitudeScale(position.lat);
+        const squaredDegreesTo = row =>
+            position ? (lats[row] - position.lat) ** 2 + ((lons[row] - position.lon) * scale) ** 2 : 0;
+        const best = new BestRows(limit);
+
+        for (const { needles, missable, ceiling, qualityOf } of passes) {
+            const mostPoints = pointsOf(ceiling);
+            const reachNow = () => squaredDegreesCosting(mostPoints + this.#mostImportance - best.toBeat);
+            let reach = reachNow();
+            const rows = reach < 0 ? [] : this.#index.candidates(needles, missable);
+            // Rows lie in order of position. Taken in that order, each would beat the last on the way to the rider.
+            for (let step = 0, at = 0; step < rows.length; step++, at = (at + PRIME_STRIDE) % rows.length) {
+                const row = rows[at];
+                const squaredDegrees = squaredDegreesTo(row);
+                // Comparing keys is the slow part, so rows that could not make the list are passed over first.
+                const appeal = squaredDegrees > reach ? -Infinity : importance[row] - costOf(squaredDegrees);
+                if (appeal + mostPoints > best.toBeat && !best.has(row) && accepts(row)) {
+                    const quality = qualityOf(this.#index.keysAt(row), row);
+                    if (quality > 0) {
+                        best.add({ row, quality }, appeal + pointsOf(quality));
+                        reach = reachNow();
+                    }
+                }
             }
         }
+        return best.drain();
     }
-    findPrefix(column, text, (row, isWhole) => offer(row, isWhole ? MATCH.exact : MATCH.prefix));
-    if (worstFirst.length < limit) {
-        findAnywhere(column, text, row => offer(row, MATCH.inside));
-    }
-    return Array.from({ length: worstFirst.length }, () => worstFirst.pop()).reverse();
 }

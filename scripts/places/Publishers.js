@@ -1,8 +1,11 @@
 import { fold } from '../../functions/common/Folding.js';
 import { ensure, groupBy, sumOf } from '../../functions/common/Lists.js';
 import { readNumber } from '../../functions/gtfs/Values.js';
-import { splitPrefecture, withoutCounty } from '../../functions/places/AddressText.js';
+import { splitPrefecture } from '../../functions/places/AddressText.js';
 import { AIRPORTS } from '../../functions/places/Airports.js';
+import { withoutCounty } from '../../functions/search/AreaText.js';
+
+const BEDS_OF_A_LARGE_HOSPITAL = 600;
 
 const positionOf = (lat, lon) => ({ lat: readNumber(lat), lon: readNumber(lon) });
 
@@ -31,21 +34,27 @@ export class Municipalities {
     named = fullName => this.#byName.get(nameKey(fullName));
 }
 
-export async function readTownHalls(sources, municipalities) {
-    const rows = await sources.rows('municipalities.csv', ['cid', 'pref', 'city', 'citykana', 'lat', 'lng']);
+export async function readTownHalls(source, municipalities) {
+    const rows = await source.rows(['cid', 'pref', 'city', 'citykana', 'lat', 'lng']);
     return rows.flatMap(([code, prefecture, city, reading, lat, lon]) => {
         const name = city.replaceAll(' ', '');
         const where = { ...positionOf(lat, lon), municipality: municipalities.add(code, prefecture, name, reading) };
         const [hall, hallReading] = /[町村]$/.test(name) ? ['役場', 'やくば'] : ['役所', 'やくしょ'];
         return [
-            { name: name + hall, aliases: [reading + hallReading], category: 'townHall', ...where },
-            { name, aliases: [reading, prefecture + name], category: 'address', ...where }
+            {
+                name: name + hall,
+                aliases: [reading + hallReading, name.at(-1) + hall],
+                category: 'townHall',
+                renown: name.endsWith('市') ? 0.3 : 0,
+                ...where
+            },
+            { name, aliases: [reading, prefecture + name], category: 'address', renown: 1, ...where }
         ];
     });
 }
 
 /** One place for each town and chome. The file lists some once for each of their hamlets. */
-export async function readAddresses(sources, municipalities) {
+export async function readAddresses(source, municipalities) {
     const columns = [
         '市区町村コード',
         '大字町丁目名',
@@ -56,9 +65,7 @@ export async function readAddresses(sources, municipalities) {
         '市区町村名',
         '市区町村名カナ'
     ];
-    const rows = (await sources.rows('addresses.csv', columns)).filter(
-        ([, town, lat]) => readNumber(lat) > 0 && !town.startsWith('（')
-    );
+    const rows = (await source.rows(columns)).filter(([, town, lat]) => readNumber(lat) > 0 && !town.startsWith('（'));
     return [...groupBy(rows, ([code, town]) => code + town).values()].map(hamlets => {
         const [code, name, , , reading, ...city] = hamlets[0];
         const [lat, lon] = [2, 3].map(column => sumOf(hamlets, row => readNumber(row[column])) / hamlets.length);
@@ -73,8 +80,8 @@ export async function readAddresses(sources, municipalities) {
     });
 }
 
-export async function readStations(sources) {
-    const rows = await sources.rows('stations.csv', ['original_name', 'name_kana', 'lat', 'lng', 'closed']);
+export async function readStations(source) {
+    const rows = await source.rows(['original_name', 'name_kana', 'lat', 'lng', 'closed']);
     return rows
         .filter(row => !['1', 'true'].includes(row.at(-1).toLowerCase()))
         .map(([name, reading, lat, lon]) => ({
@@ -86,7 +93,7 @@ export async function readStations(sources) {
         }));
 }
 
-export async function readHospitals(sources, municipalities) {
+export async function readHospitals(source, municipalities) {
     const columns = [
         '正式名称',
         '都道府県コード',
@@ -96,11 +103,13 @@ export async function readHospitals(sources, municipalities) {
         '正式名称（フリガナ）',
         '略称'
     ];
-    return (await sources.rows('hospitals.zip', columns)).map(([fullName, prefecture, city, lat, lon, ...aliases]) => ({
+    const rows = await source.rows(columns, ['合計病床数']);
+    return rows.map(([fullName, prefecture, city, lat, lon, reading, shortName, beds]) => ({
         // Nobody says the owner's name: 医療法人○○会.
         name: fullName.replace(/^\S*法人.*?(?:会|機構)\s*(?=\S{2,}.*(?:病院|センター))/, '').replace(/\s+/g, ' '),
-        aliases: [fullName, ...aliases],
+        aliases: [fullName, reading, shortName, fullName.replace(/(医学部|歯学部)?\s*[附付]属(?=病院)/, '')],
         category: 'hospital',
+        renown: Math.min(1, (readNumber(beds) || 0) / BEDS_OF_A_LARGE_HOSPITAL),
         ...positionOf(lat, lon),
         municipality: municipalities.withCode(prefecture * 1000 + Number(city))
     }));
@@ -114,8 +123,8 @@ const SHELTER_CATEGORIES = [
 ];
 
 /** Schools, parks and halls. They are listed as shelters, often once for the gym and once for the playing field. */
-export async function readShelters(sources, file, municipalities) {
-    return (await sources.features(file)).map(({ geometry, properties }) => {
+export function readShelters(source, municipalities) {
+    return source.features().map(({ geometry, properties }) => {
         const name = String(properties['施設・場所名'] ?? '')
             .normalize('NFKC')
             .replace(/\s*[(【※].*$/s, '')
@@ -125,7 +134,7 @@ export async function readShelters(sources, file, municipalities) {
         const category = SHELTER_CATEGORIES.find(([pattern]) => pattern.test(name))?.[1];
         return {
             name,
-            aliases: [name.replace('高等学校', '高校')],
+            aliases: [],
             category,
             lat,
             lon,
@@ -135,4 +144,11 @@ export async function readShelters(sources, file, municipalities) {
 }
 
 export const listAirports = () =>
-    AIRPORTS.map(({ name, aliases, lat, lon }) => ({ name, aliases, category: 'airport', lat, lon }));
+    AIRPORTS.map(({ name, aliases, isHub, lat, lon }) => ({
+        name,
+        aliases: [...aliases, 'くうこう', 'airport'],
+        category: 'airport',
+        renown: Number(isHub),
+        lat,
+        lon
+    }));

@@ -21,43 +21,53 @@ const PUBLISHED = {
 
 const DOWNLOAD_LIMITS = { maxBytes: 400 * 1024 * 1024, timeoutMs: 10 * 60_000 };
 
-/** Reads the publishers' files, from their sites or from a folder, where each may also be gzipped. */
-export function openSources(folder, progress) {
-    async function bytesOf(file) {
-        const source = folder ? [`${file}.gz`, file].map(name => join(folder, name)).find(existsSync) : PUBLISHED[file];
-        if (!source) {
-            throw new Error(`${folder} has no ${file}`);
-        }
-        progress(`Reading ${source}…`);
-        try {
-            const bytes = await readSource(source, DOWNLOAD_LIMITS);
-            return source.endsWith('.gz') ? gunzipSync(bytes) : bytes;
-        } catch (error) {
-            throw new Error(`${source}: ${error.message}`);
-        }
+async function bytesOf(source) {
+    const bytes = await readSource(source, DOWNLOAD_LIMITS);
+    return source.endsWith('.gz') ? gunzipSync(bytes) : bytes;
+}
+
+/** What to do about a file that could not be read. */
+export const fixFor = (file, folder) =>
+    folder
+        ? `Save ${PUBLISHED[file]} as ${join(folder, file)} and build again.`
+        : 'Run `npm run places` again. If the file has moved, correct its URL in scripts/places/Sources.js, ' +
+          'or build from local copies with `npm run places -- FOLDER`.';
+
+/** Reads a publisher's file, from its site or from a `folder`, where it may also be gzipped. */
+export async function openSource(file, folder, progress) {
+    const source = folder ? [`${file}.gz`, file].map(name => join(folder, name)).find(existsSync) : PUBLISHED[file];
+    if (!source) {
+        throw new Error(`${folder} has no ${file}`);
     }
+    progress(`Reading ${source}…`);
+    const bytes = await bytesOf(source);
 
     return {
-        /** The values of the named columns in each row of a CSV file, or of the CSV file in a zip. */
-        async rows(file, columns) {
-            const bytes = await bytesOf(file);
+        /** The values of the `required` and then the `optional` columns in each row of a CSV file, zipped or not. */
+        async rows(required, optional = []) {
             const text = file.endsWith('.zip')
                 ? (await listZip(bytes)).find(entry => entry.path.endsWith('.csv'))?.open()
                 : [bytes];
+            const columns = [...required, ...optional];
             const rows = [];
-            const onRow = row => rows.push(columns.map(column => row.get(column)));
             await readCsv(text ?? [], {
                 file,
-                required: columns,
-                onRow,
+                required,
+                onRow: row => rows.push(columns.map(column => row.get(column))),
                 onRagged: row => progress(`${file}:${row.line}: too many values`)
             });
             if (rows.length === 0) {
-                throw new Error(`${file} has no rows`);
+                throw new Error('it has no rows');
             }
             return rows;
         },
 
-        features: async file => JSON.parse(new TextDecoder().decode(await bytesOf(file))).features
+        features() {
+            const { features } = JSON.parse(new TextDecoder().decode(bytes));
+            if (!Array.isArray(features)) {
+                throw new Error('it is not GeoJSON');
+            }
+            return features;
+        }
     };
 }

@@ -1,9 +1,8 @@
 import { fold } from '../Folding.js';
 import { ensure, sortBy } from '../Lists.js';
 import { EDGE, keysOf } from './Keys.js';
-import { matchQuality, parseQuery } from './Query.js';
+import { literalPhrase, matchQuality, parseQuery } from './Query.js';
 import { withPlainDashes } from './Spelling.js';
-import { termOf } from './Terms.js';
 
 const LINE_NUMBER = /^[a-z]?[\d-]*$/;
 const MOST_REMEMBERED_NAMES = 20_000;
@@ -36,7 +35,7 @@ function findMatches(items, typed, namesOf) {
     }
     // Someone who types 3 or A means a line, and not 三軒町 or あさひ町.
     if (LINE_NUMBER.test(written)) {
-        return matching([{ terms: [termOf(written)], weight: 1 }], name => EDGE + asWritten(name) + EDGE);
+        return matching([literalPhrase(written)], name => EDGE + asWritten(name) + EDGE);
     }
     const { phrases, guesses } = parseQuery(typed);
     const matches = matching(phrases, rememberedKeys);

@@ -28,7 +28,10 @@ const phrasesOf = weighted =>
     uniqueBy(
         weighted.filter(([words]) => words.length > 0 && words.length <= MOST_WORDS),
         ([words]) => words.join(' ')
-    ).map(([words, weight]) => ({ terms: words.map(termOf), weight }));
+    ).map(([words, weight]) => ({ terms: unique(words).map(termOf), weight }));
+
+/** The phrase for a key that is to be looked for as it stands. */
+export const literalPhrase = key => ({ terms: [termOf(key)], weight: WEIGHT.asTyped });
 
 /**
  * What a typed text may mean: `{texts, phrases, guesses}`. `texts` are its spelling and, for romaji, its sound.
@@ -65,7 +68,7 @@ export function matchQuality(phrases, keys, areaQuality = () => 0) {
         let [sum, isNamed] = [0, false];
         const matchesAll = terms.every(term => {
             const own = termQuality(term, keys);
-            const quality = terms.length > 1 ? Math.max(own, areaQuality(term)) : own;
+            const quality = terms.length > 1 ? own + (1 - own) * areaQuality(term) : own;
             sum += quality;
             isNamed ||= own > 0;
             return quality > 0;

@@ -23,13 +23,13 @@ const SYNONYMS = [
     [/中学校/g, '中学'],
     [/小(?=前|入口)/g, '小学校'],
     [/通り/g, '通'],
+    [new RegExp(`(?<=[${KANJI}])えき`, 'g'), '駅'],
+    [/け(?=[丘岡谷浜崎原森峰沢池台])/g, 'が'],
+    [/大字(?=.)/g, ''],
     [/\bbt\b/g, 'ばすたみなる'],
     [/\bbc\b/g, 'ばすせんた'],
     [/\bic\b|いんたちぇんじ/g, 'いんた']
 ];
-
-/** ヶ is read が, and so is a full-size ケ that stands for it. */
-const SMALL_KE = new RegExp(`[ヶヵゖゕ]|(?<=[${KANA}])ケ(?=[${KANJI}])`, 'g');
 
 /** The particle or okurigana that a name is written with or without: 緑が丘, 虎ノ門, 四ツ谷, 堀之内, 入り口. */
 const OPTIONAL_KANA = new RegExp(`(?<=[${KANJI}\\d])(?:[${KANA}之乃](?=[${KANJI}\\d(])|[${KANA}]$)`, 'g');
@@ -54,7 +54,7 @@ export const withPlainDashes = text => text.replace(/(?<=\d)[ー−‐‑–—�
 
 /** One form for all the ways of writing a name: 緑ヶ丘三丁目 and 緑が丘３丁目 both give 緑丘3丁目. */
 export function spellingOf(text) {
-    const plain = withPlainDashes(fold(text.replace(SMALL_KE, 'が')))
+    const plain = withPlainDashes(fold(text))
         .replace(/[[【〈<]/g, '(')
         .replace(/[\]】〉>]/g, ')')
         .replace(MARKS, '')

@@ -1,5 +1,5 @@
 import { fold } from '../../common/Folding.js';
-import { packSearchKeys, packTexts } from '../../containers/TextColumn.js';
+import { packTexts } from '../../containers/TextColumn.js';
 import { packKeys } from '../../search/KeyColumn.js';
 
 /** Operators that share a Stop may each spell or read it in their own way, and a rider may know any of them. */
@@ -8,7 +8,7 @@ const namesOf = stop => [stop, ...stop.poles.flat()].flatMap(({ name, reading, e
 /** The columns by which Stops are named and found. `places` is the place index, if one is built. */
 export const linkStopSearch = (stops, places) => ({
     stopNames: packTexts(stops.map(stop => stop.name)),
-    stopKeys: packSearchKeys(stops.map(stop => [stop.key, fold(stop.reading)])),
+    stopKeys: packTexts(stops.map(stop => [stop.key, fold(stop.reading)])),
     stopSearchKeys: packKeys(stops.map(namesOf)),
     municipalities: places?.municipalities ?? [],
     stopMunicipality: Int16Array.from(stops, stop => places?.municipalityAt(stop) ?? -1)

@@ -1,13 +1,16 @@
-import { PlaceSearchQuery, StopSearchQuery } from '../../common/schemas/Stops.js';
+import { PlaceSearchQuery, StopsAroundQuery, StopSearchQuery } from '../../common/schemas/Stops.js';
+import { stopsAround } from '../stops/StopsAround.js';
 import { searchStops } from '../stops/StopSearch.js';
 import { optionalPosition } from './Lookups.js';
 import { checked, ready } from './Refusals.js';
 
 export const searchCalls = {
-    'GET /stops/search'({ network, query }) {
+    'GET /stops/search'({ network, query, loadPlaces }) {
         const { q, ...position } = checked(StopSearchQuery, query);
-        return searchStops(network, { q, position: optionalPosition(position) });
+        return searchStops(network, { q, position: optionalPosition(position) }, loadPlaces);
     },
+
+    'GET /stops/around': ({ network, query }) => stopsAround(network, checked(StopsAroundQuery, query)),
 
     async 'GET /places/search'({ query, rider, loadPlaces }) {
         await rider.mustBePremium('places');

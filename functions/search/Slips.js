@@ -1,0 +1,63 @@
+import { distance } from 'fastest-levenshtein';
+
+import { range, unique } from '../common/Lists.js';
+import { EDGE } from '../common/matching/Keys.js';
+import { isWholeName } from '../common/matching/Query.js';
+import { soundOfKana } from '../common/matching/Sound.js';
+import { QUALITY, termOf, termQuality } from '../common/matching/Terms.js';
+
+// A *slip* is one character dropped, added or wrong, or two the wrong way round.
+
+/** A wrong character spoils the two pairs that it is in. */
+const GRAMS_LOST_TO_A_SLIP = 2;
+
+/** How many characters a text needs before it says enough about a whole name, or the start of one. */
+const LEAST_LENGTH = { spelling: { whole: 3, start: 6 }, sound: { whole: 6, start: 10 } };
+const LONGEST_TEXT = 50;
+
+const leastLengthsOf = text => LEAST_LENGTH[/[A-Z]/.test(text) ? 'sound' : 'spelling'];
+
+function keyQuality(text, key) {
+    const name = key.length > text.length + 1 ? key.replace(/(前|まえ|MAE)$/, '') : key;
+    const slips = name.length <= text.length + 1 ? distance(text, name) : Infinity;
+    if (slips <= 1) {
+        // Dropping a character is the commonest slip, so a name that is longer than the text is the likelier one.
+        return slips === 0 || name.length > text.length ? QUALITY.exact : QUALITY.nearlyExact;
+    }
+    const startsAlike = extra => distance(text, key.slice(0, text.length + extra)) <= 1;
+    return text.length >= leastLengthsOf(text).start && [1, 0, -1].some(startsAlike) ? QUALITY.start : 0;
+}
+
+function editPass(text) {
+    const [head, tail] = [EDGE + text.slice(0, text.length >> 1), text.slice(text.length >> 1)];
+    return {
+        needles: [EDGE + text],
+        missable: GRAMS_LOST_TO_A_SLIP,
+        ceiling: QUALITY.exact,
+        // A slip leaves one half of the text as it should be, which is far quicker to test.
+        qualityOf: keys =>
+            keys.includes(head) || keys.includes(tail)
+                ? Math.max(...keys.split(EDGE).map(key => (key.length < text.length - 1 ? 0 : keyQuality(text, key))))
+                : 0
+    };
+}
+
+function swapPass(text, at) {
+    const term = termOf(text.slice(0, at - 1) + text[at] + text[at - 1] + text.slice(at + 1));
+    return {
+        needles: [EDGE + term.text],
+        ceiling: QUALITY.nearlyExact,
+        qualityOf: keys => (isWholeName(termQuality(term, keys)) ? QUALITY.nearlyExact : 0)
+    };
+}
+
+/** The passes of a search for names within a slip of a query. Its sound also forgives long vowels: とうり for とおり. */
+export function slipPasses({ texts }) {
+    const isLongEnough = text => text.length >= leastLengthsOf(text).whole && text.length <= LONGEST_TEXT;
+    return [
+        ...unique([...texts, ...texts.map(soundOfKana)])
+            .filter(isLongEnough)
+            .map(editPass),
+        ...texts.filter(isLongEnough).flatMap(text => range(1, text.length).map(at => swapPass(text, at)))
+    ];
+}
