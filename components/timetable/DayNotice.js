@@ -1,37 +1,50 @@
-import { DAY_MS } from '../../functions/common/Time.js';
-import { useServices } from '../../includes/Services.js';
-import { clockTime, dayAndTime } from '../../includes/text/Format.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { noBusTitle } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
+import { emptyReason, nextBusText } from '../../includes/timetable/EmptyDay.js';
+import { useOtherBusesNotice } from '../../includes/timetable/useOtherBuses.js';
 import Banner from '../ui/Banner.js';
+import { Column } from '../ui/Layout.js';
 import NothingHere from '../ui/NothingHere.js';
 
-/** Operators that share a line may take turns by the month, and each publishes only its own buses. */
-const LONG_PAUSE_MS = 7 * DAY_MS;
+function OtherBuses({ timetable: { stopId, stopName }, text, to, isToday }) {
+    const navigation = useNavigation();
+    const showRides = () => navigation.push('StopToStop', { from: { id: stopId, name: stopName }, to });
+    const action = to && isToday && { label: t('timetable.others.show'), onPress: showRides };
+    return <Banner tone={to ? 'late' : 'plain'} icon={to ? 'bus-multiple' : undefined} text={text} action={action} />;
+}
 
-/** Why a grid is empty or incomplete, and when the next bus is all the same. */
-export default function DayNotice({ table: { call, departures, shown, coming, nowMinute } }) {
-    const { clock } = useServices();
-    const { published, isUnknown } = call.answer;
-    if (shown.length > 0) {
-        return !published && <Banner tone="late" text={t('timetable.partlyUnpublished')} />;
-    }
-    const beyondWindow = departures.find(bus => bus.minute >= nowMinute);
-    const reasons = {
-        unknown: isUnknown,
-        unpublished: !published,
-        noServiceThatDay: departures.length === 0,
-        ended: coming.state === 'ended',
-        emptyWindow: true
-    };
-    const time = beyondWindow
-        ? clockTime(beyondWindow.scheduledTime)
-        : coming.laterBus && dayAndTime(coming.laterBus.scheduledTime);
-    const isLongPause = Date.parse(coming.laterBus?.scheduledTime) - clock.now() > LONG_PAUSE_MS;
+/** Why a grid is empty, when its next bus is all the same, and which other line goes there meanwhile. */
+export function EmptyDayNotice({ timetable, table }) {
+    const others = useOtherBusesNotice(timetable, table.weeks, {
+        enabled: table.isToday || table.departures.length === 0,
+        day: table.day
+    });
     return (
         <NothingHere
             icon="bus-clock"
-            title={t(`timetable.${Object.keys(reasons).find(reason => reasons[reason])}`)}
-            text={time && t(isLongPause ? 'timetable.longPause' : 'timetable.nextBusAt', { time })}
-        />
+            title={noBusTitle(emptyReason(table), others.text)}
+            text={nextBusText(table, timetable.directions)}
+        >
+            {others.text && (
+                <Column style={styles.wide}>
+                    <OtherBuses timetable={timetable} isToday={table.isToday} {...others} />
+                </Column>
+            )}
+        </NothingHere>
     );
 }
+
+/** Over a grid whose buses have all gone: which other line still goes there. */
+export function AllGoneNotice({ timetable, table }) {
+    const others = useOtherBusesNotice(timetable, table.weeks, { enabled: true });
+    const title = noBusTitle(emptyReason(table), others.text);
+    const text = [title, others.text ?? nextBusText(table, timetable.directions)].filter(Boolean).join('\n');
+    return <OtherBuses timetable={timetable} isToday text={text} to={others.to} />;
+}
+
+const styles = StyleSheet.create({
+    wide: { alignSelf: 'stretch' }
+});

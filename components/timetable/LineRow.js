@@ -1,76 +1,77 @@
 import { StyleSheet } from 'react-native';
 
-import { isParted } from '../../functions/common/DirectionIds.js';
-import { unique } from '../../functions/common/Lists.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
-import { lineName, towardLabel } from '../../includes/text/LineWords.js';
+import { lineTag, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE, TOUCH } from '../../includes/Theme.js';
+import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
-import { Column, Row } from '../ui/Layout.js';
+import { Column, Row, Rule } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
 import Tappable from '../ui/Tappable.js';
 
-function CheckRow({ isChecked, style, children, ...rest }) {
+/** Heads the lines that leave from one pole. */
+export function PoleHeading({ pole: { label, toward } }) {
+    const colors = useColors();
     return (
-        <Tappable role="checkbox" aria-checked={isChecked} style={[styles.row, style]} {...rest}>
-            <Icon
-                name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                size={24}
-                tone={isChecked ? 'primary' : 'muted'}
-            />
-            <Column fills>{children}</Column>
-        </Tappable>
+        <Row role="heading" aria-level={3} accessible style={[styles.heading, { backgroundColor: colors.variant }]}>
+            <Icon name="bus-stop" size={18} tone="muted" />
+            <Label size="small" tone="muted">
+                {label && (
+                    <Label size="small" bold>
+                        {label}
+                        {'  '}
+                    </Label>
+                )}
+                {towardLabel(toward)}
+            </Label>
+        </Row>
     );
 }
 
-/** A line's checkbox and, once it is ticked, one for each of its directions. */
-export default function LineRow({ line, chosenIds, disabled, onToggle, onToggleDirection }) {
-    const toward = towardLabel(unique(line.directions.map(direction => direction.headsigns[0])));
-    const [pole, otherPole] = unique(line.directions.flatMap(direction => direction.poles));
-    const about = dotted(line.operatorName, toward, line.directions.length === 1 && !otherPole && pole);
-
-    function directionRow({ id, name, headsigns, poles }) {
-        const detail = dotted(t(isParted(id) ? 'timetable.byWayOf' : 'timetable.nextStop', { name }), ...poles);
-        return (
-            <CheckRow
-                key={id}
-                isChecked={chosenIds.includes(id)}
-                label={spoken(towardLabel(headsigns), detail)}
-                onPress={() => onToggleDirection(id)}
-                style={styles.direction}
-            >
-                <Label>{towardLabel(headsigns)}</Label>
-                <Label size="small" tone="muted">
-                    {detail}
-                </Label>
-            </CheckRow>
-        );
-    }
-
+/** The checkbox of one line going one way. `callsAt` is the Stop that the rider filtered by. */
+export default function LineRow({ line, direction, callsAt, opensGroup, namesOperator, isChecked, ...rest }) {
+    const toward = towardLabel(direction.headsigns);
+    const about = dotted(
+        callsAt && !toward.includes(callsAt) && t('timetable.callsAt', { name: callsAt }),
+        viaLabel(direction.vias[0]),
+        line.longName,
+        namesOperator && line.operatorName,
+        ...(direction.poles.length > 1 ? direction.poles : [])
+    );
     return (
         <Column>
-            <CheckRow
-                isChecked={Boolean(chosenIds)}
-                disabled={disabled}
-                label={spoken(lineName(line), about)}
-                onPress={onToggle}
+            {opensGroup && <Rule />}
+            <Tappable
+                role="checkbox"
+                aria-checked={isChecked}
+                label={spoken(`${lineTag(line)} ${toward}`, about)}
+                style={styles.row}
+                {...rest}
             >
-                <Row>
-                    <LineBadge line={line} />
-                    <Label bold>{line.longName}</Label>
-                </Row>
-                <Label size="small" tone="muted">
-                    {about}
-                </Label>
-            </CheckRow>
-            {chosenIds && line.directions.length > 1 && line.directions.map(directionRow)}
+                <Icon
+                    name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                    size={24}
+                    tone={isChecked ? 'primary' : 'muted'}
+                />
+                <Column fills>
+                    <Row>
+                        <LineBadge line={line} />
+                        <Label bold>{toward}</Label>
+                    </Row>
+                    {about !== '' && (
+                        <Label size="small" tone="muted">
+                            {about}
+                        </Label>
+                    )}
+                </Column>
+            </Tappable>
         </Column>
     );
 }
 
 const styles = StyleSheet.create({
+    heading: { marginTop: SPACE.s, padding: SPACE.s, borderRadius: RADIUS.badge },
     row: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -78,6 +79,5 @@ const styles = StyleSheet.create({
         minHeight: TOUCH,
         padding: SPACE.s,
         borderRadius: RADIUS.control
-    },
-    direction: { marginLeft: 36, paddingVertical: SPACE.xs }
+    }
 });

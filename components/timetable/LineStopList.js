@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { lineColor } from '../../includes/LineColors.js';
 import { statusOfDelay } from '../../includes/live/BusStatus.js';
-import { dotted, duration } from '../../includes/text/Format.js';
+import { clockTime, dotted, duration } from '../../includes/text/Format.js';
 import { boundFor } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
@@ -12,12 +12,14 @@ import { Column, Row } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import Pill from '../ui/Pill.js';
 
-export default function LineStopList({ answer: { line, stops }, buses, isHere }) {
+/** A course's Stops, with the minutes from the rider's own, and with clock times if it is one bus's. */
+export default function LineStopList({ answer: { line, stops, hereIndex }, buses }) {
     const navigation = useNavigation();
     const colors = useColors();
     const color = lineColor(line);
-    const herePlace = Math.max(0, stops.findIndex(isHere));
-    const rideTo = stop => duration(stop.minutesFromStart - stops[herePlace].minutesFromStart);
+    const start = hereIndex ?? 0;
+    const rideTo = stop => duration(stop.minutesFromStart - stops[start].minutesFromStart);
+    const timeAt = (stop, index) => t(index > start ? 'bus.arrives' : 'bus.departs', { time: clockTime(stop.time) });
 
     const row = ({ item: stop, index }) => (
         <View style={styles.row}>
@@ -26,7 +28,7 @@ export default function LineStopList({ answer: { line, stops }, buses, isHere })
                 <View
                     style={[
                         styles.ring,
-                        { borderColor: color, backgroundColor: isHere(stop) ? color : colors.background }
+                        { borderColor: color, backgroundColor: index === hereIndex ? color : colors.background }
                     ]}
                 />
                 <View style={[styles.lineBelow, index < stops.length - 1 && { backgroundColor: color }]} />
@@ -35,9 +37,10 @@ export default function LineStopList({ answer: { line, stops }, buses, isHere })
                 <ListRow
                     title={stop.name}
                     detail={dotted(
-                        isHere(stop) && t('map.thisStop'),
+                        stop.time && timeAt(stop, index),
+                        index === hereIndex && t('map.thisStop'),
                         stop.pole,
-                        index > herePlace && t('map.ride', { time: rideTo(stop) })
+                        index > start && t('map.ride', { time: rideTo(stop) })
                     )}
                     onPress={() => navigation.push('StopApproach', { stopId: stop.id, stopName: stop.name })}
                 />
@@ -56,7 +59,7 @@ export default function LineStopList({ answer: { line, stops }, buses, isHere })
             </Column>
         </View>
     );
-    return <LongList data={stops} renderItem={row} initialScrollIndex={herePlace > 5 ? herePlace - 3 : undefined} />;
+    return <LongList data={stops} renderItem={row} initialScrollIndex={start > 5 ? start - 3 : undefined} />;
 }
 
 const styles = StyleSheet.create({

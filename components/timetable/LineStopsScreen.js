@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import { isFresh } from '../../functions/common/Buses.js';
-import { isSameStop } from '../../functions/common/StopIds.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { lineContent } from '../../includes/MapContent.js';
 import { useIsOffline } from '../../includes/Services.js';
-import { dotted } from '../../includes/text/Format.js';
-import { lineName } from '../../includes/text/LineWords.js';
+import { clockTime, dotted } from '../../includes/text/Format.js';
+import { lineName, lineTag } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import MapFrame from '../map/MapFrame.js';
 import { RowsCard } from '../ui/Card.js';
@@ -56,16 +55,21 @@ function CoursePicker({ answer: { line, courses, tripId }, onChoose }) {
     );
 }
 
+function mapContent(answer, buses) {
+    const stops = answer.stops.map(stop =>
+        stop.time ? { ...stop, name: `${stop.name} ${clockTime(stop.time)}` } : stop
+    );
+    return lineContent({ ...answer, stops }, buses, stop => stop === stops[answer.hereIndex]);
+}
+
+/** The Stops of some `lines`, from a Stop in their chosen `directions`. A `tripId` or a `time` of leaving names one bus. */
 export default function LineStopsScreen({ route: { params } }) {
     const { lines, stopId, directions } = params;
-    const [{ lineId, tripId }, setCourse] = useState({ lineId: lines[0].id, tripId: params.tripId });
+    const [course, setCourse] = useState({ lineId: lines[0].id, tripId: params.tripId, time: params.time });
+    const { lineId } = course;
     const [view, setView] = useState('list');
-    const call = useAnswer(
-        'lineStops',
-        { lineId, tripId, stopId, direction: directions?.[lineId][0] },
-        { isLive: true }
-    );
-    const { answer } = call;
+    const result = useAnswer('lineStops', { ...course, stopId, direction: directions?.[lineId][0] }, { isLive: true });
+    const { answer } = result;
     const isOffline = useIsOffline();
     const freshIds = useTicking(nowMs =>
         answer?.buses
@@ -74,13 +78,12 @@ export default function LineStopsScreen({ route: { params } }) {
             .join()
     );
     const buses = answer?.buses.filter(bus => !isOffline && freshIds.split(',').includes(bus.tripId));
-    const isHere = stop => isSameStop(stop.id, stopId);
     return (
-        <Page title={t('map.lineStops')} fetchedAt={call.fetchedAt}>
+        <Page title={t('map.lineStops')} fetchedAt={result.fetchedAt}>
             <Fixed>
                 {lines.length > 1 && (
                     <Chips
-                        options={lines.map(line => ({ value: line.id, label: line.shortName || line.longName }))}
+                        options={lines.map(line => ({ value: line.id, label: lineTag(line) }))}
                         value={lineId}
                         onChange={id => setCourse({ lineId: id })}
                     />
@@ -93,14 +96,14 @@ export default function LineStopsScreen({ route: { params } }) {
                     value={view}
                     onChange={setView}
                 />
-                <Loaded call={call}>
+                <Loaded result={result}>
                     {() => <CoursePicker answer={answer} onChoose={id => setCourse({ lineId, tripId: id })} />}
                 </Loaded>
             </Fixed>
-            {answer && view === 'map' && <MapFrame key={answer.tripId} {...lineContent(answer, buses, isHere)} />}
+            {answer && view === 'map' && <MapFrame key={answer.tripId} {...mapContent(answer, buses)} />}
             {answer && view === 'list' && (
                 <Fixed fills>
-                    <LineStopList key={answer.tripId} answer={answer} buses={buses} isHere={isHere} />
+                    <LineStopList key={answer.tripId} answer={answer} buses={buses} />
                 </Fixed>
             )}
         </Page>

@@ -3,64 +3,39 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { busKey } from '../../includes/live/LiveBuses.js';
 import { dotted } from '../../includes/text/Format.js';
-import { lineName, lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE, WIDTH } from '../../includes/Theme.js';
-import { hourRows, lineTags, markDepartures } from '../../includes/timetable/Grid.js';
-import BusSheet from '../reminders/BusSheet.js';
+import { hourRows, markDepartures, tagLines } from '../../includes/timetable/Grid.js';
+import { lineOfBus } from '../../includes/timetable/Weeks.js';
+import BusSheet from '../buses/BusSheet.js';
 import Card from '../ui/Card.js';
 import { LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
-import { Column, Row } from '../ui/Layout.js';
-import LineBadge from '../ui/LineBadge.js';
 import LockRow from '../ui/Lock.js';
+import { EmptyDayNotice } from './DayNotice.js';
 import HourRow, { useGridWidths } from './HourRow.js';
+import Legend from './Legend.js';
 
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
 
-function Legend({ legend, lines, tags }) {
-    return (
-        <Column gap="xs" style={styles.legend}>
-            {legend.map(({ mark, text }) => (
-                <Label key={mark} size="small" tone="muted">
-                    {t('timetable.legend', { mark: mark || t('timetable.unmarked'), text })}
-                </Label>
-            ))}
-            {lines.length > 1 &&
-                lines.map(line => (
-                    <Row key={line.id}>
-                        <LineBadge line={line} text={tags.get(line.id)} />
-                        <Label size="small" tone="muted">
-                            {dotted(
-                                tags.get(line.id) === line.shortName ? line.longName : lineName(line),
-                                line.operatorName
-                            )}
-                        </Label>
-                    </Row>
-                ))}
-        </Column>
-    );
-}
-
-/** The timetable as on a bus stop: a row for each hour, opened at the present one. `notice` stands above the rows. */
-export default function TimeGrid({ timetable, lines, table, notice }) {
-    const { departures, shown, next, hasGone, nowMinute } = table;
+/** The timetable as on a bus stop: a row for each hour, opened at the present one. */
+export default function TimeGrid({ timetable, table }) {
+    const { day, weeks, departures, shown, next, hasGone, nowMinute } = table;
     const { width } = useWindowDimensions();
     const { hourWidth, cellWidth } = useGridWidths();
     const [openKey, setOpenKey] = useState(null);
 
-    const directionName = bus => lineWithId(lines, bus.lineId).directions.find(({ id }) => id === bus.direction).name;
-    const { markOf, legend } = markDepartures(departures, directionName);
+    const { markOf, legend } = markDepartures(departures);
     const marksShown = new Set(shown.map(markOf));
-    const tags = lineTags(lines);
+    const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
     const room = Math.min(width, WIDTH.content) - FRAME_WIDTH - hourWidth;
     const rows = hourRows(shown, Math.max(1, Math.floor(room / cellWidth)));
     const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
     const openBus = openKey && shown.find(bus => busKey(bus) === openKey);
 
     const cellOf = bus => ({
-        line: lineWithId(lines, bus.lineId),
-        tag: lines.length > 1 && tags.get(bus.lineId),
+        line: tagOf(bus)?.line ?? weeks[0].line,
+        tag: tagOf(bus)?.text,
         mark: markOf(bus),
         isNext: bus === next,
         hasGone: hasGone(bus),
@@ -75,7 +50,7 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
                     <HourRow {...item} isRuled={item.opensHour && index > 0} cellOf={cellOf} />
                 )}
                 contentContainerStyle={styles.rows}
-                ListHeaderComponent={notice}
+                ListEmptyComponent={<EmptyDayNotice timetable={timetable} table={table} />}
                 ListFooterComponent={
                     <>
                         {shown.length > 0 && shown.length < departures.length && (
@@ -83,22 +58,19 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
                                 {t('timetable.othersHidden', { buses: departures.length })}
                             </Label>
                         )}
-                        {departures.length > 0 && <LockRow feature="hours" />}
+                        {(departures.length > 0 || table.result.answer.missing) && <LockRow feature="hours" />}
                         {shown.length > 0 && (
-                            <Legend
-                                legend={legend.filter(({ mark }) => marksShown.has(mark))}
-                                lines={lines}
-                                tags={tags}
-                            />
+                            <Legend legend={legend.filter(({ mark }) => marksShown.has(mark))} tags={tags} />
                         )}
                     </>
                 }
             />
             {openBus && (
                 <BusSheet
-                    {...timetable}
+                    stopId={timetable.stopId}
+                    stopName={timetable.stopName}
                     bus={openBus}
-                    line={lineWithId(lines, openBus.lineId)}
+                    line={lineOfBus(weeks, openBus)}
                     remark={dotted(
                         openBus === departures[0] && t('timetable.firstBus'),
                         openBus === departures.at(-1) && t('timetable.lastBus')
@@ -112,6 +84,5 @@ export default function TimeGrid({ timetable, lines, table, notice }) {
 
 const styles = StyleSheet.create({
     card: { flex: 1, paddingHorizontal: SPACE.s, paddingVertical: 0, gap: 0, overflow: 'hidden' },
-    rows: { paddingVertical: SPACE.xs },
-    legend: { padding: SPACE.s }
+    rows: { paddingVertical: SPACE.xs }
 });

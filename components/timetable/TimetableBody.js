@@ -2,36 +2,55 @@ import { useState } from 'react';
 
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
-import { useServices } from '../../includes/Services.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
+import { useServices } from '../../includes/Services.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
+import { useTimetableDay } from '../../includes/timetable/useTimetableDay.js';
+import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
 import { Column, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
 import Pill from '../ui/Pill.js';
-import DayNotice from './DayNotice.js';
+import { AllGoneNotice } from './DayNotice.js';
 import DayTabs from './DayTabs.js';
+import HolidayNotice from './HolidayNotice.js';
 import TimeGrid from './TimeGrid.js';
-import { useTimetableDay } from './useTimetableDay.js';
 
-export default function TimetableBody({ timetable, weeks }) {
+function NextBusNews({ bus }) {
+    const statuses = busStatuses(bus, { isQuiet: true });
+    // The bus's own cell says where it is, so a warning comes first here.
+    const news = statuses.find(({ tone }) => tone === 'late') ?? statuses[0];
+    const label = news && t('timetable.liveBus', { time: clockTime(bus.scheduledTime), status: news.label });
+    return news && <Pill {...news} label={label} />;
+}
+
+function Warnings({ timetable, table }) {
+    const { result, shown, isToday, next } = table;
+    const hasAllGone = isToday && !next;
+    return (
+        <>
+            <HolidayNotice of={[result.answer]} />
+            {shown.length > 0 && hasAllGone && <AllGoneNotice timetable={timetable} table={table} />}
+            {shown.length > 0 && !hasAllGone && !result.answer.published && (
+                <Banner tone="late" text={t('timetable.partlyUnpublished')} />
+            )}
+        </>
+    );
+}
+
+export default function TimetableBody({ timetable, weeks, day, onChangeDay }) {
     const { DatePicker } = useServices();
     const { gate } = useLock();
     const today = useToday();
-    const [chosenDay, setChosenDay] = useState(today);
     const [isPicking, setPicking] = useState(false);
-    const day = Math.max(today, chosenDay);
     const table = useTimetableDay(timetable, weeks, day);
-    const { call, next } = table;
-    const statuses = next ? busStatuses(next, { isQuiet: true }) : [];
-    // The bus's own cell says where it is, so a warning comes first here.
-    const news = statuses.find(({ tone }) => tone === 'late') ?? statuses[0];
+    const { result, next } = table;
     const dayName = t('timetable.dayOf', { date: dayLabel(day) });
     return (
         <Column fills gap="xs">
-            <DayTabs day={day} onChange={setChosenDay} />
+            <DayTabs day={day} onChange={onChangeDay} />
             <Row wraps apart isRigid>
                 <Button
                     kind="quiet"
@@ -40,23 +59,19 @@ export default function TimetableBody({ timetable, weeks }) {
                     spokenLabel={spoken(dayName, t('time.pickDate'))}
                     onPress={gate('hours', () => setPicking(true))}
                 />
-                {call.answer?.special && <Pill tone="late" label={t('timetable.special')} />}
-                {news && (
-                    <Pill
-                        {...news}
-                        label={t('timetable.liveBus', { time: clockTime(next.scheduledTime), status: news.label })}
-                    />
-                )}
+                {result.answer?.special && <Pill tone="late" label={t('timetable.special')} />}
+                {next && <NextBusNews bus={next} />}
             </Row>
-            <Loaded call={call}>
+            <Loaded result={result}>
                 {() => (
-                    <TimeGrid
-                        key={day}
-                        timetable={timetable}
-                        lines={weeks.map(week => week.line)}
-                        table={table}
-                        notice={<DayNotice table={table} />}
-                    />
+                    <>
+                        <Warnings timetable={timetable} table={table} />
+                        <TimeGrid
+                            key={JSON.stringify([day, timetable.directions])}
+                            timetable={timetable}
+                            table={table}
+                        />
+                    </>
                 )}
             </Loaded>
             {isPicking && (
@@ -64,7 +79,7 @@ export default function TimetableBody({ timetable, weeks }) {
                     mode="date"
                     valueMs={noonOf(day)}
                     firstDay={today}
-                    onPick={ms => setChosenDay(calendarDayAt(ms))}
+                    onPick={ms => onChangeDay(calendarDayAt(ms))}
                     onClose={() => setPicking(false)}
                 />
             )}

@@ -1,12 +1,13 @@
 import { unique } from '../../functions/common/Lists.js';
+import { dateOfDay, dayOfDate } from '../../functions/common/Time.js';
 import { findClip } from '../../includes/clips/Clips.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { useStored } from '../../includes/Services.js';
 import { dotted } from '../../includes/text/Format.js';
-import { towardLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import { chosenDirections, destinationsOf, nextDirection } from '../../includes/timetable/LineChoice.js';
+import { chosenDirections, headingOf, nextDirection } from '../../includes/timetable/LineChoice.js';
 import { useWeeks } from '../../includes/timetable/useWeeks.js';
-import { useAddClip } from '../clips/useAddClip.js';
+import ClipButton from '../clips/ClipButton.js';
 import Banner from '../ui/Banner.js';
 import { Button, IconButton } from '../ui/Buttons.js';
 import { Fitted } from '../ui/Content.js';
@@ -31,7 +32,7 @@ function ChosenLines({ lines, directions, onTurn, onChange }) {
                 <Row>
                     {isOne && <LineBadge line={line} />}
                     <Label size={isOne ? 'title' : 'body'} bold>
-                        {towardLabel(destinationsOf(lines, directions))}
+                        {headingOf(lines, directions)}
                     </Label>
                 </Row>
                 <Label size="small" tone="muted">
@@ -55,16 +56,17 @@ function ChosenLines({ lines, directions, onTurn, onChange }) {
     );
 }
 
+/** The `directions` chosen at a Stop, on a timetable day's `date` or else today. */
 export default function TimetableScreen({ navigation, route }) {
-    const { stopId, stopName, directions } = route.params;
+    const { stopId, stopName, directions, date } = route.params;
+    const today = useToday();
     const timetable = { stopId, stopName, directions };
-    const { weeks, hasGoneLines, ...call } = useWeeks(timetable);
+    const { weeks, hasGoneLines, ...result } = useWeeks(timetable);
     const { gate } = useLock();
-    const addClip = useAddClip();
     const clip = findClip(useStored('clips'), timetable);
     const lines = weeks?.map(week => week.line) ?? [];
 
-    const changeLines = clipId => navigation.push('LinePicker', { ...timetable, clipId, isChanging: true });
+    const changeLines = clipId => navigation.push('LinePicker', { ...timetable, date, clipId, isChanging: true });
     const showLineStops = () => navigation.push('LineStops', { lines, stopId, directions });
     const actions = [
         {
@@ -88,16 +90,17 @@ export default function TimetableScreen({ navigation, route }) {
                     onTurn={turned => navigation.setParams({ directions: turned })}
                     onChange={changeLines}
                 />
-                <TimetableBody key={JSON.stringify(directions)} timetable={timetable} weeks={weeks} />
-                <Button
-                    icon={clip ? 'bookmark-check' : 'bookmark-plus-outline'}
-                    label={t(clip ? 'clips.isAdded' : 'clips.add')}
-                    onPress={() => addClip({ ...timetable, headsign: towardLabel(destinationsOf(lines, directions)) })}
+                <TimetableBody
+                    timetable={timetable}
+                    weeks={weeks}
+                    day={date ? Math.max(today, dayOfDate(date)) : today}
+                    onChangeDay={day => navigation.setParams({ date: dateOfDay(day) })}
                 />
+                <ClipButton target={{ ...timetable, headsign: headingOf(lines, directions) }} />
             </>
         );
     return (
-        <Page title={stopName} actions={actions} fetchedAt={call.fetchedAt}>
+        <Page title={stopName} actions={actions} fetchedAt={result.fetchedAt}>
             <Fitted>
                 {hasGoneLines && (
                     <Banner
@@ -106,7 +109,7 @@ export default function TimetableScreen({ navigation, route }) {
                         action={{ label: t('timetable.chooseAgain'), onPress: () => changeLines(clip?.id) }}
                     />
                 )}
-                <Loaded call={{ ...call, answer: weeks }}>{body}</Loaded>
+                <Loaded result={{ ...result, answer: weeks }}>{body}</Loaded>
             </Fitted>
         </Page>
     );

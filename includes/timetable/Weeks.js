@@ -1,80 +1,74 @@
-import { expectedMs, isCalledOff, isStillToCome, NOT_LIVE } from '../../functions/common/Buses.js';
+import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { ensure } from '../../functions/common/Lists.js';
-import { dateOfDay, DAY_MINUTES, dayOfDate, isoOfMinute } from '../../functions/common/Time.js';
-import { isChosen } from './LineChoice.js';
+import { minBy } from '../../functions/common/Lists.js';
 import { withLive } from '../live/LiveBuses.js';
+import { daysOf, unpackDay } from './DayTables.js';
+import { chosenDirections } from './LineChoice.js';
 
 export const weekCacheKey = (stopId, lineId) => `week.${stopId}.${lineId}`;
 
 /** Whether a revision has ended every chosen direction of a line. */
-export const isGone = ({ line }, directions) => !line.directions.some(({ id }) => isChosen(directions, line.id, id));
+export const isGone = ({ line }, choice) => chosenDirections([line], choice).length === 0;
 
-const tableOn = (week, day) => week.tables.find(table => table.validOn.includes(dateOfDay(day)));
+/** The line on a bus's front, which for a through bus or a partner's is not the one that was chosen. */
+export const lineOfBus = (weeks, { lineId }) =>
+    weeks.flatMap(week => [...week.lines, week.line]).find(line => line.id === lineId);
 
-// Unpacked days are kept with their week, so that rows keep their identity and are not drawn again.
-const unpacked = new WeakMap();
-
-function unpack(week, day) {
-    const { minutes, signs } = tableOn(week, day);
-    return ensure(
-        ensure(unpacked, week, () => new Map()),
-        day,
-        () =>
-            minutes.map((minute, at) => ({
-                ...week.signs[signs[at]],
-                ...NOT_LIVE,
-                lineId: week.line.id,
-                minute,
-                scheduledTime: isoOfMinute(day * DAY_MINUTES + minute)
-            }))
-    );
+/** The departures of one week's line that go the chosen ways on a day. */
+export function chosenDepartures(week, choice, day) {
+    const ids = chosenDirections([week.line], choice).map(({ id }) => id);
+    return unpackDay(week, day).departures.filter(bus => ids.includes(bus.listedUnder ?? bus.direction));
 }
 
-/**
- * The chosen directions on a day: `{departures, published, special}`, each departure with its `minute` since that
- * day's midnight. Null if any week says nothing of the day: another day's times are never lent to it.
- */
-export function dayOfWeeks(weeks, directions, day) {
-    const tables = weeks.map(week => tableOn(week, day));
-    if (!tables.every(Boolean)) {
+/** A through bus, or one that two operators both publish, can be in several lines' lists. */
+function oncePerBus(lists) {
+    const keyOf = bus => `${bus.minute} ${bus.source ?? bus.lineId}`;
+    const listed = new Set();
+    return lists.flatMap(buses => {
+        const unlisted = buses.filter(bus => !listed.has(keyOf(bus)));
+        unlisted.forEach(bus => listed.add(keyOf(bus)));
+        return unlisted;
+    });
+}
+
+/** The chosen lines' days as one, in the shape of unpackDay(). Null if any week says nothing of the day. */
+export function dayOfWeeks(weeks, choice, day) {
+    const days = weeks.map(week => unpackDay(week, day));
+    if (!days.every(Boolean)) {
         return null;
     }
+    const departures = oncePerBus(weeks.map(week => chosenDepartures(week, choice, day)));
     return {
-        departures: weeks
-            .flatMap(week => unpack(week, day).filter(each => isChosen(directions, each.lineId, each.direction)))
-            .sort((a, b) => a.minute - b.minute),
-        published: tables.every(table => table.published),
-        special: tables.some(table => table.specialOn.includes(dateOfDay(day)))
+        departures: departures.sort((a, b) => a.minute - b.minute),
+        published: days.every(each => each.published),
+        special: days.some(each => each.special),
+        assumedHoliday: days.some(each => each.assumedHoliday)
     };
 }
 
-/** The first departure after today among the days that the weeks hold. */
-function firstLaterDeparture(weeks, directions, today) {
+/** The first departure after `day` among the days that the weeks hold, or null. */
+export function firstBusAfter(weeks, choice, day) {
     const firsts = weeks.flatMap(week => {
-        const days = week.tables.flatMap(table => table.validOn.map(dayOfDate)).sort((a, b) => a - b);
-        const hasBus = day =>
-            day > today &&
-            tableOn(week, day).signs.some(sign => isChosen(directions, week.line.id, week.signs[sign].direction));
-        const day = days.find(hasBus);
-        return day ? dayOfWeeks([week], directions, day).departures[0] : [];
+        const next = daysOf(week).find(later => later > day && chosenDepartures(week, choice, later).length > 0);
+        return next ? chosenDepartures(week, choice, next)[0] : [];
     });
-    return firsts.sort((a, b) => expectedMs(a) - expectedMs(b))[0] ?? null;
+    return minBy(firsts, expectedMs) ?? null;
 }
 
 /**
  * What a rider can still catch. `state` is `running` while `buses` has any, then `ended`, or `noService` on a day
  * without buses, both with the `laterBus`. It is `unpublished` past the timetable's end, and `unknown` past the cache's.
  */
-export function comingBuses(weeks, directions, liveBuses, nowMs) {
+export function comingBuses(weeks, choice, liveBuses, nowMs) {
     const today = timetableDayAt(nowMs);
-    const day = dayOfWeeks(weeks, directions, today);
+    const day = dayOfWeeks(weeks, choice, today);
     const buses = withLive(day?.departures ?? [], liveBuses)
         .filter(bus => isStillToCome(bus, nowMs) && !isCalledOff(bus))
         .sort((a, b) => expectedMs(a) - expectedMs(b));
+    const known = { buses, assumedHoliday: Boolean(day?.assumedHoliday) };
     if (buses.length > 0 || !day) {
-        return { state: day ? 'running' : 'unknown', buses, laterBus: null };
+        return { ...known, state: day ? 'running' : 'unknown', laterBus: null };
     }
     const state = !day.published ? 'unpublished' : day.departures.length > 0 ? 'ended' : 'noService';
-    return { state, buses, laterBus: firstLaterDeparture(weeks, directions, today) };
+    return { ...known, state, laterBus: firstBusAfter(weeks, choice, today) };
 }

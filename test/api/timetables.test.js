@@ -41,12 +41,12 @@ test('a loop A-B-A has one departure at A', async t => {
     assert.equal(await api.times('A'), '8:00');
 });
 
-test('A-B-C-B-D has both times at B, in two directions, and C to B is a ride', async t => {
+test('A-B-C-B-D has both times at B, in one direction, and C to B is a ride', async t => {
     const api = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:05, C 8:10, B 8:15, D 8:20'])]);
     assert.equal(await api.times('B'), '8:05 8:15');
     assert.deepEqual(
         (await api.detail('B')).lines[0].directions.map(each => each.name),
-        ['C', 'D']
+        ['D']
     );
     assert.deepEqual(
         (await api.between('C', 'B')).rides.map(ride => hhmm(ride.arriveAt)),

@@ -38,13 +38,20 @@ export const Line = z.object({
     hasRealtime: z.boolean()
 });
 
-/** One way that a line leaves a Stop, named after the next Stop. */
+/** The other ids that a clip may know a line or a direction by. */
+const aliases = z.array(Id).default([]);
+
+/** One way that a line leaves a Stop. Its `name` is the Stop that most of its buses leave for. Lists go commonest first. */
 export const Direction = z.object({
     id: Id,
+    aliases,
     name: z.string(),
     headsigns: z.array(z.string()),
+    vias: z.array(z.string()).default([]),
     poles: z.array(z.string())
 });
 
 export const lines = z.array(Line);
-export const LineAtStop = Line.extend({ directions: z.array(Direction) });
+
+/** A line as riders know it at a Stop, with its through buses and those of any operator that shares it. */
+export const LineAtStop = Line.extend({ aliases, directions: z.array(Direction) });

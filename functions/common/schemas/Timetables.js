@@ -4,35 +4,63 @@ import { PLAN_LIMITS } from '../Limits.js';
 import { unique } from '../Lists.js';
 import { CalendarDate, DayType, Id, Moment, optionalText, Path } from './Basics.js';
 import { Departure } from './Buses.js';
-import { Line, LineAtStop, lines, Pole } from './Lines.js';
-import { whichDay } from './Requests.js';
+import { Direction, Line, LineAtStop, lines, Pole, sign } from './Lines.js';
+import { Time, whichDay } from './Requests.js';
 import { Stop } from './Stops.js';
+
+const MOST_DIRECTIONS = 30;
+
+const listOf = (item, most) =>
+    z
+        .string()
+        .transform(list => list.split(','))
+        .pipe(z.array(item).max(most));
 
 export const TimetableQuery = z.object({
     stopId: Id,
-    lineIds: z
-        .string()
-        .transform(list => list.split(','))
-        .pipe(z.array(Id).max(PLAN_LIMITS.premium.lines))
-        .transform(unique),
+    lineIds: listOf(Id, PLAN_LIMITS.premium.lines).transform(unique),
     ...whichDay
 });
 
-export const WeekQuery = z.object({ stopId: Id, lineId: Id });
+export const WeekQuery = z.object({ stopId: Id, lineId: Id, date: whichDay.date });
+
+/** `lineId.directionId` */
+const LineAndDirection = z
+    .string()
+    .transform(pair => pair.split('.'))
+    .pipe(z.tuple([Id, Id]));
+
+export const OtherBusesQuery = z.object({
+    stopId: Id,
+    directions: listOf(LineAndDirection, MOST_DIRECTIONS),
+    date: whichDay.date
+});
 
 export const LineStopsQuery = z.object({
     lineId: Id,
     tripId: Id.optional(),
     stopId: Id.optional(),
-    direction: Id.optional()
+    direction: Id.optional(),
+    time: Time.optional()
 });
 
-export const StopAnswer = z.object({ stop: Stop.extend({ poles: z.array(Pole) }), lines: z.array(LineAtStop) });
+/** `poleIndex` points into the answer's `stop.poles`, at the one that most buses use, and `laterStops` into its own. */
+const DirectionInFull = Direction.extend({
+    poleIndex: z.int().nullable().default(null),
+    laterStops: z.array(z.int()).default([])
+});
+
+export const StopAnswer = z.object({
+    stop: Stop.extend({ poles: z.array(Pole) }),
+    lines: z.array(LineAtStop.extend({ directions: z.array(DirectionInFull) })),
+    laterStops: z.array(z.object({ name: z.string(), reading: optionalText })).default([])
+});
 
 export const serviceDay = {
     date: CalendarDate,
     dayType: DayType,
     published: z.boolean(),
+    assumedHoliday: sign.assumedHoliday,
     nextServiceDate: CalendarDate.nullable()
 };
 
@@ -44,29 +72,54 @@ export const TimetableAnswer = z.object({
     lines
 });
 
-/** One line's coming days at a Stop, packed small enough to keep offline. */
+/** Days packed small. A table holds for the dates `validOn`: each bus is a minute from midnight and an index of a sign. */
+export const tables = z.array(
+    z.object({
+        validOn: z.array(CalendarDate),
+        specialOn: z.array(CalendarDate),
+        assumedOn: z.array(CalendarDate).default([]),
+        published: z.boolean(),
+        minutes: z.array(z.int()),
+        signs: z.array(z.int())
+    })
+);
+
+/** The optional fields are missing from weeks that release 0.2.0 saved. */
+const WeekSign = z.object({
+    ...sign,
+    lineId: Id.optional(),
+    nextStop: z.string().optional(),
+    /** One of the week's own directions. It can differ from `direction` in a through bus's second line. */
+    listedUnder: Id.optional(),
+    /** Buses in two lines' weeks are one bus if they have the same source and minute. */
+    source: Id.optional()
+});
+
+/** One line's coming days at a Stop, small enough to keep offline. */
 export const WeekAnswer = z.object({
     stop: Stop,
     line: LineAtStop,
-    signs: z.array(
-        Departure.pick({ direction: true, headsign: true, via: true, pole: true, needsBooking: true, note: true })
-    ),
-    tables: z.array(
-        z.object({
-            validOn: z.array(CalendarDate),
-            specialOn: z.array(CalendarDate),
-            published: z.boolean(),
-            minutes: z.array(z.int()),
-            signs: z.array(z.int())
-        })
-    )
+    /** The lines that its buses carry on their fronts. */
+    lines: lines.default([]),
+    hasOtherLines: z.boolean().default(true),
+    signs: z.array(WeekSign),
+    tables
+});
+
+export const OtherBusesAnswer = z.object({
+    to: z.object({ id: Id, name: z.string() }).nullable(),
+    isPartWay: z.boolean(),
+    buses: z.array(Departure),
+    lines
 });
 
 export const LineStopsAnswer = z.object({
     line: Line,
     tripId: Id,
     courses: z.array(z.object({ tripId: Id, origin: z.string(), headsign: z.string(), stopCount: z.int() })),
-    stops: z.array(Stop.extend({ pole: optionalText, minutesFromStart: z.int() })),
+    stops: z.array(Stop.extend({ pole: optionalText, minutesFromStart: z.int(), time: Moment.nullable() })),
+    /** Which of the `stops` is the rider's: a loop calls at a Stop twice. */
+    hereIndex: z.int().nullable(),
     path: Path,
     buses: z.array(
         z.object({

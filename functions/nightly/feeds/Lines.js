@@ -1,7 +1,7 @@
 import { fold } from '../../common/Folding.js';
-import { byFrequency, ensure, groupBy, unique } from '../../common/Lists.js';
-import { digest } from '../../storage/Digest.js';
+import { byFrequency, ensure, groupBy, unique, uniqueBy } from '../../common/Lists.js';
 import { DisjointSets } from '../../containers/DisjointSets.js';
+import { digest } from '../../storage/Digest.js';
 import { kindOfLine } from './LineKinds.js';
 
 /** Splits variants into groups that share no stop: one operator may run a line 1 in each of two towns. */
@@ -20,6 +20,24 @@ function splitByArea(variants) {
     return [...groups.values()].map(indexes => indexes.map(index => variants[index]));
 }
 
+/**
+ * A Map from each route to its line's `key` (the number, or else the name), to the name of its `area`, and to whether
+ * the operator also uses that key in another area. `namesOf(route)` is a reading of the route's names.
+ */
+function identifyRoutes(variants, namesOf) {
+    const keyOf = route => (namesOf(route).number ? `#${fold(namesOf(route).number)}` : namesOf(route).nameKey);
+    const identities = new Map();
+    for (const members of groupBy(variants, ({ route }) => `${route.agency.id} ${keyOf(route)}`).values()) {
+        const areas = namesOf(members[0].route).number ? splitByArea(members) : [members];
+        const names = areas.map(area => area.map(({ route }) => namesOf(route).nameKey).sort()[0]);
+        const hasOtherAreas = unique(names).length > 1;
+        areas.forEach((area, at) =>
+            area.forEach(({ route }) => identities.set(route, { key: keyOf(route), area: names[at], hasOtherAreas }))
+        );
+    }
+    return identities;
+}
+
 /** The commonest proper name, or the two commonest where one number covers differently named branches. */
 function nameOf(routes) {
     const proper = routes.filter(route => route.isProper && route.name);
@@ -30,36 +48,46 @@ function nameOf(routes) {
     return branches.map(key => proper.find(route => route.nameKey === key).name).join('／');
 }
 
-function describeLine(id, variants) {
+function describeLine(variants) {
     const routes = variants.flatMap(variant => variant.buses.map(() => variant.route));
-    const kind = kindOfLine(variants);
+    const [{ agency, number }] = routes;
     return {
-        id,
-        operatorId: routes[0].agency.id,
-        shortName: routes[0].number,
-        longName: nameOf(routes) || (routes[0].number ? '' : routes[0].agency.name),
+        operatorId: agency.id,
+        shortName: number,
+        longName: nameOf(routes) || (number ? '' : agency.name),
         color: byFrequency(routes.map(route => route.color))[0],
-        kind,
+        kind: kindOfLine(variants),
         url: routes.find(route => route.url)?.url ?? null
     };
 }
 
-/** Gathers variants into Lines. A Line's id comes from its operator and its number or name, never from route_id. */
+/** A line's id, from its operator's and one of its `idParts`. */
+export const makeLineId = (operatorId, [key, ...area]) => digest(`${operatorId} ${key}`, ...area);
+
+/**
+ * Gathers variants into lines. A line's `id` comes from its operator and its number or name alone, so no other line
+ * can change it. Lines of one number in two areas share it, and differ in `area`, which is otherwise empty. `idParts`
+ * make all the ids that a clip may know the line by: release 0.2.0 read some names otherwise, and added the area.
+ */
 export function groupIntoLines(variants) {
-    const idOf = new Map();
-    const keyOf = ({ route }) => `${route.agency.id} ${route.number ? `#${fold(route.number)}` : route.nameKey}`;
-    for (const [key, members] of groupBy(variants, keyOf)) {
-        const areas = members[0].route.number ? splitByArea(members) : [members];
-        const names = areas.map(area => area.map(variant => variant.route.nameKey).sort()[0]);
-        areas.forEach((area, at) => {
-            const id = unique(names).length > 1 ? digest(key, names[at]) : digest(key);
-            area.forEach(variant => idOf.set(variant.route, id));
-        });
+    const identities = identifyRoutes(variants, route => route);
+    const firstIdentities = identifyRoutes(variants, route => route.firstNames);
+    const idOf = route => makeLineId(route.agency.id, [identities.get(route).key]);
+    const areaOf = route => (identities.get(route).hasOtherAreas ? identities.get(route).area : '');
+    function idPartsOf({ route }) {
+        const { key, area } = firstIdentities.get(route);
+        return [[identities.get(route).key], [key], ...(route.firstNames.number ? [[key, area]] : [])];
     }
-    const groups = groupBy(variants, variant => idOf.get(variant.route));
-    const indexOf = new Map([...groups.keys()].map((id, index) => [id, index]));
+
+    const groups = [...groupBy(variants, ({ route }) => idOf(route) + areaOf(route)).values()];
+    const indexOf = new Map(groups.flatMap((members, index) => members.map(({ route }) => [route, index])));
     return {
-        lines: [...groups].map(([id, members]) => describeLine(id, members)),
-        lineOf: route => indexOf.get(idOf.get(route))
+        lines: groups.map(members => ({
+            id: idOf(members[0].route),
+            area: areaOf(members[0].route),
+            idParts: uniqueBy(members.flatMap(idPartsOf), String),
+            ...describeLine(members)
+        })),
+        lineOf: route => indexOf.get(route)
     };
 }

@@ -5,7 +5,6 @@ import { findStop } from '../stops/StopLookup.js';
 import { found } from './Refusals.js';
 
 export const stopWithId = (network, id) => found(findStop(network, id), 'stop');
-export const lineWithId = (network, id) => found(network.linesById.get(id), 'line');
 export const tripWithId = (network, id) => found(findTrip(network, id), 'trip');
 
 export const optionalPosition = ({ lat, lon }) => (lat === undefined || lon === undefined ? undefined : { lat, lon });

@@ -1,4 +1,4 @@
-import { groupBy, range, sortBy, sumOf } from '../../common/Lists.js';
+import { groupBy, minBy, range, sortBy, sumOf } from '../../common/Lists.js';
 
 const YEAR_DAYS = 366;
 
@@ -33,6 +33,8 @@ export function runCountOf(network, pattern) {
 }
 
 export const runCountAt = (network, calls) => sumOf(calls, call => runCountOf(network, network.callPattern[call]));
+
+export const busiestCall = (network, calls) => minBy(calls, call => -runCountOf(network, network.callPattern[call]));
 
 /** The calls grouped by `keyOf`, as `[key, calls]` pairs with the most buses first. */
 export const busiestFirst = (network, calls, keyOf) =>

@@ -1,43 +1,48 @@
-import { groupBy, sortBy, sumOf } from '../../common/Lists.js';
-import { departureCallsAt, directionNameOf, directionOf } from './Directions.js';
-import { polesAt, presentPole } from './Poles.js';
-import { presentLine } from './PresentLines.js';
+import { ensure, unique } from '../../common/Lists.js';
+import { busiestFirst } from './Busiest.js';
+import { alightingCallsAfter } from './Courses.js';
+import { poleOfCall, polesAt, presentPole } from './Poles.js';
+import { presentListing } from './PresentListing.js';
 import { presentStop } from './PresentStop.js';
+import { linesAt } from './StopLines.js';
+import { stopReadingOf } from './StopLookup.js';
 
 const { compare } = new Intl.Collator('ja', { numeric: true });
 
-/** The ways in which these calls leave their Stop, busiest first, each with its commonest signs first. */
-function presentDirections(network, calls) {
-    const { patternTripStarts, callPattern } = network;
-    const busesAt = call => patternTripStarts[callPattern[call] + 1] - patternTripStarts[callPattern[call]];
-    const busiestFirst = (members, keyOf) =>
-        sortBy([...groupBy(members, keyOf)], ([, alike]) => -sumOf(alike, busesAt));
-    const commonest = (members, textOf) =>
-        busiestFirst(members, textOf)
-            .map(([text]) => network.text(text))
-            .filter(Boolean);
-    return busiestFirst(calls, call => directionOf(network, call)).map(([id, members]) => ({
-        id,
-        name: directionNameOf(network, members[0]),
-        headsigns: commonest(members, call => network.callHeadsign[call]),
-        poles: commonest(members, call => network.poleLabel[network.callPole[call]])
-    }));
-}
+const byLabel = (a, b) => !a.label - !b.label || compare(a.label, b.label);
 
-export const presentLineAtStop = (network, line, calls) => ({
-    ...presentLine(network, line),
-    directions: presentDirections(network, calls)
-});
+const byNumberThenName = ({ line: a }, { line: b }) =>
+    !a.shortName - !b.shortName || compare(a.shortName, b.shortName) || compare(a.longName, b.longName);
 
-/** A Stop with its poles, and the lines that leave it in the order of their numbers. */
+/** A Stop with its poles and the lines that leave it, both in the order of their numbers, and the Stops that they go on to. */
 export function presentStopDetail(network, stop) {
-    const poles = polesAt(network, stop).map(presentPole);
-    const byLine = groupBy(departureCallsAt(network, stop), call => network.lineOfCall(call));
-    const lines = [...byLine]
-        .map(([line, calls]) => presentLineAtStop(network, line, calls))
-        .sort(
-            (a, b) =>
-                !a.shortName - !b.shortName || compare(a.shortName, b.shortName) || compare(a.longName, b.longName)
-        );
-    return { stop: { ...presentStop(network, stop), poles }, lines };
+    const poles = polesAt(network, stop).toSorted(byLabel);
+    const laterStops = new Map();
+
+    function whereItGoes({ calls }) {
+        const [[pole]] = busiestFirst(network, calls, call => poleOfCall(network, call));
+        const reached = calls.flatMap(call => alightingCallsAfter(network, call)).map(call => network.stopOfCall(call));
+        return {
+            poleIndex: poles.indexOf(pole),
+            laterStops: unique(reached)
+                .filter(later => later !== stop)
+                .map(later => ensure(laterStops, later, () => laterStops.size))
+        };
+    }
+
+    const lines = linesAt(network, stop)
+        .listings.toSorted(byNumberThenName)
+        .map(listing => {
+            const line = presentListing(network, listing);
+            line.directions.forEach((direction, at) => Object.assign(direction, whereItGoes(listing.directions[at])));
+            return line;
+        });
+    return {
+        stop: { ...presentStop(network, stop), poles: poles.map(presentPole) },
+        lines,
+        laterStops: [...laterStops.keys()].map(later => ({
+            name: network.stopName(later),
+            reading: stopReadingOf(network, later)
+        }))
+    };
 }

@@ -1,94 +1,89 @@
-import { isSameDirection } from '../../common/DirectionIds.js';
-import { groupBy, minBy, sumOf } from '../../common/Lists.js';
-import { calendarDayAt, isoAt, MINUTE_MS, msOfMinute } from '../../common/Time.js';
+import { groupBy, minBy, sortBy, sumOf } from '../../common/Lists.js';
+import { calendarDayAt, isoOfMinute } from '../../common/Time.js';
 import { toPath } from '../../containers/PackedPaths.js';
-import { DEPARTURE } from '../../network/CallFlags.js';
 import { tripIdOf } from '../../network/TripIds.js';
-import { directionOf } from '../stops/Directions.js';
+import { runCountOf } from '../stops/Busiest.js';
 import { presentLine } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
+import { departuresWithin } from './Departures.js';
+import { busesAlong } from './LineBuses.js';
 import { patternPath } from './TripPaths.js';
 
-/** A line's patterns, grouped by the Stops that they call at: today's edition first, then the busiest. */
-function coursesOf(network, line, today) {
-    const { patternTripStarts } = network;
-    const isCurrent = pattern =>
-        network.editionOfPattern(pattern).firstDay <= today && network.editionOfPattern(pattern).lastDay >= today;
-    const weight = pattern =>
-        (patternTripStarts[pattern + 1] - patternTripStarts[pattern]) * (isCurrent(pattern) ? 1000 : 1);
-    const patterns = network.patternsOf(line).sort((a, b) => weight(b) - weight(a));
-    const courses = groupBy(patterns, pattern =>
-        network
-            .callsOf(pattern)
-            .map(call => network.stopOfCall(call))
-            .join()
+const CURRENT_EDITION_WEIGHT = 1000;
+
+const stopsOf = (network, pattern) => network.callsOf(pattern).map(call => network.stopOfCall(call));
+
+/** The lines' patterns, grouped by course: today's edition first, then the busiest. */
+function coursesOf(network, lines, today) {
+    function weightOf(pattern) {
+        const { firstDay, lastDay } = network.editionOfPattern(pattern);
+        return runCountOf(network, pattern) * (firstDay <= today && lastDay >= today ? CURRENT_EDITION_WEIGHT : 1);
+    }
+    const patterns = sortBy(
+        lines.flatMap(line => network.patternsOf(line)),
+        pattern => -weightOf(pattern)
     );
-    return [...courses.values()].sort((a, b) => sumOf(b, weight) - sumOf(a, weight));
+    const courses = groupBy(patterns, pattern => stopsOf(network, pattern).join());
+    return sortBy([...courses.values()], course => -sumOf(course, weightOf));
 }
 
-/** The line's buses that are between two neighbouring Stops of this course, whatever course they run themselves. */
-function busesAlong(network, line, calls, view) {
-    const runs = view
-        .freshRuns()
-        .filter(run => network.lineOfCall(run.firstCall) === line && run.hasSetOut && !run.isCancelled);
-    return runs.flatMap(run => {
-        const reached = run.firstCall + run.reached;
-        const isSameHop = call =>
-            [0, 1].every(step => network.stopOfCall(call + step) === network.stopOfCall(reached + step));
-        const hops = run.departures[run.reached + 1] ? calls.slice(0, -1).filter(isSameHop) : [];
-        const hop = minBy(hops, call => Math.abs(call - calls[0] - run.reached));
-        if (hop === undefined) {
-            return [];
-        }
-        const { lat, lon } = (run.isLocated && run.fix) || network.polePosition(network.callPole[reached]);
-        const delayMs = run.departures[run.reached + 1] - msOfMinute(network.departureMinute(run, reached + 1));
+/**
+ * The bus to show, as `{trip, day, boardCall}`: the one that leaves at `minute`, or else `trip`, or else one on the
+ * busiest course that has one of the rider's `calls`. Only the first has a `day`.
+ */
+function chooseBus(network, patterns, { calls, trip, minute }) {
+    const timed = minute === undefined ? [] : departuresWithin(network, calls, { from: minute, to: minute });
+    if (timed.length > 0) {
+        return timed.find(departure => departure.trip === trip) ?? minBy(timed, each => calls.indexOf(each.boardCall));
+    }
+    const callOn = pattern => calls.findLast(call => network.callPattern[call] === pattern);
+    const busiest = patterns.find(pattern => callOn(pattern) !== undefined) ?? patterns[0];
+    const chosen = patterns.includes(network.tripPattern[trip]) ? trip : network.patternTripStarts[busiest];
+    return { trip: chosen, boardCall: callOn(network.tripPattern[chosen]) };
+}
+
+function presentStops(network, { trip, day }, calls, hereIndex) {
+    const run = { trip, day: day ?? 0 };
+    return calls.map((call, at) => {
+        // Up to the rider's Stop it matters when the bus leaves, and after it when the bus arrives.
+        const minute = at > (hereIndex ?? 0) ? network.arrivalMinute(run, call) : network.departureMinute(run, call);
         return {
-            tripId: tripIdOf(network, run.trip),
-            headsign: network.text(network.callHeadsign[reached]),
-            reachedIndex: hop - calls[0],
-            delayMinutes: Math.trunc(delayMs / MINUTE_MS) || 0,
-            updatedAt: isoAt(run.updatedMs),
-            lat,
-            lon
+            ...presentStop(network, network.stopOfCall(call)),
+            ...network.polePosition(network.callPole[call]),
+            pole: network.poleLabelOfCall(call),
+            minutesFromStart: minute - network.departureMinute(run, calls[0]),
+            time: day === undefined ? null : isoOfMinute(minute)
         };
     });
 }
 
-/** One course of a line: that of `trip`, or the busiest that leaves `stop` in `direction`, or the busiest of all. */
-export async function lineStops(network, { line, trip, stop, direction }, { liveFeeds, nowMs }) {
-    const courses = coursesOf(network, line, calendarDayAt(nowMs));
-    const leavesStop = call =>
-        network.stopOfCall(call) === stop &&
-        network.callFlags[call] & DEPARTURE &&
-        (!direction || isSameDirection(directionOf(network, call), direction));
-    const course =
-        courses.find(patterns => patterns.includes(network.tripPattern[trip])) ??
-        courses.find(([pattern]) => network.callsOf(pattern).some(leavesStop)) ??
-        courses[0];
-    const tripOf = patterns =>
-        patterns.includes(network.tripPattern[trip]) ? trip : network.patternTripStarts[patterns[0]];
-    const run = { trip: tripOf(course), day: 0 };
-    const pattern = network.tripPattern[run.trip];
+/**
+ * One course of some `lines` that riders know as one, and a list of their others. A rider at a `stop` would leave it by
+ * one of `calls`, and may name a `trip` or the `minute` at which their bus leaves.
+ */
+export async function lineStops(network, { lines, stop, ...wanted }, { liveFeeds, nowMs }) {
+    const courses = coursesOf(network, lines, calendarDayAt(nowMs));
+    const bus = chooseBus(network, courses.flat(), wanted);
+    const pattern = network.tripPattern[bus.trip];
     const calls = network.callsOf(pattern);
+    const here = bus.boardCall ?? calls.find(call => network.stopOfCall(call) === stop);
+    const hereIndex = here === undefined ? null : here - calls[0];
     const [path, view] = await Promise.all([
         patternPath(network, pattern, 0, calls.length - 1),
-        liveFeeds.viewOf(network, [line])
+        liveFeeds.viewOf(network, lines)
     ]);
     return {
-        line: presentLine(network, line),
-        tripId: tripIdOf(network, run.trip),
+        line: presentLine(network, network.lineOfCall(calls[0])),
+        tripId: tripIdOf(network, bus.trip),
         courses: courses.map(patterns => {
-            const stops = network.callsOf(patterns[0]).map(call => network.stopOfCall(call));
+            const stops = stopsOf(network, patterns[0]);
             const [origin, headsign] = [stops[0], stops.at(-1)].map(each => network.stopName(each));
-            return { tripId: tripIdOf(network, tripOf(patterns)), origin, headsign, stopCount: stops.length };
+            const trip = patterns.includes(pattern) ? bus.trip : network.patternTripStarts[patterns[0]];
+            return { tripId: tripIdOf(network, trip), origin, headsign, stopCount: stops.length };
         }),
-        stops: calls.map(call => ({
-            ...presentStop(network, network.stopOfCall(call)),
-            ...network.polePosition(network.callPole[call]),
-            pole: network.poleLabelOfCall(call),
-            minutesFromStart: network.departureMinute(run, call) - network.departureMinute(run, calls[0])
-        })),
+        stops: presentStops(network, bus, calls, hereIndex),
+        hereIndex,
         path: toPath(path),
-        buses: busesAlong(network, line, calls, view)
+        buses: busesAlong(network, calls, courses.flat(), view)
     };
 }

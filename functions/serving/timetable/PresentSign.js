@@ -1,10 +1,11 @@
+import { isRunAssumed } from '../../network/AssumedHolidays.js';
 import { BOOK_TO_ALIGHT, BOOK_TO_BOARD } from '../../network/CallFlags.js';
 import { noteOf } from '../../network/Notes.js';
 import { directionOf } from '../stops/Directions.js';
 import { poleTowardOf } from '../stops/Poles.js';
 
-/** What a bus's sign and its timetable's footnotes say at a call, on whatever day it runs. */
-export function presentSign(network, { trip, boardCall, alightCall }) {
+/** What a bus's sign and its timetable's footnotes say at a call. */
+export function presentSign(network, { trip, day, boardCall, alightCall }) {
     return {
         direction: directionOf(network, boardCall),
         headsign: network.text(network.callHeadsign[boardCall]),
@@ -15,6 +16,7 @@ export function presentSign(network, { trip, boardCall, alightCall }) {
             network.callFlags[boardCall] & BOOK_TO_BOARD ||
             (alightCall && network.callFlags[alightCall] & BOOK_TO_ALIGHT)
         ),
-        note: noteOf(network, { trip, boardCall })
+        note: noteOf(network, { trip, boardCall }),
+        assumedHoliday: isRunAssumed(network, { trip, day })
     };
 }

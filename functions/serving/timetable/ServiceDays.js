@@ -1,8 +1,9 @@
 import { dayTypeOf, timetableSpan } from '../../common/Days.js';
 import { ensure } from '../../common/Lists.js';
 import { dateOfDay, DAY_MINUTES, weekdayOf } from '../../common/Time.js';
+import { isDayAssumed } from '../../network/AssumedHolidays.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
-import { eachDeparture } from './Departures.js';
+import { departuresWithin, eachDeparture } from './Departures.js';
 
 const LOOK_AHEAD_DAYS = 366;
 
@@ -28,6 +29,10 @@ export class ServiceDays {
         this.lines = linesOfCalls(network, calls);
     }
 
+    departuresOn(day) {
+        return departuresWithin(this.network, this.calls, timetableSpan(day));
+    }
+
     /** The departure times of a day, in minutes from its midnight and in no order. */
     minutesOn(day) {
         return ensure(this.#minutes, day, () => {
@@ -42,6 +47,11 @@ export class ServiceDays {
     /** False if any of the lines has no timetable for the day yet, so that its buses may be missing. */
     isPublished(day) {
         return this.lines.every(line => this.network.isPublished(line, day));
+    }
+
+    /** Whether the day shows Sunday service only because it is a holiday that a feed says nothing of. */
+    isAssumedHoliday(day) {
+        return isDayAssumed(this.network, this.calls, day);
     }
 
     /** The first day after `day` with a departure, or null. */
@@ -74,6 +84,7 @@ export class ServiceDays {
             date: dateOfDay(day),
             dayType: dayTypeOf(day),
             published: this.isPublished(day),
+            assumedHoliday: this.isAssumedHoliday(day),
             nextServiceDate: next && dateOfDay(next)
         };
     }

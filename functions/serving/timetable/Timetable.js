@@ -1,90 +1,79 @@
-import { DAY_TYPES, daysFrom, nextDayOfType, timetableDayAt, timetableSpan } from '../../common/Days.js';
-import { PLAN_LIMITS } from '../../common/Limits.js';
-import { ensure, groupBy, unique } from '../../common/Lists.js';
-import { dateOfDay, DAY_MINUTES } from '../../common/Time.js';
-import { departureCallsAt } from '../stops/Directions.js';
-import { presentLine } from '../stops/PresentLines.js';
+import { timetableDayAt, timetableSpan } from '../../common/Days.js';
+import { unique } from '../../common/Lists.js';
+import { dateOfDay } from '../../common/Time.js';
+import { copiesOf, matchingCall } from '../../network/Copies.js';
+import { digest } from '../../storage/Digest.js';
+import { nextStopOf } from '../stops/Courses.js';
+import { presentLinesOf } from '../stops/PresentLines.js';
+import { presentListing } from '../stops/PresentListing.js';
 import { presentStop } from '../stops/PresentStop.js';
-import { presentLineAtStop } from '../stops/StopDetail.js';
-import { departuresWithin, withoutCopies } from './Departures.js';
+import { linesAt } from '../stops/StopLines.js';
+import { comingDays, DayTables } from './DayTables.js';
+import { departuresWithin } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { presentSign } from './PresentSign.js';
 import { ServiceDays } from './ServiceDays.js';
 
-const SIGN_SPAN = 2 ** 16;
+/** The same call of the copy that is kept of a bus. Nearly every bus is published once, and this is its own call. */
+const keptCallOf = (network, departure) =>
+    matchingCall(network, departure.boardCall, copiesOf(network, departure)[0].trip) ?? departure.boardCall;
 
-const comingDays = first => daysFrom(first, PLAN_LIMITS.free.daysAhead + 1);
+function tablesOf(days, directions) {
+    const { network } = days;
+    const nextStopName = call => network.stopName(nextStopOf(network, call));
+    return new DayTables(days, {
+        keyOf: departure => network.tripNote[departure.trip] * network.callPole.length + keptCallOf(network, departure),
+        describe(departure) {
+            const [call, keptCall] = [departure.boardCall, keptCallOf(network, departure)];
+            return {
+                ...presentSign(network, departure),
+                lineId: network.lineOfCall(call).id,
+                nextStop: nextStopName(call),
+                listedUnder: directions.find(({ calls }) => calls.includes(call)).id,
+                source: digest(network.lineOfCall(keptCall).id, nextStopName(keptCall))
+            };
+        }
+    });
+}
 
-/** The timetable of some lines at one Stop. */
-export class Timetable {
-    #signs = new Map();
-    #signNumbers = new Map();
+/**
+ * One listing has all its buses. Of several, each has only those that it is the first to list, so that a Stop's lines
+ * can be asked for a few at a time and added up without counting a through bus twice.
+ */
+function callsOf(network, stop, listings) {
+    const calls = unique(listings.flatMap(listing => listing.calls));
+    const { homes } = linesAt(network, stop);
+    const isAtHome = call => listings.some(({ members }) => members.includes(homes.get(call).listing.line));
+    return listings.length === 1 ? calls : calls.filter(isAtHome);
+}
 
-    constructor(network, stop, lines) {
-        Object.assign(this, { network, stop, lines });
-        this.calls = departureCallsAt(network, stop).filter(call => lines.includes(network.lineOfCall(call)));
-        this.days = new ServiceDays(network, this.calls);
-    }
+/** One day of some listings at a Stop, with today's live data. */
+export async function presentDay(network, { stop, listings, day }, { liveFeeds, nowMs }) {
+    const today = timetableDayAt(nowMs);
+    const days = new ServiceDays(network, callsOf(network, stop, listings));
+    const view = await liveFeeds.viewOf(network, day === today ? days.lines : []);
+    const directions = listings.flatMap(listing => listing.directions);
+    const [table] = tablesOf(days, directions).pack([day, ...comingDays(today)]).tables;
+    const departures = departuresWithin(network, days.calls, timetableSpan(day));
+    return {
+        ...days.present(day),
+        special: table.specialOn.includes(dateOfDay(day)),
+        validOn: table.validOn.sort(),
+        departures: departures.map(departure => presentDeparture(network, departure, view)),
+        lines: presentLinesOf(network, days.calls)
+    };
+}
 
-    #departuresOn(day) {
-        return departuresWithin(this.network, this.calls, timetableSpan(day));
-    }
-
-    #signNumber(departure) {
-        const byNote = ensure(this.#signNumbers, departure.boardCall, () => new Map());
-        return ensure(byNote, this.network.tripNote[departure.trip], () => {
-            const sign = presentSign(this.network, departure);
-            const key = JSON.stringify([this.network.lineOfCall(departure.boardCall).id, sign]);
-            return ensure(this.#signs, key, () => ({ sign, number: this.#signs.size })).number;
-        });
-    }
-
-    /** A day as riders see it: for each bus one number that holds its minute and its sign, in order. */
-    #tableOn(day) {
-        const rowOf = departure => (departure.minute - day * DAY_MINUTES) * SIGN_SPAN + this.#signNumber(departure);
-        return new Int32Array(this.#departuresOn(day).map(rowOf)).sort();
-    }
-
-    async presentDay(day, { liveFeeds, nowMs }) {
-        const { network } = this;
-        const today = timetableDayAt(nowMs);
-        const view = await liveFeeds.viewOf(network, day === today ? this.lines : []);
-        const table = this.#tableOn(day).join();
-        const isAlike = other => this.days.isPublished(other) && this.#tableOn(other).join() === table;
-        return {
-            ...this.days.present(day),
-            special: this.days.isSpecial(day),
-            validOn: unique([...comingDays(today), day])
-                .filter(isAlike)
-                .map(dateOfDay)
-                .sort(),
-            departures: withoutCopies(network, this.#departuresOn(day)).map(each =>
-                presentDeparture(network, each, view)
-            ),
-            lines: this.lines.map(line => presentLine(network, line))
-        };
-    }
-
-    /** The coming week, the next day of each type and the next day with a bus, with like days sharing one table. */
-    presentWeek(nowMs) {
-        const today = timetableDayAt(nowMs);
-        const days = unique([
-            ...comingDays(today),
-            ...DAY_TYPES.map(type => nextDayOfType(type, today)),
-            this.days.nextAfter(today) ?? today
-        ]);
-        const tables = days.map(day => ({ day, rows: [...this.#tableOn(day)], published: this.days.isPublished(day) }));
-        return {
-            stop: presentStop(this.network, this.stop),
-            line: presentLineAtStop(this.network, this.lines[0], this.calls),
-            tables: [...groupBy(tables, ({ rows, published }) => `${published} ${rows}`).values()].map(alike => ({
-                validOn: alike.map(({ day }) => dateOfDay(day)),
-                specialOn: alike.filter(({ day }) => this.days.isSpecial(day)).map(({ day }) => dateOfDay(day)),
-                published: alike[0].published,
-                minutes: alike[0].rows.map(row => Math.floor(row / SIGN_SPAN)),
-                signs: alike[0].rows.map(row => row % SIGN_SPAN)
-            })),
-            signs: [...this.#signs.values()].map(({ sign }) => sign)
-        };
-    }
+/** A listing's coming week and one more `day`. Its line keeps the `lineId` that was asked for, as a clip has it. */
+export function presentWeek(network, { stop, listing, lineId, day }, nowMs) {
+    const today = timetableDayAt(nowMs);
+    const tables = tablesOf(new ServiceDays(network, listing.calls), listing.directions);
+    const nextDays = listing.directions.map(({ calls }) => new ServiceDays(network, calls).nextAfter(today) ?? today);
+    return {
+        stop: presentStop(network, stop),
+        line: { ...presentListing(network, listing), id: lineId },
+        lines: presentLinesOf(network, listing.calls),
+        hasOtherLines: linesAt(network, stop).homes.size > listing.calls.length,
+        ...tables.packWeek(today, [...nextDays, day])
+    };
 }

@@ -1,4 +1,4 @@
-import { readLineName } from '../names/LineNames.js';
+import { readFirstLineName, readLineName } from '../names/LineNames.js';
 import { readLink, readNumber } from '../../../gtfs/Values.js';
 import { agencyOfRow } from './Agencies.js';
 
@@ -21,6 +21,11 @@ export async function readRoutes(archive, agencies) {
             return archive.report.leaveOut('route of an unknown agency', row, row.get('agency_id'));
         }
         const [, color] = /^#?([0-9a-f]{6})$/i.exec(row.get('route_color')) ?? [];
+        const names = {
+            shortName: row.get('route_short_name'),
+            longName: row.get('route_long_name'),
+            parentName: row.get('jp_parent_route_id')
+        };
         routes.set(id, {
             index: routes.size - 1,
             id,
@@ -28,12 +33,9 @@ export async function readRoutes(archive, agencies) {
             color: color && !/^f{6}$/i.test(color) ? `#${color.toUpperCase()}` : null,
             description: row.get('route_desc'),
             url: readLink(row.get('route_url')),
-            fullName: `${row.get('route_short_name')} ${row.get('route_long_name')}`,
-            ...readLineName({
-                shortName: row.get('route_short_name'),
-                longName: row.get('route_long_name'),
-                parentName: row.get('jp_parent_route_id')
-            })
+            fullName: `${names.shortName} ${names.longName}`,
+            ...readLineName(names),
+            firstNames: readFirstLineName(names)
         });
     });
     return routes;

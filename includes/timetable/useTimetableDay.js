@@ -1,0 +1,55 @@
+import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { limitsFor } from '../../functions/common/Limits.js';
+import { dateOfDay, DAY_MINUTES, minuteNotBefore } from '../../functions/common/Time.js';
+import { useTicking, useToday } from '../hooks/useTicking.js';
+import { withLive } from '../live/LiveBuses.js';
+import { useLiveBuses } from '../live/useLiveBuses.js';
+import { useIsPremium } from '../premium/useIsPremium.js';
+import { useServices } from '../Services.js';
+import { useWeeks } from './useWeeks.js';
+import { dayOfWeeks } from './Weeks.js';
+
+/** The saved weeks hold most days, and any other is fetched. A day that cannot be had says why it is `missing`. */
+function useDay({ stopId, directions }, savedWeeks, day, isAllowed) {
+    const saved = dayOfWeeks(savedWeeks, directions, day);
+    const { weeks, error, retry } = useWeeks(
+        { stopId, directions: !saved && isAllowed ? directions : {} },
+        dateOfDay(day)
+    );
+    if (saved) {
+        return { weeks: savedWeeks, result: { answer: saved } };
+    }
+    if (!isAllowed || (!weeks && error?.code === 'offline')) {
+        return { weeks: [], result: { answer: { departures: [], missing: isAllowed ? 'unknown' : 'premiumOnly' } } };
+    }
+    return { weeks, result: { answer: weeks && dayOfWeeks(weeks, directions, day), error, retry } };
+}
+
+/**
+ * A day's timetable as this rider may see it: its `result`, the `weeks` that it is from, all its `departures` and the
+ * `shown` ones. Today has a `next` bus until the last `hasGone`. `nowMinute` counts from today's midnight.
+ */
+export function useTimetableDay(timetable, savedWeeks, day) {
+    const { clock } = useServices();
+    const today = useToday();
+    const isToday = day === today;
+    const { timetableMinutes, daysAhead } = limitsFor(useIsPremium());
+    const { weeks, result } = useDay(timetable, savedWeeks, day, day <= today + daysAhead);
+    const liveBuses = useLiveBuses(timetable.stopId, isToday && savedWeeks.some(week => week.line.hasRealtime));
+    const nowMinute = useTicking(minuteNotBefore) - today * DAY_MINUTES;
+
+    const departures = withLive(result.answer?.departures ?? [], isToday ? liveBuses : []);
+    const isAhead = bus => (isToday ? isStillToCome(bus, clock.now()) : bus.minute >= nowMinute);
+    const isInWindow = bus => isAhead(bus) && bus.minute <= nowMinute + timetableMinutes;
+    return {
+        day,
+        isToday,
+        result,
+        weeks,
+        departures,
+        shown: timetableMinutes === Infinity ? departures : departures.filter(isInWindow),
+        next: isToday ? departures.find(bus => isAhead(bus) && !isCalledOff(bus)) : undefined,
+        hasGone: bus => isToday && !isAhead(bus),
+        nowMinute
+    };
+}

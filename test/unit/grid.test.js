@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DAY_MINUTES, dayOfDate, isoOfMinute } from '../../functions/common/Time.js';
+import { lineColor } from '../../includes/LineColors.js';
+import { clockTimeFrom, fareLabel } from '../../includes/text/Format.js';
+import { boundFor, poleName, signWords } from '../../includes/text/LineWords.js';
+import { emptyReason, nextBusText } from '../../includes/timetable/EmptyDay.js';
+import { hourRows, markDepartures } from '../../includes/timetable/Grid.js';
+import { BUS } from '../app/Fixtures.js';
+
+test('the grid has a row for every hour, with 24 and 25 last', () => {
+    const buses = [1320, 1330, 1340, 1450, 1510].map(minute => ({ minute }));
+    const rows = hourRows(buses, 2).map(row => `${row.hour}:${row.buses.length}`);
+    assert.deepEqual(rows, ['22:2', '22:1', '23:0', '24:1', '25:1']);
+});
+
+test('buses under one sign that take different roads never go unmarked', () => {
+    const usual = { ...BUS, nextStop: '本町' };
+    const buses = [usual, usual, { ...usual, headsign: '大学前' }, { ...usual, nextStop: '港公園' }];
+    const { markOf, legend } = markDepartures(buses);
+    assert.deepEqual(buses.map(markOf), ['', '', '大', '◆']);
+    assert.equal(legend.at(-1).text, '県立病院 行・次は 港公園');
+});
+
+test("at 23:50 a free rider is told another day's first bus", () => {
+    const day = dayOfDate('2026-06-06');
+    const departures = [370, 900].map(minute => ({ minute, scheduledTime: isoOfMinute(day * DAY_MINUTES + minute) }));
+    const table = { day, isToday: false, departures, nowMinute: 1430, result: { answer: { published: true } } };
+    assert.deepEqual([emptyReason(table), nextBusText(table)], ['emptyWindow', 'この日の始発便は 6:10発']);
+});
+
+test('numbers of one family share a colour unless the feed gives one', () => {
+    const colorOf = (shortName, color = null) => lineColor({ shortName, longName: '', color });
+    assert.equal(colorOf('C1-1'), colorOf('C1-2'));
+    assert.equal(colorOf('王40甲'), colorOf('王40丙'));
+    assert.notEqual(colorOf('C1-1'), colorOf('C2-1'));
+    assert.equal(colorOf('C1-1', '#123456'), '#123456');
+});
+
+test('a row shows the via, and names a pole without a number by where it leads', () => {
+    assert.equal(signWords({ headsign: '駅', via: '公園前' }), '駅 行、公園前 経由');
+    const poles = [
+        { pole: '2番のりば', poleToward: '駅' },
+        { pole: null, poleToward: '駅' },
+        { pole: null, poleToward: null }
+    ];
+    assert.deepEqual(poles.map(poleName), ['2番のりば', '駅 方面のりば', null]);
+});
+
+test('fares, later days and signs are worded as riders expect, and outside text stays text', () => {
+    const fares = [fareLabel(0, 0), fareLabel(4650, 4650), fareLabel(190, 150), fareLabel(null, null)];
+    assert.deepEqual(fares, ['0円', '4,650円', '150〜190円', '運賃不明']);
+    assert.equal(clockTimeFrom(20605, '2026-06-02T06:30:00+09:00'), '翌6:30');
+    assert.deepEqual(['右回り', '%{time}$&'].map(boundFor), ['右回り', '%{time}$& 行']);
+});
