@@ -1,63 +1,81 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useOpeners } from '../../includes/hooks/useOpeners.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
+import { areAlertsCurrent, headlineOf, isGeneralAlert, isOwnAlert } from '../../includes/live/Alerts.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
-import { Button } from '../ui/Buttons.js';
-import { Sheet } from '../ui/Dialogs.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import Tappable from '../ui/Tappable.js';
+import AlertSheet from './AlertSheet.js';
 
-/** Operators' notices as one line, so that they do not push the next bus off the screen. A tap opens them all. */
-export default function Alerts({ alerts }) {
+/** More lines than this would push the next bus off the screen. */
+const MOST_LINES = 3;
+
+const LOOKS = {
+    severe: { ink: 'alarm', fill: 'alarmFill', icon: 'alert-octagon-outline', textLines: 3 },
+    warning: { ink: 'late', fill: 'lateFill', icon: 'alert-outline', textLines: 3 },
+    general: { ink: 'muted', icon: 'information-outline', textLines: 1 }
+};
+
+const lookOf = alert => LOOKS[isGeneralAlert(alert) ? 'general' : alert.level] ?? LOOKS.warning;
+
+function AlertLine({ alert, lines, others, onPress }) {
     const colors = useColors();
-    const { openLink } = useOpeners();
-    const [isOpen, setOpen] = useState(false);
-    const headline = alerts[0].title || alerts[0].text;
-    const more = alerts.length > 1 && t('approach.moreNotices', { others: alerts.length - 1 });
+    const { ink, fill, icon, textLines } = lookOf(alert);
+    const headline = headlineOf(alert, lines);
+    const more = others > 0 && t('alert.more', { others });
     return (
-        <>
-            <Tappable
-                label={spoken(t('approach.notice'), headline, more)}
-                onPress={() => setOpen(true)}
-                style={[styles.line, { backgroundColor: colors.lateFill }]}
-            >
-                <Icon name="alert-outline" size={20} tone="late" />
-                <Column fills>
-                    <Label size="small" bold tone="late" numberOfLines={2}>
-                        {headline}
-                    </Label>
-                </Column>
-                {more && (
-                    <Label size="small" tone="late">
-                        {more}
-                    </Label>
-                )}
-                <Icon name="chevron-right" size={20} tone="late" />
-            </Tappable>
-            {isOpen && (
-                <Sheet title={t('approach.notice')} onClose={() => setOpen(false)}>
-                    {alerts.map((alert, at) => (
-                        <Column key={at} gap="xs">
-                            <Label bold>{alert.title}</Label>
-                            <Label selectable>{alert.text}</Label>
-                            {alert.url && (
-                                <Button
-                                    kind="plain"
-                                    icon="open-in-new"
-                                    label={t('approach.details')}
-                                    onPress={() => openLink(alert.url)}
-                                />
-                            )}
-                        </Column>
-                    ))}
-                </Sheet>
+        <Tappable
+            label={spoken(t('alert.title'), headline, more)}
+            onPress={onPress}
+            style={[styles.line, { backgroundColor: colors[fill] }]}
+        >
+            <Icon name={icon} size={20} tone={ink} />
+            <Column fills>
+                <Label size="small" bold={Boolean(fill)} tone={ink} numberOfLines={textLines}>
+                    {headline}
+                </Label>
+            </Column>
+            {more && (
+                <Label size="small" tone={ink} style={styles.more}>
+                    {more}
+                </Label>
             )}
-        </>
+            <Icon name="chevron-right" size={20} tone={ink} />
+        </Tappable>
+    );
+}
+
+/**
+ * Operators' alerts, in the order given. Each one about this stop or bus, and each severe one, has a line of its own,
+ * and the rest share one. If it `isCompact` there is one line in all, and none for general notices alone. `lines` are
+ * those on the screen, to say which an alert is about. A tap opens them all.
+ */
+export default function Alerts({ alerts, lines = [], fetchedAt, isCompact = false }) {
+    const [isOpen, setOpen] = useState(false);
+    const isCurrent = useTicking(nowMs => !fetchedAt || areAlertsCurrent(fetchedAt, nowMs));
+    if (!isCurrent || alerts.length === 0 || (isCompact && alerts.every(isGeneralAlert))) {
+        return null;
+    }
+    const urgent = alerts.filter(alert => isOwnAlert(alert) || alert.level === 'severe');
+    const shown = alerts.slice(0, isCompact ? 1 : Math.min(MOST_LINES, urgent.length + 1));
+    return (
+        <Column gap="xs">
+            {shown.map(alert => (
+                <AlertLine
+                    key={alert.id}
+                    alert={alert}
+                    lines={lines}
+                    others={alert === shown.at(-1) ? alerts.length - shown.length : 0}
+                    onPress={() => setOpen(true)}
+                />
+            ))}
+            {isOpen && <AlertSheet alerts={alerts} lines={lines} onClose={() => setOpen(false)} />}
+        </Column>
     );
 }
 
@@ -68,7 +86,8 @@ const styles = StyleSheet.create({
         gap: SPACE.s,
         minHeight: TOUCH,
         paddingHorizontal: SPACE.m,
-        paddingVertical: SPACE.xs,
+        paddingVertical: SPACE.s,
         borderRadius: RADIUS.control + 4
-    }
+    },
+    more: { flexShrink: 0 }
 });

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 
+import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { isoAt } from '../../functions/common/Time.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
-import { useServices, useStored } from '../../includes/Services.js';
-import { REMINDER_MINUTES, reminderChoices, reminderIdOf } from '../../includes/reminders/Reminders.js';
+import { useServices } from '../../includes/Services.js';
+import { reminderChoices, ringMsOf } from '../../includes/reminders/Reminder.js';
+import { useReminder } from '../../includes/reminders/useReminder.js';
 import { expectedTime } from '../../includes/live/BusStatus.js';
+import { clockTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
@@ -12,25 +16,26 @@ import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 
-const useReminder = (stopId, bus) => useStored('reminders').find(({ id }) => id === reminderIdOf(stopId, bus));
+export const REMINDER_ICONS = {
+    set: 'bell-check',
+    rung: 'bell-ring-outline',
+    calledOff: 'bell-cancel-outline',
+    left: 'bell-cancel-outline'
+};
 
-/** A button that says whether a bus has a reminder. */
-export function ReminderButton({
-    stopId,
-    bus,
-    isShort = false,
-    label = t(isShort ? 'reminder.short' : 'reminder.ask'),
-    ...rest
-}) {
-    const reminder = useReminder(stopId, bus);
+/** A button that names a bus and says how its reminder stands. */
+export function ReminderButton({ stopId, bus, isShort = false, ...rest }) {
+    const { reminder, state } = useReminder(stopId, bus);
+    const [time, minutes] = [expectedTime(bus), reminder?.minutesBefore];
+    const long = state
+        ? t('reminder.stateFor', { time, state: t(`reminder.state.${state}`, { minutes }) })
+        : t('reminder.askFor', { time });
+    const short = state ? t(`reminder.shortState.${state}`, { minutes }) : t('reminder.short');
     return (
         <Button
-            icon={reminder ? 'bell-check' : 'bell-outline'}
-            label={
-                reminder
-                    ? t(isShort ? 'reminder.choice' : 'reminder.armed', { minutes: reminder.minutesBefore })
-                    : label
-            }
+            icon={REMINDER_ICONS[state] ?? 'bell-outline'}
+            label={isShort ? short : long}
+            spokenLabel={long}
             {...rest}
         />
     );
@@ -39,17 +44,26 @@ export function ReminderButton({
 /** The reminder button of the first of some buses that is still far enough off to be reminded of. */
 export function NextReminder({ stopId, buses, onOpen }) {
     const bus = buses[useTicking(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
-    const label = bus && bus !== buses[0] ? t('reminder.askFor', { time: expectedTime(bus) }) : undefined;
-    return bus && <ReminderButton stopId={stopId} bus={bus} label={label} onPress={() => onOpen(bus)} />;
+    return bus && <ReminderButton stopId={stopId} bus={bus} onPress={() => onOpen(bus)} />;
 }
 
+function stateSentence(reminder, state) {
+    const time = clockTime(isoAt(ringMsOf(reminder)));
+    return t(`reminder.${{ set: 'willRing', rung: 'hasRung' }[state] ?? state}`, { time });
+}
+
+/** Sets, changes and cancels a bus's reminder. For a bus that is gone or called off it only tells what became of one. */
 export default function ReminderChoices({ stopId, stopName, bus, line, onDone }) {
     const { reminders, notices, notifications } = useServices();
     const { openSettings } = useOpeners();
     const [isDenied, setDenied] = useState(false);
-    const reminder = useReminder(stopId, bus);
-    const choiceCount = useTicking(nowMs => reminderChoices(bus, nowMs).length);
+    const { reminder, state } = useReminder(stopId, bus);
+    const isAhead = useTicking(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
+    const choices = JSON.parse(useTicking(nowMs => JSON.stringify(reminderChoices(bus, nowMs, line))));
     const note = line.hasRealtime ? 'reminder.followNote' : 'reminder.fixedNote';
+    if (!isAhead && !reminder) {
+        return null;
+    }
 
     async function choose(minutes) {
         const saved = await notices.saving(reminders.set({ stopId, stopName, bus, minutesBefore: minutes }));
@@ -70,6 +84,7 @@ export default function ReminderChoices({ stopId, stopName, bus, line, onDone })
     return (
         <>
             <Heading size="body" title={t('reminder.ask')} />
+            {reminder && <Label>{stateSentence(reminder, state)}</Label>}
             {isDenied && (
                 <Banner
                     tone="alarm"
@@ -79,8 +94,8 @@ export default function ReminderChoices({ stopId, stopName, bus, line, onDone })
                 />
             )}
             <Row wraps>
-                {REMINDER_MINUTES.slice(0, choiceCount).map(minutes => {
-                    const isSet = reminder?.minutesBefore === minutes;
+                {choices.map(minutes => {
+                    const isSet = state === 'set' && reminder.minutesBefore === minutes;
                     return (
                         <Button
                             key={minutes}
@@ -92,16 +107,20 @@ export default function ReminderChoices({ stopId, stopName, bus, line, onDone })
                     );
                 })}
             </Row>
-            <Label size="small" tone="muted">
-                {t(choiceCount > 0 ? note : 'reminder.tooLate')}
-            </Label>
-            {notifications.mayRingLate && choiceCount > 0 && !isDenied && (
+            {(choices.length > 0 || !reminder) && (
+                <Label size="small" tone="muted">
+                    {t(choices.length > 0 ? note : 'reminder.tooLate')}
+                </Label>
+            )}
+            {notifications.mayRingLate && choices.length > 0 && !isDenied && (
                 <Banner
                     text={t('reminder.mayRingLate')}
                     action={{ label: t('common.openSettings'), onPress: openSettings }}
                 />
             )}
-            {reminder && <Button kind="danger" icon="bell-off-outline" label={t('reminder.cancel')} onPress={cancel} />}
+            {state === 'set' && (
+                <Button kind="danger" icon="bell-off-outline" label={t('reminder.cancel')} onPress={cancel} />
+            )}
         </>
     );
 }

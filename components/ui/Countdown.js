@@ -23,7 +23,7 @@ export default function Countdown({ bus, size }) {
             </Label>
         ) : (
             <Label bold centred size="small" style={styles.rigid}>
-                {size === 'figure' ? t('bus.arrivingNarrow') : lead}
+                {size === 'figure' ? lead.replace(t('bus.soon'), '$&\n') : lead}
             </Label>
         );
     }

@@ -1,7 +1,7 @@
-import { expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
-import { countdownMinutes } from '../../functions/common/Time.js';
-import { clockTime, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
-import { boundFor } from '../text/LineWords.js';
+import { ARRIVING_STOPS, expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
+import { calendarDayAt, countdownMinutes, minuteOfIso } from '../../functions/common/Time.js';
+import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
+import { boundFor, signWords } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 import { delayMinutesOf } from './LiveBuses.js';
 
@@ -9,7 +9,7 @@ import { delayMinutesOf } from './LiveBuses.js';
 
 export function whereStatus(bus) {
     if (isCalledOff(bus)) {
-        return { tone: 'alarm', icon: 'cancel', label: t(`bus.${bus.status}`) };
+        return { tone: 'alarm', icon: 'cancel', label: t(bus.isStopClosed ? 'bus.stopClosed' : `bus.${bus.status}`) };
     }
     if (bus.status !== 'running') {
         return { tone: 'plain', label: t(`bus.${bus.status}`) };
@@ -20,6 +20,16 @@ export function whereStatus(bus) {
         icon: 'access-point',
         label: stopsAway === 0 ? t('bus.here') : t('bus.stopsAway', { stops: stopsAway })
     };
+}
+
+/** `whereStatus`, which for a bus that is called off also says when we learnt that. */
+function datedStatus(bus) {
+    const status = whereStatus(bus);
+    if (!isCalledOff(bus) || !bus.calledOffAt) {
+        return status;
+    }
+    const time = clockTimeFrom(calendarDayAt(Date.parse(bus.scheduledTime)), bus.calledOffAt);
+    return { ...status, label: t('bus.knownSince', { status: status.label, time }) };
 }
 
 /** Null unless the bus is live. A bus that has not set out is not called punctual. */
@@ -36,7 +46,30 @@ export const statusOfDelay = minutes =>
         ? { tone: 'live', label: t('bus.onTime') }
         : { tone: 'late', label: t(minutes > 0 ? 'bus.late' : 'bus.early', { minutes: Math.abs(minutes) }) };
 
-const mayBeLate = bus => Boolean(bus.staleTime) && bus.staleTime > bus.scheduledTime;
+const mayBeLate = bus => bus.status === 'scheduled' && minuteOfIso(bus.staleTime) > minuteOfIso(bus.scheduledTime);
+
+const CROWDING_TONES = {
+    seats: 'plain',
+    fewSeats: 'plain',
+    standing: 'plain',
+    crowded: 'late',
+    full: 'alarm',
+    closed: 'alarm'
+};
+
+/** What else live data says of a bus that is going to call. */
+function newsStatuses({ newHeadsign, newPole, crowding, isAccessible }) {
+    return [
+        newHeadsign && { tone: 'late', label: t('bus.newHeadsign', { destination: boundFor(newHeadsign) }) },
+        newPole && { tone: 'late', label: t('bus.newPole', { pole: newPole }) },
+        crowding && {
+            tone: CROWDING_TONES[crowding],
+            icon: 'account-multiple-outline',
+            label: t(`bus.crowding.${crowding}`)
+        },
+        isAccessible !== undefined && { tone: 'plain', label: t(isAccessible ? 'bus.accessible' : 'bus.notAccessible') }
+    ];
+}
 
 export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') });
 
@@ -46,18 +79,21 @@ export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label
  */
 export const busStatuses = (bus, { isQuiet = false, showsWhere = true, showsForecast = false } = {}) =>
     [
-        showsWhere && !(isQuiet && bus.status === 'scheduled') && whereStatus(bus),
+        showsWhere && !(isQuiet && bus.status === 'scheduled') && datedStatus(bus),
         delayStatus(bus),
         showsForecast &&
             delayMinutesOf(bus) !== 0 && { tone: 'late', label: t('bus.forecast', { time: expectedTime(bus) }) },
         mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
+        bus.isExtra && { tone: 'primary', label: t('bus.extra') },
+        ...newsStatuses(bus),
+        bus.notice && { tone: 'late', icon: 'alert-outline', label: t('bus.hasNotice') },
         bus.needsBooking && bookingStatus()
     ].filter(Boolean);
 
 export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));
 
 /** What the front of a bus says: its number, if it has one, and where it is bound. */
-export const signOf = (bus, line) => `${line.shortName} ${boundFor(bus.headsign)}`.trim();
+export const signOf = (bus, line) => `${line.shortName} ${signWords(bus)}`.trim();
 
 export const expectedTime = bus => clockTime(bus.realtimeTime ?? bus.scheduledTime);
 
@@ -73,13 +109,28 @@ export function afterThat([first, ...later]) {
     return dotted(...described) || t('timetable.lastBus');
 }
 
-/** Null when there is nothing to count to: the bus is called off, or overdue with no live data. */
-const minutesLeft = (bus, nowMs) =>
-    isCalledOff(bus) || (!isLive(bus) && expectedMs(bus) < nowMs) ? null : countdownMinutes(expectedMs(bus), nowMs);
+const stopsToGo = ({ approach }) => approach.stopsAway ?? approach.previousStops.length;
+
+/** Null when there is nothing to count to: the bus is called off, gone, or overdue with no live data. */
+function minutesLeft(bus, nowMs) {
+    if (!isLive(bus)) {
+        return bus.status === 'scheduled' && expectedMs(bus) >= nowMs ? countdownMinutes(expectedMs(bus), nowMs) : null;
+    }
+    // The clock runs on between answers while the position stands, and the two must still agree.
+    return Math.max(Number(stopsToGo(bus) > ARRIVING_STOPS), countdownMinutes(expectedMs(bus), nowMs));
+}
+
+/** Only a bus that is seen on its way is said to be arriving. */
+function lastMinuteLabel(bus) {
+    if (!isLive(bus)) {
+        return t('bus.dueToLeave');
+    }
+    return t(stopsToGo(bus) === 0 ? 'bus.leaving' : 'bus.arriving');
+}
 
 export function countdownLabel(bus, nowMs) {
     const minutes = minutesLeft(bus, nowMs);
-    return minutes === 0 ? t('bus.arriving') : minutes && t('bus.inTime', { time: duration(minutes) });
+    return minutes === 0 ? lastMinuteLabel(bus) : minutes && t('bus.inTime', { time: duration(minutes) });
 }
 
 const LONGEST_COUNT = 99;

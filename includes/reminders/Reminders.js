@@ -1,63 +1,44 @@
-import { z } from 'zod';
-
-import { expectedMs, isCalledOff } from '../../functions/common/Buses.js';
-import { Id, Moment } from '../../functions/common/schemas/Basics.js';
-import { isoAt, MINUTE_MS, minuteAt, msOfMinute } from '../../functions/common/Time.js';
-import { busKey } from '../live/LiveBuses.js';
+import { countdownMinutes } from '../../functions/common/Time.js';
 import { createStoredList } from '../stores/StoredList.js';
 import { clockTime } from '../text/Format.js';
 import { boundFor } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
+import { afterNewsOf, armed, bestDepartureOf, isListed, Reminder, reminderIdOf, ringMsOf } from './Reminder.js';
 
-export const REMINDER_MINUTES = [3, 5, 10, 15, 30];
+const bodyOf = ({ stopName, departAt, headsign }) =>
+    t('reminder.body', { stop: stopName, time: clockTime(departAt), destination: boundFor(headsign) });
 
-const Reminder = z.looseObject({
-    id: z.string(),
-    stopId: Id,
-    stopName: z.string(),
-    headsign: z.string(),
-    departAt: Moment,
-    minutesBefore: z.int(),
-    isCalledOff: z.boolean()
-});
-
-export const reminderIdOf = (stopId, bus) => `${stopId} ${busKey(bus)}`;
-
-/** A bus's expected minute. Seconds are dropped, so that a forecast that wobbles does not reschedule anything. */
-const departureMsOf = bus => msOfMinute(minuteAt(expectedMs(bus)));
-
-export const reminderChoices = (bus, nowMs) =>
-    REMINDER_MINUTES.filter(minutes => departureMsOf(bus) - minutes * MINUTE_MS > nowMs);
-
-export const ringMsOf = reminder => Date.parse(reminder.departAt) - reminder.minutesBefore * MINUTE_MS;
-
+/** The stored reminders, each with its notification on the phone. */
 export function createReminders({ storage, clock, notifications }) {
     const list = createStoredList(storage, 'reminders', Reminder);
-    const without = id => reminders =>
-        reminders.filter(other => other.id !== id && Date.parse(other.departAt) > clock.now());
+    const without = id => reminders => reminders.filter(other => other.id !== id && isListed(other, clock.now()));
+    const save = reminder => list.update(reminders => [...without(reminder.id)(reminders), reminder]);
+    let following = Promise.resolve();
 
-    async function arm(reminder) {
-        const words = {
-            stop: reminder.stopName,
-            time: clockTime(reminder.departAt),
-            destination: boundFor(reminder.headsign)
-        };
-        const ringMs = reminder.isCalledOff ? clock.now() : Math.max(clock.now(), ringMsOf(reminder));
-        const minutes = Math.round((Date.parse(reminder.departAt) - ringMs) / MINUTE_MS);
-        const title = reminder.isCalledOff ? t('reminder.calledOff') : t('reminder.title', { minutes });
-        await notifications.schedule({
+    function schedule(reminder) {
+        const minutes = countdownMinutes(Date.parse(reminder.departAt), ringMsOf(reminder));
+        return notifications.schedule({
             id: reminder.id,
-            title,
-            body: t('reminder.body', words),
-            afterMs: ringMs - clock.now()
+            title: minutes > 0 ? t('reminder.title', { minutes }) : t('reminder.titleNow'),
+            body: bodyOf(reminder),
+            afterMs: Math.max(0, ringMsOf(reminder) - clock.now())
         });
-        await list
-            .update(reminders => [...without(reminder.id)(reminders), reminder])
-            .catch(async error => {
-                // A reminder that is not in the list could never be cancelled.
-                await notifications.cancel(reminder.id);
-                throw error;
-            });
+    }
+
+    async function followBus(stopId, bus) {
+        const stored = list.getState().items.find(({ id }) => id === reminderIdOf(stopId, bus));
+        const { reminder, news, isRearmed } = (stored && afterNewsOf(bus, stored, clock.now())) ?? {};
+        if (news) {
+            await notifications.cancel(reminder.id);
+            const title = t(`reminder.${news}`);
+            await notifications.schedule({ id: `${reminder.id} news`, title, body: bodyOf(reminder), afterMs: 0 });
+        }
+        if (isRearmed) {
+            await schedule(reminder);
+        }
+        if (reminder) {
+            await save(reminder);
+        }
     }
 
     return Object.assign(list, {
@@ -66,15 +47,16 @@ export function createReminders({ storage, clock, notifications }) {
             if (!(await notifications.requestPermission())) {
                 return false;
             }
-            const departAt = isoAt(departureMsOf(bus));
-            await arm({
-                id: reminderIdOf(stopId, bus),
-                stopId,
-                stopName,
-                headsign: bus.headsign,
-                departAt,
-                minutesBefore,
-                isCalledOff: false
+            const [id, departAt] = [reminderIdOf(stopId, bus), bestDepartureOf(bus)];
+            const reminder = armed(
+                { id, stopId, stopName, headsign: bus.headsign, departAt, minutesBefore, isCalledOff: false },
+                clock.now()
+            );
+            await schedule(reminder);
+            await save(reminder).catch(async error => {
+                // A reminder that is not in the list could never be cancelled.
+                await notifications.cancel(id);
+                throw error;
             });
             return true;
         },
@@ -84,16 +66,10 @@ export function createReminders({ storage, clock, notifications }) {
             await list.update(without(id));
         },
 
-        /** Moves the reminders at a stop that have not rung yet to their buses' latest times, and tells of a cancellation. */
-        async follow(stopId, buses) {
-            for (const bus of buses) {
-                const reminder = list.getState().items.find(({ id }) => id === reminderIdOf(stopId, bus));
-                const latest = { ...reminder, departAt: isoAt(departureMsOf(bus)), isCalledOff: isCalledOff(bus) };
-                const hasMoved = reminder && latest.departAt !== reminder.departAt && ringMsOf(reminder) > clock.now();
-                if (hasMoved || (reminder && latest.isCalledOff !== reminder.isCalledOff)) {
-                    await arm(latest);
-                }
-            }
+        /** Brings the reminders at a stop into step with its buses. Calls take turns, so that no news is told twice. */
+        follow(stopId, buses) {
+            const followAll = () => Promise.all(buses.map(bus => followBus(stopId, bus)));
+            return (following = following.then(followAll, followAll));
         }
     });
 }
