@@ -9,13 +9,13 @@ import { t } from '../../includes/text/Text.js';
 import { useTimetableDay } from '../../includes/timetable/useTimetableDay.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
 import { Column, Row } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
 import Pill from '../ui/Pill.js';
 import { AllGoneNotice } from './DayNotice.js';
 import DayTabs from './DayTabs.js';
-import HolidayNotice from './HolidayNotice.js';
 import TimeGrid from './TimeGrid.js';
 
 function NextBusNews({ bus }) {
