@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { areaTitle } from '../../includes/highway/CoachWords.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { t } from '../../includes/text/Text.js';
 import SearchField from '../search/SearchField.js';
@@ -16,11 +17,11 @@ export default function AreaPickerScreen({ route }) {
     const { title, from } = route.params;
     const [text, setText] = useState('');
     const answer = usePickerAnswer();
-    const call = useAnswer('areas', { q: text, from: from?.id }, { keepsLast: true });
+    const result = useAnswer('areas', { q: text, from: from?.id }, { keepsLast: true });
     const row = ({ item }) => (
         <ListRow
             icon={item.kind === 'airport' ? 'airplane' : 'city-variant-outline'}
-            title={item.name}
+            title={areaTitle(item)}
             detail={item.prefecture}
             onPress={() => answer(item)}
         />
@@ -30,7 +31,7 @@ export default function AreaPickerScreen({ route }) {
             <Fixed fills>
                 <SearchField hint={t('highway.areaHint')} onSearch={setText} />
                 {from && <Heading size="body" title={t('highway.reachable', from)} />}
-                <Loaded call={call}>
+                <Loaded result={result}>
                     {({ areas }) => (
                         <LongList
                             data={areas}

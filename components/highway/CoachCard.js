@@ -1,52 +1,79 @@
-import { boardingsLeft, mainRide } from '../../includes/highway/Coaches.js';
+import { hasLeft } from '../../includes/highway/Coaches.js';
+import { aboutCoach, chosenStopsName } from '../../includes/highway/CoachWords.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { bookingStatus, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { lengthOf, spokenSpan } from '../../includes/route/RouteWords.js';
-import { dotted, fareLabel, spoken } from '../../includes/text/Format.js';
-import { lineName } from '../../includes/text/LineWords.js';
+import { lengthOf, spanTimes } from '../../includes/route/RouteWords.js';
+import { clockTimeFrom, fareLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import Card from '../ui/Card.js';
-import Label from '../ui/Label.js';
+import Label, { Figure, FigureLine } from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { Pills } from '../ui/Pill.js';
-import TimeSpan from '../ui/TimeSpan.js';
 
-export default function CoachCard({ ride, line, day, onPress }) {
-    const { from, to, fareYen, lowestFareYen } = mainRide(ride);
-    const fare = fareLabel(fareYen, lowestFareYen);
-    const ends = `${from.name} → ${to.name}`;
-    const chances = useTicking(nowMs => boardingsLeft(ride, nowMs));
-    const marks = [
-        chances < ride.boardings.length && { tone: 'alarm', label: t(chances > 0 ? 'highway.underWay' : 'bus.passed') },
+function TimedStop({ time, mark, name }) {
+    return (
+        <Row wraps>
+            <FigureLine>
+                <Figure>{time}</Figure>
+                {mark}
+            </FigureLine>
+            <Label bold>{name}</Label>
+        </Row>
+    );
+}
+
+function useMarks({ ride, from, missedAreas = [] }, day) {
+    const boardingsGone = useTicking(nowMs => ride.boardings.filter(call => hasLeft(call, nowMs)).length);
+    const isGone = ride.boardings.indexOf(from) < boardingsGone;
+    const next = isGone && ride.boardings[boardingsGone];
+    return [
+        isGone && { tone: 'alarm', label: t('bus.passed') },
+        next && { label: t('highway.laterBoarding', { name: next.name, time: clockTimeFrom(day, next.time) }) },
+        ...missedAreas.map(area => ({ tone: 'late', label: t('highway.misses', { name: chosenStopsName(area) }) })),
         ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') },
         ride.needsBooking && bookingStatus()
     ].filter(Boolean);
-    const about = dotted(line.operatorName, lineName(line));
+}
+
+export default function CoachCard({ coach, line, day, onPress }) {
+    const { ride, from, to } = coach;
+    const marks = useMarks(coach, day);
+    const [departs, arrives] = spanTimes(coach, day);
+    const ends = [
+        { time: departs, mark: t('bus.departsMark'), name: from.name },
+        { time: arrives, mark: t('bus.arrivesMark'), name: to.name }
+    ];
+    const about = aboutCoach(ride, line);
+    const fare = fareLabel(coach.fareYen, coach.lowestFareYen);
     const [boardings, alightings] = [ride.boardings.length, ride.alightings.length];
     const choice = boardings + alightings > 2 && t('highway.calls', { boardings, alightings });
-    const label = spoken(spokenSpan(ride, day), fare, ends, about, lengthOf(ride), choice, spokenStatuses(marks));
+    const spokenEnds = ends.map(({ time, mark, name }) => `${time}${mark} ${name}`);
     return (
-        <Card label={label} onPress={onPress}>
-            <Row apart wraps>
-                <TimeSpan journey={ride} day={day} />
+        <Card
+            label={spoken(...spokenEnds, about, spokenStatuses(marks), lengthOf(coach), choice, fare)}
+            onPress={onPress}
+        >
+            <Column>
+                {ends.map(end => (
+                    <TimedStop key={end.mark} {...end} />
+                ))}
+            </Column>
+            <Label size="small" tone="muted">
+                {about}
+            </Label>
+            <Pills statuses={marks} />
+            <Row apart>
+                <Row wraps fills>
+                    <Label bold>{lengthOf(coach)}</Label>
+                    {choice && (
+                        <Label size="small" tone="muted">
+                            {choice}
+                        </Label>
+                    )}
+                </Row>
                 <Label size="title" bold>
                     {fare}
                 </Label>
-            </Row>
-            <Column>
-                <Label>{ends}</Label>
-                <Label size="small" tone="muted">
-                    {about}
-                </Label>
-            </Column>
-            <Row wraps>
-                <Label bold>{lengthOf(ride)}</Label>
-                {choice && (
-                    <Label size="small" tone="muted">
-                        {choice}
-                    </Label>
-                )}
-                <Pills statuses={marks} />
             </Row>
         </Card>
     );

@@ -1,52 +1,62 @@
-import { useOpeners } from '../../includes/hooks/useOpeners.js';
+import { coachBetween } from '../../includes/highway/Coaches.js';
+import { coachAsText } from '../../includes/highway/CoachWords.js';
+import { useShareAction } from '../../includes/route/useShareAction.js';
 import { clockTimeFrom, dayLabel, dotted, fareLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { Button } from '../ui/Buttons.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
+import { IconButton } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
 import { Scroller } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
-import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
-import ListRow from '../ui/ListRow.js';
 import Page from '../ui/Page.js';
+import ChoiceRow from './ChoiceRow.js';
+import CoachActions from './CoachActions.js';
 import CoachCard from './CoachCard.js';
+import CoachLinks from './CoachLinks.js';
 
 export default function CoachDetailScreen({ navigation, route }) {
-    const { ride, day } = route.params;
-    const { openLink } = useOpeners();
+    const { coach, line, day } = route.params;
+    const { ride, from, to } = coach;
+    const share = useShareAction(() => coachAsText(coach, line));
     const isOneFare = ride.fareYen !== null && ride.fareYen === ride.lowestFareYen;
 
-    const rowsOf = (calls, timeKey) =>
-        calls.map((call, at) => (
-            <ListRow
-                key={at}
-                title={`${t(timeKey, { time: clockTimeFrom(day, call.time) })}  ${call.name}`}
-                detail={dotted(call.pole, !isOneFare && fareLabel(call.fareYen, call.lowestFareYen))}
-                mark={<Icon name="map-outline" size={20} tone="muted" />}
-                onPress={() => navigation.push('StopMap', { stopId: call.stopId, stopName: call.name, pole: call })}
+    /** A call's row. `choice` is the coach as it would be if the rider chose that call. */
+    function row(call, timeKey, choice) {
+        const openMap = () => navigation.push('StopMap', { stopId: call.stopId, stopName: call.name, pole: call });
+        return (
+            <ChoiceRow
+                key={call.stopId + call.time}
+                title={`${t(timeKey, { time: clockTimeFrom(day, call.time) })} ${call.name}`}
+                detail={dotted(call.pole, !isOneFare && fareLabel(choice.fareYen, choice.lowestFareYen))}
+                isChosen={call === from || call === to}
+                action={
+                    <IconButton icon="map-outline" tone="muted" label={t('highway.mapOf', call)} onPress={openMap} />
+                }
+                onPress={() => navigation.setParams({ coach: choice })}
             />
-        ));
+        );
+    }
+
     return (
-        <Page title={t('highway.detail')}>
+        <Page title={t('highway.detail')} subtitle={`${t('highway.date')} ${dayLabel(day)}`} actions={[share]}>
             <Scroller>
-                <Label tone="muted">{`${t('highway.date')} ${dayLabel(day)}`}</Label>
-                <CoachCard {...route.params} />
+                <CoachCard coach={coach} line={line} day={day} />
+                <HolidayNotice of={[ride]} />
+                <CoachActions coach={coach} line={line} />
                 <Heading size="body" title={t('highway.boardings')} />
-                <RowsCard>{rowsOf(ride.boardings, 'bus.departs')}</RowsCard>
+                <RowsCard>
+                    {ride.boardings.map(call => row(call, 'bus.departs', coachBetween(ride, call, to)))}
+                </RowsCard>
                 <Heading size="body" title={t('highway.alightings')} />
-                <RowsCard>{rowsOf(ride.alightings, 'bus.arrives')}</RowsCard>
-                {ride.notes.length > 0 && <Heading size="body" title={t('highway.notes')} />}
+                <RowsCard>
+                    {ride.alightings.map(call => row(call, 'bus.arrives', coachBetween(ride, from, call)))}
+                </RowsCard>
+                <Heading size="body" title={t('highway.notes')} />
                 {ride.notes.map(note => (
                     <Label key={note}>{note}</Label>
                 ))}
-                {ride.bookingUrl && (
-                    <Button
-                        kind="main"
-                        icon="open-in-new"
-                        label={t('highway.book')}
-                        onPress={() => openLink(ride.bookingUrl)}
-                    />
-                )}
+                <CoachLinks ride={ride} />
                 <Label size="small" tone="muted">
                     {t('highway.bookNote')}
                 </Label>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { HIGHWAY_DAYS_AHEAD } from '../../functions/common/Limits.js';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
+import { areaTitle } from '../../includes/highway/CoachWords.js';
 import { useEndsForm } from '../../includes/hooks/useEndsForm.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { dayLabel } from '../../includes/text/Format.js';
@@ -29,7 +30,7 @@ export default function HighwaySearchScreen({ navigation }) {
             <Scroller>
                 <EndsCard
                     form={form}
-                    nameOf={area => area.name}
+                    nameOf={areaTitle}
                     onPick={(field, title) =>
                         openPicker('AreaPicker', field, { title, from: field === 'to' ? from : null })
                     }

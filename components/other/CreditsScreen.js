@@ -6,6 +6,7 @@ import { Scroller } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import ListRow from '../ui/ListRow.js';
 import Page from '../ui/Page.js';
+import OdptNotice from './OdptNotice.js';
 
 export default function CreditsScreen({ navigation }) {
     const { openLink } = useOpeners();
@@ -31,6 +32,7 @@ export default function CreditsScreen({ navigation }) {
                 <Label size="small" tone="muted">
                     {t('about.adapted')}
                 </Label>
+                <OdptNotice />
             </Scroller>
         </Page>
     );

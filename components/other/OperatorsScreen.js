@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fold } from '../../functions/common/Folding.js';
-import { dayOfDate } from '../../functions/common/Time.js';
-import { LICENCE_LINKS } from '../../includes/Credits.js';
+import { filterByName } from '../../functions/common/matching/Matcher.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useOpeners } from '../../includes/hooks/useOpeners.js';
-import { fullDate, spoken } from '../../includes/text/Format.js';
+import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import SearchField from '../search/SearchField.js';
 import { LongList, Fixed } from '../ui/Content.js';
-import { Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
@@ -19,46 +15,15 @@ import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import Page from '../ui/Page.js';
 import Pill from '../ui/Pill.js';
+import OperatorSheet from './OperatorSheet.js';
 
-function OperatorSheet({ operator, onClose }) {
-    const { openLink } = useOpeners();
-    const links = [
-        [t('operators.site'), operator.url],
-        [t('operators.source'), operator.sourceUrl],
-        [t('operators.licence', operator), LICENCE_LINKS[operator.licence]]
-    ];
-    return (
-        <Sheet title={operator.name} onClose={onClose}>
-            <Label>{t('operators.until', { date: fullDate(dayOfDate(operator.lastDate)) })}</Label>
-            <Label size="small" tone="muted">
-                {t('operators.credit', operator)}
-            </Label>
-            <Column>
-                {links.map(
-                    ([title, url]) =>
-                        url && (
-                            <ListRow
-                                key={title}
-                                role="link"
-                                icon="open-in-new"
-                                title={title}
-                                onPress={() => openLink(url)}
-                            />
-                        )
-                )}
-            </Column>
-        </Sheet>
-    );
-}
+const namesOf = ({ name, dataset, prefecture, region, keywords }) => [name, dataset, prefecture, region, ...keywords];
 
 export default function OperatorsScreen() {
-    const call = useAnswer('operators', {}, { cacheKey: 'operators' });
+    const result = useAnswer('operators', {}, { cacheKey: 'operators' });
     const [filter, setFilter] = useState('');
     const [opened, setOpened] = useState(null);
-    const wanted = fold(filter);
-    const operators = call.answer?.operators.filter(({ name, dataset, prefecture, region }) =>
-        fold([name, dataset, prefecture, region].join()).includes(wanted)
-    );
+    const operators = filterByName(result.answer?.operators ?? [], filter, namesOf);
 
     function row({ item: operator, index }) {
         const before = operators[index - 1];
@@ -87,10 +52,10 @@ export default function OperatorsScreen() {
     }
 
     return (
-        <Page title={t('operators.title')} fetchedAt={call.fetchedAt}>
+        <Page title={t('operators.title')} fetchedAt={result.fetchedAt}>
             <Fixed fills>
                 <SearchField hint={t('operators.hint')} onSearch={setFilter} />
-                <Loaded call={call}>
+                <Loaded result={result}>
                     {() => (
                         <LongList
                             data={operators}
@@ -99,7 +64,7 @@ export default function OperatorsScreen() {
                             ListEmptyComponent={
                                 <NothingHere
                                     icon="bus-alert"
-                                    title={t('search.unsupported')}
+                                    title={t('operators.none')}
                                     text={t('operators.noneText')}
                                 />
                             }

@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { lineColor } from '../../includes/LineColors.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
-import { lengthOf } from '../../includes/route/RouteWords.js';
+import { lengthOf, spanLabel } from '../../includes/route/RouteWords.js';
 import { clockTime, dotted, fareLabel } from '../../includes/text/Format.js';
 import { aboutLine } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
+import { useAddClip } from '../clips/useAddClip.js';
 import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
@@ -13,24 +14,33 @@ import { BusTitle } from '../ui/LineBadge.js';
 import { Pills } from '../ui/Pill.js';
 import { StopMenuButton, TimelineStretch } from './TimelineRows.js';
 
-export default function BusStretch({ leg, line, onMenu }) {
+/** A bus leg in the timeline. Its children are the leg's alerts. */
+export default function BusStretch({ leg, line, onMenu, children }) {
+    const addClip = useAddClip();
     const [isUnfolded, setUnfolded] = useState(false);
     const summary = dotted(t('bus.stopCount', { stops: leg.passing.length + 1 }), lengthOf(leg));
-    const isRetimed = clockTime(leg.departAt) !== clockTime(leg.scheduledTime);
+    const timetabled = spanLabel({ departAt: leg.scheduledTime, arriveAt: leg.scheduledArriveAt });
+    const pair = {
+        stopId: leg.from.stopId,
+        stopName: leg.from.label,
+        toStopId: leg.to.stopId,
+        toStopName: leg.to.label
+    };
     return (
         <TimelineStretch color={lineColor(line)}>
-            <BusTitle line={line} headsign={leg.headsign} />
+            <BusTitle line={line} headsign={leg.headsign} via={leg.via} />
             <Label size="small" tone="muted">
-                {aboutLine(line, leg)}
+                {aboutLine(line)}
             </Label>
-            {isRetimed && (
+            {timetabled !== spanLabel(leg) && (
                 <Label size="small" tone="muted">
-                    {t('route.timetabled', { time: clockTime(leg.scheduledTime) })}
+                    {t('route.timetabled', { span: timetabled })}
                 </Label>
             )}
             <Pills statuses={busStatuses(leg, { isQuiet: true })} />
             {leg.note && <Label size="small">{leg.note}</Label>}
             {line.kind !== 'local' && !leg.needsBooking && <Label size="small">{t('route.mayNeedBooking')}</Label>}
+            {children}
             <Row apart wraps>
                 {leg.passing.length > 0 ? (
                     <Button
@@ -53,6 +63,14 @@ export default function BusStretch({ leg, line, onMenu }) {
                         <StopMenuButton name={name} onPress={() => onMenu({ stopId, label: name })} />
                     </Row>
                 ))}
+            <Row>
+                <Button
+                    kind="quiet"
+                    icon="bookmark-plus-outline"
+                    label={t('clips.addPair')}
+                    onPress={() => addClip(pair)}
+                />
+            </Row>
         </TimelineStretch>
     );
 }

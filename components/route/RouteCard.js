@@ -1,103 +1,110 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calendarDayAt } from '../../functions/common/Time.js';
-import { bookingStatus, spokenStatuses, statusOfDelay } from '../../includes/live/BusStatus.js';
-import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
-import { effortOf, isOnFoot, lengthOf, routeFare, spokenSpan } from '../../includes/route/RouteWords.js';
-import { dayLabel, minutesBetween, spoken } from '../../includes/text/Format.js';
-import { lineWithId } from '../../includes/text/LineWords.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
+import { spokenStatuses } from '../../includes/live/BusStatus.js';
+import { leavingState, leavingStatus, warningsOf, wayOf } from '../../includes/route/CardFacts.js';
+import { isOnFoot } from '../../includes/route/Routes.js';
+import { effortOf, lengthOf, routeFare, spokenSpan } from '../../includes/route/RouteWords.js';
+import { useLiveRoute } from '../../includes/route/useLiveRoute.js';
+import { minutesBetween, spoken } from '../../includes/text/Format.js';
+import { lineTag, lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, useColors } from '../../includes/Theme.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
-import Label from '../ui/Label.js';
+import Label, { Figure, FigureLine } from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
-import LineBadge from '../ui/LineBadge.js';
+import { LineTag } from '../ui/LineBadge.js';
 import Pill, { Pills } from '../ui/Pill.js';
 import TimeSpan from '../ui/TimeSpan.js';
-import { useLiveRoute } from './useLiveRoute.js';
 
-function warningsOf({ buses, longWait, departAt }, askedDay) {
-    const delay = Math.max(0, ...buses.map(delayMinutesOf));
-    const day = calendarDayAt(Date.parse(departAt));
-    return [
-        day !== askedDay && {
-            tone: 'primary',
-            icon: 'calendar-outline',
-            label: t('bus.departs', { time: dayLabel(day) })
-        },
-        delay > 0 && statusOfDelay(delay),
-        buses.some(bus => bus.tightTransfer) && { tone: 'late', icon: 'run', label: t('route.tightTransfer') },
-        longWait && { tone: 'late', icon: 'timer-sand', label: t('route.longWait') },
-        buses.some(bus => bus.needsBooking) && bookingStatus()
-    ].filter(Boolean);
+const walkName = leg => t('route.walk', { minutes: minutesBetween(leg.departAt, leg.arriveAt) });
+
+function Merit({ merit }) {
+    return (
+        <View style={[styles.merit, { backgroundColor: useColors().primary }]}>
+            <Label size="small" bold tone="onPrimary">
+                {t(`route.merits.${merit}`)}
+            </Label>
+        </View>
+    );
 }
 
-/** `edge` is `first` or `last` in a search for that bus of the day, and its best route then says so in place of 早. */
-export default function RouteCard({ route, lines, askedDay, edge, ...rest }) {
-    const colors = useColors();
-    const warnings = warningsOf(useLiveRoute(route), askedDay);
-    const fare = !isOnFoot(route) && routeFare(route);
-    const edgeName = edge && route.merits.includes('earliest') && t(`route.modes.${edge}`);
-    const merits = route.merits.filter(merit => !edge || merit !== 'earliest');
-    const length = t('route.takes', { time: lengthOf(route) });
+function LegChain({ legs, lines }) {
+    return (
+        <Row wraps fills gap="xs">
+            {legs.map((leg, at) => (
+                <Fragment key={at}>
+                    {at > 0 && <Icon name={leg.stayAboard ? 'link-variant' : 'chevron-right'} size={16} tone="muted" />}
+                    {leg.type === 'bus' ? (
+                        <LineTag line={lineWithId(lines, leg.lineId)} />
+                    ) : (
+                        <Label size="small" tone="muted">
+                            {walkName(leg)}
+                        </Label>
+                    )}
+                </Fragment>
+            ))}
+        </Row>
+    );
+}
 
-    function legName(leg) {
-        const line = lineWithId(lines, leg.lineId);
-        return line
-            ? line.shortName || line.longName
-            : t('route.walk', { minutes: minutesBetween(leg.departAt, leg.arriveAt) });
-    }
+/** `title` is 始発便 or 最終便 on the route that is. `askedDay` is the day that goes without saying. */
+export default function RouteCard({ route, lines, alerts, askedDay, title, merits, ...rest }) {
+    const live = useLiveRoute(route);
+    const warnings = warningsOf(live, { askedDay, alerts });
+    const leaving = useTicking(nowMs => leavingState(live, nowMs));
+    const status = leavingStatus(leaving, live);
+    const minutesLeft = !status && leaving;
+    const way = wayOf(route);
+    const fare = !isOnFoot(route) && routeFare(route);
 
     const label = spoken(
         spokenSpan(route),
-        edgeName,
+        title,
         ...merits.map(merit => t(`route.merits.${merit}`)),
-        ...route.legs.map(legName),
+        status?.label,
+        ...route.legs.map(leg => (leg.type === 'bus' ? lineTag(lineWithId(lines, leg.lineId)) : walkName(leg))),
+        minutesLeft && t('bus.in') + minutesLeft + t('time.minuteUnit'),
+        way,
         spokenStatuses(warnings),
-        length,
+        lengthOf(route),
         effortOf(route),
         fare,
         ...merits.map(merit => t(`route.spokenMerits.${merit}`))
     );
     return (
-        <Card label={label} {...rest}>
+        <Card label={label} style={styles.card} {...rest}>
             <Row apart wraps>
-                <TimeSpan journey={route} />
-                <Row gap="xs">
-                    {edgeName && <Pill tone="primary" label={edgeName} />}
+                <TimeSpan span={route} />
+                <Row gap="xs" wraps>
+                    {title && <Pill tone="primary" label={title} />}
                     {merits.map(merit => (
-                        <View key={merit} style={[styles.merit, { backgroundColor: colors.primary }]}>
-                            <Label size="small" bold tone="onPrimary">
-                                {t(`route.merits.${merit}`)}
-                            </Label>
-                        </View>
+                        <Merit key={merit} merit={merit} />
                     ))}
+                    {status && <Pill {...status} />}
                 </Row>
             </Row>
-            <Row wraps apart>
-                <Row wraps gap="xs">
-                    {route.legs.map((leg, at) => (
-                        <Fragment key={at}>
-                            {at > 0 && (
-                                <Icon name={leg.stayAboard ? 'link-variant' : 'chevron-right'} size={18} tone="muted" />
-                            )}
-                            {leg.type === 'bus' ? (
-                                <LineBadge line={lineWithId(lines, leg.lineId)} text={legName(leg)} />
-                            ) : (
-                                <Label size="small" tone="muted">
-                                    {legName(leg)}
-                                </Label>
-                            )}
-                        </Fragment>
-                    ))}
-                </Row>
-                <Pills statuses={warnings} />
+            <Row>
+                <LegChain legs={route.legs} lines={lines} />
+                {minutesLeft && (
+                    <FigureLine style={styles.countdown}>
+                        {t('bus.in')}
+                        <Figure>{minutesLeft}</Figure>
+                        {t('time.minuteUnit')}
+                    </FigureLine>
+                )}
             </Row>
+            {way !== '' && (
+                <Label size="small" tone="muted">
+                    {way}
+                </Label>
+            )}
+            <Pills statuses={warnings} />
             <Row apart wraps>
                 <Row wraps>
-                    <Label bold>{length}</Label>
+                    <Label bold>{lengthOf(route)}</Label>
                     <Label size="small" tone="muted">
                         {effortOf(route)}
                     </Label>
@@ -113,6 +120,8 @@ export default function RouteCard({ route, lines, askedDay, edge, ...rest }) {
 }
 
 const styles = StyleSheet.create({
+    card: { gap: 6 },
+    countdown: { flexShrink: 0 },
     fare: { marginLeft: 'auto' },
     merit: {
         minWidth: 26,

@@ -1,45 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Share } from 'react-native';
-
-import { isStillToCome } from '../../functions/common/Buses.js';
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { effortOf, isOnFoot, lengthOf, routeAsText, routeFare } from '../../includes/route/RouteWords.js';
-import { useServices } from '../../includes/Services.js';
+import { isOnFoot } from '../../includes/route/Routes.js';
+import { effortOf, lengthOf, routeFare } from '../../includes/route/RouteWords.js';
+import { useLiveRoute } from '../../includes/route/useLiveRoute.js';
 import { clockTime, dayLabel, dotted } from '../../includes/text/Format.js';
-import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import BusSheet from '../reminders/BusSheet.js';
-import { ReminderButton } from '../reminders/ReminderChoices.js';
+import FollowRouteButton from '../journey/FollowRouteButton.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
 import Banner from '../ui/Banner.js';
-import { Button } from '../ui/Buttons.js';
 import { Scroller } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import TimeSpan from '../ui/TimeSpan.js';
+import RouteActions from './RouteActions.js';
 import Timeline from './Timeline.js';
-import { useLiveRoute } from './useLiveRoute.js';
 
-export function useShareAction(route, lines) {
-    const { notices } = useServices();
-    const onPress = () =>
-        Share.share({ message: routeAsText(route, lines) }).catch(() => notices.toast(t('route.shareFailed')));
-    return { icon: 'share-variant-outline', label: t('route.share'), onPress };
-}
+const isRetimed = bus => bus.arriveAt !== bus.scheduledArriveAt;
 
-export default function RouteDetail({ route, lines, fetchedAt, children }) {
-    const navigation = useNavigation();
-    const { clock } = useServices();
-    const { legs, buses } = useLiveRoute(route);
-    const [isReminding, setReminding] = useState(false);
+/** Its props are those of `useOpenRoute`. */
+export default function RouteDetail({ route, request, lines, alerts, fetchedAt, isInDoubt, isRecent, onSeeList }) {
+    const live = useLiveRoute(route);
+    const { legs, buses } = live;
     const day = calendarDayAt(Date.parse(route.departAt));
-    const nextBus = buses.find(bus => !bus.stayAboard && isStillToCome(bus, clock.now()));
-    const holdsOldDelay = buses.some(bus => !bus.realtimeTime && !bus.stayAboard && bus.departAt !== bus.scheduledTime);
+    const holdsOldDelay = buses.some(bus => isRetimed(bus) && !bus.realtimeTime && !(bus.hasForecast && isRecent));
     return (
         <Scroller>
             <Column>
                 <Row apart wraps>
-                    <TimeSpan journey={route} />
+                    <TimeSpan span={route} />
                     {!isOnFoot(route) && (
                         <Label size="title" bold>
                             {routeFare(route)}
@@ -50,26 +37,18 @@ export default function RouteDetail({ route, lines, fetchedAt, children }) {
                     {dotted(dayLabel(day), lengthOf(route), effortOf(route))}
                 </Label>
             </Column>
-            {children}
-            {holdsOldDelay && <Banner text={t('route.liveAsOf', { time: clockTime(fetchedAt) })} />}
-            <Timeline legs={legs} lines={lines} day={day} />
-            <Row>
-                <Button
-                    fills
-                    icon="map-outline"
-                    label={t('map.title')}
-                    onPress={() => navigation.push('RouteMap', { route, lines })}
+            {isInDoubt && (
+                <Banner
+                    tone="late"
+                    text={t('route.changed')}
+                    action={{ label: t('route.seeLatest'), onPress: onSeeList }}
                 />
-                {nextBus && (
-                    <ReminderButton
-                        fills
-                        isShort
-                        stopId={nextBus.from.stopId}
-                        bus={nextBus}
-                        onPress={() => setReminding(true)}
-                    />
-                )}
-            </Row>
+            )}
+            {holdsOldDelay && <Banner text={t('route.liveAsOf', { time: clockTime(fetchedAt) })} />}
+            <HolidayNotice of={buses} />
+            <FollowRouteButton route={route} lines={lines} />
+            <Timeline route={live} lines={lines} day={day} alerts={alerts} fetchedAt={fetchedAt} />
+            <RouteActions route={route} buses={buses} lines={lines} request={request} />
             {buses.length > 0 && (
                 <Label size="tiny" tone="muted">
                     {t('route.fareNote')}
@@ -79,15 +58,6 @@ export default function RouteDetail({ route, lines, fetchedAt, children }) {
                 <Label size="tiny" tone="muted">
                     {t('map.streetCredit')}
                 </Label>
-            )}
-            {isReminding && nextBus && (
-                <BusSheet
-                    stopId={nextBus.from.stopId}
-                    stopName={nextBus.from.label}
-                    bus={nextBus}
-                    line={lineWithId(lines, nextBus.lineId)}
-                    onClose={() => setReminding(false)}
-                />
             )}
         </Scroller>
     );

@@ -1,44 +1,68 @@
-import { timetableDayAt } from '../../functions/common/Days.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { isSamePlace } from '../../functions/common/Places.js';
-import { calendarDayAt, isoAt, noonOf } from '../../functions/common/Time.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
 import { useEndsForm } from '../../includes/hooks/useEndsForm.js';
-import { useToday } from '../../includes/hooks/useTicking.js';
-import { tripTitle } from '../../includes/route/RouteWords.js';
+import { useOpeners } from '../../includes/hooks/useOpeners.js';
+import { currentPlace, isHomeOrWork, searchTimeAt } from '../../includes/route/Searches.js';
+import { preferencesLabel } from '../../includes/route/SearchWords.js';
+import { useCurrentEnds } from '../../includes/route/useCurrentEnds.js';
+import { useRoutePreferences } from '../../includes/route/useRoutePreferences.js';
 import { useServices, useStored } from '../../includes/Services.js';
-import { dayAndTime, dayLabel } from '../../includes/text/Format.js';
 import { placeName } from '../../includes/text/PlaceWords.js';
 import { t } from '../../includes/text/Text.js';
 import EndsCard from '../search/EndsCard.js';
 import { usePicker } from '../search/usePicker.js';
+import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
-import { RowsCard } from '../ui/Card.js';
-import { Segments } from '../ui/Choices.js';
 import { Scroller } from '../ui/Content.js';
-import DateField from '../ui/DateField.js';
-import Heading from '../ui/Heading.js';
-import ListRow from '../ui/ListRow.js';
+import { useLock } from '../ui/Lock.js';
 import Page from '../ui/Page.js';
-import { useRouteRequest } from './useRouteRequest.js';
+import PreferencesSheet from './PreferencesSheet.js';
+import RecentSearches from './RecentSearches.js';
+import WhenFields from './WhenFields.js';
 
-const MODES = ['departure', 'arrival', 'first', 'last'];
+/** A form whose home and work are those set now, and not those of when they were picked. */
+function useRouteForm() {
+    const userPlaces = useStored('userPlaces');
+    function isSame(...ends) {
+        const [from, to] = ends.map(place => currentPlace(place, userPlaces));
+        return Boolean(from && to) && isSamePlace(from, to);
+    }
+    function nameOf(place) {
+        const text = currentPlace(place, userPlaces)?.label ?? t('place.unset');
+        return placeName(place) + (isHomeOrWork(place) ? t('common.aside', { text }) : '');
+    }
+    const form = useEndsForm({ isSame, defaults: { mode: 'departure', timeMs: null } });
+    const onPlacesChange = useEffectEvent(form.check);
+    useEffect(() => onPlacesChange(), [userPlaces]);
+    return { form, nameOf };
+}
 
 function RouteForm({ onSearch }) {
     const { recentTrips, notices } = useServices();
-    const recents = useStored('recentTrips');
-    const today = useToday();
-    const form = useEndsForm({ isSame: isSamePlace, defaults: { mode: 'departure', timeMs: null } });
-    const openPicker = usePicker(form.set);
-    const toRequest = useRouteRequest();
-    const { mode, timeMs } = form.values;
-    const day = timeMs ? timetableDayAt(timeMs) : today;
+    const { isLocked } = useLock();
+    const { openSettings } = useOpeners();
+    const { form, nameOf } = useRouteForm();
+    const currentEnds = useCurrentEnds();
+    const preferences = preferencesLabel(useRoutePreferences());
+    const [problem, setProblem] = useState();
+    const [isTuning, setTuning] = useState(false);
+    const openPicker = usePicker((field, place) => {
+        setProblem(undefined);
+        form.set(field, place);
+    });
 
     const [isBusy, search] = useBusy(
-        form.submit(async values => {
-            const request = await toRequest(values);
-            if (request) {
-                onSearch(request);
-                recentTrips.remember({ from: values.from, to: values.to });
+        form.submit(async ({ from, to, mode, timeMs }) => {
+            if (isLocked && (from.kind !== 'stop' || to.kind !== 'stop')) {
+                return notices.showLock('places');
+            }
+            const ends = await currentEnds({ from, to });
+            setProblem(ends.problem);
+            if (!ends.problem) {
+                onSearch({ ...ends, mode, time: timeMs && searchTimeAt(timeMs) });
+                recentTrips.remember({ from, to });
             }
         })
     );
@@ -53,54 +77,27 @@ function RouteForm({ onSearch }) {
         <Scroller>
             <EndsCard
                 form={form}
-                nameOf={placeName}
+                nameOf={nameOf}
                 onPick={(field, title) => openPicker('PlaceSearch', field, { title })}
             />
-            <Segments
-                options={MODES.map(value => ({ value, label: t(`route.modes.${value}`) }))}
-                value={mode}
-                onChange={value => form.set('mode', value)}
-            />
-            {mode === 'first' || mode === 'last' ? (
-                <DateField
-                    mode="date"
-                    canReset={false}
-                    valueMs={noonOf(day)}
-                    firstDay={today}
-                    title={dayLabel(day)}
-                    onChange={ms => form.set('timeMs', noonOf(calendarDayAt(ms)))}
-                />
-            ) : (
-                <DateField
-                    mode="datetime"
-                    valueMs={timeMs}
-                    firstDay={today}
-                    title={timeMs ? dayAndTime(isoAt(timeMs)) : t('time.now')}
-                    onChange={ms => form.set('timeMs', ms)}
+            {problem && (
+                <Banner
+                    tone="alarm"
+                    icon="map-marker-off-outline"
+                    text={problem.text}
+                    action={problem.needsSettings && { label: t('common.openSettings'), onPress: openSettings }}
                 />
             )}
+            <WhenFields form={form} />
             <Button kind="main" icon="magnify" label={t('route.search')} isBusy={isBusy} onPress={search} />
-            {recents.length > 0 && (
-                <>
-                    <Heading size="body" title={t('route.recent')}>
-                        <Button
-                            kind="plain"
-                            label={t('common.clearHistory')}
-                            onPress={() => notices.saving(recentTrips.forget())}
-                        />
-                    </Heading>
-                    <RowsCard>
-                        {recents.map((trip, at) => (
-                            <ListRow
-                                key={at}
-                                icon="history"
-                                title={tripTitle(trip.from, trip.to)}
-                                onPress={() => searchAgain(trip)}
-                            />
-                        ))}
-                    </RowsCard>
-                </>
-            )}
+            <Button
+                kind="plain"
+                icon="tune-variant"
+                label={preferences || t('route.preferences.title')}
+                onPress={() => setTuning(true)}
+            />
+            <RecentSearches onPick={searchAgain} />
+            {isTuning && <PreferencesSheet onClose={() => setTuning(false)} />}
         </Scroller>
     );
 }

@@ -1,24 +1,28 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ROUTE } from '../../functions/common/Limits.js';
 import { unique } from '../../functions/common/Lists.js';
+import { alertsOfBus } from '../../includes/live/Alerts.js';
+import { transferStatus } from '../../includes/route/CardFacts.js';
+import { transfersOf } from '../../includes/route/Routes.js';
 import { walkLabel } from '../../includes/route/RouteWords.js';
 import { clockTimeFrom, dotted, duration } from '../../includes/text/Format.js';
-import { lineWithId } from '../../includes/text/LineWords.js';
+import { lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { placeName } from '../../includes/text/PlaceWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
+import Alerts from '../live/Alerts.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
-import Pill from '../ui/Pill.js';
+import { Pills } from '../ui/Pill.js';
 import BusStretch from './BusStretch.js';
 import StopMenu from './StopMenu.js';
 import { TimelineStop, TimelineStretch } from './TimelineRows.js';
 
-/** A walk, a wait for the `nextBus`, or both. */
-function FootStretch({ walk, nextBus }) {
+/** A walk, a wait for the `nextBus`, or both, with the `status` of that transfer. */
+function FootStretch({ walk, nextBus, status }) {
     const wait = nextBus?.waitMinutes > 0 && t('route.wait', { time: duration(nextBus.waitMinutes) });
     return (
         <TimelineStretch>
@@ -28,31 +32,28 @@ function FootStretch({ walk, nextBus }) {
                     {dotted(walk ? walkLabel(walk) : t('route.samePole'), wait)}
                 </Label>
             </Row>
-            {nextBus?.tightTransfer && (
-                <Row>
-                    <Pill tone="late" icon="run" label={t('route.tightTransfer')} />
-                </Row>
-            )}
-            {nextBus?.waitMinutes > ROUTE.longWaitMinutes && (
-                <Row>
-                    <Pill tone="late" icon="timer-sand" label={t('route.longWait')} />
-                </Row>
-            )}
+            {status && <Pills statuses={[status]} />}
         </TimelineStretch>
     );
 }
 
-export default function Timeline({ legs, lines, day }) {
+export default function Timeline({ route, lines, day, alerts, fetchedAt }) {
+    const { legs } = route;
     const [menu, setMenu] = useState(null);
     const openMenu = (place, leg) => setMenu({ place, leg, line: leg && lineWithId(lines, leg.lineId) });
+
+    function onFoot(walk, nextBus) {
+        const transfer = transfersOf(route).find(({ leg }) => leg === nextBus);
+        return <FootStretch walk={walk} nextBus={nextBus} status={transfer && transferStatus(transfer, route)} />;
+    }
 
     function stop(place, times, leg, remark) {
         const onMenu = place.stopId && (() => openMenu(place, leg));
         return (
             <TimelineStop
                 times={unique(times.map(time => clockTimeFrom(day, time)))}
-                name={place.label}
-                details={[place.pole, remark]}
+                name={placeName(place)}
+                details={[place === leg?.from ? poleName(leg) : place.pole, remark]}
                 onMenu={onMenu}
             />
         );
@@ -63,16 +64,18 @@ export default function Timeline({ legs, lines, day }) {
         return leg.type === 'walk' ? (
             <Fragment key={at}>
                 {!before && stop(leg.from, [leg.departAt])}
-                <FootStretch walk={leg} nextBus={after} />
+                {onFoot(leg, after)}
                 {!after && stop(leg.to, [leg.arriveAt])}
             </Fragment>
         ) : (
             <Fragment key={at}>
-                {before?.type === 'bus' && !leg.stayAboard && <FootStretch nextBus={leg} />}
+                {before?.type === 'bus' && !leg.stayAboard && onFoot(null, leg)}
                 {leg.stayAboard
                     ? stop(leg.from, [before.arriveAt, leg.departAt], leg, t('route.stayAboard'))
                     : stop(leg.from, [leg.departAt], leg)}
-                <BusStretch leg={leg} line={lineWithId(lines, leg.lineId)} onMenu={place => openMenu(place, leg)} />
+                <BusStretch leg={leg} line={lineWithId(lines, leg.lineId)} onMenu={place => openMenu(place, leg)}>
+                    <Alerts isCompact alerts={alertsOfBus(alerts, leg)} lines={lines} fetchedAt={fetchedAt} />
+                </BusStretch>
                 {!after?.stayAboard && stop(leg.to, [leg.arriveAt], leg)}
             </Fragment>
         );
@@ -81,7 +84,7 @@ export default function Timeline({ legs, lines, day }) {
     return (
         <Card style={styles.card}>
             {legs.map(rowsOf)}
-            {menu && <StopMenu {...menu} onClose={() => setMenu(null)} />}
+            {menu && <StopMenu {...menu} time={(menu.leg ?? route).departAt} onClose={() => setMenu(null)} />}
         </Card>
     );
 }

@@ -14,8 +14,7 @@ export function useEndsForm({ isSame, sameMessage = 'route.samePlace', defaults,
         .refine(({ from, to }) => !isSame(from, to), { path: ['to'], error: sameMessage });
     const form = useForm({ resolver: zodResolver(schema), defaultValues: { from: null, to: null, ...defaults } });
 
-    function set(field, value) {
-        form.setValue(field, value);
+    function check() {
         // Nobody should be told that the destination is missing just for having picked the origin.
         if (form.getValues('from') && form.getValues('to')) {
             form.trigger();
@@ -24,10 +23,16 @@ export function useEndsForm({ isSame, sameMessage = 'route.samePlace', defaults,
         }
     }
 
+    function set(field, value) {
+        form.setValue(field, value);
+        check();
+    }
+
     return {
         values: useWatch({ control: form.control }),
         errors: form.formState.errors,
         set,
+        check,
         submit: form.handleSubmit
     };
 }

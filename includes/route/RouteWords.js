@@ -3,20 +3,25 @@ import { clockTimeFrom, dayLabel, dotted, duration, fareLabel, minutesBetween, s
 import { boundFor, lineName, lineWithId } from '../text/LineWords.js';
 import { placeName } from '../text/PlaceWords.js';
 import { t } from '../text/Text.js';
+import { isOnFoot } from './Routes.js';
+
+// A *span* is anything with a `departAt` and an `arriveAt`: a route, a leg, a ride or a coach.
 
 export const lengthOf = ({ departAt, arriveAt }) => duration(minutesBetween(departAt, arriveAt));
 
 export const spanTimes = ({ departAt, arriveAt }, day = calendarDayAt(Date.parse(departAt))) =>
     [departAt, arriveAt].map(time => clockTimeFrom(day, time));
 
-export function spokenSpan(journey, day) {
-    const [departs, arrives] = spanTimes(journey, day);
-    return spoken(t('bus.departs', { time: departs }), t('bus.arrives', { time: arrives }));
+function spanWords(span, day) {
+    const [departs, arrives] = spanTimes(span, day);
+    return [t('bus.departs', { time: departs }), t('bus.arrives', { time: arrives })];
 }
 
-export const tripTitle = (from, to) => `${placeName(from)} → ${placeName(to)}`;
+export const spokenSpan = (span, day) => spoken(...spanWords(span, day));
 
-export const isOnFoot = route => route.legs.every(leg => leg.type === 'walk');
+export const spanLabel = (span, day) => spanWords(span, day).join(' → ');
+
+export const tripTitle = (from, to) => `${placeName(from)} → ${placeName(to)}`;
 
 export const routeFare = route => fareLabel(route.totalFareYen, route.lowestTotalFareYen);
 

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Highway.js';
+import { coachFor, routeOfCoach, sortCoaches } from '../../includes/highway/Coaches.js';
+import { aboutCoach, coachAsText } from '../../includes/highway/CoachWords.js';
+import { itineraryOfRoute, spanOf } from '../../includes/journey/Itinerary.js';
 import { startDemoTown } from '../support/DemoTown.js';
-import { startBackend } from '../support/TestBackend.js';
-import { tinyFeed } from '../support/TinyFeed.js';
+import { iso, msAt, startBackend, TUESDAY } from '../support/TestBackend.js';
+import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
 async function coachSearch(t) {
     const api = await startDemoTown(t);
@@ -85,15 +88,92 @@ test('dates run from today to day 60, and past the feed nothing is published', a
     assert.equal((await api.coaches('みなと', '大阪', '2028-01-05')).published, false);
 });
 
-test('only a web address is offered for booking', async t => {
-    const feed = tinyFeed(['R1: A 8:00, Z 10:00'], {
-        agency: [{ agency_name: 'テスト交通', agency_url: 'javascript:alert(1)' }]
+test('a coach is timed at the stop that the rider named, and otherwise from its first boarding', async t => {
+    const { areas, coaches } = await coachSearch(t);
+    const [ride] = (await coaches('みなと', '羽田', '2026-06-03')).rides;
+    const [first, second] = ride.boardings;
+    const [to] = await areas({ q: '羽田' });
+    const timedFor = async q => coachFor(ride, { from: (await areas({ q }))[0], to });
+    assert.equal(ride.departAt, first.time);
+    assert.equal((await timedFor('みなと')).from, first);
+    assert.equal((await timedFor(second.name)).departAt, second.time);
+});
+
+test('coaches that miss the chosen stop come after the rest, and those that have left come last', async t => {
+    const { rides } = await (await coachSearch(t)).coaches('みなと', '羽田', '2026-06-03');
+    const { stopId: id, name } = rides[0].boardings[1];
+    rides[1].boardings.pop();
+    const coaches = rides.map(ride => coachFor(ride, { from: { stops: [{ id, name }] }, to: { stops: [] } }));
+    const sorted = sortCoaches(coaches, 'byTime', msAt('2026-06-03 4:00'));
+    assert.deepEqual(
+        sorted.map(coach => rides.indexOf(coach.ride)),
+        [2, 3, 4, 1, 0]
+    );
+});
+
+/** Without a place index each stop is an area, and so is an airport with all its terminals. */
+async function tinySearch(t, tables) {
+    const api = await startBackend(t, [tables]);
+    const area = async q => (await api.ask(AreasAnswer, '/highway/areas', { q })).areas[0];
+    return async (fromName, toName, date = TUESDAY) => {
+        const [from, to] = [await area(fromName), await area(toName)];
+        const answer = await api.ask(HighwayAnswer, '/highway', { from: from.id, to: to.id, date });
+        return { ...answer, coaches: answer.rides.map(ride => coachFor(ride, { from, to })) };
+    };
+}
+
+test("a card's fare is that between its own two stops", async t => {
+    const tables = tinyFeed(['R1: A 8:00, Y 12:00, Z 12:10'], fareTables('A>Y 1900', 'A>Z 2300'));
+    for (const [at, stop] of tables.stops.slice(1).entries()) {
+        Object.assign(stop, {
+            stop_name: `羽田空港第${at + 1}ターミナル`,
+            stop_lat: 35.549,
+            stop_lon: 139.784 + at / 200
+        });
+    }
+    const search = await tinySearch(t, tables);
+    const fareTo = async name => (await search('A', name)).coaches.map(coach => [coach.lowestFareYen, coach.fareYen]);
+    assert.deepEqual(await fareTo('羽田 第1'), [[1900, 1900]]);
+    assert.deepEqual(await fareTo('羽田 第2'), [[2300, 2300]]);
+});
+
+test("a coach shows its trip's name, the booking that the name asks for, and the operator's phone", async t => {
+    const tables = tinyFeed(['R1: A 8:00, Z 10:00'], fareTables('4000'));
+    Object.assign(tables.routes[0], { route_short_name: '', route_long_name: '空港線' });
+    tables.trips[0].trip_short_name = '空港線（かえで号）（要予約）';
+    tables.agency[0].agency_phone = '000-123-4567';
+    const { rides, coaches, lines } = await (await tinySearch(t, tables))('A', 'Z');
+    assert.deepEqual([rides[0].needsBooking, rides[0].phone], [true, '000-123-4567']);
+    assert.equal(aboutCoach(rides[0], lines[0]), '空港線（かえで号）（要予約）\nテスト交通');
+    assert.match(coachAsText(coaches[0], lines[0]), /^6月2日.*\n8:00発 A\n10:00着 Z\n2時間・4,000円・要予約$/);
+});
+
+test('a coach can be saved as a route', async t => {
+    const { coaches, lines } = await (await tinySearch(t, tinyFeed(['R1: A 8:00, M 9:00, Z 10:00'])))('A', 'Z');
+    const itinerary = itineraryOfRoute(routeOfCoach(coaches[0]), lines);
+    assert.deepEqual(spanOf(itinerary), { departAt: iso('8:00'), arriveAt: iso('10:00') });
+});
+
+test('a link is a booking page only if the feed says so, and only a web address is a link', async t => {
+    async function linksOf(tables) {
+        const [ride] = (await (await tinySearch(t, tables))('A', 'Z')).rides;
+        return [ride.bookingUrl, ride.siteUrl];
+    }
+    const feed = tables => tinyFeed(['R1: A 8:00 book, Z 10:00'], tables);
+    assert.deepEqual(await linksOf(feed()), [null, 'https://bus.example/']);
+    const agency = [{ agency_name: 'テスト交通', agency_url: 'javascript:alert(1)' }];
+    const booked = feed({
+        agency,
+        booking_rules: [{ booking_rule_id: 'b', booking_type: 0, booking_url: 'https://book.example/' }]
     });
-    const api = await startBackend(t, [feed]);
-    const { rides } = await api.ask(HighwayAnswer, '/highway', {
-        from: (await api.stop('A')).id,
-        to: (await api.stop('Z')).id,
-        date: '2026-06-02'
-    });
-    assert.equal(rides[0].bookingUrl, null);
+    booked.stop_times.forEach(row => (row.pickup_booking_rule_id = 'b'));
+    assert.deepEqual(await linksOf(booked), ['https://book.example/', null]);
+});
+
+test('two areas that no coach joins differ from a day without one, which names the next', async t => {
+    const search = await tinySearch(t, tinyFeed(['R1 service=saturday: A 8:00, Z 10:00', 'R2: M 8:00, Z 10:00']));
+    const summary = ({ rides, connected, nextDate }) => [rides.length, connected, nextDate];
+    assert.deepEqual(summary(await search('A', 'M')), [0, false, null]);
+    assert.deepEqual(summary(await search('A', 'Z')), [0, true, '2026-06-06']);
+    assert.deepEqual(summary(await search('A', 'Z', '2026-06-06')), [1, true, null]);
 });

@@ -14,6 +14,9 @@ test('a journey with a transfer is planned, shared, and followed by the next', a
     await rider.back();
     await rider.tap('1本後');
     await expect(rider.journeys.first()).toHaveAccessibleName(/^9:02発/);
+    await rider.tap('1本前');
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^8:\d\d発/);
+    await expect(rider.find('button', /出発、日時を変える$/)).toBeVisible();
 });
 
 test('the same stop twice is an error, and the last bus runs past midnight', async ({ rider }) => {
@@ -55,4 +58,95 @@ test('a stop that a route only passes has its timetable too', async ({ rider }) 
     await rider.tap('時刻表');
     await expect(rider.find('heading', '市役所前')).toBeVisible();
     await expect(rider.find('checkbox', /^12 /)).toBeVisible();
+});
+
+test('the way back starts after the arrival and names the last one', async ({ rider }) => {
+    await rider.open();
+    await rider.tab('ルート検索');
+    await rider.tab('到着');
+    await rider.pickDate(/^日時を選ぶ/, { time: '10:00' });
+    await rider.planRoute(TERMINAL, '県立病院');
+    await rider.tap('帰りを検索');
+    await expect(rider.find('button', new RegExp(`^県立病院 → ${TERMINAL}、.* 10:00 出発`))).toBeVisible();
+    await expect(rider.text(/^帰りの最終は 2\d:\d\d発/)).toBeVisible();
+});
+
+test('preferences are remembered and sent with each search', async ({ rider, page }) => {
+    await rider.open();
+    await rider.tab('ルート検索');
+    await rider.tap('徒歩と乗換の設定');
+    await rider.tab(/^ゆっくり/);
+    await rider.tab('10分以上');
+    await rider.tap('閉じる');
+    await rider.open();
+    const sent = page.waitForRequest(request => request.url().endsWith('/route') && request.method() === 'POST');
+    await rider.planRoute(TERMINAL, '青葉小学校');
+    expect((await sent).postDataJSON().preferences).toEqual({ pace: 'slow', lessWalking: false, transferMinutes: 10 });
+    await expect(rider.text(/出発・ゆっくり歩く・乗換10分以上$/)).toBeVisible();
+});
+
+test('a route that has left says so, and hours later a search for now is made again', async ({ rider, page }) => {
+    await page.clock.install();
+    await rider.open();
+    await rider.planRoute(TERMINAL, '青葉小学校');
+    await expect(rider.journeys.first()).toHaveAccessibleName(/あと\d+分/);
+    await page.clock.fastForward('08:00');
+    await expect(rider.find('button', /^8:48発.*発車済み/)).toBeVisible();
+    await page.clock.fastForward('03:00:00');
+    await expect(rider.find('button', /11:5\d 出発、日時を変える$/)).toBeVisible();
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^1[12]:/);
+});
+
+test('an open route keeps its live data after its first bus has left', async ({ rider, page, setClock }) => {
+    await page.clock.install();
+    await rider.open();
+    await rider.planRoute(TERMINAL, '青葉小学校');
+    await rider.tap(/^8:48発/);
+    await setClock('2026-06-02T08:53:00+09:00');
+    await page.clock.fastForward('06:00');
+    await expect(rider.text('発車済み')).toBeVisible();
+    await expect(rider.text(/個前$|^出発前$/)).toBeVisible();
+});
+
+test("a timetable opened from a route is that of the route's day", async ({ rider }) => {
+    await rider.open({ rider: 'premium' });
+    await rider.planRoute(TERMINAL, '県立病院');
+    await rider.pickDate(/日時を変える$/, { date: '2026-06-13' });
+    await rider.journeys.first().click();
+    await rider.tap(`${TERMINAL}のメニュー`);
+    await rider.tap('時刻表');
+    await expect(rider.find('tab', /^土曜.*13/)).toHaveAttribute('aria-selected', 'true');
+});
+
+test("the form follows a changed home, and a home that is a stop keeps the stop's name", async ({ rider }) => {
+    async function setHome(stop) {
+        await rider.tab('その他');
+        await rider.tab('その他');
+        await rider.tap(/^自宅・勤務先/);
+        await rider.tap(/^自宅、/);
+        await rider.search(stop);
+    }
+    await rider.open({ rider: 'premium' });
+    await setHome('県立病院');
+    await rider.tab('ルート検索');
+    await rider.pickEnd('目的地', '県立病院');
+    await rider.tap(/^出発地/);
+    await rider.tap(/^自宅/);
+    await expect(rider.text('出発地と目的地が同じです')).toBeVisible();
+    await setHome(TERMINAL);
+    await rider.tab('ルート検索');
+    await expect(rider.find('button', `出発地、自宅（${TERMINAL}）`)).toBeVisible();
+    await rider.tap('検索');
+    await rider.journeys.first().click();
+    await expect(rider.find('button', /のメニュー$/).first()).toHaveAccessibleName(`${TERMINAL}のメニュー`);
+});
+
+test('a refused location leads to the settings', async ({ rider }) => {
+    await rider.open({ rider: 'premium', location: 'denied' });
+    await rider.tab('ルート検索');
+    await rider.pickEnd('目的地', '県立病院');
+    await rider.tap(/^出発地/);
+    await rider.tap(/^現在地/);
+    await rider.tap('検索');
+    await expect(rider.find('button', '設定を開く')).toBeVisible();
 });

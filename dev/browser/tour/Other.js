@@ -10,7 +10,7 @@ export async function otherScreens(rider, look, { coach }) {
         await look('highway-search');
         await rider.tap('検索');
         await look('highway-results');
-        await rider.journeys.first().click();
+        await rider.tap(/^\S+発 .+、\S+着 /);
         await look('highway-detail');
     }
     const pages = {

@@ -1,6 +1,12 @@
 export async function routeScreens(rider, look, { trip, doorToDoor }) {
     await rider.planRoute(...trip);
     await look('route-results');
+    await rider.tap('徒歩と乗換の設定');
+    await look('route-preferences');
+    await rider.tap('閉じる');
+    await rider.tap('帰りを検索');
+    await look('route-return');
+    await rider.back();
     await rider.journeys.first().click();
     await look('route-detail');
     await rider.tap(/のメニュー$/);

@@ -1,16 +1,14 @@
-import { fold } from '../../common/Folding.js';
-import { ensure, unique } from '../../common/Lists.js';
-import { PREFECTURES } from '../../common/Prefectures.js';
+import { ensure } from '../../common/Lists.js';
 import { ALIGHT, DEPARTURE } from '../../network/CallFlags.js';
 import { digest } from '../../storage/Digest.js';
-import { withoutCounty } from '../../places/AddressText.js';
+import { withoutCounty } from '../../search/AreaText.js';
 import { airportAt } from '../../places/Airports.js';
 import { stopIdOf } from '../stops/StopLookup.js';
 
 /** The city that people name for a municipality: 東京 for its wards, and 大阪 for 大阪市北区. */
 function cityOf({ prefecture, name, reading }) {
     if (prefecture === '東京都' && name.endsWith('区')) {
-        return { name: '東京', aliases: ['とうきょう', name] };
+        return { name: '東京', aliases: ['とうきょう'] };
     }
     const city = withoutCounty(name).replace(/(?<=.市).+区$/, '');
     return { name: city.replace(/(?<=..)[市町村]$/, ''), aliases: [name, city, reading] };
@@ -42,7 +40,14 @@ function describeArea(network, stop) {
     return { id: stopIdOf(network, stop), kind: 'city', name: stopName, prefecture: null, aliases: [] };
 }
 
-/** The cities and airports that coaches serve, each with the `patterns` that can be boarded in it. */
+/**
+ * The cities and airports that coaches serve. An *area* has:
+ *
+ *     shown      its id, kind, name and prefecture, as answers give them
+ *     names      all that it is called
+ *     stops      its Stops at which coaches call
+ *     patterns   those that can be boarded in it
+ */
 export function coachAreas(network) {
     const byId = new Map();
     const byStop = new Map();
@@ -52,11 +57,11 @@ export function coachAreas(network) {
             const area = ensure(byId, shown.id, () => ({
                 shown,
                 names: new Set(),
-                stopNames: new Set(),
+                stops: [],
                 patterns: new Set()
             }));
-            [shown.name, ...aliases].forEach(name => area.names.add(fold(name)));
-            area.stopNames.add(fold(network.stopName(network.stopOfCall(call))));
+            [shown.name, ...aliases].forEach(name => area.names.add(name));
+            area.stops.push(network.stopOfCall(call));
             return area;
         });
     for (const pattern of network.lines
@@ -69,7 +74,7 @@ export function coachAreas(network) {
             }
         }
     }
-    return { byId, ofCall };
+    return { byId, byStop, ofCall };
 }
 
 /** A pattern's calls at which a rider can board in an area, and the calls outside it at which they can then alight. */
@@ -81,17 +86,4 @@ export function ridesOutOf(network, pattern, area) {
         call => call > boardCalls[0] && ofCall(call) !== area && network.callFlags[call] & ALIGHT
     );
     return { boardCalls, alightCalls };
-}
-
-/** Areas from north to south: all, or those that a coach reaches `from` one. `q` matches their names, then their stops'. */
-export function listAreas(network, { q, from }) {
-    const { byId, ofCall } = network.derive(coachAreas);
-    const areas = from
-        ? unique([...from.patterns].flatMap(pattern => ridesOutOf(network, pattern, from).alightCalls.map(ofCall)))
-        : [...byId.values()];
-    const northing = area => PREFECTURES.indexOf(area.shown.prefecture);
-    areas.sort((a, b) => northing(a) - northing(b) || b.patterns.size - a.patterns.size);
-    const text = fold(q ?? '');
-    const matching = field => areas.filter(area => [...area[field]].some(name => name.includes(text)));
-    return { areas: (text ? unique([...matching('names'), ...matching('stopNames')]) : areas).map(area => area.shown) };
 }

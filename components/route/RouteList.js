@@ -1,0 +1,45 @@
+import { ROUTE_ORDERS, sortRoutes } from '../../functions/common/RouteChoices.js';
+import { busLegsOf, firstToLeave, lastToLeave } from '../../includes/route/Routes.js';
+import { askedDayOf } from '../../includes/route/SearchWords.js';
+import { t } from '../../includes/text/Text.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
+import { Chips } from '../ui/Choices.js';
+import ListNotices from './ListNotices.js';
+import NoRoutes from './NoRoutes.js';
+import RouteCard from './RouteCard.js';
+
+const TITLED_ROUTE = { first: firstToLeave, last: lastToLeave };
+
+export default function RouteList({ request, answer, order, openId, onOrder, onOpen, onSearch }) {
+    const { routes, lines, alerts, reason } = answer;
+    const { mode } = request;
+    const titled = TITLED_ROUTE[mode]?.(routes);
+    return (
+        <>
+            {routes.length > 1 && (
+                <Chips
+                    options={ROUTE_ORDERS.map(value => ({ value, label: t(`route.orders.${value}`) }))}
+                    value={order}
+                    onChange={onOrder}
+                />
+            )}
+            <ListNotices request={request} answer={answer} onSearch={onSearch} />
+            <HolidayNotice of={routes.flatMap(busLegsOf)} />
+            {reason && <NoRoutes request={request} reason={reason} onSearch={onSearch} />}
+            {sortRoutes(routes, order, mode).map(route => (
+                <RouteCard
+                    key={route.id}
+                    route={route}
+                    lines={lines}
+                    alerts={alerts}
+                    askedDay={askedDayOf(request)}
+                    title={route === titled && t(`route.modes.${mode}`)}
+                    // The last bus has that title, and 早 would only confuse.
+                    merits={route.merits.filter(merit => mode !== 'last' || merit !== 'earliest')}
+                    isSelected={route.id === openId}
+                    onPress={() => onOpen(route)}
+                />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,92 @@
+import { minBy, sumOf, unique } from '../../common/Lists.js';
+import { dayOfMinute, isoOfMinute } from '../../common/Time.js';
+import { isRunAssumed } from '../../network/AssumedHolidays.js';
+import { BOOK_TO_BOARD } from '../../network/CallFlags.js';
+import { noteOf } from '../../network/Notes.js';
+import { tripIdOf } from '../../network/TripIds.js';
+import { stopIdOf } from '../stops/StopLookup.js';
+
+/** A coach is a night coach if it is on the road at this time, and for this long. */
+const DEAD_OF_NIGHT = 2 * 60;
+const SHORTEST_NIGHT_MINUTES = 4 * 60;
+
+const STATION_METERS = 300;
+
+/** Some feeds say that a coach must be booked only in its name. */
+const MUST_BOOK = /要予約|予約制/;
+
+const isOvernight = (departure, arrival) =>
+    arrival - departure >= SHORTEST_NIGHT_MINUTES &&
+    dayOfMinute(arrival - DEAD_OF_NIGHT) > dayOfMinute(departure - DEAD_OF_NIGHT);
+
+/** The span of several fares. It is unknown if any of them is, since that one may be the dearest. */
+function fareRange(fares) {
+    return fares.some(fare => fare.fareYen === null)
+        ? { fareYen: null, lowestFareYen: null }
+        : {
+              fareYen: Math.max(...fares.map(fare => fare.fareYen)),
+              lowestFareYen: Math.min(...fares.map(fare => fare.lowestFareYen))
+          };
+}
+
+/** How busy a place is. At a station, coaches often have a stop of their own beside that of the town's buses. */
+function callsAround(network, call) {
+    const { starts } = network.poleCalls;
+    const poles = network.poleIndex.within(network.polePosition(network.callPole[call]), STATION_METERS);
+    return sumOf(poles, ({ index }) => starts[index + 1] - starts[index]);
+}
+
+function presentCall(network, call, minute, fares) {
+    const stop = network.stopOfCall(call);
+    return {
+        stopId: stopIdOf(network, stop),
+        name: network.stopName(stop),
+        pole: network.poleLabelOfCall(call),
+        time: isoOfMinute(minute),
+        ...network.polePosition(network.callPole[call]),
+        ...fareRange(fares)
+    };
+}
+
+/** A run with the `boardCalls` and `alightCalls` that it makes in two areas, as a CoachRide. */
+export function presentCoach(network, coach, fareOf) {
+    const { trip, boardCalls, alightCalls } = coach;
+    const pattern = network.tripPattern[trip];
+    const line = network.lineOfCall(boardCalls[0]);
+    const operator = network.operators[line.operator];
+    const booking = network.bookings[network.patternBooking[pattern]];
+    const name = network.text(network.tripShortName[trip]);
+    const note = noteOf(network, { trip, boardCall: boardCalls[0] });
+    const fares = boardCalls.map(boardCall => alightCalls.map(alightCall => fareOf({ boardCall, alightCall })));
+    const faresTo = at => fares.map(row => row[at]);
+
+    const departure = network.departureMinute(coach, boardCalls[0]);
+    // A coach may run on from the station to its depot, so it arrives at the area's busiest stop.
+    const mainAlighting = minBy(alightCalls.toReversed(), call => -callsAround(network, call));
+    const arrival = network.arrivalMinute(coach, mainAlighting);
+    return {
+        tripId: tripIdOf(network, trip),
+        lineId: line.id,
+        operatorId: operator.id,
+        name,
+        headsign: network.text(network.callHeadsign[boardCalls[0]]),
+        departAt: isoOfMinute(departure),
+        arriveAt: isoOfMinute(arrival),
+        ...fareRange(fares.flat()),
+        fares,
+        overnight: isOvernight(departure, arrival),
+        assumedHoliday: isRunAssumed(network, coach),
+        needsBooking: MUST_BOOK.test(name ?? '') || boardCalls.some(call => network.callFlags[call] & BOOK_TO_BOARD),
+        notes: unique([note, network.text(network.patternNote[pattern]), booking?.message]).filter(Boolean),
+        bookingUrl: booking?.url ?? null,
+        phone: booking?.phone ?? operator.phone,
+        fareUrl: operator.fareUrl,
+        siteUrl: booking?.infoUrl ?? line.url ?? operator.url,
+        boardings: boardCalls.map((call, at) =>
+            presentCall(network, call, network.departureMinute(coach, call), fares[at])
+        ),
+        alightings: alightCalls.map((call, at) =>
+            presentCall(network, call, network.arrivalMinute(coach, call), faresTo(at))
+        )
+    };
+}
