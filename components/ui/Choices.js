@@ -9,9 +9,11 @@ import Label from './Label.js';
 import { Row } from './Layout.js';
 import Tappable from './Tappable.js';
 
-// Both take `options` of `{value, label}`.
+// Both take `options` of `{value, label, isLocked}`.
 
-/** A few options in one bar. An option may also have a `detail`, a `tone` and `isLocked`. */
+const spokenOption = option => (option.isLocked ? t('lock.spoken', option) : spoken(option.label, option.detail));
+
+/** A few options in one bar. An option may also have a `detail` and a `tone`. */
 export function Segments({ options, value, onChange }) {
     const colors = useColors();
     return (
@@ -20,7 +22,7 @@ export function Segments({ options, value, onChange }) {
                 <Tappable
                     key={option.value}
                     role="tab"
-                    label={option.isLocked ? t('lock.spoken', option) : spoken(option.label, option.detail)}
+                    label={spokenOption(option)}
                     aria-selected={option.value === value}
                     onPress={() => onChange(option.value)}
                     style={[
@@ -57,6 +59,7 @@ export function Chips({ options, value, onChange }) {
             <ScrollView
                 onContentSizeChange={width => setLength(width)}
                 horizontal
+                keyboardShouldPersistTaps="handled"
                 role="tablist"
                 showsHorizontalScrollIndicator={false}
                 style={styles.strip}
@@ -68,7 +71,7 @@ export function Chips({ options, value, onChange }) {
                         <Tappable
                             key={option.value}
                             role="tab"
-                            label={option.label}
+                            label={spokenOption(option)}
                             aria-selected={isChosen}
                             onPress={() => onChange(option.value)}
                             style={styles.target}
@@ -81,6 +84,7 @@ export function Chips({ options, value, onChange }) {
                                         : { borderColor: colors.border }
                                 ]}
                             >
+                                {option.isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
                                 <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
                                     {option.label}
                                 </Label>
@@ -101,5 +105,13 @@ const styles = StyleSheet.create({
     strip: { flexGrow: 0 },
     chips: { gap: SPACE.s },
     target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
-    chip: { borderWidth: 1, borderRadius: RADIUS.control, paddingHorizontal: 14, paddingVertical: 6 }
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.xs,
+        borderWidth: 1,
+        borderRadius: RADIUS.control,
+        paddingHorizontal: 14,
+        paddingVertical: 6
+    }
 });
