@@ -11,6 +11,7 @@ import { clipCacheKeys } from './clips/CacheKeys.js';
 import { createClips } from './clips/Clips.js';
 import { createJourneyStore } from './journey/JourneyStore.js';
 import { createSavedRoutes } from './journey/SavedRoutes.js';
+import { createKnownBuses } from './live/KnownBuses.js';
 import { createEntitlement } from './premium/Entitlement.js';
 import { createRoutePreferences } from './route/RoutePreferences.js';
 import { createLastTab } from './stores/LastTab.js';
@@ -58,6 +59,7 @@ export function createServices(parts) {
         cache,
         connection,
         queries,
+        knownBuses: createKnownBuses({ cache, clock }),
         notices: createNotices(),
         load: () => Promise.all(Object.values(lists).map(list => list.load())).then(cache.load),
 

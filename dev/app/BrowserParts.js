@@ -6,6 +6,9 @@ import SketchMap from './SketchMap.js';
 /** As on a phone. It also lets the screen be drawn before the alert stops the page. */
 const LEAST_WAIT_MS = 1000;
 
+/** A longer timeout overflows and fires at once. */
+const LONGEST_TIMEOUT_MS = 2 ** 31 - 1;
+
 /** Rings with the browser's own alert while the page is open. Tests read `window.scheduledNotifications`. */
 function createBrowserNotifications(isAllowed, speed) {
     const scheduled = (window.scheduledNotifications = {});
@@ -16,7 +19,12 @@ function createBrowserNotifications(isAllowed, speed) {
     async function schedule({ id, title, body, afterMs }) {
         await cancel(id);
         const ring = () => isAllowed && window.alert(`${title}\n${body}`);
-        scheduled[id] = { title, body, afterMs, timer: setTimeout(ring, Math.max(LEAST_WAIT_MS, afterMs / speed)) };
+        scheduled[id] = {
+            title,
+            body,
+            afterMs,
+            timer: setTimeout(ring, Math.min(LONGEST_TIMEOUT_MS, Math.max(LEAST_WAIT_MS, afterMs / speed)))
+        };
     }
     return { requestPermission: async () => isAllowed, hasPermission: async () => isAllowed, schedule, cancel };
 }

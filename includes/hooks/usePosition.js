@@ -4,30 +4,30 @@ import { LIVE } from '../../functions/common/Limits.js';
 import { useServices } from '../Services.js';
 import { useWhileShown } from './useWhileShown.js';
 
-const KEY = ['position'];
+export const POSITION_KEY = ['position'];
 
 /** The rider's position while the screen shows: `{status, position, ask}`. See phone/Location.js for the statuses. */
 export function usePosition() {
     const { locator, queries } = useServices();
     async function queryFn() {
-        const last = queries.getQueryData(KEY);
+        const last = queries.getQueryData(POSITION_KEY);
         const found = await locator.locate({ mayAsk: !last });
         // One missed or poor fix, as under a roof, should not blank the stops that are on screen.
         const isMiss = found.status === 'noFix' || found.status === 'approximate';
         return isMiss && last?.position && !last.isKept ? { ...last, isKept: true } : found;
     }
-    const [query] = useWhileShown([{ queryKey: KEY, queryFn, refetchInterval: LIVE.refreshMs }]);
+    const [query] = useWhileShown([{ queryKey: POSITION_KEY, queryFn, refetchInterval: LIVE.refreshMs }]);
     const { data, refetch } = useQuery(query);
     return {
         status: 'locating',
         ...data,
         refresh: () => refetch({ cancelRefetch: false }),
-        ask: async () => queries.setQueryData(KEY, await locator.locate({ mayAsk: true, isDeliberate: true }))
+        ask: async () => queries.setQueryData(POSITION_KEY, await locator.locate({ mayAsk: true, isDeliberate: true }))
     };
 }
 
 /** Roughly where the rider was last seen, to put nearer search results first. It never asks for a position. */
 export function useLastPosition() {
-    const { roughPosition, position = roughPosition } = useServices().queries.getQueryData(KEY) ?? {};
+    const { roughPosition, position = roughPosition } = useServices().queries.getQueryData(POSITION_KEY) ?? {};
     return position && { lat: position.lat.toFixed(2), lon: position.lon.toFixed(2) };
 }

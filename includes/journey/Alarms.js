@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../functions/common/Time.js';
+import { farthestAgreed } from './Matching.js';
 
 /** Where the last hop is short, the stop before comes too late to reach the door. */
 const LEAST_NOTICE = { ms: MINUTE_MS, meters: 200 };
@@ -39,7 +40,10 @@ function bestKnownMs(leg, { delayMs, learntMs }, { arrivals, departures }) {
 
 /** A rider seen at the pole, or short of the last stop but one, needs no alarm yet. A coach's goes by time alone. */
 function isHeld({ calls, isCoach }, { isAboard, matches }) {
-    return !isAboard || (!isCoach && matches?.at(-1).most < calls.at(-2).meters + LEAST_NOTICE.meters / 2);
+    return (
+        !isAboard ||
+        (!isCoach && matches && farthestAgreed(matches).most < calls.at(-2).meters + LEAST_NOTICE.meters / 2)
+    );
 }
 
 /** When a leg's alarm should ring by what is known now: no sooner than `notBeforeMs`, unless the bus is already there. */

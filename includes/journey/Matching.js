@@ -1,4 +1,4 @@
-import { metersApart, projectOnSegment } from '../../functions/common/Geo.js';
+import { METERS_PER_DEGREE, metersApart, projectOnSegment } from '../../functions/common/Geo.js';
 import { minBy } from '../../functions/common/Lists.js';
 
 // A *fix* is `{lat, lon, accuracyMeters}`. Where a road loops or doubles back, one fix fits several points of it, so
@@ -27,13 +27,15 @@ export function passesOf(road, fix, from = 0) {
     const passes = [];
     for (let at = 1; at < road.length; at++) {
         const [a, b] = [road[at - 1], road[at]];
-        if (b.meters < from) {
+        const reach = reachOf(fix) + b.slack;
+        const metersNorth = Math.abs(fix.lat - b.lat) * METERS_PER_DEGREE;
+        if (b.meters < from || metersNorth > reach + b.meters - a.meters) {
             continue;
         }
         const { fraction, meters: aside } = projectOnSegment(fix, a, b);
         const along = a.meters + fraction * (b.meters - a.meters);
         const point = { meters: Math.max(from, along), off: Math.hypot(aside, Math.max(0, from - along)) };
-        const reach = reachOf(fix) + b.slack;
+
         if (point.off <= reach) {
             // Neighbouring pieces are one pass. Those of a road that has turned back lie farther along.
             const pass = passes.at(-1);
@@ -49,18 +51,24 @@ export function passesOf(road, fix, from = 0) {
 
 /** A leg's recent matches with that of a new fix, or null if the fix is not on the road from `from` metres on. */
 export function withMatch(matches, { road, calls }, { fix, nowMs, from }) {
-    const farthest = (nowMs - calls[0].departMs + EARLY_MS) * METERS_PER_MS.fastestBus;
-    const passes = farthest < 0 ? [] : passesOf(road, fix, from).filter(meters => meters <= farthest);
+    const limit = (nowMs - calls[0].departMs + EARLY_MS) * METERS_PER_MS.fastestBus;
+    const passes = limit < 0 ? [] : passesOf(road, fix, from).filter(meters => meters <= limit);
     if (passes.length === 0) {
         return null;
     }
     const last = matches.at(-1);
-    const inReach = last ? last.most + (nowMs - last.ms) * METERS_PER_MS.fastestBus + reachOf(fix) : Infinity;
+    const follows = meters =>
+        !last ||
+        (meters >= last.farthest - reachOf(fix) &&
+            meters <= last.most + (nowMs - last.ms) * METERS_PER_MS.fastestBus + reachOf(fix));
+    const most = passes.findLast(follows);
     const match = {
         ...fix,
         ms: nowMs,
         least: passes[0],
-        most: passes.findLast(meters => meters <= inReach) ?? passes[0]
+        most: most ?? passes[0],
+        // On a road's way back, a fix from the way out would seem to creep backwards from here.
+        farthest: most === undefined ? passes[0] : Math.max(most, last?.farthest ?? 0)
     };
     const isUnbroken = nowMs - last?.ms <= LONGEST_GAP_MS;
     return [...(isUnbroken ? matches.slice(-KEPT_MATCHES) : []), match];
@@ -69,6 +77,9 @@ export function withMatch(matches, { road, calls }, { fix, nowMs, from }) {
 /** The metres that the latest matches have all come to, or null while there are too few. */
 export const agreedMeters = matches =>
     matches.length < FIXES_TO_AGREE ? null : Math.min(...matches.slice(-FIXES_TO_AGREE).map(match => match.least));
+
+/** Of the latest matches, the one whose `most` the others bear out. */
+export const farthestAgreed = matches => minBy(matches.slice(-FIXES_TO_AGREE), match => match.most);
 
 /** Whether the phone has gone the bus's way faster than on foot. Standing or walking beside the road is not riding. */
 export function isRiding(matches) {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { metersApart } from '../../functions/common/Geo.js';
 import { WALK } from '../../functions/common/Limits.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
-import { agreedMeters, isRiding, passesOf, reachOf, withMatch } from './Matching.js';
+import { agreedMeters, farthestAgreed, isRiding, passesOf, reachOf, withMatch } from './Matching.js';
 import { delayAt } from './Times.js';
 
 const optionalNumber = z.number().nullable().default(null);
@@ -30,6 +30,9 @@ export const Progress = z.object({
 /** A bus stops some way from where the feed puts its pole. */
 const PAST_POLE_METERS = 20;
 
+/** In a jam a bus is no faster than a walk, but a rider who has waited at the pole does not stroll this far. */
+const CRAWLED_METERS = 300;
+
 /** A rider who is still on the street this long after their bus left is not on it. */
 const GONE_MS = 1.5 * MINUTE_MS;
 
@@ -37,6 +40,7 @@ export const isAtPole = (fix, call) => metersApart(fix, call) <= reachOf(fix);
 
 function whileAboard(progress, leg, matches, nowMs) {
     const match = matches.at(-1);
+    const ahead = farthestAgreed(matches);
     const end = leg.calls.at(-1);
     const meters = Math.max(progress.meters, agreedMeters(matches));
     const passed = leg.calls.findLastIndex(call => call.meters + PAST_POLE_METERS + match.accuracyMeters <= meters);
@@ -47,7 +51,7 @@ function whileAboard(progress, leg, matches, nowMs) {
         passed: Math.max(0, progress.passed, passed),
         hasArrived: end.meters - meters <= reachOf(match) && isAtPole(match, end),
         // In doubt the bus is taken to be farther on, so that the alarm is early and not late.
-        delayMs: delayAt(leg, { meters: match.most, toleranceMeters: match.accuracyMeters }, nowMs),
+        delayMs: delayAt(leg, { meters: ahead.most, toleranceMeters: ahead.accuracyMeters }, ahead.ms),
         learntMs: nowMs,
         seenMs: nowMs
     };
@@ -59,6 +63,8 @@ function beforeBoarding(progress, { calls: [pole], road }, { fix, nowMs, forecas
     if (isAtPole(fix, pole)) {
         return {
             ...progress,
+            // A loop may come by here again, but this rider is at its start.
+            matches: progress.matches?.map(match => ({ ...match, most: match.least, farthest: match.least })),
             isLeftBehind: progress.isLeftBehind || Boolean(isSeenGone),
             // The bus is at least as late as the rider has waited.
             delayMs: Math.max(progress.delayMs, nowMs - pole.departMs),
@@ -77,7 +83,8 @@ function beforeBoarding(progress, { calls: [pole], road }, { fix, nowMs, forecas
 export function afterFix(progress, leg, seen) {
     const matches = withMatch(progress.matches ?? [], leg, { ...seen, from: progress.meters });
     const next = matches ? { ...progress, matches } : progress;
-    if (!progress.isAboard && !(matches && isRiding(matches))) {
+    const hasCrawled = () => progress.reachedPoleMs !== null && agreedMeters(matches) >= CRAWLED_METERS;
+    if (!progress.isAboard && !(matches && (isRiding(matches) || hasCrawled()))) {
         return beforeBoarding(next, leg, seen);
     }
     return matches && agreedMeters(matches) !== null ? whileAboard(next, leg, matches, seen.nowMs) : next;
