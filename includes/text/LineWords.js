@@ -1,3 +1,4 @@
+import { unique } from '../../functions/common/Lists.js';
 import { dotted, spoken } from './Format.js';
 import { CATALOGUE, t } from './Text.js';
 
@@ -10,7 +11,7 @@ export const boundFor = headsign => (NAMES_NO_PLACE.test(headsign) ? headsign : 
 export function towardLabel(headsigns) {
     const names = headsigns.slice(0, 2).map(headsign => headsign.replace(/\s*方面$/, ''));
     const isPlace = name => !NAMES_NO_PLACE.test(name);
-    const toward = (names.every(isPlace) ? [dotted(...names)] : names)
+    const toward = (names.every(isPlace) ? [dotted(...unique(names.flatMap(name => name.split('・'))))] : names)
         .map(name => (isPlace(name) ? t('bus.toward', { name }) : name))
         .join('／');
     return headsigns.length > 2 ? t('timetable.andMore', { name: toward }) : toward;

@@ -31,10 +31,10 @@ export const timetable = {
     ended: '本日の運行は終了しました',
     noService: '本日は運行していません',
     ofLine: {
-        ended: 'この系統・方面の本日の運行は終了しました',
-        noService: 'この系統・方面は、本日は運行していません',
-        noServiceThatDay: 'この系統・方面は、この日は運行していません',
-        emptyWindow: 'この系統・方面は、これから3時間以内のバスはありません'
+        ended: 'この系統の本日の運行は終了しました',
+        noService: 'この系統は本日運行していません',
+        noServiceThatDay: 'この系統はこの日運行していません',
+        emptyWindow: 'この系統の3時間以内のバスはありません'
     },
     others: {
         wholeWay: '%{stop}へは %{line} の %{time}発があります',

@@ -39,9 +39,11 @@ export function filterRows(rows, laterStops, filter) {
 
 /** The rows as a list's items: `{pole}` alone heads each pole's rows, and a row `opensGroup` if its destination is new. */
 export function withHeadings(rows) {
+    // Where every pole has one row and no label, a heading would only repeat its row.
+    const hasHeadings = rows.some((row, at) => row.pole?.label || row.pole === rows[at - 1]?.pole);
     return rows.flatMap((row, at) => {
         const before = rows[at - 1];
-        if (row.pole !== before?.pole) {
+        if (hasHeadings && row.pole !== before?.pole) {
             return [{ pole: row.pole }, row];
         }
         return { ...row, opensGroup: at > 0 && row.direction.headsigns[0] !== before.direction.headsigns[0] };

@@ -1,6 +1,6 @@
 import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { limitsFor } from '../../functions/common/Limits.js';
-import { dateOfDay, DAY_MINUTES, minuteNotBefore } from '../../functions/common/Time.js';
+import { dateOfDay, DAY_MINUTES, minuteNotBefore, minuteOfIso } from '../../functions/common/Time.js';
 import { useTicking, useToday } from '../hooks/useTicking.js';
 import { withLive } from '../live/LiveBuses.js';
 import { useLiveBuses } from '../live/useLiveBuses.js';
@@ -38,7 +38,9 @@ export function useTimetableDay(timetable, savedWeeks, day) {
     const liveBuses = useLiveBuses(timetable.stopId, isToday && savedWeeks.some(week => week.line.hasRealtime));
     const nowMinute = useTicking(minuteNotBefore) - today * DAY_MINUTES;
 
-    const departures = withLive(result.answer?.departures ?? [], isToday ? liveBuses : []);
+    const departures = withLive(result.answer?.departures ?? [], isToday ? liveBuses : []).map(bus =>
+        bus.isExtra ? { ...bus, minute: minuteOfIso(bus.scheduledTime) - day * DAY_MINUTES } : bus
+    );
     const isAhead = bus => (isToday ? isStillToCome(bus, clock.now()) : bus.minute >= nowMinute);
     const isInWindow = bus => isAhead(bus) && bus.minute <= nowMinute + timetableMinutes;
     return {

@@ -4,7 +4,8 @@ import { busiestFirst, commonestHeadsigns, runCountAt } from './Busiest.js';
 import { departureCallsAt, nextStopOf } from './Courses.js';
 import { perStop } from './PerStop.js';
 
-const SAME_POLE_METERS = 15;
+/** How far apart two rows of one pole can be. A label that they share is better proof than their positions. */
+const SAME_POLE_METERS = { labelled: 50, unlabelled: 15 };
 const DESTINATIONS_NAMED = 3;
 
 /** How far a pole's buses must agree on a bearing: 1 if all leave one way, and 0 if half leave the opposite way. */
@@ -32,8 +33,9 @@ function joinCopies(network, stop) {
         const nextStops = new Set(calls.map(call => nextStopOf(network, call)));
         const leavesAlike = pole =>
             calls.length + pole.calls.length === 0 || pole.calls.some(call => nextStops.has(nextStopOf(network, call)));
+        const reach = row.label ? SAME_POLE_METERS.labelled : SAME_POLE_METERS.unlabelled;
         const same = poles.find(
-            pole => pole.label === row.label && metersApart(pole, row) <= SAME_POLE_METERS && leavesAlike(pole)
+            pole => pole.label === row.label && metersApart(pole, row) <= reach && leavesAlike(pole)
         );
         if (same) {
             same.copies.push(index);

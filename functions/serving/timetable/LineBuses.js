@@ -1,12 +1,12 @@
 import { minBy } from '../../common/Lists.js';
-import { isoAt, MINUTE_MS, msOfMinute } from '../../common/Time.js';
-import { tripIdOf } from '../../network/TripIds.js';
+import { isoAt, MINUTE_MS } from '../../common/Time.js';
+import { tripIdOfRun } from '../../network/TripIds.js';
 
 /** The live buses of some patterns that are between two neighbouring `calls`' Stops, whatever course they run. */
 export function busesAlong(network, calls, patterns, view) {
-    const runs = view
-        .freshRuns()
-        .filter(run => patterns.includes(network.tripPattern[run.trip]) && run.hasSetOut && !run.isCancelled);
+    const runs = patterns
+        .flatMap(pattern => view.runsOf(pattern))
+        .filter(run => run.isLive && run.hasSetOut && !run.isCancelled);
     return runs.flatMap(run => {
         const reached = run.firstCall + run.reached;
         const isSameHop = call =>
@@ -17,9 +17,9 @@ export function busesAlong(network, calls, patterns, view) {
             return [];
         }
         const { lat, lon } = (run.isLocated && run.fix) || network.polePosition(network.callPole[reached]);
-        const delayMs = run.departures[run.reached + 1] - msOfMinute(network.departureMinute(run, reached + 1));
+        const delayMs = run.departures[run.reached + 1] - run.scheduledDepartures[run.reached + 1];
         return {
-            tripId: tripIdOf(network, run.trip),
+            tripId: tripIdOfRun(network, run),
             headsign: network.text(network.callHeadsign[reached]),
             reachedIndex: hop - calls[0],
             delayMinutes: Math.trunc(delayMs / MINUTE_MS) || 0,

@@ -7,7 +7,7 @@ import { busiestCall, busiestFirst } from '../stops/Busiest.js';
 import { alightingCallsAfter, departureCallsAt, stopsAhead } from '../stops/Courses.js';
 import { linesOfCalls, presentLinesOf } from '../stops/PresentLines.js';
 import { stopIdOf } from '../stops/StopLookup.js';
-import { departuresWithin } from './Departures.js';
+import { liveDepartures } from './ComingBuses.js';
 import { presentDeparture } from './PresentBoarding.js';
 
 const BUSES_NAMED = 3;
@@ -59,7 +59,7 @@ export async function otherBuses(network, { stop, calls, day }, { liveFeeds, now
     const span = { from: Math.max(from, minuteAt(nowMs) - LIVE.dueMinutes), to };
     for (const [goal, members] of sortBy([...callsByGoal], ([each]) => goals.indexOf(each))) {
         const buses = [];
-        for (const departure of departuresWithin(network, members, span)) {
+        for (const departure of liveDepartures(network, members, span, view)) {
             const bus = buses.length < BUSES_NAMED && presentDeparture(network, departure, view);
             if (bus && isStillToCome(bus, nowMs) && !isCalledOff(bus)) {
                 buses.push(bus);

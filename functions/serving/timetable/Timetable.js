@@ -8,8 +8,8 @@ import { presentLinesOf } from '../stops/PresentLines.js';
 import { presentListing } from '../stops/PresentListing.js';
 import { presentStop } from '../stops/PresentStop.js';
 import { linesAt } from '../stops/StopLines.js';
+import { liveDepartures } from './ComingBuses.js';
 import { comingDays, DayTables } from './DayTables.js';
-import { departuresWithin } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { presentSign } from './PresentSign.js';
 import { ServiceDays } from './ServiceDays.js';
@@ -54,7 +54,7 @@ export async function presentDay(network, { stop, listings, day }, { liveFeeds, 
     const view = await liveFeeds.viewOf(network, day === today ? days.lines : []);
     const directions = listings.flatMap(listing => listing.directions);
     const [table] = tablesOf(days, directions).pack([day, ...comingDays(today)]).tables;
-    const departures = departuresWithin(network, days.calls, timetableSpan(day));
+    const departures = liveDepartures(network, days.calls, timetableSpan(day), view);
     return {
         ...days.present(day),
         special: table.specialOn.includes(dateOfDay(day)),
