@@ -57,5 +57,7 @@ export default [
             ]
         }
     },
+    // The peer is installed in bench/ only when the benchmark runs.
+    { files: ['bench/**'], settings: { 'import/core-modules': ['minotor', 'minotor/parser'] } },
     { files: ['test/app/**'], languageOptions: { globals: globals.jest } }
 ];
