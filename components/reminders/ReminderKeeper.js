@@ -6,18 +6,22 @@ import { unique } from '../../functions/common/Lists.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { answerQuery } from '../../includes/hooks/useAnswer.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { approachCall } from '../../includes/live/useLiveBuses.js';
+import { approachRequest } from '../../includes/live/useLiveBuses.js';
+import { isListed, ringMsOf } from '../../includes/reminders/Reminder.js';
 import { useServices, useStored } from '../../includes/Services.js';
 
 function StopWatcher({ stopId }) {
     const services = useServices();
-    const { data, isFetchedAfterMount, isError } = useQuery(answerQuery(services, ...approachCall(stopId)));
-    const buses = isFetchedAfterMount && !isError && data?.answer.buses;
+    const { data, isFetchedAfterMount, isError } = useQuery(answerQuery(services, ...approachRequest(stopId)));
+    const answer = isFetchedAfterMount && !isError && data?.answer;
     useEffect(() => {
-        if (buses) {
-            services.notices.saving(services.reminders.follow(stopId, buses));
+        if (answer) {
+            const { knownBuses, notices, reminders } = services;
+            const buses = [answer.buses, answer.leftEarly, answer.changed ?? []].flat();
+            knownBuses.learn(buses);
+            notices.saving(reminders.follow(stopId, buses.map(knownBuses.bestOf)));
         }
-    }, [services, stopId, buses]);
+    }, [services, stopId, answer]);
     return null;
 }
 
@@ -25,8 +29,8 @@ function StopWatcher({ stopId }) {
 export default function ReminderKeeper() {
     const reminders = useStored('reminders');
     const stopIds = useTicking(nowMs => {
-        const isNear = ({ departAt }) =>
-            Date.parse(departAt) > nowMs && Date.parse(departAt) <= nowMs + LIVE.dueMinutes * MINUTE_MS;
+        const isNear = reminder =>
+            isListed(reminder, nowMs) && ringMsOf(reminder) <= nowMs + LIVE.dueMinutes * MINUTE_MS;
         return unique(reminders.filter(isNear).map(reminder => reminder.stopId)).join();
     });
     return stopIds

@@ -16,15 +16,19 @@ export { LIVE_FEED_LIMITS };
 const ALERTS_KEPT_MS = 180 * MINUTE_MS;
 
 const FEED_SETS_KEPT = 30;
-
-const snapshotsByFeed = () => new Map();
-const knownByFeedSet = () => new LRUCache({ max: FEED_SETS_KEPT });
+const RUNS_REMEMBERED = 20_000;
 
 const isSameList = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);
 
 /** Fetches live feeds when a request needs them, and shares what it fetches and works out with every request. */
 export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMITS }) {
     const liveUrls = new Map();
+    // These speak of trips by their numbers, so each network has its own.
+    const caches = () => ({
+        snapshots: new Map(),
+        feedSets: new LRUCache({ max: FEED_SETS_KEPT }),
+        remembered: new LRUCache({ max: RUNS_REMEMBERED })
+    });
 
     /** `{messages, checkedMs}`. Times are waited for first, so that alerts never hold them up for long. */
     async function fetchFeed(feed, deadlines) {
@@ -64,7 +68,7 @@ export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMIT
         }
         const withAlerts = messages.filter(message => clock.now() - message.fetchedMs <= ALERTS_KEPT_MS);
         const inputs = [...messages, withAlerts.length, checkedMs || 0];
-        const last = ensure(network.derive(snapshotsByFeed), feed.id, () => ({ inputs: [] }));
+        const last = ensure(network.derive(caches).snapshots, feed.id, () => ({ inputs: [] }));
         if (!isSameList(last.inputs, inputs)) {
             const alerts = withAlerts.flatMap(message => message.alerts);
             Object.assign(last, {
@@ -77,14 +81,14 @@ export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMIT
 
     /** What has been worked out from these snapshots. Some of it depends on the time, so it is shared only briefly. */
     function knownFrom(network, feedIds, snapshots) {
-        const kept = network.derive(knownByFeedSet);
-        const last = kept.get(feedIds.join());
+        const { feedSets, remembered } = network.derive(caches);
+        const last = feedSets.get(feedIds.join());
         if (last && isSameList(last.snapshots, snapshots) && Math.abs(clock.now() - last.runs.nowMs) < limits.shareMs) {
             return last;
         }
         const feeds = new FeedSet(network, new Map(feedIds.map((id, at) => [id, snapshots[at]])));
-        const known = { snapshots, feeds, runs: new KnownRuns(network, feeds, clock.now()) };
-        kept.set(feedIds.join(), known);
+        const known = { snapshots, feeds, runs: new KnownRuns(network, { feeds, remembered }, clock.now()) };
+        feedSets.set(feedIds.join(), known);
         return known;
     }
 

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { MEGABYTE } from '../../../download/Sizes.js';
 import { latestMessage, readMessage } from './Message.js';
 
@@ -56,9 +54,11 @@ export class LiveUrl {
         return (this.#fetch.waiting ??= this.#waitForTimes(this.#fetch));
     }
 
-    waitForAlerts() {
-        const patienceMs = this.#health === 'healthy' || !this.#hasRecentMessage() ? this.limits.briefWaitMs : 0;
-        return (this.#fetch.waiting ??= this.#wait(this.#fetch, patienceMs));
+    /** Alerts get a moment while their host is quick. After that they have only the time that other work takes. */
+    async waitForAlerts() {
+        if (this.#health === 'healthy' || (this.#health === 'slow' && !this.#hasRecentMessage())) {
+            await (this.#fetch.waiting ??= this.#wait(this.#fetch, this.limits.briefWaitMs));
+        }
     }
 
     async #waitForTimes(fetch) {
@@ -73,7 +73,7 @@ export class LiveUrl {
     }
 
     async #wait(fetch, ms) {
-        await Promise.race([fetch.done, sleep(ms, null, { ref: false })]);
+        await Promise.race([fetch.done, new Promise(resolve => setTimeout(resolve, ms).unref())]);
         if (fetch.isOpen) {
             fetch.isOverdue = true;
             this.#health = this.#health === 'healthy' ? 'failing' : this.#health;

@@ -10,6 +10,7 @@ import { callsBehind, NOT_SET_OUT, progressOf, sight } from './Progress.js';
 //     isLocated              its vehicle was seen, and `fix` is where if it sent a position
 //     updatedMs              the moment that all this is about
 //     liveUntilMs            when it stops being live
+//     isByVehicle            the forecast is our own, from where the vehicle was seen
 //     isUntracked            see ReadReport.js
 
 /**
@@ -59,7 +60,7 @@ export function estimateByVehicle(calls, { vehicle, hopPaths }) {
     const forecast = forecastFromSighting(calls, sighting, progress);
     const first = forecast.arrivals.findIndex(Boolean);
     return isBelievableDelay(forecast.arrivals[first] - calls[first].arrival, calls[first].arrival - calls[0].departure)
-        ? estimateOf(forecast, progress, { sighting, updatedMs, vehicle })
+        ? { ...estimateOf(forecast, progress, { sighting, updatedMs, vehicle }), isByVehicle: true }
         : null;
 }
 
@@ -84,20 +85,4 @@ export function estimateByUpdate(calls, { update, rows, vehicle, hopPaths }) {
     }
     const progress = progressOf(expected, { sighting, marked, updatedMs, hasForecast: true });
     return estimateOf(forecast, progress, { sighting, updatedMs, vehicle });
-}
-
-/**
- * A run's estimate given that its bus is still on the trip before, whose estimate is `before` and which comes in at
- * `arrivalMs`. The run's `own` estimate stands if it allows for that, or if the bus has been seen on its way.
- */
-export function estimateAfter(calls, own, { before, arrivalMs }) {
-    const leavesMs = own ? withoutGaps(calls, own.forecast).departures[0] : calls[0].departure;
-    const isOwnSurer = own && ((own.isLocated && own.reached !== NOT_SET_OUT) || own.updatedMs > before.liveUntilMs);
-    if (isOwnSurer || !(arrivalMs > leavesMs)) {
-        return own;
-    }
-    const carried = forecastFromDelay(calls, 0, arrivalMs - calls[0].departure);
-    const forecast = own ? laterOf(own.forecast, carried) : carried;
-    const progress = progressOf(forecast, { updatedMs: before.updatedMs, hasForecast: true });
-    return { ...before, ...progress, forecast, isLocated: false, fix: null };
 }

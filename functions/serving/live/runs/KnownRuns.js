@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import { ensure, minBy, range, unique } from '../../../common/Lists.js';
 import { msOfMinute } from '../../../common/Time.js';
 import { copiesOf } from '../../../network/Copies.js';
@@ -7,18 +5,13 @@ import { runKey } from '../../../network/Network.js';
 import { isClosure } from '../alerts/FeedAlerts.js';
 import { LATEST_MS } from './BelievedTimes.js';
 import { hasChanges, isCalledOffAnywhere, mergeChanges, NO_STOP, noChanges } from './Changes.js';
-import { estimateAfter } from './Estimate.js';
+import { estimateAfter, estimateSince } from './CarriedEstimates.js';
 import { withoutGaps } from './Forecast.js';
 import { linkedTripsOf, runsBefore } from './LinkedTrips.js';
 import { spanOf } from '../feed/MatchRuns.js';
 import { NOT_SET_OUT } from './Progress.js';
 import { readReport } from './ReadReport.js';
 import { scheduledCalls } from './RunCalls.js';
-
-const RUNS_REMEMBERED = 20_000;
-
-/** `{estimate, calledOffMs}` as last worked out, which outlives the message that it came from. */
-const lastKnown = () => new LRUCache({ max: RUNS_REMEMBERED });
 
 const keyOf = run => run.extra ?? runKey(run.trip, run.day);
 
@@ -31,9 +24,9 @@ export class KnownRuns {
     #facts = new Map();
     #byDay = new Map();
 
-    constructor(network, feeds, nowMs) {
-        Object.assign(this, { network, feeds, nowMs });
-        this.remembered = network.derive(lastKnown);
+    /** `remembered` keeps each run's `{estimate, calledOffMs}` as last worked out, from one message to the next. */
+    constructor(network, { feeds, remembered }, nowMs) {
+        Object.assign(this, { network, feeds, remembered, nowMs });
     }
 
     factsOf(run) {
@@ -91,14 +84,16 @@ export class KnownRuns {
         if (mayBeClosed) {
             this.#addClosures(run, calls, changes);
         }
-        const own = minBy(readings.map(reading => reading.estimate).filter(Boolean), each => -each.updatedMs) ?? null;
-        const current = incoming ? estimateAfter(calls, own, incoming) : own;
-        // With nothing to believe now, the last estimate still keeps a late bus listed, though not as live.
-        const estimate = current ?? (before?.estimate ? { ...before.estimate, liveUntilMs: -Infinity } : null);
+        const estimates = readings.flatMap(reading => reading.estimate ?? []);
+        const own = estimateSince(
+            before?.estimate,
+            minBy(estimates, each => -each.updatedMs)
+        );
+        const estimate = incoming ? estimateAfter(calls, own, incoming) : own;
         const learntMs = Math.min(nowMs, ...reports.map(({ update }) => update?.checkedMs ?? nowMs));
         const calledOffMs = isCalledOffAnywhere(changes) ? before?.calledOffMs || learntMs : NaN;
-        if (estimate || calledOffMs || before) {
-            this.remembered.set(keyOf(run), { estimate, calledOffMs });
+        if (own || calledOffMs || before) {
+            this.remembered.set(keyOf(run), { estimate: own, calledOffMs });
         }
 
         const { unserved, headsign, update } = reports[0] ?? {};
