@@ -3,9 +3,9 @@ import { calendarDayAt, dateOfDay } from '../functions/common/Time.js';
 import { ALIGHT, DEPARTURE } from '../functions/network/CallFlags.js';
 import { Network } from '../functions/network/Network.js';
 import { compileFeed } from '../functions/nightly/feeds/CompileFeed.js';
-import { FEED_LIMITS } from '../functions/nightly/feeds/FeedLimits.js';
 import { describeOmission } from '../functions/nightly/feeds/Report.js';
 import { linkNetwork } from '../functions/nightly/link/LinkNetwork.js';
+import { REFRESH_LIMITS } from '../functions/nightly/refresh/RefreshLimits.js';
 import { loadFares } from '../functions/serving/fares/RideFares.js';
 import { presentStop } from '../functions/serving/stops/PresentStop.js';
 import { createStreets } from '../functions/streets/Streets.js';
@@ -39,8 +39,8 @@ await runCommand(
         }
         const feed = { id: 'checked', name: positionals[0], encoding: values.encoding };
         const bytes = await readSource(positionals[0], {
-            maxBytes: FEED_LIMITS.packedBytes,
-            timeoutMs: FEED_LIMITS.downloadMs
+            maxBytes: REFRESH_LIMITS.packedBytes,
+            timeoutMs: REFRESH_LIMITS.downloadMs
         });
         const { parts, omissions, ...edition } = await compileFeed(bytes, feed);
         const streets = createStreets([]);

@@ -1,57 +1,27 @@
-import { ensure } from '../common/Lists.js';
 import { lowerBound } from '../containers/Columns.js';
+
+// An edition's fare rules, with zones as numbers below `zoneCount`.
+//
+// Plain rules are rows of destinations, one row for each scope and origin: `rowKeys` (sorted), `rowStarts`, and for
+// each entry its `destinations`, `lowest` and `highest` price in yen.
+// Rules with contains_id are `passingKeys` (sorted) and, for each, its `passingZones` and `passingYen`.
 
 /** The zone of a rule that names none. */
 export const ANY = 0;
 export const HIGHEST_YEN = 0xffff;
-const YEN_SPAN = HIGHEST_YEN + 1;
 
 // A rule holds for one route, for one agency or for the whole feed.
-const WHOLE_FEED = 0;
-const routeScope = route => 2 * route + 1;
-const agencyScope = agency => 2 * agency + 2;
+export const WHOLE_FEED = 0;
+export const routeScope = route => 2 * route + 1;
+export const agencyScope = agency => 2 * agency + 2;
 
-/** Packs a feed's rules as rows of destinations, one row for each scope and origin. */
-export class FareTableBuilder {
-    #rows = new Map();
+export const rowKey = (zoneCount, scope, origin) => scope * zoneCount + origin;
+export const pairKey = (zoneCount, scope, origin, destination) =>
+    rowKey(zoneCount, scope, origin) * zoneCount + destination;
 
-    constructor(zoneCount) {
-        this.zoneCount = zoneCount;
-    }
-
-    add({ route, agency, origin, destination, yen }) {
-        const wideScope = agency === undefined ? WHOLE_FEED : agencyScope(agency);
-        const scope = route === undefined ? wideScope : routeScope(route);
-        ensure(this.#rows, scope * this.zoneCount + origin, () => []).push(destination * YEN_SPAN + yen);
-    }
-
-    build() {
-        const rowKeys = Float64Array.from(this.#rows.keys()).sort();
-        const [rowStarts, destinations, lowest, highest] = [[0], [], [], []];
-        for (const key of rowKeys) {
-            for (const entry of Float64Array.from(this.#rows.get(key)).sort()) {
-                const destination = Math.floor(entry / YEN_SPAN);
-                if (destinations.length === rowStarts.at(-1) || destinations.at(-1) !== destination) {
-                    destinations.push(destination);
-                    lowest.push(entry % YEN_SPAN);
-                }
-                highest[destinations.length - 1] = entry % YEN_SPAN;
-            }
-            rowStarts.push(destinations.length);
-        }
-        return {
-            zoneCount: this.zoneCount,
-            rowKeys,
-            rowStarts: Int32Array.from(rowStarts),
-            destinations: Int32Array.from(destinations),
-            lowest: Uint16Array.from(lowest),
-            highest: Uint16Array.from(highest)
-        };
-    }
-}
-
-function findRule(table, scope, origin, destination) {
-    const key = scope * table.zoneCount + origin;
+/** `{lowest, highest, isPair}` from the plain rules that name exactly this scope and these zones, or null. */
+export function findRule(table, scope, origin, destination) {
+    const key = rowKey(table.zoneCount, scope, origin);
     const row = lowerBound(table.rowKeys, key);
     if (table.rowKeys[row] !== key) {
         return null;
@@ -63,22 +33,52 @@ function findRule(table, scope, origin, destination) {
         : null;
 }
 
-/** The prices of the most specific rule that covers a ride, or null. */
-export function findPrices(table, { route, agency, origin, destination }) {
-    const scopes = [routeScope(route), agencyScope(agency), WHOLE_FEED];
-    const pairs = [
-        ...(origin !== ANY && destination !== ANY ? [[origin, destination]] : []),
-        ...(origin !== ANY ? [[origin, ANY]] : []),
-        [ANY, destination],
-        [ANY, ANY]
-    ];
-    for (const [from, to] of pairs) {
-        for (const scope of scopes) {
-            const prices = findRule(table, scope, from, to);
-            if (prices) {
-                return prices;
-            }
+/**
+ * The same from the rules with contains_id. A ride must pass all of a rule's zones. Unless the rule also names both
+ * ends, it must pass no others, or a long ride would get a short one's price. The rule with most zones wins.
+ */
+function findPassingRule(table, scope, origin, destination, ride) {
+    const key = pairKey(table.zoneCount, scope, origin, destination);
+    const first = lowerBound(table.passingKeys, key);
+    if (table.passingKeys[first] !== key) {
+        return null;
+    }
+    const passed = new Set(ride.callZone.subarray(ride.from, ride.to + 1));
+    passed.delete(ANY);
+    const namesAll = zones =>
+        [...passed].every(zone => zone === origin || zone === destination || zones.includes(zone));
+    let [most, prices] = [0, []];
+    for (let rule = first; table.passingKeys[rule] === key; rule++) {
+        const zones = table.passingZones[rule];
+        const fits =
+            zones.every(zone => passed.has(zone)) && ((origin !== ANY && destination !== ANY) || namesAll(zones));
+        if (fits && zones.length >= most) {
+            prices = [...(zones.length === most ? prices : []), table.passingYen[rule]];
+            most = zones.length;
         }
     }
-    return null;
+    return most > 0 ? { lowest: Math.min(...prices), highest: Math.max(...prices), isPair: false } : null;
+}
+
+const findInScope = (table, scope, origin, destination, ride) =>
+    findPassingRule(table, scope, origin, destination, ride) ?? findRule(table, scope, origin, destination);
+
+const findBetween = (table, origin, destination, ride) =>
+    findInScope(table, routeScope(ride.route), origin, destination, ride) ??
+    findInScope(table, agencyScope(ride.agency), origin, destination, ride) ??
+    findInScope(table, WHOLE_FEED, origin, destination, ride);
+
+/**
+ * The prices of the most specific rule that covers a ride, or null. The ride is `{route, agency, callZone, from, to}`,
+ * where `from` and `to` are its first and last call in the column `callZone`.
+ */
+export function findPrices(table, ride) {
+    const origin = ride.callZone[ride.from];
+    const destination = ride.callZone[ride.to];
+    return (
+        (origin !== ANY && destination !== ANY && findBetween(table, origin, destination, ride)) ||
+        (origin !== ANY && findBetween(table, origin, ANY, ride)) ||
+        (destination !== ANY && findBetween(table, ANY, destination, ride)) ||
+        findBetween(table, ANY, ANY, ride)
+    );
 }

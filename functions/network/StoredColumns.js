@@ -5,7 +5,7 @@
  * The fields are declared because V8 would otherwise keep this many in a hash table, and halve the speed of a search.
  */
 export class StoredColumns {
-    /** `{feed, key, firstDay, lastDay, patternStart, callStart, tripStart, tripEnd}`: its days in service and its rows. */
+    /** `{feed, key, firstDay, lastDay, fetchedOn, patternStart, callStart, tripStart, tripEnd}`: its days and its rows. */
     editions;
     /** `{index, id, key, name, url, phone, fareUrl, feedId, publisher}`. */
     operators;

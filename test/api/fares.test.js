@@ -73,3 +73,48 @@ test("a route's fare is the sum of its legs, or unknown if one is", async t => {
     const totalTo = async stop => (await api.plan('A', stop, '7:00')).routes[0].totalFareYen;
     assert.deepEqual([await totalTo('C'), await totalTo('D')], [370, null]);
 });
+
+const BOTH_POLES = ['R1: A_1 8:00, B_1 8:10', 'R2: A_2 9:00, B_2 9:10'];
+
+test("a route's price at a stop's other poles holds, even at a pole without buses, but never another route's", async t => {
+    const feed = tinyFeed(BOTH_POLES, fareTables('R1 A_3>B_2 170'));
+    feed.stops.push({ ...feed.stops[0], stop_id: 'A_3', zone_id: 'A_3' });
+    assert.deepEqual(await (await faresOn(t, feed))('A', 'B'), [170, null]);
+});
+
+test("a pole's own price comes first, and other poles that disagree give a range", async t => {
+    const feed = tinyFeed(
+        BOTH_POLES,
+        fareTables('R1 A_1>B_1 170', 'R1 A_2>B_1 300', 'R2 A_1>B_1 200', 'R2 A_1>B_2 220')
+    );
+    assert.deepEqual(await (await faresOn(t, feed))('A', 'B'), [170, [200, 220]]);
+});
+
+/** Fare tables from rules as `fareTables` takes them, each followed by the zones that a ride must pass. */
+function passing(...rules) {
+    const tables = fareTables(...rules.map(([rule]) => rule));
+    const rowsOf = (row, at) => [...(rules[at][1] ?? [''])].map(zone => ({ ...row, contains_id: zone }));
+    return { ...tables, fare_rules: tables.fare_rules.flatMap(rowsOf) };
+}
+
+test('a fare with contains_id is for rides through all of its zones and no others', async t => {
+    const rules = passing(['R1 100', 'AB'], ['R1 250', 'ABC'], ['R1 999', 'BCX']);
+    const fares = await faresOn(t, tinyFeed(['R1: A 8:00, B 8:10, C 8:20, D 8:30', 'R2: A 9:00, B 9:10'], rules));
+    assert.deepEqual(await Promise.all(['AB', 'AC', 'BC', 'AD'].map(pair => fares(...pair))), [
+        [100, null],
+        [250],
+        [null],
+        [null]
+    ]);
+});
+
+test('between two zones, contains_id prices each way of getting there', async t => {
+    const trips = [
+        'R1: A 8:00, B 8:05, E 8:08, D 8:10',
+        'R1: A 9:00, C 9:05, D 9:10',
+        'R1: A 10:00, B 10:05, C 10:10, D 10:15',
+        'R1: A 11:00, D 11:10'
+    ];
+    const rules = passing(['A>D 200', 'B'], ['A>D 300', 'C'], ['A>D 400', 'BC'], ['A>D 150']);
+    assert.deepEqual(await (await faresOn(t, tinyFeed(trips, rules)))('A', 'D'), [200, 300, 400, 150]);
+});

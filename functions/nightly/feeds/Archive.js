@@ -7,13 +7,16 @@ import { sumOf } from '../../common/Lists.js';
 import { inMegabytes } from '../../download/Sizes.js';
 import { readCsv } from './Csv.js';
 import { FeedError } from './FeedError.js';
-import { FEED_LIMITS } from './FeedLimits.js';
+import { checkLimit, FEED_LIMITS, overLimit } from './FeedLimits.js';
 import { Report } from './Report.js';
 
+const LINE_FEED = 10;
+
 /** A zip's files as `{path, size, open}`. Names are read as bytes, since stray files have them in any encoding. */
-export async function listZip(bytes) {
+export async function listZip(bytes, limits = FEED_LIMITS) {
     try {
         const zip = await yauzl.fromBufferPromise(bytes, { decodeStrings: false });
+        checkLimit(limits, 'files', zip.entryCount);
         const files = [];
         for await (const entry of zip.eachEntry()) {
             files.push({
@@ -24,6 +27,9 @@ export async function listZip(bytes) {
         }
         return files.filter(file => !file.path.startsWith('__macosx/'));
     } catch (error) {
+        if (error instanceof FeedError) {
+            throw error;
+        }
         const isPage = /^\s*</.test(bytes.toString('utf8', 0, 100));
         throw new FeedError(isPage ? 'this is a web page, not a zip' : `this is not a whole zip: ${error.message}`);
     }
@@ -41,9 +47,29 @@ async function* readEntry(zip, entry) {
     }
 }
 
+/** Counting lines is many times quicker than parsing them, so an endless file is refused before any work is done. */
+async function checkLines({ file, size, open }, most) {
+    let lines = 0;
+    try {
+        for await (const chunk of size > most ? open() : []) {
+            for (let at = chunk.indexOf(LINE_FEED); at >= 0; at = chunk.indexOf(LINE_FEED, at + 1)) {
+                lines++;
+            }
+            if (lines > most) {
+                break;
+            }
+        }
+    } catch (error) {
+        throw new FeedError(`cannot be read: ${error.message}`, { file });
+    }
+    if (lines > most) {
+        throw overLimit(most, 'lines', { file });
+    }
+}
+
 /** Opens a GTFS zip. Its tables are the files beside its stops.txt, whatever folder that is in. */
-export async function openArchive(bytes, { encoding, limits = FEED_LIMITS }) {
-    const files = await listZip(bytes);
+export async function openArchive(bytes, { encoding, limits }) {
+    const files = await listZip(bytes, limits);
     const folders = files
         .filter(file => posix.basename(file.path) === 'stops.txt')
         .map(file => posix.dirname(file.path));
@@ -51,12 +77,17 @@ export async function openArchive(bytes, { encoding, limits = FEED_LIMITS }) {
     if (folder !== '.' && folders.length !== 1) {
         throw new FeedError(folder ? 'the zip holds several feeds, in separate folders' : 'the zip has no stops.txt');
     }
-    const tables = files.filter(file => posix.dirname(file.path) === folder && file.path.endsWith('.txt'));
+    const tables = files
+        .map(entry => ({ ...entry, file: posix.basename(entry.path) }))
+        .filter(({ path, file }) => posix.dirname(path) === folder && Object.hasOwn(limits.fileLines, file));
     if (sumOf(tables, table => table.size) > limits.unpackedBytes) {
         throw new FeedError(`the zip unpacks to more than ${inMegabytes(limits.unpackedBytes)}`);
     }
+    for (const table of tables) {
+        await checkLines(table, limits.fileLines[table.file]);
+    }
     const report = new Report();
-    const find = file => tables.find(table => posix.basename(table.path) === file);
+    const find = file => tables.find(table => table.file === file);
 
     async function read(file, required, onRow, onRagged) {
         if (!find(file)?.size) {
@@ -66,6 +97,7 @@ export async function openArchive(bytes, { encoding, limits = FEED_LIMITS }) {
             file,
             encoding,
             required,
+            valueLength: limits.valueLength,
             onRow,
             onRagged: onRagged ?? (row => report.leaveOut('row with more values than columns', row))
         });
@@ -73,5 +105,5 @@ export async function openArchive(bytes, { encoding, limits = FEED_LIMITS }) {
 
     const readIfPresent = async (file, ...rest) => find(file)?.size && read(file, ...rest);
 
-    return { report, read, readIfPresent };
+    return { limits, report, read, readIfPresent };
 }

@@ -1,5 +1,6 @@
 import { groupBy } from '../../common/Lists.js';
 import { daysNamedBy } from '../../network/ServiceCalendar.js';
+import { checkLimit } from './FeedLimits.js';
 import { assumeHolidays } from './Holidays.js';
 
 /** A service as it is stored, from its rows in the feed and the holidays on which we overrule them. */
@@ -17,7 +18,8 @@ export function packService({ weekdays, firstDay, lastDay, exceptions }, assumed
 }
 
 /** The services that buses run under, one for each agency, service_id and number of days past 24:00. */
-export function compileServices(buses) {
+export function compileServices(buses, limits) {
+    let dates = 0;
     const services = [];
     const serviceOf = new Map();
     for (const agencyBuses of groupBy(buses, bus => bus.trip.route.agency).values()) {
@@ -26,7 +28,8 @@ export function compileServices(buses) {
             const packed = packService(service, assumed.get(service));
             for (const [dayShift, members] of groupBy(serviceBuses, bus => bus.dayShift)) {
                 members.forEach(bus => serviceOf.set(bus, services.length));
-                services.push({ ...packed, dayShift });
+                checkLimit(limits, 'services', services.push({ ...packed, dayShift }));
+                checkLimit(limits, 'serviceDates', (dates += packed.added.length + packed.removed.length));
             }
         }
     }

@@ -1,10 +1,14 @@
-import { unique } from '../../common/Lists.js';
+import { sumOf, unique } from '../../common/Lists.js';
+import { groupStops } from '../poles/GroupStops.js';
 import { openArchive } from './Archive.js';
-import { publishedDays } from './Calendars.js';
+import { compileServices, publishedDays } from './Calendars.js';
 import { FeedError } from './FeedError.js';
+import { checkLimit, FEED_LIMITS } from './FeedLimits.js';
 import { packIds } from './LiveIds.js';
+import { packFares } from './PackFares.js';
 import { describeOmission } from './Report.js';
 import { packSchedule } from './Schedule.js';
+import { checkBusyStops, checkCrowding } from './StopLimits.js';
 import { readAgencies, readFeedInfo } from './tables/Agencies.js';
 import { readBookings } from './tables/Bookings.js';
 import { readFares } from './tables/Fares.js';
@@ -17,17 +21,6 @@ import { readTransfers } from './tables/Transfers.js';
 import { readTrips } from './tables/Trips.js';
 import { groupIntoVariants, splitIntoPatterns } from './Variants.js';
 
-async function packFares(archive, tables, patterns) {
-    const { rules, flatFares, zoneOf } = await readFares(archive, tables);
-    return {
-        rules,
-        flatFares,
-        patternRoute: Int32Array.from(patterns, pattern => pattern.route.index),
-        patternAgency: Int32Array.from(patterns, pattern => pattern.route.agency.index),
-        callZone: Int32Array.from(patterns.flatMap(pattern => pattern.calls.map(call => zoneOf(call.pole))))
-    };
-}
-
 async function packShapes(archive, patterns) {
     const shapeIds = unique(patterns.map(pattern => pattern.shapeId));
     const indexOf = new Map(shapeIds.map((id, index) => [id, index]));
@@ -37,30 +30,50 @@ async function packShapes(archive, patterns) {
     };
 }
 
+/** The feed's variants, their patterns and the services that they run under, all within the limits. */
+async function readPatterns(archive, { trips, poles }) {
+    const { limits } = archive;
+    const callsOf = await readStopTimes(archive, { trips, poles, bookings: await readBookings(archive) });
+    const variants = groupIntoVariants(trips, callsOf, limits);
+    const patterns = variants.flatMap(splitIntoPatterns);
+    checkLimit(limits, 'patterns', patterns.length);
+    checkLimit(
+        limits,
+        'calls',
+        sumOf(patterns, pattern => pattern.calls.length)
+    );
+
+    const stops = groupStops(unique(variants.flatMap(variant => variant.calls.map(call => call.pole))));
+    checkCrowding(stops, limits);
+    const { services, serviceOf } = compileServices(
+        patterns.flatMap(pattern => pattern.buses),
+        limits
+    );
+    checkBusyStops({ stops, patterns, serviceOf: bus => services[serviceOf.get(bus)] }, limits);
+    return { variants, patterns, services, serviceOf };
+}
+
 /**
  * Reads a GTFS zip into the parts of one edition, with the days it covers and a report of what was left out.
- * Throws a FeedError if the feed is unusable.
+ * Throws a FeedError if the feed is unusable or over a limit.
  */
-export async function compileFeed(zipBytes, feed, limits) {
+export async function compileFeed(zipBytes, feed, limits = FEED_LIMITS) {
     const archive = await openArchive(zipBytes, { encoding: feed.encoding, limits });
     const agencies = await readAgencies(archive, feed);
     const info = await readFeedInfo(archive);
     const poles = await readPoles(archive);
     const routes = await readRoutes(archive, agencies);
     const trips = await readTrips(archive, { routes, services: await readServices(archive) });
-    const bookings = await readBookings(archive);
-    const variants = groupIntoVariants(trips, await readStopTimes(archive, { trips, poles, bookings }));
-    const patterns = variants.flatMap(splitIntoPatterns);
-    const transfers = await readTransfers(archive, { poles, routes, trips });
-    const schedule = packSchedule({ agencies, variants, patterns, transfers });
-    const days = publishedDays(info, schedule.services);
+    const { patterns, ...timetable } = await readPatterns(archive, { trips, poles });
+    const days = publishedDays(info, timetable.services);
     if (days.lastDay < days.firstDay) {
         const causes = archive.report.list().map(describeOmission).join('; ');
         throw new FeedError(`no bus trip with fixed times runs on any day${causes && `. ${causes}`}`);
     }
+    const transfers = await readTransfers(archive, { poles, routes, trips });
     const parts = {
-        schedule,
-        fares: await packFares(archive, { agencies, routes, poles }, patterns),
+        schedule: packSchedule({ ...timetable, patterns, agencies, transfers }, limits),
+        fares: packFares(await readFares(archive, { agencies, routes, poles }), { poles, patterns }),
         shapes: await packShapes(archive, patterns),
         ids: packIds(agencies, patterns)
     };

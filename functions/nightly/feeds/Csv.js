@@ -3,8 +3,10 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 
 import { FeedError } from './FeedError.js';
+import { overLimit } from './FeedLimits.js';
 
 const LONGEST_ROW = 1_000_000;
+const MOST_COLUMNS = 1000;
 
 /** A cell without its padding. The parser leaves the quotes on a value that has a space before it. */
 function valueOf(cell = '') {
@@ -18,13 +20,18 @@ class Row {
     cells = [];
     columns = null;
 
-    constructor(file) {
+    constructor(file, valueLength) {
         this.file = file;
+        this.valueLength = valueLength;
     }
 
     get(column) {
         const index = this.columns.get(column);
-        return index === undefined ? '' : valueOf(this.cells[index]);
+        const value = index === undefined ? '' : valueOf(this.cells[index]);
+        if (value.length > this.valueLength) {
+            throw overLimit(this.valueLength, `characters in ${column}`, this);
+        }
+        return value;
     }
 }
 
@@ -49,7 +56,11 @@ function readHeader(row, required) {
         const found = JSON.stringify(names.join().slice(0, 60));
         throw new FeedError(`the first row must be one line of comma-separated column names${lack}, not ${found}`, row);
     }
-    const repeated = names.find((name, index) => name && names.indexOf(name) !== index);
+    const named = names.filter(Boolean);
+    if (named.length > MOST_COLUMNS) {
+        throw overLimit(MOST_COLUMNS, 'columns', row);
+    }
+    const repeated = named.find((name, index) => named.indexOf(name) !== index);
     if (repeated) {
         throw new FeedError(`the column ${repeated} stands twice`, row);
     }
@@ -61,8 +72,8 @@ function readHeader(row, required) {
  * Streams a CSV file to `onRow`. A row with more values than columns goes to `onRagged`, because its
  * values may have slipped sideways. An unbalanced quote refuses the file: it swallows the rows after it.
  */
-export function readCsv(bytes, { file, encoding = 'utf-8', required, onRow, onRagged }) {
-    const row = new Row(file);
+export function readCsv(bytes, { file, encoding = 'utf-8', required, valueLength = Infinity, onRow, onRagged }) {
+    const row = new Row(file, valueLength);
     const text = Readable.from(decode(bytes, encoding));
     let width = 0;
     let received = 0;

@@ -1,35 +1,8 @@
-import { ROUTE } from '../../common/Limits.js';
-import { ensure, groupBy, unique } from '../../common/Lists.js';
-import { DAY_MINUTES } from '../../common/Time.js';
+import { ensure, unique } from '../../common/Lists.js';
 import { Interner } from '../../containers/Interner.js';
-import { compileServices } from './Calendars.js';
+import { findThroughRuns } from './Blocks.js';
 import { groupIntoLines } from './Lines.js';
 import { packTransfers } from './tables/Transfers.js';
-
-/** Pairs of buses in one block that follow closely enough to stay aboard. Linking checks that they meet at one Stop. */
-function findThroughRuns(buses) {
-    const startOf = index => buses[index].dayShift * DAY_MINUTES + buses[index].start;
-    const blocks = groupBy(buses.keys(), index => buses[index].trip.blockId);
-    blocks.delete('');
-    const pairs = [];
-    for (const block of blocks.values()) {
-        block.sort((a, b) => startOf(a) - startOf(b));
-        block.forEach((from, position) => {
-            const { arrivals, departures } = buses[from].profile;
-            const end = startOf(from) + Math.min(arrivals.at(-1), departures.at(-1));
-            for (
-                let at = position + 1;
-                at < block.length && startOf(block[at]) <= end + ROUTE.stayAboardMinutes;
-                at++
-            ) {
-                if (startOf(block[at]) >= end) {
-                    pairs.push([from, block[at]]);
-                }
-            }
-        });
-    }
-    return pairs;
-}
 
 /** For each call, the fewest minutes that any of the pattern's buses takes from it to the next. */
 function fastestHops({ calls, buses }) {
@@ -55,12 +28,11 @@ function packProfiles(buses) {
     return { tripProfile, arrivalOffsets: Uint16Array.from(arrivals), departureOffsets: Uint16Array.from(departures) };
 }
 
-/** One feed's timetable as columns, ready to be linked with the others. docs/formats.md describes them. */
-export function packSchedule({ agencies, variants, patterns, transfers }) {
+/** One feed's timetable as columns, ready to be linked with the others. network/StoredColumns.js describes them. */
+export function packSchedule({ agencies, variants, patterns, services, serviceOf, transfers }, limits) {
     const calls = patterns.flatMap(pattern => pattern.calls);
     const buses = patterns.flatMap(pattern => pattern.buses);
     const { lines, lineOf } = groupIntoLines(variants);
-    const { services, serviceOf } = compileServices(buses);
     const poleIndexes = new Map();
     const callPole = Int32Array.from(calls, call => ensure(poleIndexes, call.pole, () => poleIndexes.size));
     const bookings = new Map([[null, 0]]);
@@ -98,7 +70,7 @@ export function packSchedule({ agencies, variants, patterns, transfers }) {
         tripNote: Int32Array.from(buses, bus => texts.add(bus.trip.note)),
         tripShortName: Int32Array.from(buses, bus => texts.add(bus.trip.shortName)),
         ...packProfiles(buses),
-        throughRuns: findThroughRuns(buses),
+        throughRuns: findThroughRuns(buses, limits),
         transfers: packTransfers(transfers, { buses, poleIndexes }),
         texts: texts.values
     };

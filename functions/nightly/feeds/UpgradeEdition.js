@@ -1,6 +1,7 @@
 import { weekdayOf } from '../../common/Time.js';
 import { runsByWeekday } from '../../network/ServiceCalendar.js';
 import { packService } from './Calendars.js';
+import { FareTableBuilder } from './FareTableBuilder.js';
 import { HOLIDAYS } from './Holidays.js';
 import { packTransfers } from './tables/Transfers.js';
 
@@ -31,7 +32,16 @@ function upgradeSchedule(schedule) {
     };
 }
 
+/** Format 1 kept neither the rules with contains_id nor the zones of a Stop's other poles. */
+const upgradeFares = fares => ({
+    ...fares,
+    rules: { ...new FareTableBuilder(0).build(), ...fares.rules },
+    callStop: new Int32Array(fares.callZone.length),
+    stopZoneStarts: Int32Array.of(0, 0),
+    stopZones: new Int32Array()
+});
+
 /** Turns the parts of a format-1 edition, whose zip was not kept, into today's, with the same times, fares and ids. */
 export function upgradeEdition(parts) {
-    return { ...parts, schedule: upgradeSchedule(parts.schedule) };
+    return { ...parts, schedule: upgradeSchedule(parts.schedule), fares: upgradeFares(parts.fares) };
 }

@@ -1,37 +1,22 @@
-import { metersApart } from '../../common/Geo.js';
-import { ensure, minBy } from '../../common/Lists.js';
+import { hash } from 'node:crypto';
+
+import { ensure } from '../../common/Lists.js';
 import { DAY_MINUTES } from '../../common/Time.js';
 import { ALIGHT, BOARD, DEPARTURE } from '../../network/CallFlags.js';
-import { splitHeadsign } from './names/Headsigns.js';
+import { checkLimit } from './FeedLimits.js';
+import { signsOf } from './names/Signs.js';
 
-/** Some feeds sign a loop with each next stop, which tells a rider nothing. Its far end, then its last stop, do. */
-function signsOf(trip, calls) {
-    const namesNextStop = calls.length > 3 && calls.slice(1).every((call, at) => calls[at].headsign === call.pole.name);
-    if (!namesNextStop) {
-        return calls.map(call => call.headsign || trip.headsign);
-    }
-    const last = calls.at(-1).pole;
-    const farEnd = minBy(
-        calls.keys(),
-        at => -Math.min(metersApart(calls[0].pole, calls[at].pole), metersApart(last, calls[at].pole))
-    );
-    return calls.map((_, at) => (at < farEnd ? `${calls[farEnd].pole.name} 方面` : last.name));
-}
+/** A bus looks for its place among this many of its variant's patterns, so that splitting takes linear time. */
+const PATTERNS_TRIED = 32;
 
+/** A variant's calls: `{pole, flags, headsign, via, note}`. */
 function describeCalls(trip, calls) {
     const signs = signsOf(trip, calls);
     const lastAlighting = calls.findLastIndex(call => call.flags & ALIGHT);
     return calls.map((call, at) => {
         const barred = (at === 0 ? ALIGHT : 0) | (at === calls.length - 1 ? BOARD : 0);
         const departs = call.flags & BOARD && at < lastAlighting ? DEPARTURE : 0;
-        const { headsign, via } = splitHeadsign(signs[at]);
-        return {
-            pole: call.pole,
-            flags: (call.flags & ~barred) | departs,
-            headsign: headsign || calls.at(-1).pole.name,
-            via,
-            note: ''
-        };
+        return { pole: call.pole, flags: (call.flags & ~barred) | departs, ...signs[at] };
     });
 }
 
@@ -47,30 +32,42 @@ function timeBus(variant, calls, shiftSeconds) {
     };
 }
 
-/** Groups trips into variants: the buses of one route that make the same calls under the same signs. */
-export function groupIntoVariants(trips, callsOf) {
+const variantKey = (trip, calls) =>
+    hash(
+        'sha1',
+        JSON.stringify([trip.route.index, trip.shapeId, trip.headsign, trip.booking]) +
+            calls.map(call => `${call.pole.index} ${call.flags} ${call.headsign}`).join('\n')
+    );
+
+/**
+ * Groups trips into variants, `{route, shapeId, booking, calls, buses}`: the buses of one route that make the same calls
+ * under the same signs. A bus is one departure of a row of trips.txt, which has several only by frequencies.txt:
+ * `{trip, calls, sequences, start, dayShift, profile}`.
+ */
+export function groupIntoVariants(trips, callsOf, limits) {
     const variants = new Map();
     const numberings = new Map();
+    const counts = { calls: 0, stopTimes: 0 };
+    const count = (name, more) => checkLimit(limits, name, (counts[name] += more));
     for (const trip of trips.values()) {
         const calls = trip && callsOf(trip);
         if (!calls) {
             continue;
         }
         trip.stopTimes = null;
-        const signature = calls.map(call => `${call.pole.index} ${call.flags} ${call.headsign}`).join();
-        const key = [trip.route.index, trip.shapeId, trip.headsign, JSON.stringify(trip.booking), signature].join('\n');
-        const variant = ensure(variants, key, () => ({
-            route: trip.route,
-            shapeId: trip.shapeId,
-            booking: trip.booking,
-            calls: describeCalls(trip, calls),
-            profiles: new Map(),
-            buses: []
-        }));
+        const starts = trip.starts ?? [calls[0].departure];
+        count('stopTimes', starts.length * calls.length);
+        const variant = ensure(variants, variantKey(trip, calls), () => {
+            count('calls', calls.length);
+            const { route, shapeId, booking } = trip;
+            return { route, shapeId, booking, calls: describeCalls(trip, calls), profiles: new Map(), buses: [] };
+        });
+        checkLimit(limits, 'patterns', variants.size);
         const numbers = calls.map(call => call.sequence);
         const sequences = ensure(numberings, numbers.join(), () => numbers);
-        for (const startSeconds of trip.starts ?? [calls[0].departure]) {
-            variant.buses.push({ trip, sequences, ...timeBus(variant, calls, startSeconds - calls[0].departure) });
+        for (const startSeconds of starts) {
+            const times = timeBus(variant, calls, startSeconds - calls[0].departure);
+            variant.buses.push({ trip, calls: variant.calls, sequences, ...times });
         }
     }
     return [...variants.values()];
@@ -89,9 +86,9 @@ function staysBehind(later, earlier, extraMinutes = 0) {
 export function splitIntoPatterns(variant) {
     const patterns = [];
     for (const bus of variant.buses.toSorted((a, b) => a.start - b.start)) {
-        const fitting = patterns.find(
-            ({ buses }) => staysBehind(bus, buses.at(-1)) && staysBehind(buses[0], bus, DAY_MINUTES)
-        );
+        const fitting = patterns
+            .slice(-PATTERNS_TRIED)
+            .find(({ buses }) => staysBehind(bus, buses.at(-1)) && staysBehind(buses[0], bus, DAY_MINUTES));
         if (fitting) {
             fitting.buses.push(bus);
         } else {

@@ -82,9 +82,9 @@ function findOriginals(network) {
     return originals;
 }
 
-/** A rider who may stay aboard a copy may do so on the trips that stand for it. */
+/** A rider who may stay aboard a copy may do so on the trip that stands for it. */
 function throughRunsWith(originals, { throughFrom, throughTo }) {
-    const standIns = trip => [trip, ...(originals.get(trip) ?? [])];
+    const standIns = trip => [trip, ...(originals.get(trip)?.slice(0, 1) ?? [])];
     const all = [...throughFrom].flatMap((trip, at) =>
         standIns(trip).flatMap(from => standIns(throughTo[at]).map(to => [from, to]))
     );

@@ -2,7 +2,7 @@ import { concatenate, ownersOf, startsOf } from '../../containers/Columns.js';
 import { Interner } from '../../containers/Interner.js';
 import { packTexts } from '../../containers/TextColumn.js';
 import { Network } from '../../network/Network.js';
-import { groupStops } from './GroupStops.js';
+import { groupStops } from '../poles/GroupStops.js';
 import { linkCells } from './LinkCells.js';
 import { linkCopies } from './LinkCopies.js';
 import { linkLines } from './LinkLines.js';
@@ -34,7 +34,7 @@ function linkStops(editions, texts, places) {
 }
 
 /**
- * Joins editions, each `{feed, key, firstDay, lastDay, publisher, schedule}`, into the columns of one network.
+ * Joins editions, each `{feed, key, firstDay, lastDay, fetchedOn, publisher, schedule}`, into the columns of one network.
  * `places` names each Stop's municipality and `streets` measures the walks.
  */
 export async function linkNetwork(editions, { places, streets }) {
@@ -81,11 +81,12 @@ export async function linkNetwork(editions, { places, streets }) {
         ...columns,
         ...linkCells(poles, columns),
         ...linkTransfers(editions, { poleNumbers, tripStarts, columns }),
-        editions: editions.map(({ feed, key, firstDay, lastDay }, at) => ({
+        editions: editions.map(({ feed, key, firstDay, lastDay, fetchedOn }, at) => ({
             feed,
             key,
             firstDay,
             lastDay,
+            fetchedOn,
             patternStart: patternStarts[at],
             callStart: callStarts[at],
             tripStart: tripStarts[at],

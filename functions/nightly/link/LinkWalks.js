@@ -1,6 +1,7 @@
 import { WALK } from '../../common/Limits.js';
 import { startsOf } from '../../containers/Columns.js';
 import { indexPoints } from '../../containers/PointIndex.js';
+import { polesWithWalks } from '../poles/Crowding.js';
 
 // A walk is held as one number while it is sorted: its length, then its far end, then whether it follows streets.
 const POLE_SPAN = 2 ** 24;
@@ -22,16 +23,22 @@ export function flatten(lists) {
 
 /** Every allowed walk between two poles, shortest first. Each is measured once, so both ways are alike. */
 export async function linkWalks(poles, streets) {
-    const index = indexPoints(poles);
+    const withWalks = polesWithWalks(poles);
+    const numbers = [...poles.keys()].filter(pole => withWalks.has(poles[pole]));
+    const index = indexPoints(numbers.map(pole => poles[pole]));
     const lists = poles.map((_, pole) => [encodeWalk({ meters: 0, followsStreets: false }, pole)]);
-    for (const [pole, position] of poles.entries()) {
-        const others = index.within(position, WALK.maxMeters).filter(other => other.index > pole);
+    for (const pole of numbers) {
+        const position = poles[pole];
+        const others = index
+            .within(position, WALK.maxMeters)
+            .map(near => numbers[near.index])
+            .filter(other => other > pole);
         const reach = others.length > 0 && (await streets.reachFrom([position]));
         for (const other of others) {
-            const walk = reach.walkTo(poles[other.index]);
+            const walk = reach.walkTo(poles[other]);
             if (walk) {
-                lists[pole].push(encodeWalk(walk, other.index));
-                lists[other.index].push(encodeWalk(walk, pole));
+                lists[pole].push(encodeWalk(walk, other));
+                lists[other].push(encodeWalk(walk, pole));
             }
         }
     }

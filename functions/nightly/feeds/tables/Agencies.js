@@ -2,6 +2,7 @@ import { fold } from '../../../common/Folding.js';
 import { digest } from '../../../storage/Digest.js';
 import { FeedError } from '../FeedError.js';
 import { readDay, readLink, readPhone } from '../../../gtfs/Values.js';
+import { plainName } from '../names/PlainText.js';
 
 const CORPORATE_NUMBER = /^\d{13}(_\d{1,2})?$/;
 
@@ -12,7 +13,7 @@ export async function readAgencies(archive, feed) {
     const agencies = new Map();
     await archive.read('agency.txt', ['agency_name'], row => {
         const agencyId = row.get('agency_id');
-        const name = everydayName(row.get('agency_name')) || feed.name;
+        const name = everydayName(plainName(row.get('agency_name'))) || feed.name;
         if (agencies.has(agencyId)) {
             return archive.report.leaveOut('row with a repeated agency_id', row, agencyId);
         }
@@ -51,7 +52,7 @@ export async function readFeedInfo(archive) {
         if (![...row.columns.keys()].some(column => column.startsWith('feed_'))) {
             throw new FeedError('the first row must be the column names', { file: row.file });
         }
-        info.publisher = row.get('feed_publisher_name');
+        info.publisher = plainName(row.get('feed_publisher_name'));
         info.firstDay = readLimit('feed_start_date');
         info.lastDay = readLimit('feed_end_date');
     });

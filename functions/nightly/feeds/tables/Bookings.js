@@ -1,4 +1,5 @@
 import { readLink, readPhone } from '../../../gtfs/Values.js';
+import { plainNote } from '../names/PlainText.js';
 
 /** How to book a bus, by booking_rule_id: `{url, infoUrl, phone, message}`. Any of them may be null. */
 export async function readBookings(archive) {
@@ -8,7 +9,7 @@ export async function readBookings(archive) {
             url: readLink(row.get('booking_url')),
             infoUrl: readLink(row.get('info_url')),
             phone: readPhone(row.get('phone_number')),
-            message: row.get('message') || null
+            message: plainNote(row.get('message')) || null
         });
     });
     bookings.delete('');

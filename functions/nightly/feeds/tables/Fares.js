@@ -1,9 +1,14 @@
-import { unique } from '../../../common/Lists.js';
-import { ANY, FareTableBuilder, HIGHEST_YEN } from '../../../network/FareTable.js';
+import { unique, uniqueBy } from '../../../common/Lists.js';
+import { ANY, HIGHEST_YEN } from '../../../network/FareTable.js';
 import { Interner } from '../../../containers/Interner.js';
 import { readYen } from '../../../gtfs/Values.js';
+import { FareTableBuilder } from '../FareTableBuilder.js';
+import { checkLimit } from '../FeedLimits.js';
 import { agencyOfRow } from './Agencies.js';
 
+const UNKNOWN_ZONE = -1;
+
+/** Fares by fare_id: `{yen, agency, hasRules, byZone}`. `yen` is NaN if unusable, and the rules set the last two. */
 async function readPrices(archive, agencies) {
     const fares = new Map();
     await archive.readIfPresent('fare_attributes.txt', ['fare_id', 'price'], row => {
@@ -52,19 +57,27 @@ export async function readFares(archive, { agencies, routes, poles }) {
         const route = routeId && routes.get(routeId);
         const origin = zones.find(row.get('origin_id'));
         const destination = zones.find(row.get('destination_id'));
+        const passed = zones.find(row.get('contains_id'));
         fare.hasRules = true;
-        fare.byZone ||= origin !== ANY || destination !== ANY;
-        if (row.get('contains_id')) {
-            archive.report.leaveOut('rule that uses contains_id', row, row.get('contains_id'));
-        } else if (route === undefined || origin === undefined || destination === undefined) {
+        fare.byZone ||= origin !== ANY || destination !== ANY || passed !== ANY;
+        if ([route, origin, destination, passed].includes(undefined)) {
             archive.report.leaveOut('rule for an unknown route or zone', row, row.cells.join().trim());
-        } else if (route !== null && fare.yen >= 0) {
-            builder.add({ route: route?.index, agency: fare.agency?.index, origin, destination, yen: fare.yen });
+        }
+        if (route === null || Number.isNaN(fare.yen) || [route, origin, destination].includes(undefined)) {
+            return;
+        }
+        const rule = { fare, route, origin, destination };
+        if (passed === ANY) {
+            builder.add(rule);
+        } else {
+            // No ride passes an unknown zone. Forgetting just that row would let the fare's other rows match alone.
+            checkLimit(archive.limits, 'faresOfRide', builder.addPassing(rule, passed ?? UNKNOWN_ZONE), row);
         }
     });
+    const kinds = uniqueBy(fares.values(), fare => `${fare.agency?.index} ${fare.hasRules ? fare.byZone : fare.yen}`);
     return {
         rules: builder.build(),
-        flatFares: [...agencies.values()].map(agency => flatFareOf(agency, [...fares.values()])),
+        flatFares: [...agencies.values()].map(agency => flatFareOf(agency, kinds)),
         zoneOf: pole => zones.find(pole.zone)
     };
 }

@@ -1,23 +1,28 @@
-import { labelWithinStation, platformLabel, splitPoleName } from '../names/PoleNames.js';
+import { fold } from '../../../common/Folding.js';
+import { groupBy } from '../../../common/Lists.js';
 import { isInJapan, readCode, readNumber } from '../../../gtfs/Values.js';
+import { plainName } from '../names/PlainText.js';
+import { descriptionLabel, labelWithinStation, platformLabel, splitPoleName } from '../names/PoleNames.js';
 import { readTranslations } from './Translations.js';
 
 const STATION = 1;
 
-/** The rows of stops.txt at which a bus can call, by stop_id. A pole under a station takes the station's name. */
-export async function readPoles(archive) {
+/** The stops and stations of stops.txt, by stop_id. */
+async function readRows(archive) {
     const rows = new Map();
     await archive.read('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], row => {
+        const type = readCode(row.get('location_type'), 4);
         const stop = {
             id: row.get('stop_id'),
             name: row.get('stop_name'),
             lat: readNumber(row.get('stop_lat')),
             lon: readNumber(row.get('stop_lon')),
             parentId: row.get('parent_station'),
-            platform: row.get('platform_code'),
+            isStation: type === STATION,
+            platform: plainName(row.get('platform_code')),
+            description: plainName(row.get('stop_desc')),
             zone: row.get('zone_id')
         };
-        const type = readCode(row.get('location_type'), 4);
         if (type > STATION) {
             return;
         }
@@ -35,12 +40,37 @@ export async function readPoles(archive) {
             rows.set(stop.id, stop);
         }
     });
+    return rows;
+}
 
+/** The rows whose stop_desc is the same as that of all their namesakes, so that it tells none of them apart. */
+function describedAlike(rows) {
+    const namesakes = [
+        ...groupBy(
+            rows.filter(row => !row.isStation),
+            row => row.name
+        ).values()
+    ];
+    return new Set(
+        namesakes.filter(all => all.length > 1 && all.every(row => row.description === all[0].description)).flat()
+    );
+}
+
+/**
+ * The poles by stop_id: `{index, id, lat, lon, zone, stationId, name, key, reading, english, label}`, where `key` is
+ * the folded name. A pole under a station takes the station's names, and one without is its own station.
+ */
+export async function readPoles(archive) {
+    const rows = await readRows(archive);
     const translate = await readTranslations(archive);
+    const placed = [...rows.values()].filter(isInJapan);
+    const alike = describedAlike(placed);
     const poles = new Map();
-    for (const stop of [...rows.values()].filter(isInJapan)) {
+    for (const stop of placed) {
         const station = rows.get(stop.parentId) ?? stop;
-        const nameIn = language => translate(station, language) || translate(stop, language);
+        const [name, stationName] = [stop.name, station.name].map(plainName);
+        const stopName = splitPoleName(stationName).name;
+        const nameIn = language => plainName(translate(station, language) || translate(stop, language));
         poles.set(stop.id, {
             index: poles.size,
             id: stop.id,
@@ -48,18 +78,15 @@ export async function readPoles(archive) {
             lon: stop.lon,
             zone: stop.zone,
             stationId: station.id,
-            name: splitPoleName(
-                station.name
-                    .normalize('NFC')
-                    .replace(/\p{Cc}+/gu, ' ')
-                    .trim()
-            ).name,
+            name: stopName,
+            key: fold(stopName),
             reading: splitPoleName(nameIn('reading')).name,
             english: nameIn('english'),
             label:
                 platformLabel(stop.platform) ||
-                splitPoleName(stop.name).label ||
-                labelWithinStation(stop.name, station.name)
+                splitPoleName(name).label ||
+                labelWithinStation(name, stationName) ||
+                (alike.has(stop) ? '' : descriptionLabel(stop.description, name))
         });
     }
     return poles;

@@ -1,19 +1,19 @@
-import { ensure } from '../../../common/Lists.js';
-import { FeedError } from '../FeedError.js';
 import { readCode, readDay } from '../../../gtfs/Values.js';
+import { FeedError } from '../FeedError.js';
+import { checkLimit } from '../FeedLimits.js';
 
 const WEEKDAY_COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-/** Services by service_id: a mask of `weekdays` (bit 0 is Sunday) between two days, and `exceptions` by day. */
+/**
+ * Services by service_id: a mask of `weekdays` (bit 0 is Sunday) from `firstDay` to `lastDay`, and `exceptions`, a Map
+ * from a day to whether it runs. One that calendar.txt lacks has its `firstException`, as `{file, line}`.
+ */
 export async function readServices(archive) {
     const services = new Map();
-    const serviceOf = row =>
-        ensure(services, row.get('service_id'), () => ({
-            weekdays: 0,
-            firstDay: 0,
-            lastDay: 0,
-            exceptions: new Map()
-        }));
+    function addService(row, fields) {
+        checkLimit(archive.limits, 'services', services.size + 1, row);
+        services.set(row.get('service_id'), { weekdays: 0, firstDay: 0, lastDay: 0, exceptions: new Map(), ...fields });
+    }
 
     await archive.readIfPresent('calendar.txt', ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'], row => {
         const weekdays = WEEKDAY_COLUMNS.reduce(
@@ -27,7 +27,7 @@ export async function readServices(archive) {
         } else if (services.has(row.get('service_id'))) {
             archive.report.leaveOut('row with a repeated service_id', row, row.get('service_id'));
         } else {
-            Object.assign(serviceOf(row), { weekdays, firstDay, lastDay });
+            addService(row, { weekdays, firstDay, lastDay });
         }
     });
 
@@ -41,7 +41,10 @@ export async function readServices(archive) {
             archive.report.leaveOut('exception with an unreadable service, date or type', row, row.cells.join());
         } else {
             readable++;
-            serviceOf(row).exceptions.set(day, type === 1);
+            if (!services.has(row.get('service_id'))) {
+                addService(row, { firstException: { file: row.file, line: row.line } });
+            }
+            services.get(row.get('service_id')).exceptions.set(day, type === 1);
         }
     });
     // Without any of its exceptions the feed would load, and show buses on the days that they do not run.

@@ -1,6 +1,7 @@
 import { ensure, range } from '../../../common/Lists.js';
 import { packPath } from '../../../containers/PackedPaths.js';
 import { isInJapan, readNumber } from '../../../gtfs/Values.js';
+import { checkLimit } from '../FeedLimits.js';
 
 /** The drawn paths with the given shape_ids, packed and in the same order. A missing one is empty. */
 export async function readShapes(archive, shapeIds) {
@@ -17,7 +18,9 @@ export async function readShapes(archive, shapeIds) {
             const lon = readNumber(row.get('shape_pt_lon'));
             const sequence = readNumber(row.get('shape_pt_sequence'));
             if (isInJapan({ lat, lon }) && sequence >= 0) {
-                ensure(shapes, row.get('shape_id'), () => []).push(sequence, lat, lon);
+                const values = ensure(shapes, row.get('shape_id'), () => []);
+                values.push(sequence, lat, lon);
+                checkLimit(archive.limits, 'pointsOfShape', values.length / 3, row);
             } else {
                 archive.report.leaveOut('unreadable point', row, row.cells.join());
             }

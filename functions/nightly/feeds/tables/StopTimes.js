@@ -3,6 +3,7 @@ import { ensure } from '../../../common/Lists.js';
 import { ALIGHT, BOARD, BOOK_TO_ALIGHT, BOOK_TO_BOARD } from '../../../network/CallFlags.js';
 import { Interner } from '../../../containers/Interner.js';
 import { readCode, readNumber, readSeconds } from '../../../gtfs/Values.js';
+import { checkLimit } from '../FeedLimits.js';
 
 const FILE = 'stop_times.txt';
 const BLANK = -1;
@@ -54,6 +55,8 @@ export async function readStopTimes(archive, { trips, poles, bookings }) {
                 flags,
                 headsigns.add(row.get('stop_headsign'))
             );
+            checkLimit(archive.limits, 'callsOfTrip', trip.stopTimes.length / ROW_WIDTH, row);
+            checkLimit(archive.limits, 'signs', headsigns.values.length, row);
         }
     }
 

@@ -1,14 +1,28 @@
-import { FeedError } from '../FeedError.js';
-import { FEED_LIMITS } from '../FeedLimits.js';
 import { readNumber, readSeconds } from '../../../gtfs/Values.js';
+import { checkLimit } from '../FeedLimits.js';
+import { plainName, plainNote } from '../names/PlainText.js';
 
-/** Bus trips by trip_id. A trip that is left out maps to null, so that its stop times go with it unreported. */
+/** A service that only calendar_dates.txt names is most likely a misspelt one, whose exceptions are then not applied. */
+function reportUnknownServices(archive, services, used) {
+    for (const [id, { firstException }] of services) {
+        if (firstException && !used.has(id)) {
+            archive.report.leaveOut('service_id that is in neither calendar.txt nor trips.txt', firstException, id);
+        }
+    }
+}
+
+/**
+ * Bus trips by trip_id. A trip that is left out maps to null, so that its stop times go with it unreported.
+ * `directionId` is -1 if the feed gives none. `booking` and `stopTimes` are filled in from stop_times.txt.
+ */
 export async function readTrips(archive, { routes, services }) {
     const trips = new Map();
+    const usedServices = new Set();
     await archive.read('trips.txt', ['route_id', 'service_id', 'trip_id'], row => {
         const id = row.get('trip_id');
         const route = routes.get(row.get('route_id'));
         const service = services.get(row.get('service_id'));
+        usedServices.add(row.get('service_id'));
         if (trips.has(id)) {
             return archive.report.leaveOut('row with a repeated trip_id', row, id);
         }
@@ -23,8 +37,8 @@ export async function readTrips(archive, { routes, services }) {
                 route,
                 service,
                 headsign: row.get('trip_headsign'),
-                note: row.get('jp_trip_desc'),
-                shortName: row.get('trip_short_name'),
+                note: plainNote(row.get('jp_trip_desc')),
+                shortName: plainName(row.get('trip_short_name')),
                 directionId: ['0', '1'].indexOf(row.get('direction_id')),
                 booking: null,
                 blockId: row.get('block_id'),
@@ -34,6 +48,7 @@ export async function readTrips(archive, { routes, services }) {
             });
         }
     });
+    reportUnknownServices(archive, services, usedServices);
     await readFrequencies(archive, trips);
     return trips;
 }
@@ -57,8 +72,6 @@ async function readFrequencies(archive, trips) {
         for (let start = first; start < end; start += headway, total++) {
             trip.starts.push(start);
         }
-        if (total > FEED_LIMITS.trips) {
-            throw new FeedError(`the feed describes more than ${FEED_LIMITS.trips} trips`, row);
-        }
+        checkLimit(archive.limits, 'trips', total, row);
     });
 }
