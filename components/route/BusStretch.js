@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { isStillToCome } from '../../functions/common/Buses.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { lineColor } from '../../includes/LineColors.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
 import { lengthOf, spanLabel } from '../../includes/route/RouteWords.js';
@@ -18,6 +20,9 @@ import { StopMenuButton, TimelineStretch } from './TimelineRows.js';
 export default function BusStretch({ leg, line, onMenu, children }) {
     const addClip = useAddClip();
     const [isUnfolded, setUnfolded] = useState(false);
+    const status = useTicking(nowMs =>
+        leg.status === 'scheduled' && !isStillToCome(leg, nowMs) ? 'passed' : leg.status
+    );
     const summary = dotted(t('bus.stopCount', { stops: leg.passing.length + 1 }), lengthOf(leg));
     const timetabled = spanLabel({ departAt: leg.scheduledTime, arriveAt: leg.scheduledArriveAt });
     const pair = {
@@ -37,7 +42,7 @@ export default function BusStretch({ leg, line, onMenu, children }) {
                     {t('route.timetabled', { span: timetabled })}
                 </Label>
             )}
-            <Pills statuses={busStatuses(leg, { isQuiet: true })} />
+            <Pills statuses={busStatuses({ ...leg, status }, { isQuiet: true })} />
             {leg.note && <Label size="small">{leg.note}</Label>}
             {line.kind !== 'local' && !leg.needsBooking && <Label size="small">{t('route.mayNeedBooking')}</Label>}
             {children}

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTicking } from '../../includes/hooks/useTicking.js';
@@ -7,19 +6,15 @@ import { leavingState, leavingStatus, warningsOf, wayOf } from '../../includes/r
 import { isOnFoot } from '../../includes/route/Routes.js';
 import { effortOf, lengthOf, routeFare, spokenSpan } from '../../includes/route/RouteWords.js';
 import { useLiveRoute } from '../../includes/route/useLiveRoute.js';
-import { minutesBetween, spoken } from '../../includes/text/Format.js';
-import { lineTag, lineWithId } from '../../includes/text/LineWords.js';
+import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, useColors } from '../../includes/Theme.js';
 import Card from '../ui/Card.js';
-import Icon from '../ui/Icon.js';
 import Label, { Figure, FigureLine } from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
-import { LineTag } from '../ui/LineBadge.js';
 import Pill, { Pills } from '../ui/Pill.js';
 import TimeSpan from '../ui/TimeSpan.js';
-
-const walkName = leg => t('route.walk', { minutes: minutesBetween(leg.departAt, leg.arriveAt) });
+import LegChain, { spokenChain } from './LegChain.js';
 
 function Merit({ merit }) {
     return (
@@ -28,25 +23,6 @@ function Merit({ merit }) {
                 {t(`route.merits.${merit}`)}
             </Label>
         </View>
-    );
-}
-
-function LegChain({ legs, lines }) {
-    return (
-        <Row wraps fills gap="xs">
-            {legs.map((leg, at) => (
-                <Fragment key={at}>
-                    {at > 0 && <Icon name={leg.stayAboard ? 'link-variant' : 'chevron-right'} size={16} tone="muted" />}
-                    {leg.type === 'bus' ? (
-                        <LineTag line={lineWithId(lines, leg.lineId)} />
-                    ) : (
-                        <Label size="small" tone="muted">
-                            {walkName(leg)}
-                        </Label>
-                    )}
-                </Fragment>
-            ))}
-        </Row>
     );
 }
 
@@ -65,7 +41,7 @@ export default function RouteCard({ route, lines, alerts, askedDay, title, merit
         title,
         ...merits.map(merit => t(`route.merits.${merit}`)),
         status?.label,
-        ...route.legs.map(leg => (leg.type === 'bus' ? lineTag(lineWithId(lines, leg.lineId)) : walkName(leg))),
+        spokenChain(live.legs, lines),
         minutesLeft && t('bus.in') + minutesLeft + t('time.minuteUnit'),
         way,
         spokenStatuses(warnings),
@@ -87,7 +63,7 @@ export default function RouteCard({ route, lines, alerts, askedDay, title, merit
                 </Row>
             </Row>
             <Row>
-                <LegChain legs={route.legs} lines={lines} />
+                <LegChain legs={live.legs} lines={lines} />
                 {minutesLeft && (
                     <FigureLine style={styles.countdown}>
                         {t('bus.in')}

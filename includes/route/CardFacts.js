@@ -2,8 +2,8 @@ import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
 import { ROUTE } from '../../functions/common/Limits.js';
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { calendarDayAt, countdownMinutes, minuteAt, minuteOfIso } from '../../functions/common/Time.js';
-import { bookingStatus, expectedTime, statusOfDelay, whereStatus } from '../live/BusStatus.js';
-import { delayMinutesOf } from '../live/LiveBuses.js';
+import { alertsOfBus, isGeneralAlert } from '../live/Alerts.js';
+import { bookingStatus, expectedTime, whereStatus } from '../live/BusStatus.js';
 import { clockTimeFrom, dayLabel, dotted, duration, minutesBetween } from '../text/Format.js';
 import { boundFor, poleName, viaAside } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
@@ -80,8 +80,7 @@ export function leavingStatus(state, { buses: [first] }) {
 export function warningsOf(route, { askedDay, alerts }) {
     const { buses } = route;
     const day = calendarDayAt(Date.parse(route.departAt));
-    const delay = Math.max(0, ...buses.map(delayMinutesOf));
-    const concerns = alert => alert.scope !== 'operator' && buses.some(bus => bus.alertIds.includes(alert.id));
+    const ownAlerts = buses.flatMap(bus => alertsOfBus(alerts, bus));
     const warnings = [
         day !== askedDay && {
             tone: 'primary',
@@ -89,10 +88,9 @@ export function warningsOf(route, { askedDay, alerts }) {
             label: t('bus.departs', { time: dayLabel(day) })
         },
         ...buses.filter(isCalledOff).map(whereStatus),
-        delay > 0 && statusOfDelay(delay),
         ...transfersOf(route).map(transfer => transferStatus(transfer, route)),
         buses.some(bus => bus.needsBooking) && bookingStatus(),
-        alerts.some(concerns) && { tone: 'late', icon: 'alert-outline', label: t('route.hasAlerts') }
+        !ownAlerts.every(isGeneralAlert) && { tone: 'late', icon: 'alert-outline', label: t('route.hasAlerts') }
     ];
     return uniqueBy(warnings.filter(Boolean), warning => warning.label);
 }

@@ -1,4 +1,4 @@
-import { TERMINAL } from './DevRun.js';
+import { MORNING, TERMINAL } from './DevRun.js';
 import { expect, test } from './Fixtures.js';
 
 test('a journey with a transfer is planned, shared, and followed by the next', async ({ rider, page }) => {
@@ -57,7 +57,7 @@ test('a stop that a route only passes has its timetable too', async ({ rider }) 
     await rider.tap('市役所前のメニュー');
     await rider.tap('時刻表');
     await expect(rider.find('heading', '市役所前')).toBeVisible();
-    await expect(rider.find('checkbox', /^12 /)).toBeVisible();
+    await expect(rider.find('checkbox', /^12 /).first()).toBeVisible();
 });
 
 test('the way back starts after the arrival and names the last one', async ({ rider }) => {
@@ -86,8 +86,8 @@ test('preferences are remembered and sent with each search', async ({ rider, pag
 });
 
 test('a route that has left says so, and hours later a search for now is made again', async ({ rider, page }) => {
-    await page.clock.install();
-    await rider.open();
+    await page.clock.install({ time: MORNING });
+    await rider.open({ clock: 'device' });
     await rider.planRoute(TERMINAL, '青葉小学校');
     await expect(rider.journeys.first()).toHaveAccessibleName(/あと\d+分/);
     await page.clock.fastForward('08:00');
@@ -98,10 +98,11 @@ test('a route that has left says so, and hours later a search for now is made ag
 });
 
 test('an open route keeps its live data after its first bus has left', async ({ rider, page, setClock }) => {
-    await page.clock.install();
-    await rider.open();
+    await page.clock.install({ time: MORNING });
+    await rider.open({ clock: 'device' });
     await rider.planRoute(TERMINAL, '青葉小学校');
     await rider.tap(/^8:48発/);
+    await expect(rider.text('1個前')).toBeVisible();
     await setClock('2026-06-02T08:53:00+09:00');
     await page.clock.fastForward('06:00');
     await expect(rider.text('発車済み')).toBeVisible();
