@@ -19,14 +19,14 @@ export default function AlarmCard({ itinerary, guidance }) {
     const { journeys } = useServices();
     const { openSettings } = useOpeners();
     const wantsAlarm = useJourney(({ journey }) => journey?.wantsAlarm);
-    const keepsAwake = useJourney(({ journey }) => journey?.keepsAwake);
+
     const mayNotify = useJourney(state => state.mayNotify);
     const leg = legsOf(itinerary)[guidance.legIndex];
     const minutes = coachNoticeMinutes(leg);
     const rangEarly = leg.isCoach
         ? guidance.minutesLeft > minutes + 1
         : guidance.stopsLeft > 1 && guidance.minutesLeft > 1;
-    const set = field => value => journeys.change(journey => ({ ...journey, [field]: value }));
+
     return (
         <>
             {wantsAlarm && !mayNotify && (
@@ -42,14 +42,14 @@ export default function AlarmCard({ itinerary, guidance }) {
                     icon="bell-ring-outline"
                     label={leg.isCoach ? t('journey.coachAlarm', { minutes }) : t('journey.alarm')}
                     isOn={wantsAlarm}
-                    onChange={set('wantsAlarm')}
+                    onChange={isOn => journeys.change(journey => ({ ...journey, wantsAlarm: isOn }))}
                 />
-                {wantsAlarm && (
-                    <Row apart wraps>
+                {wantsAlarm && guidance.hasRung && (
+                    <Row apart wraps style={styles.rung}>
                         <Label size="small" tone="muted">
-                            {t(guidance.hasRung ? 'journey.hasRung' : 'journey.alarmNote')}
+                            {t('journey.hasRung')}
                         </Label>
-                        {guidance.hasRung && rangEarly && (
+                        {rangEarly && (
                             <Button
                                 kind="plain"
                                 label={t('journey.ringAgain')}
@@ -58,17 +58,12 @@ export default function AlarmCard({ itinerary, guidance }) {
                         )}
                     </Row>
                 )}
-                <SwitchRow
-                    icon="cellphone"
-                    label={t('journey.keepAwake')}
-                    isOn={keepsAwake}
-                    onChange={set('keepsAwake')}
-                />
             </Card>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingVertical: SPACE.xs }
+    card: { gap: 0, paddingVertical: SPACE.xs },
+    rung: { paddingBottom: SPACE.s }
 });

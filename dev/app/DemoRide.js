@@ -35,10 +35,10 @@ function positionOf(itinerary, runOf, nowMs) {
 /**
  * A `clock` and a `locator` that ride whatever journey the app follows. Time stands still until there is one, and then
  * runs `speed` times as fast, for the backend too. The first bus stands in a jam for `jamMinutes`, which its live feed
- * does not know. A test holds the ride at a time by setting `globalThis.rideUntil`.
+ * does not know. A test holds the ride by setting `demoRide.untilMs`.
  */
 export function createDemoRide({ speed, jamMinutes, startMs, position, setBackendClock }) {
-    const now = { ms: startMs, position };
+    const now = (globalThis.demoRide = { ms: startMs, untilMs: Infinity, position });
     const runs = new Map();
     const watchers = new Set();
 
@@ -52,7 +52,7 @@ export function createDemoRide({ speed, jamMinutes, startMs, position, setBacken
 
     async function step() {
         const journey = JSON.parse((await AsyncStorage.getItem('sorobus.journey')) || '{}').item;
-        if (journey && !(now.ms >= Date.parse(globalThis.rideUntil))) {
+        if (journey && now.ms < now.untilMs) {
             if ((now.ms + STEP_MS) % SYNC_EVERY_MS < STEP_MS) {
                 await setBackendClock(isoAt(now.ms + STEP_MS));
             }

@@ -30,8 +30,8 @@ export const Progress = z.object({
 /** A bus stops some way from where the feed puts its pole. */
 const PAST_POLE_METERS = 20;
 
-/** In a jam a bus is no faster than a walk, but a rider who has waited at the pole does not stroll this far. */
-const CRAWLED_METERS = 300;
+/** A rider who is waiting at a pole does not stroll this far from it. */
+const STROLL_METERS = 300;
 
 /** A rider who is still on the street this long after their bus left is not on it. */
 const GONE_MS = 1.5 * MINUTE_MS;
@@ -79,12 +79,18 @@ function beforeBoarding(progress, { calls: [pole], road }, { fix, nowMs, forecas
     return isOnFoot && (isSeenGone || cameTooLate) ? { ...progress, isLeftBehind: true } : progress;
 }
 
+/** In a jam a bus is no faster than a walk, and a short ride is over before its speed shows. Then the distance tells. */
+function hasLeftPole({ reachedPoleMs, matches }, { calls }) {
+    const needed = Math.min(STROLL_METERS, Math.max(calls.at(-1).meters / 3, reachOf(matches.at(-1)) / 2));
+    return reachedPoleMs !== null && agreedMeters(matches) >= needed;
+}
+
 /** A leg's progress after a fix. It carries the recent `matches`, which are never stored. */
 export function afterFix(progress, leg, seen) {
     const matches = withMatch(progress.matches ?? [], leg, { ...seen, from: progress.meters });
     const next = matches ? { ...progress, matches } : progress;
-    const hasCrawled = () => progress.reachedPoleMs !== null && agreedMeters(matches) >= CRAWLED_METERS;
-    if (!progress.isAboard && !(matches && (isRiding(matches) || hasCrawled()))) {
+
+    if (!progress.isAboard && !(matches && (isRiding(matches) || hasLeftPole(next, leg)))) {
         return beforeBoarding(next, leg, seen);
     }
     return matches && agreedMeters(matches) !== null ? whileAboard(next, leg, matches, seen.nowMs) : next;

@@ -1,0 +1,51 @@
+/** As fast as the page can go. */
+export const RIDE_SPEED = 300;
+
+/** Lets the `ride` option's clock run until a time such as `08:52` on the day of `now`, and waits for it. */
+export async function rideUntil({ page }, now, time) {
+    const untilMs = Date.parse(`${now.slice(0, 11)}${time}+09:00`);
+    await page.evaluate(ms => (window.demoRide.untilMs = ms), untilMs);
+    await page.waitForFunction(ms => window.demoRide.ms >= ms, untilMs);
+}
+
+/** Opens the app on a demo ride that stands still, and opens the first route with one change of bus. */
+export async function openRouteWithTransfer(rider, trip, choices) {
+    await rider.open({ ride: RIDE_SPEED, ...choices });
+    await rider.page.evaluate(() => (window.demoRide.untilMs = 0));
+    await rider.planRoute(...trip);
+    await rider.journeys.filter({ hasText: '乗換1回' }).first().click();
+}
+
+async function rideThrough(rider, look, { now, trip }) {
+    await openRouteWithTransfer(rider, trip, { jam: 9 });
+    await rider.tap('ルートを保存');
+    await rider.tap('このルートで行く');
+    await look('journey-wait', 'から乗ります');
+    await rideUntil(rider, now, '08:50');
+    await look('journey-ride', '現在地をもとに');
+    await rider.tab('My時刻表');
+    await look('journey-bar', rider.find('button', /^乗車中、/));
+    await rider.tap(/^6月2日/);
+    await look('saved-route', '時刻表と照合しました');
+    await rider.tap(/^乗車中、/);
+    await rideUntil(rider, now, '08:59');
+    await look('journey-trouble', 'ここからの行き方');
+    await rider.tap('このルートに変更');
+    await rideUntil(rider, now, '09:02');
+    await look('journey-alight', '次で降ります');
+    await rideUntil(rider, now, '09:03:30');
+    await look('journey-walk', 'へ歩きます');
+    await rideUntil(rider, now, '09:37');
+    await look('journey-arrive', '到着です');
+    await rider.tap('案内を終了');
+}
+
+/** A journey from the pole to the last stop, with a jam that breaks its transfer. */
+export async function journeyStages(rider, look, sights) {
+    try {
+        await rideThrough(rider, look, sights);
+    } finally {
+        await rider.page.goto('about:blank');
+        await rider.setClock(sights.now);
+    }
+}
