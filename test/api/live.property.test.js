@@ -8,7 +8,7 @@ import { range } from '../../functions/common/Lists.js';
 import { BOARD } from '../../functions/network/CallFlags.js';
 import { createLiveFeeds } from '../../functions/serving/live/LiveFeeds.js';
 import { approachingBuses } from '../../functions/serving/timetable/ComingBuses.js';
-import { gps, marked, PATIENT_LIMITS, seconds, skips, STOPS, update, vehicle, withLive } from '../support/LiveLine.js';
+import { gps, marked, seconds, skips, STOPS, update, vehicle, withLive } from '../support/LiveLine.js';
 
 const SEEDS = 60;
 const START = seconds('8:00');
@@ -75,7 +75,7 @@ test('through pauses, lags and bad rows, a coming bus is never hidden and a call
         let now = START - 1200;
         const clock = { now: () => now * 1000 };
         const download = unreliableHost(random, bus, clock, told);
-        const liveFeeds = createLiveFeeds({ clock, log: { warn() {} }, download, limits: PATIENT_LIMITS });
+        const liveFeeds = createLiveFeeds({ clock, log: { warn() {} }, download });
         for (; now < bus.leaves(8); now += 20 + random.below(100)) {
             const view = await liveFeeds.viewOf(network, network.lines);
             const [run] = view.runsOf(0);

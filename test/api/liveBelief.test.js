@@ -112,6 +112,11 @@ liveCase('without a shape, its forecast does', {
     entities: [update([late(2, 0)]), vehicle({ position: gps(2200) })],
     expected: { B: 'running 8:05 1' }
 });
+liveCase('a bus that drives along its route to the stand has passed no stop', {
+    now: '7:57',
+    entities: [vehicle({ position: gps(2500) })],
+    expected: { A: 'waiting 8:00', B: 'waiting 8:05' }
+});
 liveCase('a bus seen far behind its forecast takes its time from where it is', {
     now: '8:30',
     entities: [update([late(2, 0)]), vehicle({ position: gps(3000) })],

@@ -82,7 +82,7 @@ export async function startBackend(
             rate: { perRider: Infinity, perAddress: Infinity },
             switchWaitMs: 60_000,
             readWaitMs: 60_000,
-            live: { ...LIVE_FEED_LIMITS, timeoutMs: 20_000 },
+            live: { ...LIVE_FEED_LIMITS, waitMs: 20_000, briefWaitMs: 20_000 },
             ...limits
         }
     });

@@ -27,6 +27,8 @@ function isAnnouncement(entity) {
  */
 export class FeedSnapshot {
     #matchedKeys = new Set();
+    #matchedTrips = new Set();
+    #hasUnnamedTrips;
     #byRun = new Map();
     #byPattern = new Map();
     #extraBuses = null;
@@ -37,6 +39,7 @@ export class FeedSnapshot {
         this.alerts = new FeedAlerts(network, alerts, pattern => this.sourceOf(pattern));
         this.hasNews =
             alerts.length > 0 || messages.some(({ entities, detours }) => entities.size + detours.length > 0);
+        this.#hasUnnamedTrips = messages.some(message => message.hasUnnamedTrips);
         for (const detour of messages.flatMap(message => message.detours)) {
             for (const run of detouredRuns(network, sources, detour)) {
                 (this.#reportFor(run).detours ??= []).push(...detour.modifications);
@@ -50,14 +53,20 @@ export class FeedSnapshot {
     }
 
     reportOn({ trip, day }) {
-        this.#match(this.network.tripPattern[trip], [trip]);
+        this.#matchTrip(trip);
         return this.#byRun.get(runKey(trip, day));
     }
 
-    /** The reports on a pattern's timetabled runs. */
-    reportsOf(pattern) {
-        const { patternTripStarts } = this.network;
-        this.#match(pattern, range(patternTripStarts[pattern], patternTripStarts[pattern + 1]));
+    /** The reports on a pattern's timetabled runs: at least those that may be on the road within a day of `day`. */
+    reportsOf(pattern, day) {
+        const { patternTripStarts, tripService, calendar } = this.network;
+        const days = range(day - 2, day + 2);
+        for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
+            const service = tripService[trip];
+            if (days.some(each => calendar.isListedOn(service, each))) {
+                this.#matchTrip(trip);
+            }
+        }
         return this.#byPattern.get(pattern) ?? NONE;
     }
 
@@ -72,21 +81,33 @@ export class FeedSnapshot {
     }
 
     #entities(key) {
-        return this.messages.flatMap(message => message.entities.get(key) ?? NONE);
+        let all = NONE;
+        for (const { entities } of this.messages) {
+            const found = entities.get(key);
+            all = found && all !== NONE ? all.concat(found) : (found ?? all);
+        }
+        return all;
     }
 
-    #match(pattern, trips) {
-        const { edition, ids } = this.sourceOf(pattern);
-        this.#matchKey(routeKey(ids.routeIds[pattern - edition.patternStart]));
-        trips.forEach(trip => this.#matchKey(ids.tripIds[trip - edition.tripStart]));
+    #matchTrip(trip) {
+        if (!this.#matchedTrips.has(trip)) {
+            this.#matchedTrips.add(trip);
+            const pattern = this.network.tripPattern[trip];
+            const { edition, ids } = this.sourceOf(pattern);
+            this.#matchKey(ids.tripIds[trip - edition.tripStart]);
+            if (this.#hasUnnamedTrips) {
+                this.#matchKey(routeKey(ids.routeIds[pattern - edition.patternStart]));
+            }
+        }
     }
 
     #matchKey(key) {
-        if (!this.messages.some(message => message.entities.has(key)) || this.#matchedKeys.has(key)) {
+        const entities = this.#entities(key);
+        if (entities.length === 0 || this.#matchedKeys.has(key)) {
             return;
         }
         this.#matchedKeys.add(key);
-        for (const entity of this.#entities(key)) {
+        for (const entity of entities) {
             const reportedMs =
                 entity.ownMs < entity.checkedMs && !isAnnouncement(entity) ? entity.ownMs : entity.checkedMs;
             const run = matchRun(this.network, this.sources, entity, reportedMs);

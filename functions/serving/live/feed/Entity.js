@@ -5,6 +5,7 @@ import { msOfField, TRIP, TYPES } from './Schema.js';
 const fieldNumbers = type => Object.fromEntries(type.fieldsArray.map(field => [field.name, field.id]));
 
 const FIELDS = new Map([TYPES.TripUpdate, TYPES.VehiclePosition].map(type => [type, fieldNumbers(type)]));
+const TRIP_FIELDS = fieldNumbers(TYPES.TripDescriptor);
 
 /** The bytes of `schedule_relationship: SKIPPED` in a row. */
 const SKIPPED_BYTES = Buffer.from([0x28, 0x01]);
@@ -14,8 +15,10 @@ const SKIPPED_BYTES = Buffer.from([0x28, 0x01]);
  * feed holds thousands, and a request needs a few dozen.
  */
 export class Entity {
-    /** Its TripDescriptor. */
-    trip = null;
+    tripId = '';
+    relationship = TRIP.SCHEDULED;
+    /** Stands for its start_date and start_time, to tell runs of one trip apart without decoding those. */
+    startChecksum = 0;
     /** Its own timestamp, NaN if it has none. */
     ownMs = NaN;
     namesVehicle = false;
@@ -27,8 +30,11 @@ export class Entity {
     #bytes;
     #start;
     #end;
+    // Where its parts are, counted from its start.
+    #tripAt = -1;
     #firstRow = -1;
     #lastRow = -1;
+    #trip = null;
     #decoded = null;
 
     /** Reads the outline at the reader's position. `feedMs` and `checkedMs` are its message's. */
@@ -48,7 +54,8 @@ export class Entity {
                 this.#firstRow = this.#firstRow < 0 ? this.#lastRow : this.#firstRow;
                 reader.skip(reader.uint32());
             } else if (field === trip) {
-                this.trip = TYPES.TripDescriptor.decode(reader, reader.uint32());
+                this.#tripAt = reader.pos - this.#start;
+                this.#readTripName(reader);
             } else if (field === timestamp) {
                 this.ownMs = msOfField(reader.uint64());
             } else if (field === vehicle) {
@@ -61,13 +68,40 @@ export class Entity {
         }
     }
 
+    #readTripName(reader) {
+        for (const end = reader.uint32() + reader.pos; reader.pos < end;) {
+            const tag = reader.uint32();
+            if (tag >>> 3 === TRIP_FIELDS.tripId) {
+                this.tripId = reader.string();
+            } else if (tag >>> 3 === TRIP_FIELDS.scheduleRelationship) {
+                this.relationship = reader.int32();
+            } else if (tag >>> 3 === TRIP_FIELDS.startDate || tag >>> 3 === TRIP_FIELDS.startTime) {
+                const length = reader.uint32();
+                for (let at = reader.skip(length).pos - length; at < reader.pos; at++) {
+                    this.startChecksum = (this.startChecksum * 31 + reader.buf[at]) & 0xffffff;
+                }
+            } else {
+                reader.skipType(tag & 7);
+            }
+        }
+    }
+
+    get hasTrip() {
+        return this.#tripAt >= 0;
+    }
+
+    /** Its whole TripDescriptor. */
+    get trip() {
+        return (this.#trip ??= this.#partAt(TYPES.TripDescriptor, this.#tripAt));
+    }
+
     /** When it was last brought up to date: by its own timestamp, else by its feed's. */
     get updatedMs() {
         return this.ownMs || this.feedMs;
     }
 
     get isCancellation() {
-        return this.trip.scheduleRelationship === TRIP.CANCELED || this.trip.scheduleRelationship === TRIP.DELETED;
+        return this.relationship === TRIP.CANCELED || this.relationship === TRIP.DELETED;
     }
 
     /** All its fields. */
@@ -82,12 +116,9 @@ export class Entity {
 
     /** Its first and its last row, or none. */
     get endRows() {
-        const reader = protobuf.Reader.create(this.#bytes);
-        const rowAt = offset => {
-            reader.pos = this.#start + offset;
-            return decode(TYPES.StopTimeUpdate, () => TYPES.StopTimeUpdate.decodeDelimited(reader));
-        };
-        return this.#firstRow < 0 ? [] : [rowAt(this.#firstRow), rowAt(this.#lastRow)];
+        return this.#firstRow < 0
+            ? []
+            : [this.#firstRow, this.#lastRow].map(at => this.#partAt(TYPES.StopTimeUpdate, at));
     }
 
     /** Marks it as gone from the feed, and copies its bytes so that the rest of its message can be freed. */
@@ -97,6 +128,12 @@ export class Entity {
             [this.#start, this.#end, this.isDropped] = [0, this.#bytes.length, true];
         }
         return this;
+    }
+
+    #partAt(type, offset) {
+        const reader = new protobuf.BufferReader(this.#bytes);
+        reader.pos = this.#start + offset;
+        return decode(type, () => type.decode(reader, reader.uint32()));
     }
 
     #ownBytes() {

@@ -13,14 +13,17 @@ const { isDeleted, tripUpdate, vehicle, alert, tripModifications } = TYPES.FeedE
 /** How long the last word on a bus is kept after the feed has stopped listing it. */
 const DROPPED_KEPT_MS = 180 * MINUTE_MS;
 
+const BLACKOUT_BUSES = 5;
+
 export const EXTRA_BUSES_KEY = '\nextra';
 
 /** The key of the entities that name a run by its route and start time, without a trip_id. */
 export const routeKey = routeId => `\nroute ${routeId}`;
 
-function keyOf({ scheduleRelationship: relationship, tripId, routeId }) {
+function keyOf(found) {
+    const { relationship, tripId } = found;
     const isExtra = relationship === TRIP.ADDED || relationship === TRIP.NEW || relationship === TRIP.DUPLICATED;
-    return isExtra ? EXTRA_BUSES_KEY : tripId || routeKey(routeId);
+    return isExtra ? EXTRA_BUSES_KEY : tripId || routeKey(found.trip.routeId);
 }
 
 /** Calls `visit(field)` for each field up to `end`, with the reader at its value, which `visit` need not read. */
@@ -49,8 +52,9 @@ function addPart(message, field, reader) {
     const whole = type => decode(type, () => type.decodeDelimited(reader));
     if (field === tripUpdate.id || field === vehicle.id) {
         const found = new Entity(field === vehicle.id ? TYPES.VehiclePosition : TYPES.TripUpdate, reader, message);
-        if (found.trip) {
-            ensure(message.entities, keyOf(found.trip), () => []).push(found);
+        if (found.hasTrip) {
+            ensure(message.entities, keyOf(found), () => []).push(found);
+            message.hasUnnamedTrips ||= !found.tripId;
         }
     } else if (field === alert.id) {
         message.alerts.push(readAlert(whole(TYPES.Alert)));
@@ -66,6 +70,7 @@ function addPart(message, field, reader) {
  *     fetchedMs   when we fetched it
  *     checkedMs   the moment that it speaks for: `feedMs`, or else `fetchedMs`
  *     entities    a Map to lists of Entity, from a trip_id, a `routeKey` or EXTRA_BUSES_KEY
+ *     hasUnnamedTrips   some entity has no trip_id
  *     alerts      as `readAlert` gives them
  *     detours     its TripModifications
  */
@@ -79,7 +84,15 @@ export function readMessage(bytes, fetchedMs) {
     reader.pos = positions[header.id][0];
     const headerMs = msOfField(TYPES.FeedHeader.decodeDelimited(reader).timestamp);
     const feedMs = headerMs <= fetchedMs + LIVE.freshMs ? headerMs : NaN;
-    const message = { feedMs, fetchedMs, checkedMs: feedMs || fetchedMs, entities: new Map(), alerts: [], detours: [] };
+    const message = {
+        feedMs,
+        fetchedMs,
+        checkedMs: feedMs || fetchedMs,
+        entities: new Map(),
+        hasUnnamedTrips: false,
+        alerts: [],
+        detours: []
+    };
     for (const position of positions[entity.id]) {
         reader.pos = position;
         addEntity(message, reader);
@@ -87,20 +100,23 @@ export function readMessage(bytes, fetchedMs) {
     return message;
 }
 
-const isSameSubject = (a, b) =>
-    a.type === b.type &&
-    a.trip.tripId === b.trip.tripId &&
-    a.trip.startDate === b.trip.startDate &&
-    a.trip.startTime === b.trip.startTime;
+const isSameSubject = (a, b) => a.type === b.type && a.tripId === b.tripId && a.startChecksum === b.startChecksum;
+
+/** Whether many running buses vanish at once, which is a fault at the producer and withdraws nothing. */
+function isBlackout(before, message) {
+    const running = () => [...before.entities.values()].flat().filter(each => !each.isDropped && !each.isCancellation);
+    return message.entities.size + message.alerts.length === 0 && running().length >= BLACKOUT_BUSES;
+}
 
 /**
  * The message to work from, given the one before. A bus that drops out of its feed may still be coming, so its last
  * entity is carried over. A message older than the one before comes from a lagging cache, and is passed over.
  */
 export function latestMessage(before, message) {
-    if (message.feedMs < before.feedMs) {
+    if (message.feedMs < before.feedMs || isBlackout(before, message)) {
         return before;
     }
+    message.hasUnnamedTrips ||= before.hasUnnamedTrips;
     for (const [key, entities] of before.entities) {
         for (const old of entities) {
             const isListed = message.entities.get(key)?.some(each => isSameSubject(each, old));

@@ -72,7 +72,7 @@ export function readChanges(network, calls, rows, { source, detours = [], ...ent
     const [update, vehicle] = [entities.update, entities.vehicle].map(entity =>
         entity?.isDropped ? undefined : entity
     );
-    const relationship = update?.trip.scheduleRelationship;
+    const relationship = update?.relationship;
     const everywhere = value => (value ? calls.map(() => value) : []);
     const changes = Object.assign(noChanges(), {
         isCancelled: Boolean((update ?? vehicle)?.isCancellation),

@@ -56,7 +56,11 @@ export function estimateByVehicle(calls, { vehicle, hopPaths }) {
     if (!sighting) {
         return null;
     }
-    const progress = progressOf(expected, { sighting, updatedMs, hasForecast: false });
+    // Before its time, a bus along the route is on its way to the stand.
+    const progress =
+        updatedMs < calls[0].departure
+            ? { reached: NOT_SET_OUT, isStanding: false }
+            : progressOf(expected, { sighting, updatedMs, hasForecast: false });
     const forecast = forecastFromSighting(calls, sighting, progress);
     const first = forecast.arrivals.findIndex(Boolean);
     return isBelievableDelay(forecast.arrivals[first] - calls[first].arrival, calls[first].arrival - calls[0].departure)

@@ -16,7 +16,7 @@ import { labelledCalls, rowsByCall } from './RunCalls.js';
 //     headsign     where it is bound, if the pattern's signs would be wrong
 
 const nameOf = update =>
-    update.fields.tripProperties?.tripId || update.trip.tripId || update.trip.routeId + update.trip.startTime;
+    update.fields.tripProperties?.tripId || update.tripId || update.trip.routeId + update.trip.startTime;
 
 /** A timetabled trip run again at another time. */
 function repeatedTrip(network, source, trip, update) {
@@ -29,7 +29,7 @@ function repeatedTrip(network, source, trip, update) {
     const [at, row] = [...rows].find(([, each]) => plannedMs(each)) ?? [];
     const shiftMs = startTime
         ? msOfMinute(day * DAY_MINUTES + Math.floor(readSeconds(startTime) / 60)) - calls[0].departure
-        : row && plannedMs(row) - calls[at].departure;
+        : ((row && plannedMs(row) - calls[at].departure) ?? 0);
     const shifted = call => ({ ...call, arrival: call.arrival + shiftMs, departure: call.departure + shiftMs });
     return Number.isFinite(shiftMs) ? [{ trip, calls: calls.map(shifted), rows }] : [];
 }
@@ -40,7 +40,7 @@ function repeatedTrip(network, source, trip, update) {
  */
 export function extraBusReports(network, sources, entities, entitiesNamed) {
     // A producer that is moving on from ADDED sends each bus both ways, and the newer form counts.
-    const isOldForm = update => update.trip.scheduleRelationship === TRIP.ADDED;
+    const isOldForm = update => update.relationship === TRIP.ADDED;
     const updates = entities
         .filter(entity => entity.type === TYPES.TripUpdate)
         .filter(update => !(update.isDropped && entitiesNamed(nameOf(update)).some(entity => entity.isCancellation)))
@@ -52,9 +52,9 @@ export function extraBusReports(network, sources, entities, entitiesNamed) {
         const today = calendarDayAt(update.checkedMs);
         const source = sources.findLast(({ edition }) => edition.firstDay <= today) ?? sources[0];
         const name = nameOf(update);
-        const [trip] = update.trip.scheduleRelationship === TRIP.NEW ? [] : tripsWithId(source, update.trip.tripId);
+        const [trip] = update.relationship === TRIP.NEW ? [] : tripsWithId(source, update.tripId);
         const vehicle = [...entities, ...(tripsWithId(source, name).length > 0 ? [] : entitiesNamed(name))].find(
-            entity => entity.type === TYPES.VehiclePosition && entity.trip.tripId === name
+            entity => entity.type === TYPES.VehiclePosition && entity.tripId === name
         );
         const stretches =
             trip === undefined ? newTrip(network, source, update) : repeatedTrip(network, source, trip, update);

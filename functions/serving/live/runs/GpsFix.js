@@ -1,5 +1,5 @@
-import { longitudeScale, metersApart, projectOnSegment } from '../../../common/Geo.js';
-import { minBy, range } from '../../../common/Lists.js';
+import { longitudeScale, METERS_PER_DEGREE, metersApart, projectOnSegment } from '../../../common/Geo.js';
+import { minBy } from '../../../common/Lists.js';
 import { MINUTE_MS } from '../../../common/Time.js';
 
 export const AT_POLE_METERS = 40;
@@ -15,6 +15,9 @@ const DOUBT_METERS = 25;
 /** A fix that fits the straight line between two poles this well needs no look at the shape. */
 const CLEAR_FIT_METERS = 50;
 
+/** A degree of longitude at Japan's northern tip, against one of latitude. */
+const NARROWEST_LONGITUDE = longitudeScale(46);
+
 /** Whether a bearing points against a piece of road. Producers with no compass send 0. */
 function isWrongWay({ bearing, lat }, from, to) {
     const radians = (bearing * Math.PI) / 180;
@@ -23,34 +26,53 @@ function isWrongWay({ bearing, lat }, from, to) {
     return bearing > 0 && along < 0;
 }
 
-/** How a fix lies to a hop's road: its `meters` off, the `fraction` of the way, and its `misfit` with the bearing counted. */
-function fitToRoad(fix, points) {
-    let best = { meters: Infinity, misfit: Infinity, along: 0 };
-    let length = 0;
+/** False if a piece of road is surely over `meters` from a fix. Most are, and this is far quicker than measuring. */
+function mayBeNear(fix, from, to, meters) {
+    const degrees = meters / METERS_PER_DEGREE / NARROWEST_LONGITUDE;
+    return (
+        Math.min(from.lat, to.lat) - degrees <= fix.lat &&
+        Math.max(from.lat, to.lat) + degrees >= fix.lat &&
+        Math.min(from.lon, to.lon) - degrees <= fix.lon &&
+        Math.max(from.lon, to.lon) + degrees >= fix.lon
+    );
+}
+
+/** Where a fix lies on a hop's road, if within `reach` metres: the `fraction` of the way, and its `misfit` in metres. */
+function fitToRoad(fix, points, reach) {
+    let best;
     for (let at = 0; at + 1 < points.length; at++) {
-        const { meters, fraction } = projectOnSegment(fix, points[at], points[at + 1]);
-        const piece = metersApart(points[at], points[at + 1]);
-        if (meters < best.misfit) {
+        if (mayBeNear(fix, points[at], points[at + 1], reach)) {
+            const { meters, fraction } = projectOnSegment(fix, points[at], points[at + 1]);
             const misfit = meters + (isWrongWay(fix, points[at], points[at + 1]) ? WRONG_WAY_METERS : 0);
-            best = misfit < best.misfit ? { meters, misfit, along: length + fraction * piece } : best;
+            best = meters <= reach && !(misfit >= best?.misfit) ? { at, fraction, misfit } : best;
         }
+    }
+    if (!best) {
+        return undefined;
+    }
+    let [along, length] = [0, 0];
+    for (let at = 0; at + 1 < points.length; at++) {
+        const piece = metersApart(points[at], points[at + 1]);
+        along = at === best.at ? length + best.fraction * piece : along;
         length += piece;
     }
-    return { meters: best.meters, misfit: best.misfit, fraction: best.along / length || 0 };
+    return { misfit: best.misfit, fraction: along / length || 0 };
 }
 
 function bestHop(calls, expected, fix, first, roadOf) {
     const hops = [];
-    for (const hop of range(Math.max(0, first), calls.length - 1)) {
-        const { meters, misfit, fraction } = fitToRoad(fix, roadOf(hop));
+    for (let hop = Math.max(0, first); hop + 1 < calls.length; hop++) {
         // Without a shape, the road may bend far from the line between two distant stops.
-        if (meters <= OFF_ROUTE_METERS || meters <= metersApart(calls[hop], calls[hop + 1]) / 2) {
-            const dueMs = expected.departures[hop] + fraction * (expected.arrivals[hop + 1] - expected.departures[hop]);
-            hops.push({
-                hop,
-                fraction,
-                misfit: misfit + (Math.abs(dueMs - fix.ms) / MINUTE_MS) * METERS_PER_MINUTE_OFF
-            });
+        const fit = fitToRoad(
+            fix,
+            roadOf(hop),
+            Math.max(OFF_ROUTE_METERS, metersApart(calls[hop], calls[hop + 1]) / 2)
+        );
+        if (fit) {
+            const dueMs =
+                expected.departures[hop] + fit.fraction * (expected.arrivals[hop + 1] - expected.departures[hop]);
+            const minutesOff = Math.abs(dueMs - fix.ms) / MINUTE_MS;
+            hops.push({ hop, fraction: fit.fraction, misfit: fit.misfit + minutesOff * METERS_PER_MINUTE_OFF });
         }
     }
     const least = minBy(hops, each => each.misfit)?.misfit;

@@ -52,7 +52,7 @@ export class KnownRuns {
         const { network } = this;
         const snapshot = this.feeds.snapshotOf(pattern);
         const runs = snapshot
-            ? [...snapshot.reportsOf(pattern), ...snapshot.extraBusesOf(pattern)].map(({ run }) => run)
+            ? [...snapshot.reportsOf(pattern, around), ...snapshot.extraBusesOf(pattern)].map(({ run }) => run)
             : [];
         const trips = snapshot?.alerts.closesPartOf(pattern)
             ? range(network.patternTripStarts[pattern], network.patternTripStarts[pattern + 1])

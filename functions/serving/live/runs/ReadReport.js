@@ -24,8 +24,7 @@ const isOnTime = (ms, scheduledMs) => !(Math.abs(ms - scheduledMs) >= MINUTE_MS)
 
 /** Whether an update plainly only repeats the timetable, told from its first and last rows without decoding the rest. */
 function repeatsTimetable(update, [startMs, endMs]) {
-    const isPlain =
-        update.trip.scheduleRelationship === TRIP.SCHEDULED && !update.hasTripFields && !update.maySkipStops;
+    const isPlain = update.relationship === TRIP.SCHEDULED && !update.hasTripFields && !update.maySkipStops;
     const keepsTo = (event, scheduledMs) => !event?.delay && isOnTime(msOfField(event?.time), scheduledMs);
     const [first, last] = isPlain ? update.endRows : [];
     return (
@@ -38,9 +37,9 @@ function repeatsTimetable(update, [startMs, endMs]) {
 function isWorthReading(network, report, nowMs) {
     const { from, to } = spanOf(network, report.run);
     const [startMs, endMs] = [msOfMinute(from), msOfMinute(to)];
-    const isAboutNow = nowMs >= startMs - LIVE.dueMinutes * MINUTE_MS && nowMs <= endMs;
+    const isUnderWay = nowMs >= startMs && nowMs <= endMs;
     const isEcho = () => isUntracked(report) && !report.detours && repeatsTimetable(report.update, [startMs, endMs]);
-    return isAboutNow || (nowMs <= endMs + LATEST_MS && !isEcho());
+    return isUnderWay || (nowMs <= endMs + LATEST_MS && !isEcho());
 }
 
 function estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs }) {
@@ -73,7 +72,7 @@ export function readReport(network, run, report, { nowMs, wasFollowed }) {
     }
     const { source, update, vehicle } = report;
     const calls = report.calls ?? labelledCalls(network, run, source, report.run.trip);
-    const byStopOnly = update?.trip.scheduleRelationship === TRIP.REPLACEMENT;
+    const byStopOnly = update?.relationship === TRIP.REPLACEMENT;
     const rows = report.rows ?? rowsByCall(calls, update?.fields.stopTimeUpdate ?? [], { byStopOnly });
 
     const pattern = network.tripPattern[run.trip];
