@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducer, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { busKey } from '../../includes/live/LiveBuses.js';
 import { dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { SPACE, WIDTH } from '../../includes/Theme.js';
+import { SPACE } from '../../includes/Theme.js';
 import { hourRows, markDepartures, tagLines } from '../../includes/timetable/Grid.js';
 import { lineOfBus } from '../../includes/timetable/Weeks.js';
 import BusSheet from '../buses/BusSheet.js';
@@ -16,54 +16,66 @@ import { EmptyDayNotice } from './DayNotice.js';
 import HourRow, { useGridWidths } from './HourRow.js';
 import Legend from './Legend.js';
 
-const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
+/**
+ * How far beyond the screen rows are drawn, in px. Drawing far ahead would triple the time to open the grid, so that
+ * waits for the first drag. With no distance at all FlashList leaves a gap after its `initialScrollIndex`.
+ */
+const DRAW_DISTANCE = { opening: 20, scrolling: 250 };
+
+/** The list's last item. As a ListFooterComponent a long legend would be drawn before it is scrolled to. */
+const FOOT = 'foot';
+
+function GridFoot({ timetable, table, marks: { legend, kindOf }, tags }) {
+    const { result, departures, shown } = table;
+    return (
+        <>
+            {shown.length === 0 && <EmptyDayNotice timetable={timetable} table={table} />}
+            {shown.length > 0 && shown.length < departures.length && (
+                <Label size="small" tone="muted" centred>
+                    {t('timetable.othersHidden', { buses: departures.length })}
+                </Label>
+            )}
+            {(departures.length > 0 || result.answer.missing === 'premiumOnly') && <LockRow feature="hours" />}
+            {shown.length > 0 && (
+                <Legend legend={legend.filter(kind => shown.some(bus => kindOf(bus) === kind))} tags={tags} />
+            )}
+        </>
+    );
+}
 
 /** The timetable as on a bus stop: a row for each hour, opened at the present one. */
-export default function TimeGrid({ timetable, table }) {
+export default function TimeGrid({ timetable, table, alerts }) {
     const { day, weeks, departures, shown, next, hasGone, nowMinute } = table;
-    const { width } = useWindowDimensions();
-    const { hourWidth, cellWidth } = useGridWidths();
-    const [openKey, setOpenKey] = useState(null);
+    const widths = useGridWidths();
+    const [openKey, open] = useReducer((_, bus) => bus && busKey(bus), null);
+    const [hasScrolled, setScrolled] = useState(false);
 
-    const { markOf, legend } = markDepartures(departures);
-    const marksShown = new Set(shown.map(markOf));
+    const marks = markDepartures(departures);
     const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
-    const room = Math.min(width, WIDTH.content) - FRAME_WIDTH - hourWidth;
-    const rows = hourRows(shown, Math.max(1, Math.floor(room / cellWidth)));
+    const rows = hourRows(shown, widths.cellsPerRow);
     const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
-    const openBus = openKey && shown.find(bus => busKey(bus) === openKey);
+    const openBus = openKey && departures.find(bus => busKey(bus) === openKey);
 
-    const cellOf = bus => ({
-        line: tagOf(bus)?.line ?? weeks[0].line,
-        tag: tagOf(bus)?.text,
-        mark: markOf(bus),
-        isNext: bus === next,
-        hasGone: hasGone(bus),
-        onOpen: setOpenKey
-    });
+    function cellOf(bus) {
+        const { line, text } = tagOf(bus) ?? weeks[0];
+        return { line, tag: text, ...marks.kindOf(bus), isNext: bus === next, hasGone: hasGone(bus), onOpen: open };
+    }
+    const renderItem = ({ item, index }) =>
+        item === FOOT ? (
+            <GridFoot timetable={timetable} table={table} marks={marks} tags={tags} />
+        ) : (
+            <HourRow {...item} isRuled={item.opensHour && index > 0} widths={widths} cellOf={cellOf} />
+        );
     return (
         <Card style={styles.card}>
             <LongList
-                data={rows}
+                data={[...rows, FOOT]}
+                getItemType={item => (item === FOOT ? FOOT : 'hour')}
+                renderItem={renderItem}
                 initialScrollIndex={presentRow > 2 ? presentRow : undefined}
-                renderItem={({ item, index }) => (
-                    <HourRow {...item} isRuled={item.opensHour && index > 0} cellOf={cellOf} />
-                )}
+                drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
+                onScrollBeginDrag={() => setScrolled(true)}
                 contentContainerStyle={styles.rows}
-                ListEmptyComponent={<EmptyDayNotice timetable={timetable} table={table} />}
-                ListFooterComponent={
-                    <>
-                        {shown.length > 0 && shown.length < departures.length && (
-                            <Label size="small" tone="muted" centred>
-                                {t('timetable.othersHidden', { buses: departures.length })}
-                            </Label>
-                        )}
-                        {(departures.length > 0 || table.result.answer.missing) && <LockRow feature="hours" />}
-                        {shown.length > 0 && (
-                            <Legend legend={legend.filter(({ mark }) => marksShown.has(mark))} tags={tags} />
-                        )}
-                    </>
-                }
             />
             {openBus && (
                 <BusSheet
@@ -71,11 +83,12 @@ export default function TimeGrid({ timetable, table }) {
                     stopName={timetable.stopName}
                     bus={openBus}
                     line={lineOfBus(weeks, openBus)}
+                    alerts={alerts}
                     remark={dotted(
                         openBus === departures[0] && t('timetable.firstBus'),
                         openBus === departures.at(-1) && t('timetable.lastBus')
                     )}
-                    onClose={() => setOpenKey(null)}
+                    onClose={() => open(null)}
                 />
             )}
         </Card>

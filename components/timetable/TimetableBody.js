@@ -1,12 +1,15 @@
 import { useState } from 'react';
 
+import { uniqueBy } from '../../functions/common/Lists.js';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
+import { useStopAlerts } from '../../includes/live/useLiveBuses.js';
 import { useServices } from '../../includes/Services.js';
 import { clockTime, dayLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { useTimetableDay } from '../../includes/timetable/useTimetableDay.js';
+import Alerts from '../live/Alerts.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
@@ -47,6 +50,15 @@ export default function TimetableBody({ timetable, weeks, day, onChangeDay }) {
     const [isPicking, setPicking] = useState(false);
     const table = useTimetableDay(timetable, weeks, day);
     const { result, next } = table;
+    const lines = uniqueBy(
+        weeks.flatMap(week => [...week.lines, week.line]),
+        line => line.id
+    );
+    const alerts = useStopAlerts(
+        timetable.stopId,
+        lines.map(line => line.id),
+        weeks.some(week => week.hasAlerts)
+    );
     const dayName = t('timetable.dayOf', { date: dayLabel(day) });
     return (
         <Column fills gap="xs">
@@ -62,6 +74,7 @@ export default function TimetableBody({ timetable, weeks, day, onChangeDay }) {
                 {result.answer?.special && <Pill tone="late" label={t('timetable.special')} />}
                 {next && <NextBusNews bus={next} />}
             </Row>
+            <Alerts alerts={alerts} lines={lines} isCompact />
             <Loaded result={result}>
                 {() => (
                     <>
@@ -70,6 +83,7 @@ export default function TimetableBody({ timetable, weeks, day, onChangeDay }) {
                             key={JSON.stringify([day, timetable.directions])}
                             timetable={timetable}
                             table={table}
+                            alerts={alerts}
                         />
                     </>
                 )}

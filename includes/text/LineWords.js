@@ -37,7 +37,8 @@ export const poleName = ({ pole, poleToward }) =>
 
 /** A pole of a Stop, by its label and where its buses go. */
 export const poleTitle = ({ label, toward }) =>
-    dotted(label, toward.length > 0 ? towardLabel(toward) : t('timetable.setDownPole'));
+    dotted(label, toward && (toward.length > 0 ? towardLabel(toward) : t('timetable.setDownPole'))) ||
+    t('timetable.pole');
 
 /** Says that Sunday service is assumed, if it is for any of these buses, legs or answers. */
 export const holidayNote = items => items.some(item => item?.assumedHoliday) && t('timetable.assumedHoliday');

@@ -1,4 +1,7 @@
+import { isCalledOff } from '../../functions/common/Buses.js';
 import { groupBy, range } from '../../functions/common/Lists.js';
+import { minuteOfIso } from '../../functions/common/Time.js';
+import { whereStatus } from '../live/BusStatus.js';
 import { dotted } from '../text/Format.js';
 import { boundFor, poleName, viaAside } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
@@ -13,13 +16,14 @@ const signKey = bus => [bus.headsign, bus.via, bus.nextStop, poleName(bus), bus.
 /**
  * The footnote marks of a bus-stop timetable: none for the commonest kind of bus, and one character for each other.
  * Buses that differ in next Stop or pole always differ in mark, and the legend then says how.
+ * The `legend` is a `{mark, text}` for each kind, and `kindOf(bus)` is one of them.
  */
 export function markDepartures(departures) {
     const kinds = [...groupBy(departures, signKey).values()].sort((a, b) => b.length - a.length);
     const hasSeveralPoles = kinds.some(([bus]) => poleName(bus) !== poleName(kinds[0][0]));
     const hasOtherRoad = bus =>
         kinds.some(([other]) => other.headsign === bus.headsign && other.nextStop !== bus.nextStop);
-    const marks = new Map();
+    const kindByBus = new Map();
     const taken = new Set();
     const legend = kinds.map((buses, rank) => {
         const [bus] = buses;
@@ -31,7 +35,6 @@ export function markDepartures(departures) {
         ];
         const mark = rank === 0 ? '' : letters.find(letter => !taken.has(letter));
         taken.add(mark);
-        buses.forEach(each => marks.set(each, mark));
         const text = dotted(
             boundFor(bus.headsign) + viaAside(bus.via),
             hasOtherRoad(bus) && bus.nextStop && t('timetable.nextStop', { name: bus.nextStop }),
@@ -39,9 +42,11 @@ export function markDepartures(departures) {
             bus.needsBooking && t('bus.needsBooking'),
             bus.note
         );
-        return { mark, text };
+        const kind = { mark, text };
+        buses.forEach(each => kindByBus.set(each, kind));
+        return kind;
     });
-    return { markOf: bus => marks.get(bus), legend };
+    return { kindOf: bus => kindByBus.get(bus), legend };
 }
 
 /**
@@ -56,6 +61,19 @@ export function tagLines(weeks, choice, day) {
     const wayOf = bus => `${bus.lineId} ${bus.direction}`;
     const ways = lines.map((_, at) => new Set(chosenDepartures(weeks[at], choice, day).map(wayOf)));
     return { tags, tagOf: bus => tags[ways.findIndex(own => own.has(wayOf(bus)))] };
+}
+
+/** What live data says of a bus, in the few letters that a cell has room for. */
+export function cellStatuses(bus) {
+    const forecast = bus.realtimeTime ?? bus.staleTime;
+    const minutes = forecast ? minuteOfIso(forecast) - minuteOfIso(bus.scheduledTime) : 0;
+    const lateness = bus.realtimeTime ? 'timetable.cell.late' : 'timetable.cell.mayBeLate';
+    return [
+        bus.isExtra && { tone: 'primary', label: t('bus.extra') },
+        (bus.approach || isCalledOff(bus)) && whereStatus(bus),
+        minutes > 0 && !isCalledOff(bus) && { tone: 'late', label: t(lateness, { minutes }) },
+        (bus.newHeadsign || bus.newPole || bus.notice) && { tone: 'late', label: t('timetable.cell.notice') }
+    ].filter(Boolean);
 }
 
 /** Rows for every hour from the first bus to the last, so that a gap shows. A busy hour takes several. */

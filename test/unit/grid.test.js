@@ -18,8 +18,11 @@ test('the grid has a row for every hour, with 24 and 25 last', () => {
 test('buses under one sign that take different roads never go unmarked', () => {
     const usual = { ...BUS, nextStop: '本町' };
     const buses = [usual, usual, { ...usual, headsign: '大学前' }, { ...usual, nextStop: '港公園' }];
-    const { markOf, legend } = markDepartures(buses);
-    assert.deepEqual(buses.map(markOf), ['', '', '大', '◆']);
+    const { kindOf, legend } = markDepartures(buses);
+    assert.deepEqual(
+        buses.map(bus => kindOf(bus).mark),
+        ['', '', '大', '◆']
+    );
     assert.equal(legend.at(-1).text, '県立病院 行・次は 港公園');
 });
 

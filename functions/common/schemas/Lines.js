@@ -8,7 +8,7 @@ export const Pole = z.object({
     label: optionalText,
     ...position,
     /** Where its buses go. Empty if they only set down. */
-    toward: z.array(z.string()).default([]),
+    toward: z.array(z.string()).nullable().default(null),
     /** The degrees clockwise from north in which they leave, or null if they leave both ways. */
     bearing: z.number().nullable().default(null)
 });

@@ -67,13 +67,14 @@ export async function presentDay(network, { stop, listings, day }, { liveFeeds, 
 /** A listing's coming week and one more `day`. Its line keeps the `lineId` that was asked for, as a clip has it. */
 export function presentWeek(network, { stop, listing, lineId, day }, nowMs) {
     const today = timetableDayAt(nowMs);
-    const tables = tablesOf(new ServiceDays(network, listing.calls), listing.directions);
+    const days = new ServiceDays(network, listing.calls);
     const nextDays = listing.directions.map(({ calls }) => new ServiceDays(network, calls).nextAfter(today) ?? today);
     return {
         stop: presentStop(network, stop),
         line: { ...presentListing(network, listing), id: lineId },
         lines: presentLinesOf(network, listing.calls),
+        hasAlerts: days.lines.some(line => network.editionsOf(line)[0].feed.realtime?.alerts),
         hasOtherLines: linesAt(network, stop).homes.size > listing.calls.length,
-        ...tables.packWeek(today, [...nextDays, day])
+        ...tablesOf(days, listing.directions).packWeek(today, [...nextDays, day])
     };
 }
