@@ -39,6 +39,7 @@ const BusLeg = z.object({
     /** After a tight transfer: the next way on from this pole to the destination, if there is one. */
     ifMissed: OptionalSpan,
     alertIds: z.array(z.string()).default([]),
+    assumedHoliday: z.boolean().default(false),
     /** Where the leg starts and ends among its trip's calls. */
     calls: z.tuple([z.int(), z.int()]),
     passing: z.array(z.object({ stopId: Id, name: z.string(), time: Moment }))
@@ -54,7 +55,12 @@ export const Route = z.object({
     walkMinutes: z.int(),
     longWait: z.boolean(),
     overnightWait: z.boolean().default(false),
-    merits: z.array(z.enum(['earliest', 'cheapest', 'easiest']))
+    merits: z.array(z.enum(['earliest', 'cheapest', 'easiest'])),
+    /** A quicker way to take the same bus: on at the stop `fromName` and off at `toName`, with a walk. */
+    shortcut: z
+        .object({ ...span, fromName: z.string(), toName: z.string(), walkMinutes: z.int() })
+        .nullable()
+        .default(null)
 });
 
 const RouteEnd = Place.refine(place => place.kind !== 'stop' || place.stopId, {
@@ -74,17 +80,22 @@ export const RoutePreferences = z.object({
         .default(DEFAULT_PREFERENCES.transferMinutes)
 });
 
-export const RouteRequest = z.object({
-    from: RouteEnd,
-    to: RouteEnd,
-    time: Time,
-    mode: z.enum(['departure', 'arrival', 'first', 'last']).default('departure'),
-    preferences: RoutePreferences.default(DEFAULT_PREFERENCES),
-    /** Asks for `lastRoute` too. */
-    namesLast: z.boolean().default(false),
-    /** The rider steps off a bus at `from` at `time`, so boarding the first bus is a transfer. */
-    afterBus: z.boolean().default(false)
-});
+export const RouteRequest = z
+    .object({
+        from: RouteEnd,
+        to: RouteEnd,
+        time: Time,
+        mode: z.enum(['departure', 'arrival', 'first', 'last']).default('departure'),
+        preferences: RoutePreferences.default(DEFAULT_PREFERENCES),
+        /** Asks for `lastRoute` too. */
+        namesLast: z.boolean().default(false),
+        /** The rider steps off a bus at `from` at `time`, so boarding the first bus is a transfer. */
+        afterBus: z.boolean().default(false)
+    })
+    .refine(request => !request.afterBus || request.from.kind === 'stop', {
+        path: ['afterBus'],
+        message: 'needs a stop as the origin'
+    });
 
 export const RouteAnswer = z.object({
     routes: z.array(Route),
@@ -102,5 +113,7 @@ export const RouteAnswer = z.object({
     lastRoute: OptionalSpan,
     /** The timetable day that the search was about. */
     date: CalendarDate.optional(),
+    /** Whether the answer rests on assuming Sunday service for a holiday that a feed does not list. */
+    assumedHoliday: z.boolean().default(false),
     alerts: z.array(Alert).default([])
 });

@@ -1,0 +1,31 @@
+import { endTimeOf, startTimeOf, transferCountOf } from '../model/Routes.js';
+
+// Each rule here is a reason why nobody would take route `b` when they can see route `a`.
+
+const priceOf = route => route.fareYen ?? Infinity;
+
+const isNoWorse = (a, b) =>
+    a.departure >= b.departure &&
+    a.arrival <= b.arrival &&
+    transferCountOf(a) <= transferCountOf(b) &&
+    a.walkMinutes <= b.walkMinutes &&
+    priceOf(a) <= priceOf(b);
+
+/** This much more walking is not worth so few minutes or yen. */
+const LONG_WALK = { extraMinutes: 6, gainMinutes: 5, savingYen: 100 };
+
+const walksForLittle = (a, b, direction) =>
+    b.walkMinutes - a.walkMinutes >= LONG_WALK.extraMinutes &&
+    a.buses <= b.buses &&
+    startTimeOf(a, direction) >= startTimeOf(b, direction) &&
+    endTimeOf(a, direction) - endTimeOf(b, direction) <= LONG_WALK.gainMinutes &&
+    (a.fareYen ?? 0) - priceOf(b) <= LONG_WALK.savingYen;
+
+/** `b` only fills a gap in the timetable by going far round: more buses, and half as much time and money again. */
+const isDetour = (a, b) =>
+    a.buses < b.buses &&
+    b.arrival - b.departure >= 1.5 * (a.arrival - a.departure) &&
+    b.comparedYen >= 1.5 * a.comparedYen;
+
+/** Whether `a` leaves no reason to list `b`. Both go by bus. */
+export const outdoes = (a, b, direction) => isNoWorse(a, b) || walksForLittle(a, b, direction) || isDetour(a, b);

@@ -1,0 +1,160 @@
+import { DAY_MINUTES, dayOfMinute, minuteAt, minuteNotBefore } from '../../../common/Time.js';
+import { NEVER } from '../model/Directions.js';
+
+/**
+ * Runs of one pattern in time order, none of which overtakes another. A run is known by its `index` in the list, and
+ * a call by its `position` in the pattern. The first and last index hold no run, but times that are too early and
+ * too late for any search, so loops need no other bounds.
+ */
+export class RunList {
+    constructor({
+        firstCall,
+        poles,
+        flags,
+        trips,
+        starts,
+        profiles,
+        arrivalOffsets,
+        departureOffsets,
+        state,
+        removed
+    }) {
+        this.firstCall = firstCall;
+        /** By position: the pole, and the CallFlags there. */
+        this.poles = poles;
+        this.flags = flags;
+        /** By index: the trip, the minute at which it sets out, and where its offsets begin. */
+        this.trips = trips;
+        this.starts = starts;
+        this.profiles = profiles;
+        /** Minutes from a run's start, by its profile plus the position. */
+        this.arrivalOffsets = arrivalOffsets;
+        this.departureOffsets = departureOffsets;
+        /** For a list of one run that live data has changed, its RunState. Otherwise null. */
+        this.state = state;
+        /** The indexes of runs to pass over. */
+        this.removed = removed;
+    }
+
+    runAt(index) {
+        return {
+            trip: this.trips[index],
+            day: this.state?.day ?? dayOfMinute(this.starts[index]),
+            extra: this.state?.extra
+        };
+    }
+
+    /** The index of a run, or -1. */
+    indexOf({ trip, day, extra }) {
+        let index = extra === this.state?.extra ? this.trips.indexOf(trip) : -1;
+        while (index >= 0 && this.runAt(index).day !== day) {
+            index = this.trips.indexOf(trip, index + 1);
+        }
+        return this.removed.includes(index) ? -1 : index;
+    }
+
+    without(runs) {
+        return new RunList({ ...this, removed: [...this.removed, ...runs.map(run => this.indexOf(run))] });
+    }
+
+    firstPosition({ sign }) {
+        return sign > 0 ? 0 : this.poles.length - 1;
+    }
+
+    lastPosition({ sign }) {
+        return sign > 0 ? this.poles.length - 1 : 0;
+    }
+
+    departure(index, position) {
+        return this.starts[index] + this.departureOffsets[this.profiles[index] + position];
+    }
+
+    arrival(index, position) {
+        return this.starts[index] + this.arrivalOffsets[this.profiles[index] + position];
+    }
+
+    enterTime({ sign }, index, position) {
+        return sign > 0 ? this.departure(index, position) : -this.arrival(index, position);
+    }
+
+    leaveTime({ sign }, index, position) {
+        return sign > 0 ? this.arrival(index, position) : -this.departure(index, position);
+    }
+
+    /** The index of the run after this one, in a search's direction. */
+    next({ sign }, index) {
+        do {
+            index += sign;
+        } while (this.removed.length > 0 && this.removed.includes(index));
+        return index;
+    }
+
+    /** The index of the first run that can be entered at a position from `time` on. A binary search. */
+    firstFrom(direction, position, time) {
+        let missed = direction.sign > 0 ? 0 : this.starts.length - 1;
+        let caught = this.starts.length - 1 - missed;
+        while (missed + direction.sign !== caught) {
+            const middle = (missed + caught) >> 1;
+            if (this.enterTime(direction, middle, position) < time) {
+                missed = middle;
+            } else {
+                caught = middle;
+            }
+        }
+        return this.next(direction, missed);
+    }
+}
+
+/** `runs` are `{trip, start, profile}`. */
+function createList(network, pattern, runs, columns) {
+    const [firstCall, endCall] = network.patternCallStarts.subarray(pattern);
+    const column = (field, before, after) => new Int32Array([before, ...runs.map(run => run[field]), after]);
+    return new RunList({
+        firstCall,
+        poles: network.callPole.subarray(firstCall, endCall),
+        flags: network.callFlags.subarray(firstCall, endCall),
+        trips: column('trip', -1, -1),
+        starts: column('start', -NEVER, NEVER),
+        profiles: column('profile', 0, 0),
+        arrivalOffsets: network.arrivalOffsets,
+        departureOffsets: network.departureOffsets,
+        state: null,
+        removed: [],
+        ...columns
+    });
+}
+
+/** A pattern's timetabled runs that are on the road at any time from one calendar day to another. */
+export function listScheduledRuns(network, pattern, firstDay, lastDay) {
+    const [firstTrip, endTrip] = network.patternTripStarts.subarray(pattern);
+    const lastCall = network.patternCallStarts[pattern + 1] - 1;
+    const daysOnTheRoad = dayOfMinute(network.arrivalMinute({ trip: endTrip - 1, day: 0 }, lastCall));
+    const runs = [];
+    for (let day = firstDay - daysOnTheRoad; day <= lastDay; day++) {
+        for (let trip = firstTrip; trip < endTrip; trip++) {
+            if (network.calendar.setsOutOn(network.tripService[trip], day)) {
+                runs.push({
+                    trip,
+                    start: day * DAY_MINUTES + network.tripStart[trip],
+                    profile: network.tripProfile[trip]
+                });
+            }
+        }
+    }
+    return createList(network, pattern, runs);
+}
+
+/** A list of the one run that a live RunState describes, since it may overtake others or skip stops. */
+export function listChangedRun(network, state) {
+    const [arrivals, departures] = [
+        Array.from(state.arrivals, minuteNotBefore),
+        Array.from(state.departures, minuteAt)
+    ];
+    const start = Math.min(arrivals[0], departures[0]);
+    return createList(network, network.tripPattern[state.trip], [{ trip: state.trip, start, profile: 0 }], {
+        flags: new Uint8Array(state.flags),
+        arrivalOffsets: new Uint16Array(arrivals.map(minute => minute - start)),
+        departureOffsets: new Uint16Array(departures.map(minute => minute - start)),
+        state
+    });
+}

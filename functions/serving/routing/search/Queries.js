@@ -1,0 +1,35 @@
+import { ROUTE, WALK } from '../../../common/Limits.js';
+import { dayOfMinute } from '../../../common/Time.js';
+import { RunTable } from '../runs/RunTable.js';
+
+/**
+ * A Query: all that one search depends on. The searches of a request share the first argument, and each changes the
+ * rest as it needs.
+ */
+export function createQuery(
+    { network, view, fares, pace, goals, prunings, origin, destination },
+    { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes }
+) {
+    return {
+        network,
+        /** The live data, and the RunTable that follows from it. */
+        view,
+        runs: new RunTable(network, dayOfMinute(untilMinute) - direction.sign, view),
+        fares,
+        /** The rider's Pace, and their `{sensible, thrifty}` goals. */
+        pace,
+        goals,
+        /** Which of ALL_PRUNINGS are on. */
+        prunings,
+        /** Two Ends. */
+        origin,
+        destination,
+        /** FORWARDS leaves at `minute` or later and arrives by `untilMinute`. BACKWARDS is the mirror of that. */
+        direction,
+        minute,
+        untilMinute,
+        maxBuses: ROUTE.maxBuses,
+        /** The longest walk between two buses. */
+        maxTransferMeters: WALK.maxMeters
+    };
+}

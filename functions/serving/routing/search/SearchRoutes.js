@@ -1,0 +1,59 @@
+import { range } from '../../../common/Lists.js';
+import { CostSearch } from './CostSearch.js';
+import { costOf, deadlineOf, SOONEST } from './Goals.js';
+import { withSoonestTimes } from './Raptor.js';
+import { traceRoute } from './TraceRoute.js';
+
+/** Ways of skipping work. Each can be switched off in a query, and none changes what a search finds. */
+export const ALL_PRUNINGS = {
+    /** RAPTOR passes over times that are already too late for every goal. */
+    deadline: true,
+    /** The cost search passes over poles that RAPTOR could not reach in time with the buses that are left. */
+    reachable: true,
+    /** The cost search drops a label that is bound to cost too much. */
+    cost: true
+};
+
+const ANY_COST = 2 ** 31 - 1;
+
+/** The routes for each goal, or null if no bus gets there before the query's `untilMinute`. */
+function searchOnce(query, goals, rivals) {
+    const horizon = query.direction.sign * query.untilMinute;
+    const deadlineFor = (goal, endTimes, buses) => Math.min(horizon, deadlineOf(goal, endTimes, buses));
+    const limitFor = (endTimes, buses) =>
+        query.prunings.deadline ? Math.max(...goals.map(goal => deadlineFor(goal, endTimes, buses))) : horizon;
+
+    return withSoonestTimes(query, limitFor, soonest => {
+        if (soonest.endTimes.at(-1) > horizon) {
+            return null;
+        }
+        const found = [];
+        for (const goal of goals) {
+            const deadlines = range(0, query.maxBuses + 1).map(buses => deadlineFor(goal, soonest.endTimes, buses));
+            const costs = rivals.concat(...found).map(route => costOf(route, goal, query) + goal.slackYen);
+            const search = new CostSearch(query, goal, { deadlines, soonest, maxCost: Math.min(ANY_COST, ...costs) });
+            found.push(search.run().map(label => traceRoute(query, label)));
+        }
+        return found;
+    });
+}
+
+/**
+ * A list of Routes for each goal. RAPTOR finds how soon the far end can be reached, and the cost search then picks the
+ * buses and the poles. A route is left out if one of the `rivals`, or one for an earlier goal, costs far less.
+ */
+export function searchRoutes(query, goals, rivals = []) {
+    const found = searchOnce(query, goals, rivals);
+    const isBarred = found?.[0].length === 0 && rivals.length === 0;
+    if (isBarred && goals[0].slackMinutes <= Math.abs(query.untilMinute - query.minute)) {
+        // transfers.txt rules out the times that RAPTOR found, so look further ahead.
+        return searchRoutes(
+            query,
+            goals.map(goal => ({ ...goal, slackMinutes: 4 * goal.slackMinutes + 10 }))
+        );
+    }
+    return found ?? goals.map(() => []);
+}
+
+/** The routes that reach the far end soonest, with the fewest buses that do. */
+export const soonestRoutes = query => searchRoutes(query, [SOONEST])[0];

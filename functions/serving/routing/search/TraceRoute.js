@@ -1,0 +1,51 @@
+import { createRoute } from '../model/Routes.js';
+import { FORWARDS } from '../model/Directions.js';
+
+const NO_WALK = { meters: 0, followsStreets: false };
+
+function rideOf({ list, index, enterPosition, leavePosition }, stayAboard) {
+    const [board, alight] = [Math.min(enterPosition, leavePosition), Math.max(enterPosition, leavePosition)];
+    const { trip, day, extra } = list.runAt(index);
+    return {
+        trip,
+        day,
+        extra,
+        boardCall: list.firstCall + board,
+        alightCall: list.firstCall + alight,
+        departure: list.departure(index, board),
+        arrival: list.arrival(index, alight),
+        isLive: Boolean(list.state?.isLive),
+        stayAboard
+    };
+}
+
+/** The Route that leads to a label which the cost search has finished with. */
+export function traceRoute(query, lastLabel) {
+    const { network, origin, destination } = query;
+    const labels = [];
+    for (let label = lastLabel; label; label = label.previous) {
+        labels.push(label);
+    }
+    // The cost search runs against the query's direction, so for a forward query this is already the order of travel.
+    const steps = query.direction === FORWARDS ? labels : labels.reverse();
+    const [rides, transfers] = [[], []];
+    steps.forEach(({ ride, walk }, at) => {
+        const stayAboard = Boolean(ride && steps[at - 1]?.ride);
+        if (ride) {
+            rides.push(rideOf(ride, stayAboard));
+        } else {
+            transfers.push({
+                meters: network.walkMeters[walk],
+                followsStreets: network.walkFollowsStreets[walk] === 1
+            });
+        }
+        if (stayAboard) {
+            transfers.push(NO_WALK);
+        }
+    });
+    return createRoute(query, rides, [
+        origin.walks.get(network.callPole[rides[0].boardCall]),
+        ...transfers,
+        destination.walks.get(network.callPole[rides.at(-1).alightCall])
+    ]);
+}
