@@ -1,4 +1,4 @@
-import { groupBy, range } from '../functions/common/Lists.js';
+import { groupBy, range, unique } from '../functions/common/Lists.js';
 import { calendarDayAt, dateOfDay } from '../functions/common/Time.js';
 import { ALIGHT, DEPARTURE } from '../functions/network/CallFlags.js';
 import { Network } from '../functions/network/Network.js';
@@ -10,6 +10,7 @@ import { loadFares } from '../functions/serving/fares/RideFares.js';
 import { presentStop } from '../functions/serving/stops/PresentStop.js';
 import { createStreets } from '../functions/streets/Streets.js';
 import { runCommand } from './Command.js';
+import { findRawNames } from './feeds/RawNames.js';
 import { readSource } from './Source.js';
 
 const nameOf = line => `${line.shortName} ${line.longName}`.trim();
@@ -23,12 +24,28 @@ async function linesWithoutFares(network) {
         }))
         .filter(ride => ride.boardCall !== undefined);
     const fareOf = await loadFares(network, rides);
+    return unique(rides.filter(ride => fareOf(ride).fareYen === null).map(ride => network.lineOfCall(ride.boardCall)));
+}
+
+async function faultsOf(network, { firstDay, lastDay, omissions }) {
+    const unread = range(0, network.stopLat.length).filter(stop => !presentStop(network, stop).reading);
+    const unpriced = await linesWithoutFares(network);
+    const assumed = unique(network.services.flatMap(service => service.assumed)).filter(
+        day => day >= firstDay && day <= lastDay
+    );
+    const repeats = unique(network.copyTrip).length;
     return [
-        ...groupBy(
-            rides.filter(ride => fareOf(ride).fareYen === null),
-            ride => network.lineOfCall(ride.boardCall)
-        ).keys()
-    ];
+        lastDay < calendarDayAt(Date.now()) && `It ended on ${dateOfDay(lastDay)}`,
+        assumed.length > 0 &&
+            `Sunday service is assumed on ${assumed.length} holidays that it does not list, from ${dateOfDay(Math.min(...assumed))}`,
+        repeats > 0 && `Trips that only repeat another: ${repeats}`,
+        unread.length > 0 && `${unread.length} stops have no reading, so a search in kana misses them`,
+        unpriced.length > 0 && `Fares are missing on: ${unpriced.map(nameOf).join(', ')}`,
+        ...Object.entries(findRawNames(network)).map(
+            ([kind, names]) => `These ${kind} still look raw: ${names.join(', ')}`
+        ),
+        ...omissions.map(omission => `Left out of ${describeOmission(omission)}`)
+    ].filter(Boolean);
 }
 
 await runCommand(
@@ -42,19 +59,11 @@ await runCommand(
             maxBytes: REFRESH_LIMITS.packedBytes,
             timeoutMs: REFRESH_LIMITS.downloadMs
         });
-        const { parts, omissions, ...edition } = await compileFeed(bytes, feed);
+        const { parts, ...edition } = await compileFeed(bytes, feed);
         const streets = createStreets([]);
         const columns = await linkNetwork([{ ...edition, feed, key: feed.id, schedule: parts.schedule }], { streets });
         const network = new Network(columns, { loadPart: (_edition, part) => parts[part], streets });
-        const unread = range(0, network.stopLat.length).filter(stop => !presentStop(network, stop).reading);
-        const unpriced = await linesWithoutFares(network);
-
-        const faults = [
-            edition.lastDay < calendarDayAt(Date.now()) && `It ended on ${dateOfDay(edition.lastDay)}`,
-            unread.length > 0 && `${unread.length} stops have no reading, so a search in kana misses them`,
-            unpriced.length > 0 && `Fares are missing on: ${unpriced.map(nameOf).join(', ')}`,
-            ...omissions.map(omission => `Left out of ${describeOmission(omission)}`)
-        ].filter(Boolean);
+        const faults = await faultsOf(network, edition);
         const report = [
             `Operators: ${network.operators.map(operator => operator.name).join(', ')}`,
             `Dates: ${dateOfDay(edition.firstDay)} to ${dateOfDay(edition.lastDay)}`,

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { metersApart } from '../common/Geo.js';
 import { ensure, groupBy, minBy } from '../common/Lists.js';
 
@@ -6,6 +8,9 @@ import { ensure, groupBy, minBy } from '../common/Lists.js';
 
 /** Two feeds may have different names for a pole. Poles this close are the same one to a bus that calls at both. */
 const SAME_POLE_METERS = 100;
+
+/** Patterns that differ in more calls than this are no copies, and looking further would take quadratic time. */
+const MOST_UNMATCHED = 8;
 
 function indexCopies(network) {
     const { copyTrip, copyOriginal, tripPattern, patternLine } = network;
@@ -56,14 +61,20 @@ function alignCalls(network, pattern, other) {
         network.stopOfCall(a) === network.stopOfCall(b) ||
         metersApart(positionOf(a), positionOf(b)) <= SAME_POLE_METERS;
     const unused = network.callsOf(other);
-    const matchOf = call => {
-        const at = unused.findLastIndex(each => isSame(call, each));
-        return at < 0 ? undefined : unused.splice(at)[0];
-    };
-    return network.callsOf(pattern).reverse().map(matchOf).reverse();
+    const calls = network.callsOf(pattern);
+    const matches = Array(calls.length);
+    for (let at = calls.length - 1, unmatched = 0; at >= 0 && unmatched <= MOST_UNMATCHED; at--) {
+        const found = unused.findLastIndex(each => isSame(calls[at], each));
+        if (found < 0) {
+            unmatched++;
+        } else {
+            [matches[at]] = unused.splice(found);
+        }
+    }
+    return matches;
 }
 
-const knownAlignments = () => new Map();
+const knownAlignments = () => new LRUCache({ max: 1000 });
 
 /** The call of `trip` that is the same visit as `call`, which belongs to another copy of the bus. Undefined if it has none. */
 export function matchingCall(network, call, trip) {

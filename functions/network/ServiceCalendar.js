@@ -9,6 +9,8 @@ const SETS_OUT = 2;
 
 const holds = (sortedDays, day) => sortedDays[lowerBound(sortedDays, day)] === day;
 
+const isInService = ({ validFrom = -Infinity, validTo = Infinity }, day) => day >= validFrom && day <= validTo;
+
 export const runsByWeekday = ({ weekdays, firstDay, lastDay }, day, weekday) =>
     day >= firstDay && day <= lastDay && (weekdays & (1 << weekday)) !== 0;
 
@@ -18,7 +20,7 @@ export const daysNamedBy = ({ weekdays, firstDay, lastDay, added }) =>
 
 /** Whether a service runs on a day as its feed counts days, where 25:10 belongs to the day before. */
 export function runsOnServiceDay(service, day) {
-    if (day < service.validFrom || day > service.validTo || holds(service.removed, day)) {
+    if (!isInService(service, day) || holds(service.removed, day)) {
         return false;
     }
     return holds(service.added, day) || runsByWeekday(service, day, weekdayOf(day));
@@ -59,7 +61,7 @@ export class ServiceCalendar {
     /** Whether a service runs, or does not, on a calendar day only because we assume Sunday service. */
     isAssumedOn(service, day) {
         const rules = this.services[service];
-        return holds(rules.assumed, day - rules.dayShift);
+        return isInService(rules, day - rules.dayShift) && holds(rules.assumed, day - rules.dayShift);
     }
 
     #answersFor(service, day) {

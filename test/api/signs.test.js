@@ -73,3 +73,18 @@ test("a stop_desc labels a pole, unless all the stop's poles have the same one o
         ['A北', null, '1番のりば', '1番のりば', null, 'A南']
     );
 });
+
+test("要予約 in a trip's name or on its sign marks the bus as one to book", async t => {
+    const feed = tinyFeed(['R1: A 7:00, B 7:10', 'R1: A 8:00, B 8:10', 'R1: A 9:00, B 9:10']);
+    feed.trips[0].trip_short_name = '（みなと号）（要予約）';
+    feed.trips[1].trip_headsign = '（要予約・直行）B';
+    const { departures } = await (await startBackend(t, [feed])).timetable('A');
+    assert.deepEqual(
+        departures.map(bus => [bus.needsBooking, bus.note]),
+        [
+            [true, null],
+            [true, '直行'],
+            [false, null]
+        ]
+    );
+});

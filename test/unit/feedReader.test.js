@@ -181,6 +181,22 @@ test('calendar_dates.txt alone is a calendar', async () => {
     assert.deepEqual([firstDay, lastDay], [10, 10]);
 });
 
+test('readings and English names come from either layout of translations.txt', async () => {
+    const byName = (lang, translation) => ({ trans_id: 'A', lang, translation });
+    const byField = (language, translation) => ({
+        table_name: 'stops',
+        field_name: 'stop_name',
+        language,
+        translation,
+        record_id: 'A'
+    });
+    for (const row of [byName, byField]) {
+        const translations = [row('ja-Hrkt', 'えー'), row('en-US', 'Ay'), row('ko', '에이')];
+        const [{ reading, english }] = (await compile({ ...clean(), translations })).parts.schedule.poles;
+        assert.deepEqual([reading, english], ['えー', 'Ay']);
+    }
+});
+
 test('a damaged zip is refused or read rightly, and damaged text is refused or reported, never a crash', async () => {
     const expected = timesOf(await compile(clean()));
     const outcomeOf = bytes =>

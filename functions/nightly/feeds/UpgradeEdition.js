@@ -3,6 +3,7 @@ import { runsByWeekday } from '../../network/ServiceCalendar.js';
 import { packService } from './Calendars.js';
 import { FareTableBuilder } from './FareTableBuilder.js';
 import { HOLIDAYS } from './Holidays.js';
+import { plainNote } from './names/PlainText.js';
 import { packTransfers } from './tables/Transfers.js';
 
 const SUNDAY = 0;
@@ -25,6 +26,7 @@ function upgradeSchedule(schedule) {
         services: schedule.services.map(upgradeService),
         poles: schedule.poles.map(pole => ({ ...pole, english: '' })),
         transfers: packTransfers([], { buses: [], poleIndexes: new Map() }),
+        texts: schedule.texts.map(plainNote),
         bookings: [null],
         patternBooking: none(schedule.patternLine),
         callNote: none(schedule.callPole),
@@ -41,7 +43,14 @@ const upgradeFares = fares => ({
     stopZones: new Int32Array()
 });
 
+const upgradeIds = ids => ({ ...ids, tripDirections: new Int8Array(ids.tripIds.length).fill(-1) });
+
 /** Turns the parts of a format-1 edition, whose zip was not kept, into today's, with the same times, fares and ids. */
 export function upgradeEdition(parts) {
-    return { ...parts, schedule: upgradeSchedule(parts.schedule), fares: upgradeFares(parts.fares) };
+    return {
+        ...parts,
+        schedule: upgradeSchedule(parts.schedule),
+        fares: upgradeFares(parts.fares),
+        ids: upgradeIds(parts.ids)
+    };
 }

@@ -2,12 +2,15 @@ import { hash } from 'node:crypto';
 
 import { ensure } from '../../common/Lists.js';
 import { DAY_MINUTES } from '../../common/Time.js';
-import { ALIGHT, BOARD, DEPARTURE } from '../../network/CallFlags.js';
+import { ALIGHT, BOARD, BOOK_TO_BOARD, DEPARTURE } from '../../network/CallFlags.js';
 import { checkLimit } from './FeedLimits.js';
 import { signsOf } from './names/Signs.js';
 
 /** A bus looks for its place among this many of its variant's patterns, so that splitting takes linear time. */
 const PATTERNS_TRIED = 32;
+
+/** On a sign this becomes the call's flag, which screens show in their own way. */
+const BOOKING_NOTE = '要予約';
 
 /** A variant's calls: `{pole, flags, headsign, via, note}`. */
 function describeCalls(trip, calls) {
@@ -16,7 +19,10 @@ function describeCalls(trip, calls) {
     return calls.map((call, at) => {
         const barred = (at === 0 ? ALIGHT : 0) | (at === calls.length - 1 ? BOARD : 0);
         const departs = call.flags & BOARD && at < lastAlighting ? DEPARTURE : 0;
-        return { pole: call.pole, flags: (call.flags & ~barred) | departs, ...signs[at] };
+        const notes = signs[at].note.split('・');
+        const books = departs && (trip.needsBooking || notes.includes(BOOKING_NOTE)) ? BOOK_TO_BOARD : 0;
+        const note = notes.filter(each => each !== BOOKING_NOTE).join('・');
+        return { pole: call.pole, flags: (call.flags & ~barred) | departs | books, ...signs[at], note };
     });
 }
 
@@ -35,7 +41,7 @@ function timeBus(variant, calls, shiftSeconds) {
 const variantKey = (trip, calls) =>
     hash(
         'sha1',
-        JSON.stringify([trip.route.index, trip.shapeId, trip.headsign, trip.booking]) +
+        JSON.stringify([trip.route.index, trip.shapeId, trip.headsign, trip.needsBooking, trip.booking]) +
             calls.map(call => `${call.pole.index} ${call.flags} ${call.headsign}`).join('\n')
     );
 

@@ -1,3 +1,6 @@
+import { LRUCache } from 'lru-cache';
+
+import { ensure } from '../../common/Lists.js';
 import { ALIGHT, DEPARTURE } from '../../network/CallFlags.js';
 import { matchingCall } from '../../network/Copies.js';
 import { runsOnServiceDay } from '../../network/ServiceCalendar.js';
@@ -20,37 +23,46 @@ export function mayShareDays(a, b) {
     return a.dayShift !== b.dayShift || shareWeekdays || addsDayOf(a, b) || addsDayOf(b, a);
 }
 
+const knownCourses = () => new LRUCache({ max: 1000 });
+
+/**
+ * The `calls` of a copy that riders can use, and their `matches` in the original. Null unless the original offers each
+ * of those rides and ends at the same Stop. It is the same for all trips of the two patterns.
+ */
+function sharedCourse(network, original, copy) {
+    const { callFlags, tripPattern } = network;
+    const key = tripPattern[copy] * network.patternLine.length + tripPattern[original];
+    return ensure(network.derive(knownCourses), key, () => {
+        const usableCalls = trip => network.callsOf(tripPattern[trip]).filter(call => callFlags[call] & USES);
+        const [calls, originalCalls] = [copy, original].map(usableCalls);
+        const matches = calls.map(call => matchingCall(network, call, original));
+        const losesRide = calls.some((call, at) => callFlags[call] & USES & ~callFlags[matches[at]]);
+        const endsAlike = calls.length > 0 && matches.at(-1) === originalCalls.at(-1);
+        return endsAlike && !losesRide ? { calls, matches, startsAlike: matches[0] === originalCalls[0] } : null;
+    });
+}
+
 /**
  * Whether `original` can stand for `copy`: it leaves the copy's first Stop in the same minute, ends where it ends, and
  * offers each of its rides at nearly the same time. Hiding the copy then costs no rider a bus.
  */
 export function standsFor(network, original, copy) {
-    const { callFlags } = network;
-    const [calls, originalCalls] = [copy, original].map(trip =>
-        network.callsOf(network.tripPattern[trip]).filter(call => callFlags[call] & USES)
-    );
-    const matches = calls.map(call => matchingCall(network, call, original));
-    if (
-        matches.at(-1) !== originalCalls.at(-1) ||
-        calls.some((call, at) => callFlags[call] & USES & ~callFlags[matches[at]])
-    ) {
+    const course = sharedCourse(network, original, copy);
+    if (!course) {
         return false;
     }
-    const gaps = calls.map((call, at) => {
-        const time = callFlags[call] & DEPARTURE ? 'departureMinute' : 'arrivalMinute';
-        return Math.abs(
-            network[time]({ trip: copy, day: 0 }, call) - network[time]({ trip: original, day: 0 }, matches[at])
-        );
+    const { calls, matches, startsAlike } = course;
+    const [line, originalLine] = [network.lineOfCall(calls[0]), network.lineOfCall(matches[0])];
+    const isOneOperator = line.operator === originalLine.operator;
+    // An operator knows its own buses, so another first Stop or another time means a second bus.
+    if (isOneOperator && !(startsAlike && (line === originalLine || calls.length >= CONVINCING_CALLS))) {
+        return false;
+    }
+    const tolerance = startsAlike && !isOneOperator ? TOLERANCE_MINUTES : 0;
+    return calls.every((call, at) => {
+        const time = network.callFlags[call] & DEPARTURE ? 'departureMinute' : 'arrivalMinute';
+        const gap =
+            network[time]({ trip: copy, day: 0 }, call) - network[time]({ trip: original, day: 0 }, matches[at]);
+        return Math.abs(gap) <= (at === 0 ? 0 : tolerance);
     });
-    if (gaps[0] !== 0) {
-        return false;
-    }
-    const startTogether = matches[0] === originalCalls[0];
-    const isExact = gaps.every(gap => gap === 0);
-    const [line, originalLine] = [calls[0], matches[0]].map(call => network.lineOfCall(call));
-    if (line.operator === originalLine.operator) {
-        // An operator knows its own buses, so another time or another first Stop means a second bus.
-        return isExact && startTogether && (line === originalLine || calls.length >= CONVINCING_CALLS);
-    }
-    return isExact || (startTogether && gaps.every(gap => gap <= TOLERANCE_MINUTES));
 }

@@ -40,6 +40,7 @@ export async function readTrips(archive, { routes, services }) {
                 note: plainNote(row.get('jp_trip_desc')),
                 shortName: plainName(row.get('trip_short_name')),
                 directionId: ['0', '1'].indexOf(row.get('direction_id')),
+                needsBooking: /要予約|予約制/.test(row.get('trip_short_name')),
                 booking: null,
                 blockId: row.get('block_id'),
                 shapeId: row.get('shape_id'),
