@@ -14,7 +14,8 @@ export function coachBetween(ride, from, to) {
     return { ride, from, to, departAt: from.time, arriveAt: to.time, ...fare };
 }
 
-const callAt = (calls, stops) => calls.find(call => stops.some(stop => isSameStop(stop.id, call.stopId)));
+/** The call at the first of the `stops` that has one. They come best match first. */
+const callAt = (calls, stops) => stops.map(stop => calls.find(call => isSameStop(stop.id, call.stopId))).find(Boolean);
 
 /**
  * A ride timed at the stops that the rider chose in the areas `from` and `to`, or else from its first boarding to

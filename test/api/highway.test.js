@@ -145,7 +145,10 @@ test("a coach shows its trip's name, the booking that the name asks for, and the
     const { rides, coaches, lines } = await (await tinySearch(t, tables))('A', 'Z');
     assert.deepEqual([rides[0].needsBooking, rides[0].phone], [true, '000-123-4567']);
     assert.equal(aboutCoach(rides[0], lines[0]), '空港線（かえで号）（要予約）\nテスト交通');
-    assert.match(coachAsText(coaches[0], lines[0]), /^6月2日.*\n8:00発 A\n10:00着 Z\n2時間・4,000円・要予約$/);
+    assert.match(
+        coachAsText(coaches[0], lines[0]),
+        /^6月2日.*\nテスト交通\n8:00発 A\n10:00着 Z\n2時間・4,000円・要予約$/
+    );
 });
 
 test('a coach can be saved as a route', async t => {

@@ -10,7 +10,7 @@ const Area = z.object({
     name: z.string(),
     kind: z.enum(['city', 'airport']),
     prefecture: optionalText,
-    /** The Stops there that the search named. None if it named the area itself. */
+    /** The Stops there that the search named, best match first. None if it named the area itself. */
     stops: z.array(z.object({ id: Id, name: z.string() }))
 });
 

@@ -1,4 +1,5 @@
-import { unique } from '../../common/Lists.js';
+import { fold } from '../../common/Folding.js';
+import { groupBy, unique } from '../../common/Lists.js';
 import { rankByName } from '../../common/matching/Matcher.js';
 import { PREFECTURES } from '../../common/Prefectures.js';
 import { stopIdOf, stopReadingOf } from '../stops/StopLookup.js';
@@ -9,14 +10,28 @@ function areasReachedFrom(network, from) {
     return unique([...from.patterns].flatMap(pattern => ridesOutOf(network, pattern, from).alightCalls.map(ofCall)));
 }
 
-/** The coach stops that a text names, or failing that those in the ward that it names. */
-function stopsNamed(network, stops, text) {
-    const named = rankByName(stops, text, stop => [network.stopName(stop), stopReadingOf(network, stop)]);
-    function withWard(stop) {
+/** The stops of some areas that a text names, or failing that those in the ward that it names. */
+function stopsMatching(network, areas, text) {
+    const { byStop } = network.derive(coachAreas);
+    const ownNames = stop => [network.stopName(stop), stopReadingOf(network, stop)];
+    function allNames(stop) {
         const ward = network.municipalities[network.stopMunicipality[stop]];
-        return [network.stopName(stop), ward?.name, ward?.reading];
+        return [...ownNames(stop), ward?.name, ward?.reading, byStop.get(stop).shown.name];
     }
-    return named.length > 0 ? named : rankByName(stops, text, withWard);
+    const matching = rankByName(
+        areas.flatMap(area => area.stops),
+        text,
+        allNames
+    );
+    const named = rankByName(matching, text, ownNames);
+    return named.length > 0 ? named : matching;
+}
+
+/** A text that finds an area can still say more than its name: 東京駅 finds 東京, and means a stop there. */
+function stopsSpelledOut(network, area, text) {
+    const holdsText = name => fold(name).includes(fold(text));
+    const stops = [...area.names].some(holdsText) ? [] : area.stops.filter(stop => holdsText(network.stopName(stop)));
+    return stops.length > 1 ? rankByName(stops, text, stop => [network.stopName(stop)]) : stops;
 }
 
 /**
@@ -30,13 +45,12 @@ export function searchAreas(network, { q = '', from }) {
     areas.sort((a, b) => northToSouth(a) - northToSouth(b) || b.patterns.size - a.patterns.size);
 
     const named = rankByName(areas, q, area => [...area.names]);
-    const otherStops = areas.filter(area => !named.includes(area)).flatMap(area => area.stops);
-    const stops = stopsNamed(network, otherStops, q);
-    const present = area => ({
-        ...area.shown,
-        stops: stops
-            .filter(stop => byStop.get(stop) === area)
-            .map(stop => ({ id: stopIdOf(network, stop), name: network.stopName(stop) }))
-    });
-    return { areas: unique([...named, ...stops.map(stop => byStop.get(stop))]).map(present) };
+    const isNamed = new Set(named);
+    const others = areas.filter(area => !isNamed.has(area));
+    const stops = [...named.flatMap(area => stopsSpelledOut(network, area, q)), ...stopsMatching(network, others, q)];
+    const stopsByArea = groupBy(stops, stop => byStop.get(stop));
+
+    const presentStop = stop => ({ id: stopIdOf(network, stop), name: network.stopName(stop) });
+    const present = area => ({ ...area.shown, stops: (stopsByArea.get(area) ?? []).map(presentStop) });
+    return { areas: unique([...named, ...stopsByArea.keys()]).map(present) };
 }
