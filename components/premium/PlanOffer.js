@@ -107,5 +107,5 @@ export default function PlanOffer({ onBought }) {
             </>
         );
     }
-    return <Loaded call={{ answer: offer, error, retry: refetch }}>{choices}</Loaded>;
+    return <Loaded result={{ answer: offer, error, retry: refetch }}>{choices}</Loaded>;
 }

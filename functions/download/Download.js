@@ -8,13 +8,14 @@ const NOT_MODIFIED = 304;
  * Fetches a URL within a size and a time, following redirects. Given the `validators` of an earlier answer,
  * it returns null when nothing has changed. A failure has the HTTP `status`, or `isTimeout`.
  */
-export async function download(url, { maxBytes, timeoutMs, validators, beforeRedirect }) {
+export async function download(url, { maxBytes, timeoutMs, validators, beforeRedirect, onProgress }) {
     try {
         const response = await axios.get(url, {
             responseType: 'arraybuffer',
             maxContentLength: maxBytes,
             maxRedirects: 5,
             beforeRedirect,
+            onDownloadProgress: onProgress,
             signal: AbortSignal.timeout(timeoutMs),
             headers: {
                 accept: '*/*',
