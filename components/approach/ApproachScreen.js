@@ -1,48 +1,42 @@
 import { useState } from 'react';
 
-import { useBusy } from '../../includes/hooks/useBusy.js';
-import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { usePosition } from '../../includes/hooks/usePosition.js';
 import { useIsOffline } from '../../includes/Services.js';
-import { clockTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SearchButton } from '../search/SearchField.js';
 import Unsupported from '../search/Unsupported.js';
 import { usePicker } from '../search/usePicker.js';
-import Banner from '../ui/Banner.js';
-import { Button } from '../ui/Buttons.js';
 import { Scroller } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
-import Label from '../ui/Label.js';
-import Loaded, { Skeleton } from '../ui/Loaded.js';
+import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import Page from '../ui/Page.js';
 import { Panes, useHasTwoPanes } from '../ui/Panes.js';
+import { Updated } from './BoardFooter.js';
 import NearbyCard from './NearbyCard.js';
 import { StopApproachPane } from './StopApproachScreen.js';
 import { useNearbyStops } from './useNearbyStops.js';
+import WithoutPosition from './WithoutPosition.js';
 
-function WithoutPosition({ status, ask }) {
-    const { openSettings } = useOpeners();
-    const [isBusy, onPress] = useBusy(ask);
-    if (status === 'locating') {
-        return <Skeleton />;
+function NearbyStops({ result, selected, onOpen }) {
+    const { stops } = result.answer;
+    if (stops.length === 0) {
+        return <Unsupported title={t('approach.noneTitle')} text={t('approach.noneText')} />;
     }
-    if (status === 'denied') {
-        return (
-            <Banner
-                tone="late"
-                icon="map-marker-off-outline"
-                text={t('approach.denied')}
-                action={{ label: t('common.openSettings'), onPress: openSettings }}
-            />
-        );
-    }
-    const [topic, label] = status === 'noFix' ? ['noFix', t('common.retry')] : ['ask', t('approach.allow')];
     return (
-        <NothingHere icon="crosshairs-gps" title={t(`approach.${topic}Title`)} text={t(`approach.${topic}Text`)}>
-            <Button kind="main" label={label} isBusy={isBusy} onPress={onPress} />
-        </NothingHere>
+        <>
+            {result.isElsewhere && <Heading size="body" title={t('approach.lastNearby')} />}
+            {stops.map(stop => (
+                <NearbyCard
+                    key={stop.id}
+                    stop={stop}
+                    result={result}
+                    isSelected={stop.id === selected?.id}
+                    onPress={() => onOpen(stop)}
+                />
+            ))}
+            <Updated result={result} />
+        </>
     );
 }
 
@@ -52,7 +46,7 @@ export default function ApproachScreen({ navigation }) {
     const isOffline = useIsOffline();
     const hasTwoPanes = useHasTwoPanes();
     const [chosen, setChosen] = useState(null);
-    const openPicker = usePicker((_field, stop) => setChosen(stop));
+    const openPicker = usePicker((field, stop) => field === 'stop' && setChosen(stop));
 
     const showsStops =
         located.status === 'found' || (isOffline && located.status !== 'denied' && nearby.answer?.stops.length > 0);
@@ -61,6 +55,7 @@ export default function ApproachScreen({ navigation }) {
         hasTwoPanes ? setChosen(stop) : navigation.push('StopApproach', { stopId: stop.id, stopName: stop.name });
     const search = () =>
         hasTwoPanes ? openPicker('StopSearch', 'stop') : navigation.push('StopSearch', { next: 'StopApproach' });
+    const showMap = { icon: 'map-outline', label: t('map.stopsTitle'), onPress: () => navigation.push('StopsMap') };
     const detail = shown ? (
         <StopApproachPane key={shown.id} stopId={shown.id} stopName={shown.name} />
     ) : (
@@ -68,44 +63,16 @@ export default function ApproachScreen({ navigation }) {
     );
 
     return (
-        <Page title={t('tabs.approach')} fetchedAt={showsStops ? nearby.fetchedAt : undefined}>
+        <Page title={t('tabs.approach')} actions={[showMap]} fetchedAt={showsStops ? nearby.fetchedAt : undefined}>
             <Panes detail={detail}>
                 <Scroller onRefresh={() => Promise.all([located.refresh(), located.position && nearby.retry()])}>
                     <SearchButton onPress={search} />
                     {showsStops ? (
-                        <>
-                            <Heading
-                                size="headline"
-                                title={t(
-                                    nearby.answer && nearby.isElsewhere ? 'approach.lastNearby' : 'approach.nearby'
-                                )}
-                            >
-                                {nearby.answer && (
-                                    <Label size="small" tone="muted">
-                                        {t('approach.updated', { time: clockTime(nearby.fetchedAt) })}
-                                    </Label>
-                                )}
-                            </Heading>
-                            <Loaded call={nearby}>
-                                {({ stops, lines }) =>
-                                    stops.length === 0 ? (
-                                        <Unsupported title={t('approach.noneTitle')} text={t('approach.noneText')} />
-                                    ) : (
-                                        stops.map(stop => (
-                                            <NearbyCard
-                                                key={stop.id}
-                                                stop={stop}
-                                                lines={lines}
-                                                isSelected={stop.id === shown?.id}
-                                                onPress={() => open(stop)}
-                                            />
-                                        ))
-                                    )
-                                }
-                            </Loaded>
-                        </>
+                        <Loaded result={nearby}>
+                            {() => <NearbyStops result={nearby} selected={shown} onOpen={open} />}
+                        </Loaded>
                     ) : (
-                        <WithoutPosition {...located} />
+                        <WithoutPosition {...located} onSearch={search} />
                     )}
                 </Scroller>
             </Panes>

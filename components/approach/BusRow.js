@@ -1,30 +1,37 @@
 import { StyleSheet } from 'react-native';
 
-import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { dotted, spoken } from '../../includes/text/Format.js';
+import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
+import { departsLabel } from '../../includes/live/BusStatus.js';
+import { expectedArrival } from '../../includes/rides/ComingRides.js';
+import { dotted, fareLabel, spoken } from '../../includes/text/Format.js';
+import { poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
-import BusFacts from '../ui/BusFacts.js';
-import Countdown, { Ticking } from '../ui/Countdown.js';
+import BusSummary, { spokenSummary } from '../buses/BusSummary.js';
+import { Ticking } from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
-import { Row } from '../ui/Layout.js';
-import { BusTitle } from '../ui/LineBadge.js';
 import Tappable from '../ui/Tappable.js';
 
-/** `isAmongLive` is for a stop where other lines have live data, so that a line without it has to say so. */
-export default function BusRow({ bus, line, isAmongLive, onPress }) {
-    const detail = dotted(departsLabel(bus), bus.pole, !line.shortName && line.longName);
-    const statuses = busStatuses(bus);
+/**
+ * A bus on a board, with its arrival if it is a ride. `warnings` are further statuses. `isAmongLive` is for a stop
+ * where other lines have live data, so that a line without it has to say so.
+ */
+export default function BusRow({ bus, line, warnings, isAmongLive, onPress }) {
+    const times = bus.arriveAt
+        ? `${departsLabel(bus)} → ${arrivesLabel(bus, expectedArrival(bus))}`
+        : departsLabel(bus);
+    const fare = bus.arriveAt && fareLabel(bus.fareYen, bus.lowestFareYen);
+    const summary = {
+        bus,
+        line,
+        detail: dotted(times, poleName(bus), fare, unnumberedName(line)),
+        statuses: [...briefStatuses(bus), ...warnings]
+    };
+    const wordsAt = spokenSummary(summary);
     const noLive = isAmongLive && !line.hasRealtime && t('approach.noLive');
-    const below = spoken(detail, spokenStatuses(statuses), noLive);
-    const labelAt = nowMs => spoken(signOf(bus, line), spokenCountdown(bus, nowMs), below);
     return (
-        <Ticking as={Tappable} labelAt={labelAt} onPress={onPress} style={styles.row}>
-            <Row>
-                <BusTitle fills line={line} headsign={bus.headsign} />
-                <Countdown bus={bus} size="headline" />
-            </Row>
-            <BusFacts detail={detail} statuses={statuses} />
+        <Ticking as={Tappable} labelAt={nowMs => spoken(wordsAt(nowMs), noLive)} onPress={onPress} style={styles.row}>
+            <BusSummary {...summary} />
             {noLive && (
                 <Label size="tiny" tone="muted">
                     {noLive}

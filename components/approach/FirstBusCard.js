@@ -1,78 +1,119 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-    busStatuses,
-    departsLabel,
-    signOf,
-    spokenCountdown,
-    spokenStatuses,
-    whereStatus
-} from '../../includes/live/BusStatus.js';
+import { arrivesLabel } from '../../includes/buses/BusWords.js';
+import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
-import { clockTime, spoken } from '../../includes/text/Format.js';
-import { aboutLine } from '../../includes/text/LineWords.js';
+import { expectedArrival } from '../../includes/rides/ComingRides.js';
+import { clockTime, fareLabel, spoken } from '../../includes/text/Format.js';
+import { aboutLine, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import Card from '../ui/Card.js';
-import Countdown, { Ticking } from '../ui/Countdown.js';
+import { SPACE, useColors } from '../../includes/Theme.js';
+import BusCard from '../buses/BusCard.js';
+import RideButton from '../journey/RideButton.js';
+import Countdown from '../ui/Countdown.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import Pill, { Pills } from '../ui/Pill.js';
+import { Pills } from '../ui/Pill.js';
 import BusTrack, { spokenTrack } from './BusTrack.js';
 
-export default function FirstBusCard({ bus, line, stopName, onPress }) {
-    const where = whereStatus(bus);
-    const about = aboutLine(line, bus);
+/** A value longer than this, such as a pole named by where its buses go, takes smaller type and more room. */
+const SHORT_VALUE_LENGTH = 7;
+
+/** The card's columns, each `{caption, value}`: the pole, the time and, for a ride, its arrival and fare. */
+function factsOf(bus) {
+    const pole = poleName(bus);
     const timetabled = delayMinutesOf(bus) !== 0 && t('bus.scheduledAt', { time: clockTime(bus.scheduledTime) });
-    const statuses = busStatuses(bus, { showsWhere: false });
-    const isRunning = bus.status === 'running';
+    const times = bus.arriveAt
+        ? [
+              { caption: departsLabel(bus), value: arrivesLabel(bus, expectedArrival(bus)) },
+              {
+                  caption: t('bus.stopCount', { stops: bus.stopCount }),
+                  value: fareLabel(bus.fareYen, bus.lowestFareYen)
+              }
+          ]
+        : [{ caption: timetabled || t('approach.departure'), value: departsLabel(bus) }];
+    return pole ? [{ caption: t('approach.pole'), value: pole.replace(/のりば$/, '') }, ...times] : times;
+}
+
+function Facts({ facts }) {
+    const colors = useColors();
+    return (
+        <Row gap="none" wraps style={styles.facts}>
+            {facts.map(({ caption, value }, at) => {
+                const isLong = value.length > SHORT_VALUE_LENGTH;
+                return (
+                    <View
+                        key={at}
+                        style={[
+                            styles.fact,
+                            isLong && styles.long,
+                            at > 0 && styles.divided,
+                            { borderColor: colors.variant }
+                        ]}
+                    >
+                        <Label size="small" tone="muted" centred>
+                            {caption}
+                        </Label>
+                        <Label size={isLong ? 'small' : 'title'} bold centred>
+                            {value}
+                        </Label>
+                    </View>
+                );
+            })}
+        </Row>
+    );
+}
+
+/** The next bus to leave the Stop `from`, or the next ride if the rider has chosen a Stop to go `to`. */
+export default function FirstBusCard({ bus, line, warnings, from, to, onPress }) {
+    const about = aboutLine(line);
+    const statuses = [...busStatuses(bus), ...warnings];
+    const facts = factsOf(bus);
+    const hasTrack = bus.status === 'running' && !to;
     const notes = [bus.needsBooking && bus.note, !line.hasRealtime && t('approach.noLive')].filter(Boolean);
 
-    const above = spoken(signOf(bus, line), where.label, about);
+    const above = spoken(signOf(bus, line), spokenStatuses(statuses), about);
     const below = spoken(
-        timetabled,
-        departsLabel(bus),
-        spokenStatuses(statuses),
-        bus.pole,
+        ...facts.flatMap(({ caption, value }) => [caption, value]),
         ...notes,
-        isRunning && spokenTrack(bus.approach, stopName)
+        hasTrack && spokenTrack(bus.approach, from.name)
     );
     return (
-        <Ticking as={Card} labelAt={nowMs => spoken(above, spokenCountdown(bus, nowMs), below)} onPress={onPress}>
+        <BusCard
+            labelAt={nowMs => spoken(above, spokenCountdown(bus, nowMs), below)}
+            onPress={onPress}
+            below={
+                <View style={styles.action}>
+                    <RideButton bus={bus} fromStopId={from.id} toStopId={to?.id} />
+                </View>
+            }
+        >
             <Column gap="xs">
                 <Row apart wraps>
-                    <BusTitle line={line} headsign={bus.headsign} />
-                    <Pill {...where} />
+                    <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
+                    <Pills statuses={statuses} />
                 </Row>
-                <Label size="small" tone="muted">
+                <Label size="small" tone="muted" numberOfLines={2}>
                     {about}
                 </Label>
             </Column>
             <Countdown bus={bus} size="hero" />
-            <Row wraps centred>
-                {timetabled && (
-                    <Label size="small" tone="muted" style={styles.struck}>
-                        {timetabled}
-                    </Label>
-                )}
-                <Label bold>{departsLabel(bus)}</Label>
-                <Pills statuses={statuses} centred />
-                {bus.pole && (
-                    <Label size="small" tone="muted">
-                        {bus.pole}
-                    </Label>
-                )}
-            </Row>
+            <Facts facts={facts} />
             {notes.map(note => (
                 <Label key={note} size="small" tone="muted" centred>
                     {note}
                 </Label>
             ))}
-            {isRunning && <BusTrack approach={bus.approach} stopName={stopName} />}
-        </Ticking>
+            {hasTrack && <BusTrack approach={bus.approach} stopName={from.name} />}
+        </BusCard>
     );
 }
 
 const styles = StyleSheet.create({
-    struck: { textDecorationLine: 'line-through' }
+    facts: { alignItems: 'stretch' },
+    fact: { flexGrow: 1, minWidth: 72, paddingHorizontal: SPACE.xs },
+    long: { flexGrow: 3, flexShrink: 1, flexBasis: 84 },
+    divided: { borderLeftWidth: 1 },
+    action: { padding: SPACE.s, paddingTop: SPACE.xs }
 });

@@ -1,79 +1,125 @@
-import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { Fragment } from 'react';
+
 import { walkMinutes } from '../../functions/common/Limits.js';
-import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { approachCall, useBusesNow } from '../../includes/live/useLiveBuses.js';
-import { useServices } from '../../includes/Services.js';
+import { nearbyWays } from '../../includes/approach/NearbyWays.js';
+import { briefStatuses, calledOffStatus, unnumberedName } from '../../includes/buses/BusWords.js';
+import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
+import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
+import { departsLabel, expectedTime } from '../../includes/live/BusStatus.js';
+import { useBusesNow } from '../../includes/live/useLiveBuses.js';
+import { useIsOffline, useServices } from '../../includes/Services.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
-import { lineWithId } from '../../includes/text/LineWords.js';
+import { boundFor, holidayNote, lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import Card from '../ui/Card.js';
-import Countdown, { Ticking } from '../ui/Countdown.js';
+import BusCard from '../buses/BusCard.js';
+import BusSummary, { spokenSummary } from '../buses/BusSummary.js';
+import Alerts from '../live/Alerts.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
-import { Column, Row } from '../ui/Layout.js';
-import { BusTitle } from '../ui/LineBadge.js';
+import { Column, Row, Rule } from '../ui/Layout.js';
+import { SkeletonLine } from '../ui/Loaded.js';
 import { Pills } from '../ui/Pill.js';
 
-/** Only the stop's own answer tells a timetable that is not out yet from one with no buses. */
-function CardWithoutBus({ stop, lead, children, ...rest }) {
-    const { answer } = useAnswer(...approachCall(stop.id, !stop.next));
-    const reason = answer ? (answer.published ? 'approach.noBuses' : 'timetable.unpublished') : 'approach.unknown';
-    const message = t(stop.next ? 'approach.openForLatest' : reason);
+/** A stop's ways as they stand now. */
+function useWays(stop, minutes) {
+    const { clock } = useServices();
+    const lists = [useBusesNow(stop.ways[0]), useBusesNow(stop.ways[1])].slice(0, stop.ways.length);
+    useTicking(nowMs =>
+        nearbyWays(lists, minutes, nowMs)
+            .map(way => way.reachable?.scheduledTime)
+            .join()
+    );
+    return nearbyWays(lists, minutes, clock.now());
+}
+
+/** A way as the card shows it: the `summary` of its soonest bus, and a `hint` if the rider cannot walk there in time. */
+function describeWay({ bus, reachable, afterGap }, lines) {
+    const line = lineWithId(lines, bus.lineId);
+    const gap = afterGap && t('approach.afterGap', { time: expectedTime(afterGap) });
+    const otherSign =
+        reachable && reachable.headsign !== bus.headsign
+            ? t('common.aside', { text: boundFor(reachable.headsign) })
+            : '';
+    return {
+        summary: {
+            bus,
+            line,
+            detail: dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap),
+            statuses: briefStatuses(bus)
+        },
+        hint: reachable && t('approach.reachable', { time: expectedTime(reachable) }) + otherSign
+    };
+}
+
+function Way({ summary, hint }) {
     return (
-        <Card label={spoken(lead, message)} {...rest}>
-            {children}
-            <Label tone="muted">{message}</Label>
-        </Card>
+        <Column gap="xs">
+            <BusSummary {...summary} />
+            {hint && (
+                <Row gap="xs">
+                    <Icon name="walk" size={18} tone="primary" />
+                    <Label size="small" bold tone="primary">
+                        {hint}
+                    </Label>
+                </Row>
+            )}
+        </Column>
     );
 }
 
-export default function NearbyCard({ stop, lines, ...rest }) {
-    const { clock } = useServices();
-    const bus = useBusesNow(stop.next ? [stop.next, ...stop.later] : []).find(
-        each => isStillToCome(each, clock.now()) && !isCalledOff(each)
-    );
-    const walk = t('route.walk', { minutes: Math.max(1, walkMinutes(stop.distanceMeters)) });
-    const line = bus && lineWithId(lines, bus.lineId);
-    const about = dotted(walk, line?.operatorName ?? stop.operatorNames[0]);
-    const head = (
-        <Row>
-            <Column fills>
-                <Label size="title" bold>
-                    {stop.name}
-                </Label>
-                <Label size="small" tone="muted">
-                    {about}
-                </Label>
-            </Column>
-            <Icon name="chevron-right" />
-        </Row>
-    );
-    if (!bus) {
-        return (
-            <CardWithoutBus stop={stop} lead={spoken(stop.name, about)} {...rest}>
-                {head}
-            </CardWithoutBus>
-        );
-    }
+/** A stop of the nearby `result`, with the soonest bus each way. */
+export default function NearbyCard({ stop, result, ...card }) {
+    const isRecent = useIsRecent(result);
+    const isStuck = useIsOffline() || Boolean(result.error);
+    const minutes = Math.max(1, walkMinutes(stop.distanceMeters));
+    const ways = useWays(stop, result.isElsewhere ? 0 : minutes);
+    const shown = ways.filter(way => way.bus).map(way => describeWay(way, result.answer.lines));
+    useRefetchWhen(shown.length < ways.length, result);
 
-    const detail = dotted(!line.shortName && line.longName, bus.pole, departsLabel(bus));
-    const statuses = busStatuses(bus);
-    const words = spoken(stop.name, about, signOf(bus, line), detail);
-    const labelAt = nowMs => spoken(words, spokenCountdown(bus, nowMs), spokenStatuses(statuses));
+    const walk = t('route.walk', { minutes });
+    const calledOff = calledOffStatus(ways.flatMap(way => way.calledOff));
+    const hasRunOut = ways.length > 0 ? shown.length < ways.length : !isRecent;
+    const noBuses = ways.length === 0 && t(stop.published ? 'approach.states.noBuses' : 'approach.states.unpublished');
+    const message = hasRunOut ? isStuck && t(shown.length > 0 ? 'approach.otherWayRunOut' : 'busCard.runOut') : noBuses;
+    const dated = shown.length > 0 ? [stop, ...shown.map(way => way.summary.bus)] : [];
+    const voices = shown.map(way => spokenSummary(way.summary));
+    const labelAt = nowMs =>
+        spoken(
+            stop.name,
+            walk,
+            calledOff?.label,
+            ...shown.flatMap((way, at) => [voices[at](nowMs), way.hint]),
+            message,
+            holidayNote(dated)
+        );
     return (
-        <Ticking as={Card} labelAt={labelAt} {...rest}>
-            {head}
+        <BusCard
+            labelAt={labelAt}
+            below={<Alerts isCompact alerts={stop.alerts} lines={result.answer.lines} fetchedAt={result.fetchedAt} />}
+            {...card}
+        >
             <Row>
-                <Column fills>
-                    <BusTitle line={line} headsign={bus.headsign} />
-                    <Label size="small" tone="muted">
-                        {detail}
+                <Row fills wraps>
+                    <Label size="title" bold>
+                        {stop.name}
                     </Label>
-                </Column>
-                <Countdown bus={bus} size="figure" />
+                    <Label size="small" tone="muted">
+                        {walk}
+                    </Label>
+                </Row>
+                <Icon name="chevron-right" />
             </Row>
-            <Pills statuses={statuses} />
-        </Ticking>
+            {calledOff && <Pills statuses={[calledOff]} />}
+            {shown.map((way, at) => (
+                <Fragment key={at}>
+                    {at > 0 && <Rule />}
+                    <Way {...way} />
+                </Fragment>
+            ))}
+            {message ? <Label tone="muted">{message}</Label> : hasRunOut && <SkeletonLine width="60%" />}
+            <HolidayNotice small of={dated} />
+        </BusCard>
     );
 }

@@ -1,3 +1,4 @@
+import DestinationPicker from './DestinationPickerScreen.js';
 import StopApproach from './StopApproachScreen.js';
 
-export default { StopApproach };
+export default { DestinationPicker, StopApproach };

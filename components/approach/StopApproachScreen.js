@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { approachCall } from '../../includes/live/useLiveBuses.js';
-import { clockTime } from '../../includes/text/Format.js';
+import { targetOfPair } from '../../includes/clips/Targets.js';
 import { t } from '../../includes/text/Text.js';
-import { Button, IconButton } from '../ui/Buttons.js';
+import ClipButton from '../clips/ClipButton.js';
+import { IconButton } from '../ui/Buttons.js';
 import { Fixed } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
-import { Column, Gap, Row } from '../ui/Layout.js';
-import Loaded from '../ui/Loaded.js';
+import { Column, Row } from '../ui/Layout.js';
 import Page from '../ui/Page.js';
-import ApproachingBuses from './ApproachingBuses.js';
+import AllBuses from './AllBuses.js';
+import BusesToStop from './BusesToStop.js';
+import DestinationField from './DestinationField.js';
+import { useStopBoard } from './useStopBoard.js';
 
-/** These stand above the buses as well as below them, since a terminal lists hundreds. */
 function useStopActions({ stopId, stopName }) {
     const navigation = useNavigation();
     const opens = screen => () => navigation.push(screen, { stopId, stopName });
@@ -23,55 +23,58 @@ function useStopActions({ stopId, stopName }) {
     ];
 }
 
-function StopApproach({ call, stopId, actions, children }) {
-    const footer = (
-        <Column>
-            <Gap />
-            {call.answer && (
-                <Label size="small" tone="muted" centred>
-                    {t('approach.updated', { time: clockTime(call.fetchedAt) })}
-                </Label>
-            )}
-            <Row wraps centred>
-                {actions.map(action => (
-                    <Button key={action.icon} kind="plain" {...action} />
-                ))}
-            </Row>
-        </Column>
-    );
+function StopBoard({ board: { from, to, stop, result, chooseDestination, clearDestination } }) {
     return (
-        <Fixed fills>
-            {children}
-            <Loaded call={call}>
-                {answer => <ApproachingBuses stopId={stopId} answer={answer} footer={footer} onRefresh={call.retry} />}
-            </Loaded>
-            {!call.answer && footer}
-        </Fixed>
+        <>
+            <Fixed fills>
+                {!result.answer?.setDownOnly && (
+                    <DestinationField to={to} onPress={chooseDestination} onClear={clearDestination} />
+                )}
+                {to ? (
+                    <BusesToStop key={to.id} result={result} from={from} to={to} />
+                ) : (
+                    <AllBuses result={result} from={from} />
+                )}
+            </Fixed>
+            <Fixed>{to ? <ClipButton target={targetOfPair({ from, to })} /> : stop && null}</Fixed>
+        </>
     );
 }
 
-export function StopApproachPane({ stopId, stopName }) {
-    const call = useAnswer(...approachCall(stopId));
-    const actions = useStopActions({ stopId, stopName });
+export function StopApproachPane(params) {
+    const board = useStopBoard(params);
+    const actions = useStopActions(params);
     return (
-        <StopApproach call={call} stopId={stopId} actions={actions}>
-            <Heading size="headline" title={stopName}>
+        <>
+            <Fixed>
                 <Row gap="none">
+                    <Column fills>
+                        <Heading size="headline" title={params.stopName} />
+                        <Label size="small" tone="muted">
+                            {board.stop?.reading}
+                        </Label>
+                    </Column>
                     {actions.map(action => (
                         <IconButton key={action.icon} {...action} />
                     ))}
                 </Row>
-            </Heading>
-        </StopApproach>
+            </Fixed>
+            <StopBoard board={board} />
+        </>
     );
 }
 
 export default function StopApproachScreen({ route: { params } }) {
-    const call = useAnswer(...approachCall(params.stopId));
+    const board = useStopBoard(params);
     const actions = useStopActions(params);
     return (
-        <Page title={params.stopName} actions={actions} fetchedAt={call.fetchedAt}>
-            <StopApproach call={call} stopId={params.stopId} actions={actions} />
+        <Page
+            title={params.stopName}
+            subtitle={board.stop?.reading}
+            actions={actions}
+            fetchedAt={board.result.fetchedAt}
+        >
+            <StopBoard board={board} />
         </Page>
     );
 }

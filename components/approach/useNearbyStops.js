@@ -11,15 +11,19 @@ const SLACK_METERS = 2;
  * If none of its stops is near any more and no new answer can be had, it is shown as it was, and `isElsewhere`.
  */
 export function useNearbyStops(position) {
-    const call = useAnswer('nearby', position, { cacheKey: 'nearby', isLive: true, enabled: Boolean(position) });
-    if (!call.answer || !position) {
-        return { ...call, isElsewhere: true };
+    const result = useAnswer('nearby', position, { cacheKey: 'nearby', isLive: true, enabled: Boolean(position) });
+    if (!result.answer || !position) {
+        return { ...result, isElsewhere: true };
     }
-    const stops = orderByDistance(position, call.answer.stops)
+    const stops = orderByDistance(position, result.answer.stops)
         .map(stop => ({ ...stop, distanceMeters: getDistance(position, stop) }))
         .filter(stop => stop.distanceMeters <= NEARBY.meters + SLACK_METERS);
-    if (stops.length > 0 || call.isCurrent) {
-        return { ...call, answer: { ...call.answer, stops }, isElsewhere: false };
+    if (stops.length > 0 || result.isCurrent) {
+        return { ...result, answer: { ...result.answer, stops }, isElsewhere: false };
     }
-    return { ...call, answer: call.error && call.answer.stops.length > 0 ? call.answer : undefined, isElsewhere: true };
+    return {
+        ...result,
+        answer: result.error && result.answer.stops.length > 0 ? result.answer : undefined,
+        isElsewhere: true
+    };
 }

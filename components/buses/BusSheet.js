@@ -1,32 +1,76 @@
-import { isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
-import { useTicking } from '../../includes/hooks/useTicking.js';
-import { busStatuses } from '../../includes/live/BusStatus.js';
-import { dayAndTime, dotted } from '../../includes/text/Format.js';
-import { aboutLine } from '../../includes/text/LineWords.js';
-import { t } from '../../includes/text/Text.js';
-import { Sheet } from '../ui/Dialogs.js';
-import Label from '../ui/Label.js';
-import { Column, Rule } from '../ui/Layout.js';
-import { BusTitle } from '../ui/LineBadge.js';
-import { Pills } from '../ui/Pill.js';
-import ReminderChoices from '../reminders/ReminderChoices.js';
+import { useNavigation } from '@react-navigation/native';
 
-/** One departure in full, with its reminder. */
-export default function BusSheet({ stopId, stopName, bus, line, remark, onClose }) {
-    const isAhead = useTicking(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
+import { arrivesLabel } from '../../includes/buses/BusWords.js';
+import { useDeparted } from '../../includes/buses/useDeparted.js';
+import { alertsOfBus } from '../../includes/live/Alerts.js';
+import { busStatuses } from '../../includes/live/BusStatus.js';
+import { clockTime, dayAndTime, dotted, fareLabel } from '../../includes/text/Format.js';
+import { aboutLine, poleName } from '../../includes/text/LineWords.js';
+import { t } from '../../includes/text/Text.js';
+import RideButton from '../journey/RideButton.js';
+import Alerts from '../live/Alerts.js';
+import ReminderChoices from '../reminders/ReminderChoices.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
+import { RowsCard } from '../ui/Card.js';
+import { afterClosing, Sheet } from '../ui/Dialogs.js';
+import Label from '../ui/Label.js';
+import { Column } from '../ui/Layout.js';
+import { BusTitle } from '../ui/LineBadge.js';
+import ListRow from '../ui/ListRow.js';
+import { useLock } from '../ui/Lock.js';
+import { Pills } from '../ui/Pill.js';
+
+function BusStopsRow({ stopId, bus, line, onClose }) {
+    const navigation = useNavigation();
+    const { isLocked, gate } = useLock();
+    const { lineId, direction, tripId, scheduledTime: time } = bus;
+    const open = () =>
+        navigation.push('LineStops', { lines: [line], stopId, directions: { [lineId]: [direction] }, tripId, time });
+    return (
+        <ListRow
+            icon="format-list-bulleted"
+            title={t('busSheet.stops')}
+            isLocked={isLocked}
+            onPress={afterClosing(onClose, gate('lineStops', open))}
+        />
+    );
+}
+
+/**
+ * One bus in full, opened from a board, a ride or a timetable's minute. `to` is the Stop where a ride ends, `remark`
+ * a word such as 始発便, and `alerts` those of the answer that the bus came in, which was `fetchedAt` some time.
+ */
+export default function BusSheet({ stopId, stopName, bus, line, to, remark, alerts = [], fetchedAt, onClose }) {
+    const statuses = busStatuses(useDeparted(bus), { showsForecast: true });
     return (
         <Sheet title={t('bus.departs', { time: dayAndTime(bus.scheduledTime) })} onClose={onClose}>
-            <BusTitle line={line} headsign={bus.headsign} />
-            <Column>
-                <Label>{dotted(stopName, bus.pole, remark)}</Label>
+            <Column gap="xs">
+                <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
                 <Label size="small" tone="muted">
-                    {aboutLine(line, bus)}
+                    {dotted(aboutLine(line), remark)}
                 </Label>
                 {bus.note && <Label size="small">{bus.note}</Label>}
+                <HolidayNotice small of={[bus]} />
             </Column>
-            <Pills statuses={busStatuses(bus, { showsForecast: true })} />
-            {isAhead && <Rule />}
-            {isAhead && <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} line={line} onDone={onClose} />}
+            <Pills statuses={statuses} />
+            <Alerts alerts={alertsOfBus(alerts, bus)} lines={[line]} fetchedAt={fetchedAt} />
+            <RowsCard>
+                <ListRow
+                    icon="circle-outline"
+                    title={stopName}
+                    detail={dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus))}
+                />
+                {to && (
+                    <ListRow
+                        icon="map-marker"
+                        title={to.name}
+                        detail={dotted(arrivesLabel(bus), bus.arrivalPole, fareLabel(bus.fareYen, bus.lowestFareYen))}
+                    />
+                )}
+                <BusStopsRow stopId={stopId} bus={bus} line={line} onClose={onClose} />
+            </RowsCard>
+            <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} line={line} onDone={onClose} />
+            <RideButton bus={bus} fromStopId={stopId} toStopId={to?.id} onDone={onClose} />
         </Sheet>
     );
 }

@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { useServices, useStored } from '../../includes/Services.js';
-import { dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { SPACE, useColors } from '../../includes/Theme.js';
-import { IconButton } from '../ui/Buttons.js';
-import Card from '../ui/Card.js';
+import { SPACE } from '../../includes/Theme.js';
 import { Fixed } from '../ui/Content.js';
 import { Dialog, Sheet } from '../ui/Dialogs.js';
 import Label from '../ui/Label.js';
@@ -16,61 +12,26 @@ import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
 import LockRow, { useLock } from '../ui/Lock.js';
 import Page from '../ui/Page.js';
+import ClipRow from './ClipRow.js';
 import NoClips from './NoClips.js';
 import RenameDialog from './RenameDialog.js';
 
-const aboutClip = ({ name, stopName, headsign }) => dotted(name !== stopName && stopName, headsign) || stopName;
-
-function ClipRow({ clip, onAsk }) {
-    const colors = useColors();
-    const { isLocked, gate } = useLock();
-    const label = t('clips.reorderNamed', clip);
-    return (
-        <Card style={[styles.row, { backgroundColor: colors.background }]}>
-            <Sortable.Handle>
-                <IconButton
-                    icon={isLocked ? 'lock-outline' : 'drag-horizontal-variant'}
-                    tone="muted"
-                    label={isLocked ? t('lock.spoken', { label }) : label}
-                    onPress={gate('reorder', () => onAsk('move'))}
-                    // A long press is the start of a drag, and must not end as a tap.
-                    onLongPress={gate('reorder', () => {})}
-                    delayLongPress={200}
-                />
-            </Sortable.Handle>
-            <Column fills>
-                <Label bold>{clip.name}</Label>
-                <Label size="small" tone="muted">
-                    {aboutClip(clip)}
-                </Label>
-            </Column>
-            <IconButton icon="pencil-outline" label={t('clips.renameNamed', clip)} onPress={() => onAsk('rename')} />
-            <IconButton
-                icon="trash-can-outline"
-                tone="alarm"
-                label={t('clips.deleteNamed', clip)}
-                onPress={() => onAsk('delete')}
-            />
-        </Card>
-    );
-}
-
 /** Reordering for those who cannot drag: a tap on the handle opens it. */
 function MoveSheet({ clip, ids, onReorder, onClose }) {
-    const place = ids.indexOf(clip.id);
+    const index = ids.indexOf(clip.id);
     function move(step) {
         const others = ids.filter(id => id !== clip.id);
-        onReorder([...others.slice(0, place + step), clip.id, ...others.slice(place + step)]);
+        onReorder([...others.slice(0, index + step), clip.id, ...others.slice(index + step)]);
         onClose();
     }
     return (
         <Sheet title={t('clips.reorderNamed', clip)} onClose={onClose}>
             <Column>
-                <ListRow icon="arrow-up" title={t('clips.moveUp')} disabled={place === 0} onPress={() => move(-1)} />
+                <ListRow icon="arrow-up" title={t('clips.moveUp')} disabled={index === 0} onPress={() => move(-1)} />
                 <ListRow
                     icon="arrow-down"
                     title={t('clips.moveDown')}
-                    disabled={place === ids.length - 1}
+                    disabled={index === ids.length - 1}
                     onPress={() => move(1)}
                 />
             </Column>
@@ -83,7 +44,7 @@ export default function ClipEditScreen() {
     const clips = useStored('clips');
     const { isLocked } = useLock();
     const scroller = useAnimatedRef();
-    const [{ question, clip }, setAsking] = useState({});
+    const [{ question, clip, about }, setAsking] = useState({});
     const [failedDrags, setFailedDrags] = useState(0);
     const close = () => setAsking({});
 
@@ -123,7 +84,10 @@ export default function ClipEditScreen() {
                         scrollableRef={scroller}
                         data={clips}
                         renderItem={({ item }) => (
-                            <ClipRow clip={item} onAsk={asked => setAsking({ question: asked, clip: item })} />
+                            <ClipRow
+                                clip={item}
+                                onAsk={(asked, words) => setAsking({ question: asked, clip: item, about: words })}
+                            />
                         )}
                         onDragEnd={({ data }) => reorder(data.map(each => each.id))}
                     />
@@ -137,7 +101,7 @@ export default function ClipEditScreen() {
             {question === 'delete' && (
                 <Dialog
                     title={t('clips.deleteTitle')}
-                    text={t('clips.deleteText', { name: clip.name, about: aboutClip(clip) })}
+                    text={t('clips.deleteText', { name: clip.name, about })}
                     confirm={{ kind: 'danger', label: t('common.delete'), onPress: remove }}
                     onClose={close}
                 />
@@ -145,7 +109,3 @@ export default function ClipEditScreen() {
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: SPACE.xs, paddingVertical: SPACE.s }
-});

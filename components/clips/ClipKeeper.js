@@ -1,16 +1,24 @@
 import { useQueries } from '@tanstack/react-query';
 
 import { uniqueBy } from '../../functions/common/Lists.js';
+import { bothWaysOf, isPair } from '../../includes/clips/Targets.js';
 import { answerQuery } from '../../includes/hooks/useAnswer.js';
-import { weekCall } from '../../includes/timetable/useWeeks.js';
+import { useIsPremium } from '../../includes/premium/useIsPremium.js';
+import { offlineRidesRequest } from '../../includes/rides/RideRequests.js';
 import { useServices, useStored } from '../../includes/Services.js';
+import { weekRequest } from '../../includes/timetable/useWeeks.js';
 
-/** Keeps every clip's coming week in the offline cache, even if My Timetable is never opened. */
+/** Keeps what every clip shows in the offline cache, even if My Timetable is never opened. */
 export default function ClipKeeper() {
     const services = useServices();
-    const calls = useStored('clips').flatMap(clip => (clip.lineIds ?? []).map(lineId => weekCall(clip.stopId, lineId)));
+    const isPremium = useIsPremium();
+    const requests = useStored('clips').flatMap(clip =>
+        isPair(clip)
+            ? bothWaysOf(clip).map(pair => offlineRidesRequest(pair, isPremium))
+            : clip.lineIds.map(lineId => weekRequest(clip.stopId, lineId))
+    );
     useQueries({
-        queries: uniqueBy(calls, JSON.stringify).map(call => answerQuery(services, ...call)),
+        queries: uniqueBy(requests, JSON.stringify).map(request => answerQuery(services, ...request)),
         combine: () => null
     });
     return null;

@@ -1,17 +1,29 @@
+import { isPair } from '../../includes/clips/Targets.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
-import { LongList, Fixed } from '../ui/Content.js';
-import { Gap } from '../ui/Layout.js';
+import SavedRoutes from '../journey/SavedRoutes.js';
+import { Fixed, LongList } from '../ui/Content.js';
+import { Column, Gap } from '../ui/Layout.js';
 import Page from '../ui/Page.js';
-import ClipCard from './ClipCard.js';
+import LineClipCard from './LineClipCard.js';
 import NoClips from './NoClips.js';
+import PairClipCard from './PairClipCard.js';
 
-const card = ({ item }) => <ClipCard clip={item} />;
+const card = ({ item }) => (isPair(item) ? <PairClipCard clip={item} /> : <LineClipCard clip={item} />);
+
+const Footer = () => (
+    <>
+        <Gap />
+        <Column gap="m">
+            <SavedRoutes />
+        </Column>
+    </>
+);
 
 export default function ClipsScreen({ navigation }) {
     const { queries } = useServices();
     const clips = useStored('clips');
-    const edit = { icon: 'pencil-outline', label: t('clips.edit'), onPress: () => navigation.push('ClipEdit') };
+    const edit = { label: t('clips.edit'), onPress: () => navigation.push('ClipEdit') };
     return (
         <Page title={t('tabs.clips')} actions={clips.length > 0 ? [edit] : []}>
             <Fixed fills>
@@ -23,6 +35,7 @@ export default function ClipsScreen({ navigation }) {
                     renderItem={card}
                     ItemSeparatorComponent={Gap}
                     ListEmptyComponent={NoClips}
+                    ListFooterComponent={Footer}
                     onRefresh={() => queries.refetchQueries({ type: 'active' })}
                 />
             </Fixed>

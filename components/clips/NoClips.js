@@ -21,7 +21,9 @@ export default function NoClips() {
     }
     return (
         <NothingHere icon="bookmark-outline" title={t('clips.emptyTitle')} text={t('clips.emptyText')}>
+            <Button label={t('clips.findPair')} onPress={() => navigation.push('StopToStop')} />
             <Button
+                kind="plain"
                 label={t('clips.findTimetable')}
                 onPress={() => navigation.push('StopSearch', { next: 'LinePicker' })}
             />

@@ -42,8 +42,6 @@ export function ResultError({ error, retry, answer }) {
     );
 }
 
-export const CallError = ResultError;
-
 /** A result's answer drawn by `children(answer)`, or a skeleton before it. A failed refresh leaves the answer showing. */
 export default function Loaded({ call, result = call, children }) {
     return (

@@ -1,8 +1,16 @@
-import { ApproachAnswer, NearbyAnswer, StopToStopAnswer } from '../../functions/common/schemas/Boards.js';
+import {
+    ApproachAnswer,
+    DestinationsAnswer,
+    NearbyAnswer,
+    RideWeekAnswer,
+    StopToStopAnswer
+} from '../../functions/common/schemas/Boards.js';
 import { get } from './Requests.js';
 
 export const boardCalls = {
     nearby: get(NearbyAnswer, '/stops/nearby'),
     approach: get(ApproachAnswer, '/approach'),
-    stopToStop: get(StopToStopAnswer, '/stoptostop')
+    stopToStop: get(StopToStopAnswer, '/stoptostop'),
+    rideWeek: get(RideWeekAnswer, '/stoptostop/week'),
+    destinations: get(DestinationsAnswer, '/stoptostop/destinations')
 };

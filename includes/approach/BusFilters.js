@@ -1,21 +1,26 @@
 import { unique } from '../../functions/common/Lists.js';
+import { poleName } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
-export const byPoleNumber = (a, b) => parseInt(a, 10) - parseInt(b, 10) || (a < b ? -1 : 1);
+const POLE = 'pole ';
+
+const numberOf = label => parseInt(label, 10) + 1 || Number.MAX_SAFE_INTEGER;
+
+/** Numbered poles in order, then the others by name. */
+export const byPoleNumber = (a, b) => numberOf(a) - numberOf(b) || (a < b ? -1 : 1);
 
 /**
- * The ways to narrow a stop's buses, as `{value, label, accepts}`: by pole where most poles are signed, else by
- * direction. The `chosen` one stays on offer when its last bus has gone, so that the list never jumps to the other side.
+ * The ways to narrow a stop's buses, as `{value, label, accepts}`: by pole, or by direction where they all use one.
+ * The `chosen` one stays on offer when its last bus has gone, so that the list never jumps to the other side.
  */
 export function busFilters(buses, directions, chosen) {
-    const chosenPole = chosen?.startsWith('pole ') ? [chosen.slice('pole '.length)] : [];
-    const poles = unique([...buses.map(bus => bus.pole), ...chosenPole])
+    const chosenPole = chosen?.startsWith(POLE) && chosen.slice(POLE.length);
+    const poles = unique([...buses.map(poleName), chosenPole])
         .filter(Boolean)
         .sort(byPoleNumber);
-    const isSigned = poles.length > 1 && buses.filter(bus => bus.pole).length > buses.length / 2;
-    const isByPole = chosenPole.length > 0 || (isSigned && !directions.some(({ id }) => id === chosen));
+    const isByPole = chosenPole || (poles.length > 1 && !directions.some(({ id }) => id === chosen));
     const filters = isByPole
-        ? poles.map(pole => ({ value: `pole ${pole}`, label: pole, accepts: bus => bus.pole === pole }))
+        ? poles.map(pole => ({ value: POLE + pole, label: pole, accepts: bus => poleName(bus) === pole }))
         : directions
               .filter(({ id }) => id === chosen || buses.some(bus => bus.direction === id))
               .map(({ id, name }) => ({

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { CLIP_NAME_LENGTH, limitsFor, PLAN_LIMITS } from '../../functions/common/Limits.js';
 import { CalendarDate, Id, Moment } from '../../functions/common/schemas/Basics.js';
 import { isoAt } from '../../functions/common/Time.js';
+import { pairTitle } from '../rides/RideWords.js';
 import { createStoredList } from '../stores/StoredList.js';
 import { isPair, isSameTarget, pairOf, targetOfPair } from './Targets.js';
 
@@ -47,8 +48,8 @@ function storedFieldsOf(target) {
         : { stopId, stopName, lineIds: Object.keys(directions), directions, headsign };
 }
 
-function defaultName(target) {
-    const name = isPair(target) ? `${target.stopName}〜${target.toStopName}` : target.stopName;
+export function defaultName(target) {
+    const name = isPair(target) ? pairTitle(pairOf(target)) : target.stopName;
     return [...splitGraphemes(name)].slice(0, CLIP_NAME_LENGTH).join('');
 }
 

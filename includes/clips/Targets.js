@@ -12,7 +12,14 @@ export const pairOf = target => ({
     to: { id: target.toStopId, name: target.toStopName }
 });
 
-export const reversed = ({ from, to }) => ({ from: to, to: from });
+/** A pair's way there and its way back. */
+export function bothWaysOf(target) {
+    const { from, to } = pairOf(target);
+    return [
+        { from, to },
+        { from: to, to: from }
+    ];
+}
 
 export const targetOfPair = ({ from, to }) => ({
     stopId: from.id,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { Stop } from '../../functions/common/schemas/Stops.js';
+import { isSameStop } from '../../functions/common/StopIds.js';
 
 // These list what the offline cache holds, so that whatever was viewed can be found again without a connection.
 // A key is `kind.stopId`, or `kind.fromStopId.toStopId` for a pair, and may go on after that.
@@ -29,6 +30,15 @@ export const savedPairs = cache =>
         from: { ...answer.from, id: ids[0] },
         to: { ...answer.to, id: ids[1] }
     }));
+
+/** The other ends of the viewed pairs that start or end at a Stop, latest first. */
+export const savedPartners = (cache, stopId) =>
+    uniqueBy(
+        savedPairs(cache).flatMap(({ from, to }) =>
+            isSameStop(from.id, stopId) ? to : isSameStop(to.id, stopId) ? from : []
+        ),
+        stop => stop.id
+    );
 
 /** The Stops that were viewed in the last 7 days, on their own or in a pair. */
 export function savedStops(cache) {

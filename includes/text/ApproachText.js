@@ -1,5 +1,4 @@
 export const approach = {
-    nearby: '近くのバス停',
     lastNearby: '前回表示したバス停',
     updated: '%{time} 更新',
     askTitle: '近くのバス停を表示します',
@@ -9,21 +8,56 @@ export const approach = {
     deniedShort: '位置情報が許可されていません。端末の設定で許可してください。',
     noFixTitle: '現在地を取得できません',
     noFixText: '端末の位置情報がオンになっているか確認してください。バス停は名前でも検索できます。',
+    approximateTitle: 'おおよその位置しか分かりません',
+    approximateText:
+        '近くのバス停を表示するには、端末の設定で「正確な位置情報」をオンにしてください。屋内や地下では、オンでも位置がずれることがあります。',
+    searchByName: 'バス停を名前で探す',
     noneTitle: '近くに対応するバス停がありません',
     noneText: '800m以内に見つかりませんでした。名前で検索するか、対応バス会社をご確認ください。',
     pickStop: 'バス停を選ぶと、接近情報がここに表示されます',
-    noBuses: 'この先の運行予定はありません',
-    noMoreToday: '本日は、このあと出るバスがありません',
-    unknown: '次のバスの時刻を確認できません',
-    noBusesHere: '60分以内に出るバスはありません',
+    states: {
+        noBuses: 'この先の運行予定はありません',
+        noMoreToday: '本日は、このあと出るバスがありません',
+        unpublished: 'この日の時刻表はまだ公開されていません',
+        setDownOnly: 'このバス停は降車専用です'
+    },
+    setDownText: 'ここから乗れるバスはありません。',
+    noneInFilter: '表示中のバスに、該当するものはありません',
+    reachable: '歩いて間に合うのは %{time}発',
+    afterGap: 'このあとは %{time}',
+    otherWayRunOut: 'ほかの方面は、保存された予定がここまでです',
+    listsUntil: '%{time}までのバスと、各方面の次のバスを表示しています',
+    listsDay: '本日の残りのバスをすべて表示しています',
+    listsNext: '次の%{rides}本を表示しています',
+    pole: 'のりば',
+    departure: '発車時刻',
+    narrow: '降りるバス停で絞り込む',
+    showAll: '絞り込みを解除',
     noLive: 'この路線の接近情報はありません',
-    openForLatest: '保存された予定はここまでです',
-    moreNotices: 'ほか%{others}件',
     spokenTrack: '%{names} の順に進み、今は%{reached}まで来ています',
     all: 'すべて',
     following: 'このあとのバス',
+    followingTo: '%{name}へ行く このあとのバス',
+    seeRides: '区間時刻表を見る',
     seeTimetable: '時刻表を見る',
-    seeMap: 'のりばの地図',
-    notice: 'お知らせ',
-    details: '詳しく見る'
+    seeMap: 'のりばの地図'
 };
+
+export const destinations = {
+    from: '%{stopName}から乗換なし',
+    hint: 'バス停名・よみがな',
+    takes: '約%{time}',
+    after: '%{name}の次',
+    noneTitle: '見つかりませんでした',
+    noneText: 'ここでは、%{name}から乗換なしで行けるバス停だけを選べます。'
+};
+
+export const busCard = {
+    cancelled: '%{time}発 %{sign}は運休',
+    skipped: '%{time}発 %{sign}は停車しません',
+    moreCalledOff: '（ほか%{others}本）',
+    runOut: '保存された予定はここまでです',
+    runOutText: 'このあとのバスは、通信できるようになると表示されます。'
+};
+
+export const busSheet = { stops: 'このバスの停車バス停と時刻' };

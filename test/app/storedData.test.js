@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range, sumOf } from '../../functions/common/Lists.js';
 import { WeekAnswer } from '../../functions/common/schemas/Timetables.js';
 import { ClipName, createClips } from '../../includes/clips/Clips.js';
+import { savedPairs, savedStops } from '../../includes/offline/SavedStops.js';
 import { CACHE_BYTES, createOfflineCache } from '../../includes/OfflineCache.js';
 import { createEntitlement } from '../../includes/premium/Entitlement.js';
+import { ridesRequest } from '../../includes/rides/RideRequests.js';
 import { createPreferences } from '../../includes/stores/Preferences.js';
 import { at, clockAt, STOP, weekOf } from './Fixtures.js';
 
@@ -64,6 +66,39 @@ test('a free rider keeps 3 clips, and the same one twice adds nothing', async ()
         'duplicate'
     ]);
     expect(itemsOf(await openClips())).toHaveLength(3);
+});
+
+test('a pair of stops counts toward the limit, and is renamed, turned, moved and deleted like any clip', async () => {
+    const pair = { stopId: STOP.id, stopName: STOP.name, toStopId: 'def-qrd-2yhw', toStopName: '中央公園' };
+    const clips = await openClips();
+    await addMany(clips, [1, 2], false);
+    expect(
+        await Promise.all([pair, pair, { ...pair, toStopId: 'ghi-qrd-2yhw' }].map(each => clips.add(each, false)))
+    ).toEqual(['added', 'duplicate', 'full']);
+    const [first, second, { id }] = itemsOf(clips);
+    await clips.rename(id, '通勤');
+    await clips.reverse(id, '2026-06-02');
+    await clips.reorder([id, first.id, second.id]);
+    expect(itemsOf(await openClips())[0]).toMatchObject({
+        ...pair,
+        name: '通勤',
+        reversedOn: '2026-06-02',
+        position: 0
+    });
+    await clips.remove(id);
+    expect(itemsOf(await openClips())).toEqual([first, second]);
+});
+
+test('every stop and pair that was viewed in 7 days can be found again', async () => {
+    const stops = range(0, 12).map(number => ({ ...STOP, id: `s${number}-qrc-2yhw`, name: `バス停${number}` }));
+    const [from, to, ...viewed] = stops;
+    const cache = await openCache('02 08:00');
+    await Promise.all(viewed.map(stop => cache.write(`approach.${stop.id}`, { stop })));
+    await cache.write(ridesRequest({ from, to }).at(-1).cacheKey, { from, to });
+    const later = await openCache('09 08:00');
+    expect(savedStops(later)).toEqual([...viewed, from, to]);
+    expect(savedPairs(later)).toEqual([{ from, to }]);
+    expect(savedStops(await openCache('10 08:00'))).toEqual([]);
 });
 
 test('after a lapse with 20 clips all stay, and none is added until fewer than 3 are left', async () => {

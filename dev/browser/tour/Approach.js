@@ -12,10 +12,10 @@ export async function approachScreens(rider, look, { stop }) {
         .waitFor();
     await look('stop-search');
     await rider.search(stop);
-    await rider.find('button', /通知する$/).waitFor();
+    await rider.find('button', 'このバスに乗る').waitFor();
     await look('stop-approach');
-    await rider.tap(/通知する$/);
-    await look('reminder');
+    await rider.find('button', / 行、/).nth(4).click();
+    await look('bus-sheet');
     await rider.tap('閉じる');
     await rider.tap('のりばの地図');
     await look('stop-map');

@@ -1,73 +1,78 @@
-import { expectedMs, isCalledOff } from '../../common/Buses.js';
-import { timetableDayAt } from '../../common/Days.js';
-import { NEARBY } from '../../common/Limits.js';
-import { sortBy, uniqueBy } from '../../common/Lists.js';
+import { expectedMs, isCalledOff, isStillToCome } from '../../common/Buses.js';
+import { timetableDayAt, timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
+import { LIVE } from '../../common/Limits.js';
+import { groupBy, sortBy, uniqueBy } from '../../common/Lists.js';
+import { isoOfMinute, minuteAt, minuteOfIso } from '../../common/Time.js';
 import { departureCallsAt, directionNameOf, directionOf } from '../stops/Directions.js';
-import { linesOfCalls, presentLine } from '../stops/PresentLines.js';
+import { presentLinesOf } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
-import { stopIndex } from '../stops/StopLookup.js';
-import { approachingBuses, laterBuses } from './ComingBuses.js';
+import { approachingBuses, laterBuses, liveDepartures } from './ComingBuses.js';
+import { presentDeparture } from './PresentBoarding.js';
+import { ServiceDays } from './ServiceDays.js';
 
-/** How many buses after the soonest a nearby stop carries, so that its card stays right between refreshes. */
-const LATER_BUSES = 5;
+/** A stop with no more buses than this after the coming hour lists them all. That is about one an hour each way. */
+const RURAL_BUSES = 40;
 
-function linesOfBuses(network, buses) {
-    return uniqueBy(buses, bus => bus.lineId).map(bus => presentLine(network, network.linesById.get(bus.lineId)));
+/** The ways in which buses leave a Stop: a Map from direction id to the calls of every line that goes that way. */
+export const waysOf = (network, calls) => groupBy(calls, call => directionOf(network, call));
+
+export function linesOfBuses(network, calls, buses) {
+    const ids = new Set(buses.map(bus => bus.lineId));
+    return presentLinesOf(
+        network,
+        calls.filter(call => ids.has(network.lineOfCall(call).id))
+    );
 }
 
+/** The buses after the coming hour where they are few, and the `lastMinute` that the board then covers. */
+function restOfDay(network, calls, view) {
+    const hourEnd = minuteAt(view.nowMs) + LIVE.dueMinutes;
+    const span = { from: hourEnd + 1, to: timetableSpan(timetableDayOfMinute(hourEnd + 1)).to };
+    const departures = liveDepartures(network, calls, span, view);
+    if (departures.length > RURAL_BUSES) {
+        return { buses: [], lastMinute: hourEnd };
+    }
+    const buses = departures.map(departure => presentDeparture(network, departure, view));
+    return { buses: buses.filter(bus => isStillToCome(bus, view.nowMs)), lastMinute: span.to };
+}
+
+/** The next bus of each way that has none among `listed`, however far off it is. */
+function nextOfOtherWays(network, ways, listed, view) {
+    const served = new Set(listed.filter(bus => !isCalledOff(bus)).map(bus => bus.direction));
+    return [...ways].flatMap(([direction, calls]) =>
+        served.has(direction) ? [] : laterBuses(network, calls, view, 1)
+    );
+}
+
+/** A Stop's board: the coming hour, the rest of the day at a rural stop, and always the next bus of each way. */
 export async function approachAt(network, stop, { liveFeeds }) {
     const calls = departureCallsAt(network, stop);
-    const lines = linesOfCalls(network, calls);
-    const view = await liveFeeds.viewOf(network, lines);
-    const { buses, leftEarly } = approachingBuses(network, calls, view);
-    if (buses.every(isCalledOff)) {
-        buses.push(...laterBuses(network, calls, view, 1));
-    }
-    const directions = calls.map(call => ({
-        id: directionOf(network, call),
-        name: directionNameOf(network, call)
-    }));
+    const ways = waysOf(network, calls);
+    const days = new ServiceDays(network, calls);
+    const view = await liveFeeds.viewOf(network, days.lines);
+    const today = timetableDayAt(view.nowMs);
+
+    const { buses: approaching, ...news } = approachingBuses(network, calls, view);
+    const rest = restOfDay(network, calls, view);
+    const listed = [...approaching, ...rest.buses];
+    // A bus that is already under way can be in both lists.
+    const all = uniqueBy(
+        [...listed, ...nextOfOtherWays(network, ways, listed, view)],
+        bus => bus.tripId + bus.scheduledTime
+    );
+    const buses = sortBy(all, expectedMs);
+    const first = buses.find(bus => !isCalledOff(bus));
     return {
         stop: presentStop(network, stop),
         buses,
-        leftEarly,
-        directions: uniqueBy(directions, direction => direction.id),
-        alerts: view.alertsAt(calls),
-        published: lines.every(line => network.isPublished(line, timetableDayAt(view.nowMs))),
-        lines: linesOfBuses(network, buses)
-    };
-}
-
-/** The nearest Stops that buses leave from, each with its soonest bus. */
-export async function nearbyStops(network, position, { liveFeeds }) {
-    const nearest = [];
-    for (const { index: stop, meters } of network
-        .derive(stopIndex)
-        .within(position, NEARBY.meters)
-        .sort((a, b) => a.meters - b.meters)) {
-        const calls = nearest.length < NEARBY.stops ? departureCallsAt(network, stop) : [];
-        if (calls.length > 0) {
-            nearest.push({ stop, meters, calls });
-        }
-    }
-    const view = await liveFeeds.viewOf(
-        network,
-        linesOfCalls(
-            network,
-            nearest.flatMap(({ calls }) => calls)
-        )
-    );
-    const stops = nearest.map(({ stop, meters, calls }) => {
-        const soon = approachingBuses(network, calls, view).buses.filter(bus => !isCalledOff(bus));
-        const more = soon.length <= LATER_BUSES ? laterBuses(network, calls, view, LATER_BUSES + 1) : [];
-        const [next = null, ...later] = sortBy([...soon, ...more], expectedMs).slice(0, LATER_BUSES + 1);
-        return { ...presentStop(network, stop), distanceMeters: Math.round(meters), next, later };
-    });
-    return {
-        stops,
-        lines: linesOfBuses(
-            network,
-            stops.flatMap(({ next, later }) => (next ? [next, ...later] : []))
-        )
+        ...news,
+        listedUntil: isoOfMinute(Math.max(rest.lastMinute, first ? minuteOfIso(first.scheduledTime) : 0)),
+        directions: [...ways].map(([id, [call]]) => ({ id, name: directionNameOf(network, call) })),
+        alerts: view.alertsAt(calls, buses),
+        setDownOnly: calls.length === 0,
+        published: days.isPublished(today),
+        assumedHoliday: days.isAssumedHoliday(today),
+        // The app puts back late buses that it knows of on lines whose feed is silent, and needs those lines too.
+        lines: linesOfBuses(network, calls, [...buses, ...news.silentLineIds.map(lineId => ({ lineId }))])
     };
 }

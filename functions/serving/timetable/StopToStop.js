@@ -1,75 +1,91 @@
-import { expectedMs, isStillToCome } from '../../common/Buses.js';
-import { timetableDayAt, timetableSpan } from '../../common/Days.js';
-import { NEAREST_RIDES } from '../../common/Limits.js';
-import { groupBy } from '../../common/Lists.js';
-import { isoOfMinute, MINUTE_MS, msOfMinute } from '../../common/Time.js';
-import { ALIGHT } from '../../network/CallFlags.js';
-import { loadFares } from '../fares/RideFares.js';
-import { departureCallsAt } from '../stops/Directions.js';
-import { presentLinesOf } from '../stops/PresentLines.js';
-import { departuresWithin, withoutCopies } from './Departures.js';
-import { presentBoarding } from './PresentBoarding.js';
-import { ServiceDays } from './ServiceDays.js';
+import { expectedMs, isCalledOff, isStillToCome } from '../../common/Buses.js';
+import { timetableSpan } from '../../common/Days.js';
+import { sortBy, unique } from '../../common/Lists.js';
+import { dayOfDate, isoOfMinute, MINUTE_MS, msOfMinute } from '../../common/Time.js';
+import { linesOfBuses } from './Approach.js';
+import { liveDepartures } from './ComingBuses.js';
+import { presentBoarding, scheduledArrivalMinute } from './PresentBoarding.js';
 
-/** A Map from boarding call to alighting call. On a loop each ride is the shortest: from the last boarding before it. */
-function directCalls(network, from, to) {
-    const inOrder = calls => calls.sort((a, b) => a - b);
-    const boardings = groupBy(inOrder(departureCallsAt(network, from)), call => network.callPattern[call]);
-    const rides = new Map();
-    for (const alightCall of inOrder(network.callsAtStop(to))) {
-        const boardCall = boardings.get(network.callPattern[alightCall])?.findLast(call => call < alightCall);
-        if (boardCall !== undefined && network.callFlags[alightCall] & ALIGHT && !rides.has(boardCall)) {
-            rides.set(boardCall, alightCall);
-        }
-    }
-    return rides;
+/** A time this close to the server's clock means "now" on the rider's phone. */
+const NOW_WITHIN_MS = 2 * MINUTE_MS;
+
+/** The `count` rides that arrive last by a time, in order of departure. */
+function arrivingBy(rides, { timeMs, count }, { view, present }) {
+    const arrivalOf = ride => scheduledArrivalMinute(view.network, ride, view);
+    const inTime = rides.filter(ride => msOfMinute(arrivalOf(ride)) <= timeMs);
+    const latest = new Set(sortBy(inTime, arrivalOf).slice(-count));
+    return {
+        rides: inTime.filter(ride => latest.has(ride)).map(present),
+        hasMore: rides.length > 0 && !latest.has(rides.at(-1))
+    };
 }
 
-function nearestRides(network, rides, { timeMs, mode }, view) {
-    if (mode === 'arrival') {
-        const arrivalOf = ride => network.arrivalMinute(ride, ride.alightCall);
-        const inTime = rides.filter(ride => msOfMinute(arrivalOf(ride)) <= timeMs);
-        const latest = inTime.toSorted((a, b) => arrivalOf(a) - arrivalOf(b)).slice(-NEAREST_RIDES);
-        return inTime.filter(ride => latest.includes(ride));
-    }
+/** The first `count` rides that can be taken from a time on, and up to as many that are called off among them. */
+function leavingFrom(rides, { timeMs, count }, { view, present }) {
     // Someone leaving now can still catch a bus that is late, but not one that has gone early.
-    const isLeavingNow = Math.abs(timeMs - view.nowMs) <= 2 * MINUTE_MS;
-    const isCatchable = ride => {
-        const bus = isLeavingNow && view.find(ride) && presentBoarding(network, ride, view);
+    const isLeavingNow = Math.abs(timeMs - view.nowMs) <= NOW_WITHIN_MS;
+    const isAhead = ride => {
+        const bus = isLeavingNow && view.find(ride) && present(ride);
         return bus
             ? isStillToCome(bus, timeMs) && (timeMs <= view.nowMs || !bus.approach || expectedMs(bus) >= timeMs)
             : msOfMinute(ride.minute) >= timeMs;
     };
-    return rides.filter(isCatchable).slice(0, NEAREST_RIDES);
+    const listed = [];
+    let running = 0;
+    for (const ride of rides) {
+        if (isAhead(ride)) {
+            if (running === count) {
+                return { rides: listed, hasMore: true };
+            }
+            const bus = present(ride);
+            running += isCalledOff(bus) ? 0 : 1;
+            if (!isCalledOff(bus) || listed.length - running < count) {
+                listed.push(bus);
+            }
+        }
+    }
+    return { rides: listed, hasMore: false };
 }
 
-/** The direct buses between two Stops on a timetable day: all of them, or those nearest to `around`. */
-export async function stopToStop(network, { from, to, day, around }, { liveFeeds, nowMs }) {
-    const alightCallOf = directCalls(network, from, to);
-    const days = new ServiceDays(network, [...alightCallOf.keys()]);
-    const departures = withoutCopies(network, departuresWithin(network, days.calls, timetableSpan(day)));
-    const all = departures.map(departure =>
-        Object.assign(departure, { alightCall: alightCallOf.get(departure.boardCall) })
-    );
-    const [view, fareOf] = await Promise.all([
-        liveFeeds.viewOf(network, day === timetableDayAt(nowMs) ? days.lines : []),
-        loadFares(network, all)
-    ]);
-    const rides = around ? nearestRides(network, all, around, view) : all;
+const wholeDay = (rides, _search, { present }) => ({ rides: rides.map(present), hasMore: false });
+
+const CHOOSERS = { departure: leavingFrom, arrival: arrivingBy, wholeDay };
+
+/**
+ * The direct buses of a StopPair on a timetable day. The `search` is `{day, mode}`, where `mode` is `wholeDay`, or
+ * `departure` or `arrival` with a `timeMs` and a `count` of rides.
+ */
+export async function stopToStop(pair, search, { liveFeeds }) {
+    const { network, calls, days } = pair;
+    const [view, describe] = await Promise.all([liveFeeds.viewOf(network, days.lines), pair.loadDescriber()]);
+    const ridesOn = day =>
+        liveDepartures(network, calls, timetableSpan(day), view)
+            .map(pair.toRide)
+            .filter(ride => view.serves(ride));
+    const present = ride =>
+        Object.assign(presentBoarding(network, ride, view), describe(ride), {
+            departAt: isoOfMinute(ride.minute),
+            arriveAt: isoOfMinute(scheduledArrivalMinute(network, ride, view))
+        });
+    function firstRideOn(date) {
+        const first = ridesOn(dayOfDate(date)).find(ride => !isCalledOff(present(ride)));
+        return first ? present(first) : null;
+    }
+
+    const serviceDay = days.present(search.day);
+    const all = ridesOn(search.day);
+    const { rides, hasMore } = CHOOSERS[search.mode](all, search, { view, present });
+    const nextDayRide = !hasMore && serviceDay.nextServiceDate ? firstRideOn(serviceDay.nextServiceDate) : null;
+    const shown = nextDayRide ? [...rides, nextDayRide] : rides;
     return {
-        ...days.present(day),
-        connected: alightCallOf.size > 0,
-        rides: rides.map(ride =>
-            Object.assign(presentBoarding(network, ride, view), fareOf(ride), {
-                departAt: isoOfMinute(ride.minute),
-                arriveAt: isoOfMinute(network.arrivalMinute(ride, ride.alightCall)),
-                arrivalPole: network.poleLabelOfCall(ride.alightCall),
-                stopCount: ride.alightCall - ride.boardCall
-            })
-        ),
-        lines: presentLinesOf(
-            network,
-            rides.map(ride => ride.boardCall)
-        )
+        ...serviceDay,
+        ...pair.present(),
+        rides,
+        hasMore,
+        nextDayRide,
+        rideCount: all.length,
+        lineCount: unique(all.map(ride => network.lineOfCall(ride.boardCall).id)).length,
+        alerts: view.alertsAt(calls, shown),
+        lines: linesOfBuses(network, calls, shown)
     };
 }

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { dateOfDay } from '../../functions/common/Time.js';
+import { arrivesLabel, briefStatuses } from '../../includes/buses/BusWords.js';
+import { defaultName } from '../../includes/clips/Clips.js';
+import { bothWaysOf } from '../../includes/clips/Targets.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
+import { spokenStatuses } from '../../includes/live/BusStatus.js';
+import { cardRides } from '../../includes/clips/CardRides.js';
+import { overtakenWarnings, pairTitle } from '../../includes/rides/RideWords.js';
+import { useComingRides } from '../../includes/rides/useComingRides.js';
+import { useRides } from '../../includes/rides/useRides.js';
+import { useIsOffline, useServices } from '../../includes/Services.js';
+import { clockTime, dotted, spoken } from '../../includes/text/Format.js';
+import { holidayNote, lineTag, lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { t } from '../../includes/text/Text.js';
+import { SPACE } from '../../includes/Theme.js';
+import { Button } from '../ui/Buttons.js';
+import Label from '../ui/Label.js';
+import { Row } from '../ui/Layout.js';
+import { LineTag } from '../ui/LineBadge.js';
+import { Pills } from '../ui/Pill.js';
+import ClipCard, { ClipName } from './ClipCard.js';
+
+function LaterRide({ time, line, detail, statuses }) {
+    return (
+        <Row apart wraps>
+            <Row wraps>
+                <Label bold>{time}</Label>
+                <LineTag line={line} />
+                <Label size="small" tone="muted">
+                    {detail}
+                </Label>
+            </Row>
+            <Pills statuses={statuses} />
+        </Row>
+    );
+}
+
+/** The rides after the first, as ClipCard takes them. They give their arrivals when one may beat the first. */
+function laterRides(rides, lines, showsArrival) {
+    const rows = rides.map(ride => ({
+        time: clockTime(ride.scheduledTime),
+        line: lineWithId(lines, ride.lineId),
+        detail: dotted(showsArrival && arrivesLabel(ride), poleName(ride)),
+        statuses: briefStatuses(ride)
+    }));
+    return {
+        view: rows.map((row, at) => <LaterRide key={at} {...row} />),
+        words: spoken(...rows.flatMap(row => [row.time, lineTag(row.line), row.detail, spokenStatuses(row.statuses)]))
+    };
+}
+
+/** The next three buses between two Stops, of any line and operator. */
+export default function PairClipCard({ clip }) {
+    const navigation = useNavigation();
+    const { clips, notices } = useServices();
+    const today = useToday();
+    const isReversed = clip.reversedOn === dateOfDay(today);
+    const pair = bothWaysOf(clip)[isReversed ? 1 : 0];
+    // Until the rider names it, a card is named by its Stops, which turn round with it.
+    const name = clip.name === defaultName(clip) ? pairTitle(pair) : clip.name;
+    const result = useRides(pair);
+    const { answer, fetchedAt } = result;
+    const coming = useComingRides(result);
+    const {
+        rides: [first, ...later],
+        calledOff,
+        ending
+    } = cardRides(coming, answer, today);
+    const isStuck = useIsOffline() || Boolean(result.error);
+
+    const warnings = overtakenWarnings(coming.rides)(first);
+    const endings = {
+        runOut: () =>
+            isStuck && (answer ? t('busCard.runOut') : result.error?.code === 'offline' && t('clips.notSaved')),
+        last: () => t('clips.lastOfDay'),
+        noRide: () => t(`between.reasons.${coming.state}`)
+    };
+    const turn = t(isReversed ? 'clips.wayThere' : 'clips.wayBack');
+    const head = (
+        <Row apart style={styles.head}>
+            <ClipName name={name} />
+            <Row isRigid>
+                <Button
+                    kind="outlined"
+                    icon="swap-horizontal"
+                    label={turn}
+                    spokenLabel={spoken(turn, t('clips.reverseNamed', clip))}
+                    onPress={() => notices.saving(clips.reverse(clip.id, isReversed ? undefined : dateOfDay(today)))}
+                />
+            </Row>
+        </Row>
+    );
+    return (
+        <ClipCard
+            name={name}
+            head={head}
+            about={dotted(
+                name !== pairTitle(pair) && pairTitle(pair),
+                answer?.lineCount > 0 && t('timetable.lineCount', { lines: answer.lineCount })
+            )}
+            calledOff={calledOff}
+            next={
+                first && {
+                    bus: first,
+                    line: lineWithId(answer.lines, first.lineId),
+                    warnings,
+                    isOnLaterDay: coming.state !== 'running'
+                }
+            }
+            later={later.length > 0 ? laterRides(later, answer.lines, warnings.length > 0) : undefined}
+            notes={[{ text: endings[ending]?.() }, { text: first && holidayNote([answer, first]), tone: 'late' }]}
+            alerts={{ alerts: answer?.alerts ?? [], lines: answer?.lines, fetchedAt }}
+            result={result}
+            onPress={() => navigation.push('StopToStop', pair)}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    head: { paddingHorizontal: SPACE.s, paddingTop: SPACE.xs }
+});

@@ -1,0 +1,29 @@
+import { calendarDayAt } from '../../functions/common/Time.js';
+import { busStatuses } from '../live/BusStatus.js';
+import { clockTime, clockTimeFrom } from '../text/Format.js';
+import { boundFor } from '../text/LineWords.js';
+import { t } from '../text/Text.js';
+
+/** A line without a number has only an icon for a badge, so a row names it in its small print. */
+export const unnumberedName = line => !line.shortName && line.longName;
+
+/** `busStatuses` for a row or a small card, where a live bus with no word of a delay is plainly on time. */
+export const briefStatuses = (bus, options) =>
+    busStatuses(bus, options).filter(({ label }) => label !== t('bus.onTime'));
+
+/** 8:54着, or 翌6:30着 for a ride through midnight. */
+export const arrivesLabel = (ride, time = ride.arriveAt) =>
+    t('bus.arrives', { time: clockTimeFrom(calendarDayAt(Date.parse(ride.departAt)), time) });
+
+/** One pill for the buses that a card leaves out because they are called off: 8:52発 水族館 行は運休. Null for none. */
+export function calledOffStatus([first, ...others]) {
+    if (!first) {
+        return null;
+    }
+    const named = t(`busCard.${first.status}`, {
+        time: clockTime(first.scheduledTime),
+        sign: boundFor(first.headsign)
+    });
+    const more = others.length > 0 ? t('busCard.moreCalledOff', { others: others.length }) : '';
+    return { tone: 'alarm', icon: 'alert-outline', label: named + more };
+}

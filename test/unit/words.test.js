@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { NOT_LIVE } from '../../functions/common/Buses.js';
+import { brightened } from '../../includes/LineColors.js';
+import { busStatuses, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { towardLabel } from '../../includes/text/LineWords.js';
+import { iso, msAt } from '../support/TestBackend.js';
+
+const BUS = { ...NOT_LIVE, scheduledTime: iso('9:00') };
+
+test('a direction is headed by its commonest two destinations', () => {
+    assert.deepEqual(
+        [['県立病院'], ['県立病院', '大学前方面', '桜台'], ['右回り'], ['県立病院', '右回り']].map(towardLabel),
+        ['県立病院 方面', '県立病院・大学前 方面ほか', '右回り', '県立病院 方面／右回り']
+    );
+});
+
+test('a scheduled bus counts down from its day and time to its last minute', () => {
+    assert.deepEqual(
+        ['2026-06-01 23:00', '7:20', '7:21', '9:00', '9:01'].map(now => spokenCountdown(BUS, msAt(now))),
+        ['明日9:00', '9:00', 'あと99分', 'まもなく発車予定', '']
+    );
+});
+
+test("a late bus gives its forecast beside the timetable's time", () => {
+    const late = { ...BUS, status: 'running', realtimeTime: iso('9:18'), approach: { stopsAway: 6 } };
+    assert.equal(spokenStatuses(busStatuses(late, { showsForecast: true })), '6個前、約18分遅れ、9:18発の見込み');
+});
+
+test('a deep line colour is brightened for a dark map, and a light one is left alone', () => {
+    assert.deepEqual(['#000080', '#FFD08A'].map(brightened), ['#6666b3', '#FFD08A']);
+});
