@@ -49,9 +49,12 @@ export const alighted = (journey, nowMs) =>
 /** The alarm rang early, and the rider asks for it once more. */
 export const rearmed = journey => withCurrentLeg(journey, () => ({ hasRung: false, alarmMs: null }));
 
-/** A feed that has paused says nothing, which does not take back a cancellation. */
+/** An older report replaces nothing, and a feed that could not be read takes back no cancellation. */
 function keptReport(report, before) {
-    return report.bus.checkedAt || !before?.calledOff ? report : { ...report, calledOff: before.calledOff };
+    if (report.bus.checkedAt < before?.bus.checkedAt) {
+        return before;
+    }
+    return report.bus.checkedAt || !before?.calledOff ? report : before;
 }
 
 /** With the live reports of a RidesAnswer. */

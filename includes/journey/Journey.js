@@ -70,6 +70,10 @@ function observeLive(journey, nowMs) {
         const progress = journey.progress[at];
         const forecast = followedForecast(leg, progress, journey.reports, nowMs);
         const isSeen = isRecent(progress.seenMs, nowMs);
+        const lastForecast = journey.reports[leg.firstRide]?.bus.staleTime;
+        if (lastForecast && progress.learntMs === null) {
+            return { ...progress, delayMs: Date.parse(lastForecast) - leg.calls[0].departMs, learntMs: nowMs };
+        }
         if (!forecast || progress.hasArrived || (isSeen && progress.isAboard)) {
             return progress;
         }

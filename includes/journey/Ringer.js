@@ -21,12 +21,13 @@ export function createRinger({ clock, notifications, vibrate, onFail }) {
     function followAlarm(before, journey, legIndex) {
         const was = before?.progress[legIndex];
         const { alarmMs = null, hasRung } = journey?.progress[legIndex] ?? {};
-        if (alarmMs !== null && alarmMs !== was?.alarmMs) {
+        const isCurrent = alarmMs !== null && clock.now() - alarmMs <= JUST_NOW_MS;
+        if (isCurrent && alarmMs !== was?.alarmMs) {
             schedule(journey, legIndex);
         } else if (alarmMs === null && was?.alarmMs) {
             notifications.cancel(idOf(legIndex)).catch(onFail);
         }
-        if (alarmMs !== null && hasRung && !was?.hasRung && clock.now() - alarmMs <= JUST_NOW_MS) {
+        if (isCurrent && hasRung && !was?.hasRung) {
             vibrate();
         }
     }

@@ -112,6 +112,7 @@ export const journey = {
 
 export const savedRoutes = {
     title: '保存したルート',
+    when: '%{day} %{departs}発 → %{arrives}着',
     save: 'ルートを保存',
     saved: '保存済み',
     added: 'My時刻表の「保存したルート」に追加しました',

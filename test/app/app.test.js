@@ -33,7 +33,7 @@ const openTab = name => fireEvent.press(screen.getByRole('tab', { name }));
 
 afterEach(() => jest.clearAllMocks());
 
-async function launch(parts) {
+function renderApp(parts) {
     const clock = clockAt('02 08:47');
     render(
         <App
@@ -48,6 +48,11 @@ async function launch(parts) {
             }}
         />
     );
+    return clock;
+}
+
+async function launch(parts) {
+    const clock = renderApp(parts);
     await screen.findByRole('button', { name: /^みなと駅前、.*県立病院 行、9:00発、あと13分、予定$/ });
     // The last tab to be drawn ahead.
     await screen.findByText('対応バス会社', { includeHiddenElements: true });
@@ -66,6 +71,15 @@ test('the app opens on nearby stops without a sign-in, and every tab renders', a
         openTab(name);
         expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+});
+
+test('the app reopens on the tab that was last used', async () => {
+    await launch();
+    openTab('My時刻表');
+    await screen.findByText('My時刻表はまだありません');
+    screen.unmount();
+    renderApp();
+    expect(await screen.findByRole('tab', { name: 'My時刻表' })).toBeSelected();
 });
 
 test('without billing, purchases are said to be unavailable and nothing is granted', async () => {

@@ -49,3 +49,25 @@ export async function journeyStages(rider, look, sights) {
         await rider.setClock(sights.now);
     }
 }
+
+/** The ways into a journey, and what it shows with no position and no notifications. */
+export async function journeyStarts(rider, look, { stop, doorToDoor }) {
+    await rider.open({ rider: 'premium', location: 'approximate', notifications: 'denied' });
+    await rider.planRoute(...doorToDoor);
+    await rider.journeys.last().click();
+    await rider.tap('このルートで行く');
+    await look('journey-leave', '分で出発');
+    await look('journey-settings', '正確な位置情報');
+
+    await rider.openStop(stop);
+    await rider.tap('もう乗っている');
+    await look('just-left', '新しい順');
+    await rider.tap(/^山1 /);
+    await look('where-off', rider.find('heading', '降りるバス停'));
+    await rider.tap(/温泉/);
+    await look('journey-replace', '案内を切り替えますか');
+    await rider.tap('切り替える');
+    await look('journey-estimate', '時刻表をもとに');
+    await rider.tap('終了');
+    await look('journey-end', '案内を終了しますか');
+}
