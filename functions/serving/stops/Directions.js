@@ -1,10 +1,13 @@
+import { exitsOf } from './Exits.js';
 import { linesAt } from './StopLines.js';
 
 export { departureCallsAt } from './Courses.js';
 
-const homeOf = (network, call) => linesAt(network, network.stopOfCall(call)).homes.get(call);
+/** No timetable lists a call that riders only pass by staying aboard into the next trip. Its exit stands in. */
+const directionOrExitOf = (network, call) =>
+    linesAt(network, network.stopOfCall(call)).homes.get(call)?.direction ?? exitsOf(network, [call]).get(call);
 
-/** The id of the direction that a departure call is listed under. */
-export const directionOf = (network, call) => homeOf(network, call).direction.id;
+/** The id of the direction that a call is listed under. */
+export const directionOf = (network, call) => directionOrExitOf(network, call).id;
 
-export const directionNameOf = (network, call) => network.stopName(homeOf(network, call).direction.stop);
+export const directionNameOf = (network, call) => network.stopName(directionOrExitOf(network, call).stop);

@@ -75,7 +75,7 @@ export function poleTowardOf(network, call) {
     const hasOthers = polesAt(network, network.stopOfCall(call)).some(
         other => other !== pole && other.calls.length > 0
     );
-    return hasOthers ? pole.toward[0] : null;
+    return (hasOthers && pole.toward[0]) || null;
 }
 
 export const presentPole = ({ label, lat, lon, toward, bearing }) => ({ label, lat, lon, toward, bearing });
