@@ -1,5 +1,6 @@
-import { freeScreens } from './tour/Clips.js';
 import { legalScreens } from './tour/About.js';
+import { freeScreens } from './tour/Clips.js';
+import { commuteScreens } from './tour/Commutes.js';
 import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
 import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
@@ -23,6 +24,7 @@ export const DEMO_SIGHTS = {
 export const TOURS = {
     premiumScreens,
     freeScreens,
+    commuteScreens,
     disruptions,
     agingData,
     failedCalls,

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { POINTER_PATH } from '../../functions/network/Format.js';
+import { partBlobName, POINTER_PATH } from '../../functions/network/Format.js';
+import { writeBlob } from '../../functions/storage/Blobs.js';
+import { digest } from '../../functions/storage/Digest.js';
+import { formatOneEdition } from '../support/FormatOneEdition.js';
+import { createMemoryDocuments } from '../support/MemoryDocuments.js';
 import { hosted, serves, zipAt } from '../support/HostedFeed.js';
 import { startBackend } from '../support/TestBackend.js';
 import { fareTables } from '../support/TinyFeed.js';
@@ -57,4 +61,33 @@ test('when the format rises, editions are built again from their stored zips', a
     await api.refresh();
     assert.equal(api.logged.filter(line => line.includes('imported 1 trips')).length, 2);
     assert.equal(await coldRide(t, api), '08:00 200');
+});
+
+test('what release 0.2.0 stored is upgraded and served while its publisher is down, then replaced', async t => {
+    const documents = createMemoryDocuments();
+    const { parts, ...edition } = formatOneEdition();
+    await Promise.all(Object.keys(parts).map(part => writeBlob(documents, partBlobName('old', part), parts[part])));
+    const current = {
+        url: 'https://bus.example/feed.zip',
+        recipe: 'r',
+        validators: {},
+        seenOn: 20454,
+        edition: { ...edition, key: 'old' }
+    };
+    await documents.set(`feeds/${digest(1, 'feed0')}`, {
+        feedId: 'feed0',
+        earlier: [],
+        current,
+        next: null,
+        checkedAt: 0,
+        error: null
+    });
+
+    const api = await hosted(t, { documents, first: isDown });
+    await api.refreshOn('2026-06-04');
+    assert.equal(await coldRide(t, api), '08:00 200');
+    api.host.respond = serves(zipAt('9:00', fareTables('R1 250')));
+    await api.refresh();
+    assert.equal(await coldRide(t, api), '09:00 250');
+    assert.equal((await documents.list('feeds')).length, 1);
 });

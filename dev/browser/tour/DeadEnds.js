@@ -18,7 +18,9 @@ export async function withoutStops(rider, look, { stop }) {
     await rider.pickEnd('目的地', stop);
     await rider.tap('検索');
     await look('no-stop-near-origin', '出発地から1km以内');
-    await rider.tap('逆方向を検索');
+    await rider.back();
+    await rider.tap('入れ替え');
+    await rider.tap('検索');
     await look('no-stop-near-destination', '目的地から1km以内');
 }
 
