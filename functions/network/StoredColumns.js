@@ -43,8 +43,6 @@ export class StoredColumns {
     poleLon;
     /** Text: what tells the pole from its Stop's others, such as 2番のりば. */
     poleLabel;
-    /** The cell, a square of about 500 m, that the pole stands in. */
-    poleCell;
 
     /** An index into `lines`. */
     patternLine;
@@ -69,8 +67,6 @@ export class StoredColumns {
     callVia;
     /** Text: the rest of the sign, such as 急行. */
     callNote;
-    /** The fewest minutes that any trip takes from this call to the next. */
-    callFastestHop;
 
     /** The first departure, in minutes after midnight of the day on which the trip sets out: 0 to 1439. */
     tripStart;
@@ -107,11 +103,4 @@ export class StoredColumns {
     walkMeters;
     /** 1 if it was measured along streets, 0 if in a straight line. */
     walkFollowsStreets;
-
-    /** For each cell, its links: the shortest walk to each cell in reach. */
-    cellLinkStarts;
-    /** The cell at the far end. */
-    cellLinkCell;
-    /** The length in metres. */
-    cellLinkMeters;
 }

@@ -1,19 +1,8 @@
-import { ensure, unique } from '../../common/Lists.js';
+import { ensure } from '../../common/Lists.js';
 import { Interner } from '../../containers/Interner.js';
 import { findThroughRuns } from './Blocks.js';
 import { groupIntoLines } from './Lines.js';
 import { packTransfers } from './tables/Transfers.js';
-
-/** For each call, the fewest minutes that any of the pattern's buses takes from it to the next. */
-function fastestHops({ calls, buses }) {
-    const hops = calls.map((_, at) => (at === calls.length - 1 ? 0 : Infinity));
-    for (const { arrivals, departures } of unique(buses.map(bus => bus.profile))) {
-        for (let at = 0; at < calls.length - 1; at++) {
-            hops[at] = Math.min(hops[at], Math.min(arrivals[at + 1], departures[at + 1]) - departures[at]);
-        }
-    }
-    return hops;
-}
 
 function packProfiles(buses) {
     const [arrivals, departures] = [[], []];
@@ -64,7 +53,6 @@ export function packSchedule({ agencies, variants, patterns, services, serviceOf
         callHeadsign: Int32Array.from(calls, call => texts.add(call.headsign)),
         callVia: Int32Array.from(calls, call => texts.add(call.via)),
         callNote: Int32Array.from(calls, call => texts.add(call.note)),
-        callFastestHop: Uint16Array.from(patterns.flatMap(fastestHops)),
         tripStart: Uint16Array.from(buses, bus => bus.start),
         tripService: Int32Array.from(buses, bus => serviceOf.get(bus)),
         tripNote: Int32Array.from(buses, bus => texts.add(bus.trip.note)),

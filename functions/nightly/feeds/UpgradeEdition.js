@@ -17,7 +17,7 @@ function upgradeService({ followsHolidays, added, removed, dayShift, ...weekly }
     return { ...packService({ ...weekly, exceptions }, new Map(assumed)), dayShift };
 }
 
-function upgradeSchedule(schedule) {
+function upgradeSchedule({ callFastestHop, ...schedule }) {
     const none = column => new Int32Array(column.length);
     return {
         ...schedule,

@@ -3,7 +3,6 @@ import { Interner } from '../../containers/Interner.js';
 import { packTexts } from '../../containers/TextColumn.js';
 import { Network } from '../../network/Network.js';
 import { groupStops } from '../poles/GroupStops.js';
-import { linkCells } from './LinkCells.js';
 import { linkCopies } from './LinkCopies.js';
 import { linkLines } from './LinkLines.js';
 import { linkStopSearch } from './LinkStopSearch.js';
@@ -79,7 +78,6 @@ export async function linkNetwork(editions, { places, streets }) {
     };
     const joined = {
         ...columns,
-        ...linkCells(poles, columns),
         ...linkTransfers(editions, { poleNumbers, tripStarts, columns }),
         editions: editions.map(({ feed, key, firstDay, lastDay, fetchedOn }, at) => ({
             feed,
