@@ -66,7 +66,6 @@ export async function linkNetwork(editions, { places, streets }) {
         callHeadsign: renumbered('callHeadsign', textNumbers),
         callVia: renumbered('callVia', textNumbers),
         callNote: renumbered('callNote', textNumbers),
-        callFastestHop: join(Uint16Array, 'callFastestHop'),
         tripStart: join(Uint16Array, 'tripStart'),
         tripService: shifted('tripService', startsFor('services')),
         tripProfile: shifted('tripProfile', startsFor('arrivalOffsets')),

@@ -26,5 +26,3 @@ export function departuresWithin(network, calls, span) {
     }
     return oncePerBus(network, departures).sort((a, b) => a.minute - b.minute);
 }
-
-export const withoutCopies = oncePerBus;
