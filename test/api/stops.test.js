@@ -71,3 +71,15 @@ test('the recipe of stored ids does not change', async t => {
         ['ca978112ca1b-qwc-2yit', '286e23e46dd0', '3e23e8160039']
     );
 });
+
+test('poles without numbers are told apart by where their buses go and which way they leave', async t => {
+    const at = { M_e: [0, 10], M_w: [0, -10], M_x: [0, 60], E: [3000, 10], W: [-3000, -10] };
+    const api = await startBackend(t, [
+        tinyFeed(['R1: W 8:00, M_e 8:10, E 8:20', 'R1: E 8:05, M_w 8:15, W 8:25', 'R1: W 9:00, M_x 9:10'], { at }),
+        tinyFeed(['R2: M_e 8:30, E 8:45'], { at: { ...at, M_e: [4, 10] } })
+    ]);
+    const poles = (await api.detail('M')).stop.poles.map(({ toward, bearing }) => `${toward} ${bearing}`);
+    assert.deepEqual(poles.sort(), [' null', 'E 90', 'W 270']);
+    const polesOf = async stop => (await api.timetable(stop)).departures.map(bus => bus.poleToward);
+    assert.deepEqual([await polesOf('M'), await polesOf('E')], [['E', 'W', 'E'], [null]]);
+});

@@ -5,8 +5,11 @@ import { positionAt } from '../../dev/demo/TownMap.js';
 import { isSameDirection } from '../../functions/common/DirectionIds.js';
 import { LineStopsAnswer, WeekAnswer } from '../../functions/common/schemas/Timetables.js';
 import { TripPathAnswer } from '../../functions/common/schemas/Trips.js';
+import { dayOfDate } from '../../functions/common/Time.js';
+import { unpackDay } from '../../includes/timetable/DayTables.js';
 import { MARINE_DAY, THREE_DAY_TYPES } from '../support/DayTypes.js';
 import { hhmm, iso, startBackend, TUESDAY } from '../support/TestBackend.js';
+import { weekOf } from '../support/Timetables.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
 const MONDAY = '2026-06-01';
@@ -196,4 +199,35 @@ test('a line whose calendar runs out before its feed does is not published, rath
         [true, true, false]
     );
     assert.equal((await api.plan('A', 'C', '7:00')).reason, 'not_published');
+});
+
+test("a line's stops count from the visit that was chosen, and one bus's have its times", async t => {
+    const loop = hour => `R1: T ${hour}:00, W ${hour}:20, T_2 ${hour}:38, B ${hour}:43`;
+    const api = await startBackend(t, [tinyFeed([loop(8), loop(9)], { at: { T: [0, 0], T_2: [50, 0] } })]);
+    const { stop, lines } = await api.detail('T');
+    const stopsOf = query => api.ask(LineStopsAnswer, `/lines/${lines[0].id}/stops`, { stopId: stop.id, ...query });
+
+    const { stops, hereIndex } = await stopsOf({ direction: lines[0].directions.find(({ name }) => name === 'B').id });
+    assert.deepEqual([stops.at(-1).minutesFromStart - stops[hereIndex].minutesFromStart, stops[0].time], [5, null]);
+    const bus = await stopsOf({ time: iso('9:38') });
+    assert.deepEqual([bus.hereIndex, bus.stops.map(({ time }) => hhmm(time)).join(' ')], [2, '9:00 9:20 9:38 9:43']);
+});
+
+test('assumed Sunday service is said in the day, on each bus and in the week', async t => {
+    const api = await startBackend(t, [tinyFeed(THREE_DAY_TYPES)], { now: '2026-07-16 7:00' });
+    const week = await weekOf(api, 'A', (await api.detail('A')).lines[0].id);
+    for (const [date, isAssumed] of Object.entries({ '2026-07-19': false, [MARINE_DAY]: true })) {
+        for (const day of [await api.timetable('A', { date }), unpackDay(week, dayOfDate(date))]) {
+            assert.deepEqual([day.assumedHoliday, day.departures[0].assumedHoliday], [isAssumed, isAssumed]);
+        }
+    }
+});
+
+test('a week holds a far date for a premium rider only', async t => {
+    const api = await startBackend(t, [tinyFeed(['R1: A 8:00, B 8:10'])]);
+    const { stop, lines } = await api.detail('A');
+    const query = { stopId: stop.id, lineId: lines[0].id, date: '2026-09-01' };
+    const week = await api.ask(WeekAnswer, '/timetable/week', query);
+    assert.equal(unpackDay(week, dayOfDate(query.date)).departures[0].scheduledTime, iso('2026-09-01 8:00'));
+    assert.equal((await api.send('/timetable/week', { query, token: null })).status, 403);
 });

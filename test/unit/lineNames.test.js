@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { readLineName } from '../../functions/nightly/feeds/names/LineNames.js';
+import { readFirstLineName, readLineName } from '../../functions/nightly/feeds/names/LineNames.js';
 import { assertEach } from '../support/AssertEach.js';
+
+function namesOf(text) {
+    const [shortName, longName, parentName = ''] = text.split('|');
+    return { shortName, longName, parentName };
+}
+
+const lineOf = text => readLineName(namesOf(text));
 
 test("a line's number and name are found wherever its operator put them", () => {
     assertEach(
@@ -18,6 +25,23 @@ test("a line's number and name are found wherever its operator put them", () => 
             '|中島ルート（第1便）': '|中島ルート',
             '|温泉線：高校経由': '|温泉線',
             '|病院→本町→駅前': '|病院～駅前',
+            '都０１（Ｔ０１）|': '都01|',
+            '王４０甲|': '王40甲|',
+            '都０５－１出入|': '都05-1出入|',
+            '123系統|123系統': '123|',
+            '|第3系統 山手線': '3|山手線',
+            '008|': '8|',
+            'RH01|': 'RH01|',
+            '331・332|旭町線': '331・332|旭町線',
+            '34-N|海岸線': '34-N|海岸線',
+            '|AP-1：空港～駅': 'AP-1|空港～駅',
+            'AP-1：駅～空港|': 'AP-1|駅～空港',
+            '－|団地線': '|団地線',
+            '|①市内線': '1|市内線',
+            '|湊線【60,61,160】': '|湊線',
+            '|山手線【89】': '89|山手線',
+            '72|[要予約]温泉線': '72|温泉線（要予約）',
+            '|100円バス': '|100円バス',
             '|国道30号線': '|国道30号線'
         },
         text => `${lineOf(text).number}|${lineOf(text).name}`
@@ -35,7 +59,17 @@ test('both directions of a line without a number have one key', () => {
     assert.notEqual(lineOf('|港～高校線').nameKey, lineOf('|港～病院線').nameKey);
 });
 
-export const lineOf = text => {
-    const [shortName, longName, parentName = ''] = text.split('|');
-    return readLineName({ shortName, longName, parentName });
-};
+test('the reading of release 0.2.0, from which clipped ids were made, does not change', () => {
+    assertEach(
+        {
+            '都01（T01）|': '|都01(t01)',
+            '008|本町線': '008|本町',
+            '－|港～駅': '-|港|駅',
+            '|AP-1：港～駅': '|ap-1:港|駅'
+        },
+        text => {
+            const { number, nameKey } = readFirstLineName(namesOf(text));
+            return `${number}|${nameKey}`;
+        }
+    );
+});

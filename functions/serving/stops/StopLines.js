@@ -74,12 +74,18 @@ export const hasId = (line, id) => line.id === id || line.aliases.includes(id);
  * id stands for all the listings that it is in, together.
  */
 export function findListing(network, stop, lineId) {
-    const { listings, exits } = linesAt(network, stop);
+    const { listings, exits, homes } = linesAt(network, stop);
     const found = listings.filter(({ members }) => members.some(member => hasId(member, lineId)));
     if (found.length <= 1) {
         return found[0];
     }
     const [members, calls] = ['members', 'calls'].map(field => unique(found.flatMap(listing => listing[field])));
     const line = members.find(member => hasId(member, lineId));
-    return { line, members, calls, directions: groupDirections(network, calls, exits) };
+    const directions = groupDirections(network, calls, exits).map(direction => {
+        // A bus names its direction as its own listing does, which may have grouped the roads otherwise.
+        const ownCalls = direction.calls.filter(call => network.lineOfCall(call) === line);
+        const ids = unique([...direction.aliases, ...ownCalls.map(call => homes.get(call).direction.id)]);
+        return { ...direction, aliases: ids.filter(id => id !== direction.id) };
+    });
+    return { line, members, calls, directions };
 }
