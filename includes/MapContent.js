@@ -1,30 +1,14 @@
-import { getBounds } from 'geolib';
-
 import { uniqueBy } from '../functions/common/Lists.js';
 import { lineColor } from './LineColors.js';
 import { statusOfDelay } from './live/BusStatus.js';
 import { dotted } from './text/Format.js';
-import { boundFor, lineWithId } from './text/LineWords.js';
+import { boundFor, lineWithId, poleTitle } from './text/LineWords.js';
+import { t } from './text/Text.js';
 
-/** About 150 m, so that one stop's poles are not shown at the closest zoom. */
-const SMALLEST_SPAN = 0.0014;
-const MARGIN = 1.4;
+/** The blue that phones' own maps show a position in. */
+const RIDER_BLUE = '#1A73E8';
 
 const positionKey = ({ lat, lon }) => `${lat} ${lon}`;
-
-/** The part of the world that shows all of a map's content, in react-native-maps' terms. */
-export function regionAround(markers, paths) {
-    const { minLat, maxLat, minLng, maxLng } = getBounds([
-        ...markers,
-        ...paths.flatMap(path => path.points.map(([lat, lon]) => ({ lat, lon })))
-    ]);
-    return {
-        latitude: (minLat + maxLat) / 2,
-        longitude: (minLng + maxLng) / 2,
-        latitudeDelta: Math.max(SMALLEST_SPAN, (maxLat - minLat) * MARGIN),
-        longitudeDelta: Math.max(SMALLEST_SPAN, (maxLng - minLng) * MARGIN)
-    };
-}
 
 /** A route's stops and rides, and its walks if `showsWalks`. `roadOf(leg)` is a ride's path along the road, if known. */
 export function routeContent({ legs }, lines, { showsWalks, roadOf, walkColor }) {
@@ -51,21 +35,37 @@ export function routeContent({ legs }, lines, { showsWalks, roadOf, walkColor })
     };
 }
 
-/** A Stop's poles. The one at `chosen`, if any, stands out. */
-export function stopContent({ name, poles }, chosen, colors) {
-    const spots = uniqueBy([...poles.filter(pole => pole.label), ...poles], positionKey);
-    const isChosen = pole => chosen && positionKey(pole) === positionKey(chosen);
-    return {
-        markers: spots.map(pole => ({
-            ...pole,
-            id: positionKey(pole),
-            label: pole.label ?? name,
-            kind: isChosen(pole) ? 'place' : 'stop',
-            color: isChosen(pole) ? colors.alarm : colors.primary
-        }))
-    };
-}
+/** A Stop's poles, each with its first destination and an arrow. A marker's id is its pole's position in the list. */
+export const poleContent = (poles, chosen, colors) => ({
+    markers: poles.map((pole, at) => ({
+        id: String(at),
+        lat: pole.lat,
+        lon: pole.lon,
+        label: pole.label ?? poleTitle({ ...pole, toward: pole.toward?.slice(0, 1) }),
+        bearing: pole.bearing,
+        kind: pole === chosen ? 'place' : 'pole',
+        color: pole === chosen ? colors.alarm : colors.primary
+    }))
+});
 
+/** Some Stops, of which the `chosen` one stands out, and the rider if their `position` is known. */
+export const stopsContent = (stops, { chosen, position, colors }) => ({
+    markers: [
+        ...stops.map(stop => ({
+            id: stop.id,
+            lat: stop.lat,
+            lon: stop.lon,
+            label: stop.name,
+            kind: stop === chosen ? 'place' : 'stop',
+            color: stop === chosen ? colors.alarm : colors.primary
+        })),
+        ...(position
+            ? [{ id: 'rider', ...position, label: t('place.currentLocation'), kind: 'rider', color: RIDER_BLUE }]
+            : [])
+    ]
+});
+
+/** A line's road and stops, with its buses. The stop that `isHere` stands out. */
 export function lineContent({ line, stops, path }, buses, isHere) {
     const color = lineColor(line);
     const kindOf = (stop, at) => (isHere(stop) ? 'place' : at === 0 || at === stops.length - 1 ? 'stop' : 'minor');

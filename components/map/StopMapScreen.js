@@ -1,49 +1,98 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { unique } from '../../functions/common/Lists.js';
-import { byPoleNumber } from '../../includes/approach/BusFilters.js';
-import { stopCall, useAnswer } from '../../includes/hooks/useAnswer.js';
-import { stopContent } from '../../includes/MapContent.js';
-import { useColors } from '../../includes/Theme.js';
-import { Chips } from '../ui/Choices.js';
+import { stopRequest, useAnswer } from '../../includes/hooks/useAnswer.js';
+import { findPole, headingLabel, polesInOrder } from '../../includes/map/Poles.js';
+import { poleContent } from '../../includes/MapContent.js';
+import { spoken } from '../../includes/text/Format.js';
+import { poleTitle } from '../../includes/text/LineWords.js';
+import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { Fixed } from '../ui/Content.js';
+import Label from '../ui/Label.js';
+import { Column } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import Page from '../ui/Page.js';
+import Tappable from '../ui/Tappable.js';
 import MapFrame from './MapFrame.js';
+import { Disc } from './MarkerViews.js';
 
-/** A terminal's poles stand too close to read, so one can be picked out by its number. */
+function PoleRow({ pole, marker, isChosen, onPress }) {
+    const colors = useColors();
+    const heading = headingLabel(pole);
+    return (
+        <Tappable
+            role="radio"
+            aria-checked={isChosen}
+            label={spoken(poleTitle(pole), heading)}
+            onPress={onPress}
+            style={[styles.row, isChosen && { backgroundColor: colors.container }]}
+        >
+            <Disc marker={marker} size={28} />
+            <Column fills>
+                <Label bold>{poleTitle(pole)}</Label>
+                {heading && (
+                    <Label size="small" tone="muted">
+                        {heading}
+                    </Label>
+                )}
+            </Column>
+        </Tappable>
+    );
+}
+
+/** A terminal's poles stand too close to read, so each also has a row, which picks it out. The `given` one is first. */
 function PoleMap({ stop, given }) {
     const colors = useColors();
-    const [label, setLabel] = useState(null);
-    const labels = unique(stop.poles.map(pole => pole.label).filter(Boolean)).sort(byPoleNumber);
-    const chosen = label ? stop.poles.find(pole => pole.label === label) : given;
+    const asked = given && findPole(stop.poles, given);
+    const poles = polesInOrder(stop.poles, asked);
+    const [tappedId, setTappedId] = useState(null);
+    const chosen = tappedId ? poles[tappedId] : asked;
+    const { markers } = poleContent(poles, chosen, colors);
     return (
         <>
-            {labels.length > 1 && (
-                <Fixed isPadded={false}>
-                    <Chips
-                        options={labels.map(value => ({ value, label: value }))}
-                        value={label ?? given?.pole}
-                        onChange={setLabel}
-                    />
+            <MapFrame markers={markers} onMarkerPress={setTappedId} />
+            <ScrollView style={styles.list}>
+                <Fixed>
+                    <Column role="radiogroup">
+                        {markers.map((marker, at) => (
+                            <PoleRow
+                                key={marker.id}
+                                pole={poles[at]}
+                                marker={marker}
+                                isChosen={poles[at] === chosen}
+                                onPress={() => setTappedId(marker.id)}
+                            />
+                        ))}
+                    </Column>
                 </Fixed>
-            )}
-            <MapFrame key={label} {...stopContent(stop, chosen, colors)} />
+            </ScrollView>
         </>
     );
 }
 
 export default function StopMapScreen({ route: { params } }) {
-    const call = useAnswer(...stopCall(params.stopId));
+    const result = useAnswer(...stopRequest(params.stopId));
     return (
-        <Page title={params.stopName}>
-            {call.answer ? (
-                <PoleMap stop={call.answer.stop} given={params.pole} />
+        <Page title={params.stopName} fetchedAt={result.fetchedAt}>
+            {result.answer ? (
+                <PoleMap stop={result.answer.stop} given={params.pole} />
             ) : (
                 <Fixed>
-                    <Loaded call={call} />
+                    <Loaded result={result} />
                 </Fixed>
             )}
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    list: { flexGrow: 0, maxHeight: '38%' },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.m,
+        minHeight: TOUCH,
+        padding: SPACE.s,
+        borderRadius: RADIUS.control
+    }
+});

@@ -1,6 +1,6 @@
 import { useServices, useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
-import { PLACE_ICONS } from '../search/PlaceResults.js';
+import { PLACE_ICONS } from '../search/PlaceRow.js';
 import { usePicker } from '../search/usePicker.js';
 import { IconButton } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
@@ -37,7 +37,7 @@ export default function HomeWorkScreen() {
                     openPicker('PlaceSearch', kind, {
                         title: name,
                         hasShortcuts: false,
-                        firstKind: kind === 'home' ? 'address' : 'facility'
+                        firstKind: kind === 'home' ? 'address' : 'all'
                     })
                 }
             />

@@ -1,96 +1,63 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 
-import { inkOn } from '../../includes/LineColors.js';
-import { regionAround } from '../../includes/MapContent.js';
-import { RADIUS } from '../../includes/Theme.js';
-import Icon from '../ui/Icon.js';
-
-const CENTRE = { x: 0.5, y: 0.5 };
-const LAYERS = { minor: 1, stop: 2, place: 3, bus: 4 };
+import GoogleMarker from './GoogleMarker.js';
 
 /** Google's map measures dashes in metres on iOS, and in pixels on Android. */
 const DASHES = Platform.select({ ios: [20, 14], default: [8, 8] });
 
-/** Keeps the stops and paths in view until the rider takes over, since a ride's road arrives after the map is up. */
-function useFittedRegion(map, markers, paths, isFollowing) {
-    const region = regionAround(
-        markers.filter(marker => marker.kind !== 'bus'),
-        paths
-    );
-    const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
-    useEffect(() => {
-        if (isFollowing) {
-            map.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-        }
-    }, [map, isFollowing, latitude, longitude, latitudeDelta, longitudeDelta]);
-    return region;
-}
+/** A marker that changes its place among its siblings is taken off the map and put back, which makes it blink. */
+const inSteadyOrder = markers => [...markers].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-function Disc({ kind, color }) {
-    return (
-        <View
-            collapsable={false}
-            style={[styles.disc, styles[kind], { borderColor: color }, kind === 'bus' && { backgroundColor: color }]}
-        >
-            {kind === 'bus' && <Icon name="bus" size={18} color={inkOn(color)} />}
-        </View>
-    );
-}
-
-function MapInScheme({ markers, paths, scheme }) {
+function MapInScheme({ markers, paths, start, scheme, onRegionChange, onMarkerPress }) {
     const map = useRef(null);
     const [isLoaded, setLoaded] = useState(false);
     const [isTakenOver, setTakenOver] = useState(false);
-    const region = useFittedRegion(map, markers, paths, isLoaded && !isTakenOver);
+    const { latitude, longitude, latitudeDelta, longitudeDelta } = start;
+    // A ride's road or the rider's position can arrive after the map is up. Android throws if a map is moved to a
+    // region before it has a size, and a loaded one has.
+    useEffect(() => {
+        if (isLoaded && !isTakenOver) {
+            map.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+        }
+    }, [isLoaded, isTakenOver, latitude, longitude, latitudeDelta, longitudeDelta]);
+
     return (
         <MapView
             ref={map}
             provider={PROVIDER_GOOGLE}
             style={StyleSheet.absoluteFill}
-            initialRegion={region}
+            initialRegion={start}
             userInterfaceStyle={scheme}
             toolbarEnabled={false}
+            moveOnMarkerPress={false}
+            // Android's markers have no `rotation`, so arrows are drawn already turned. They are true while north is up.
+            rotateEnabled={false}
+            pitchEnabled={false}
             onMapLoaded={() => setLoaded(true)}
             onRegionChangeStart={(_region, { isGesture }) => isGesture && setTakenOver(true)}
+            onRegionChangeComplete={region => onRegionChange(region)}
         >
             {paths.map(({ id, points, color, isThin, isDashed }) => (
                 <Polyline
                     key={id}
-                    coordinates={points.map(([latitude, longitude]) => ({ latitude, longitude }))}
+                    coordinates={points.map(([lat, lon]) => ({ latitude: lat, longitude: lon }))}
                     strokeColor={color}
                     strokeWidth={isThin ? 3 : 5}
                     lineDashPattern={isDashed ? DASHES : undefined}
                 />
             ))}
-            {markers.map(({ id, lat, lon, label, kind, color }) => (
-                <Marker
-                    key={id}
-                    coordinate={{ latitude: lat, longitude: lon }}
-                    title={label}
-                    zIndex={LAYERS[kind]}
-                    anchor={kind === 'place' ? undefined : CENTRE}
-                    // A tracked view is copied to the map with every frame. Only buses can appear after it has loaded.
-                    tracksViewChanges={!isLoaded || kind === 'bus'}
-                >
-                    {kind === 'place' ? null : <Disc kind={kind} color={color} />}
-                </Marker>
+            {inSteadyOrder(markers).map(marker => (
+                <GoogleMarker key={marker.id} marker={marker} onPress={onMarkerPress} />
             ))}
         </MapView>
     );
 }
 
-export default function GoogleMap(content) {
+export default function GoogleMap(props) {
     const scheme = useTheme().dark ? 'dark' : 'light';
     // Android reads the scheme only when a map is made.
-    return <MapInScheme key={scheme} scheme={scheme} {...content} />;
+    return <MapInScheme key={scheme} scheme={scheme} {...props} />;
 }
-
-const styles = StyleSheet.create({
-    disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: '#FFFFFF' },
-    minor: { width: 12, height: 12, borderWidth: 2 },
-    stop: { width: 20, height: 20, borderWidth: 5 },
-    bus: { width: 28, height: 28 }
-});

@@ -1,48 +1,64 @@
-import { Place } from '../../functions/common/schemas/Stops.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useLastPosition } from '../../includes/hooks/usePosition.js';
-import { dotted } from '../../includes/text/Format.js';
+import { mixedSections, phoneSections } from '../../includes/search/Sections.js';
+import { roughly } from '../../includes/search/useKnownPosition.js';
+import { useStopSearch } from '../../includes/search/useStopSearch.js';
 import { t } from '../../includes/text/Text.js';
-import { LongList, Fixed } from '../ui/Content.js';
-import { Rule } from '../ui/Layout.js';
-import ListRow from '../ui/ListRow.js';
-import Loaded from '../ui/Loaded.js';
+import { Button } from '../ui/Buttons.js';
+import { Fixed } from '../ui/Content.js';
+import Loaded, { ResultError, Skeleton } from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
+import ResultList from './ResultList.js';
+import Unsupported from './Unsupported.js';
 
-export const PLACE_ICONS = {
-    currentLocation: 'crosshairs-gps',
-    home: 'home-outline',
-    work: 'briefcase-outline',
-    station: 'train',
-    facility: 'office-building-outline',
-    address: 'map-marker-outline'
-};
+const usePlaceSearch = (text, area, kind) =>
+    useAnswer('searchPlaces', { q: text, kind, ...roughly(area) }, { keepsLast: true });
 
-export default function PlaceResults({ text, kind, onPick }) {
-    const call = useAnswer('searchPlaces', { q: text, kind, ...useLastPosition() }, { keepsLast: true });
-    const row = ({ item }) => (
-        <ListRow
-            icon={PLACE_ICONS[item.kind]}
-            title={item.label}
-            detail={dotted(item.area, item.kind === 'facility' && t(`place.categories.${item.category}`))}
-            note={item.approximate && t('place.approximate')}
-            onPress={() => onPick(Place.parse(item))}
-        />
+/** The Places of one `kind` for a typed text. */
+export function PlaceResults({ text, kind, located, onPickPlace, onFilter }) {
+    const result = usePlaceSearch(text, located.area, kind);
+    const none = (
+        <NothingHere icon="map-search-outline" title={t('search.none')} text={t('place.noneText')}>
+            <Button label={t('place.searchAll')} onPress={() => onFilter('all')} />
+        </NothingHere>
     );
     return (
         <Fixed fills>
-            <Loaded call={call}>
+            <Loaded result={result}>
                 {({ places }) => (
-                    <LongList
-                        data={places}
-                        renderItem={row}
-                        ItemSeparatorComponent={Rule}
-                        ListEmptyComponent={
-                            <NothingHere icon="map-search-outline" title={t('place.none')} text={t('place.noneText')} />
-                        }
+                    <ResultList
+                        text={text}
+                        sections={[{ places }]}
+                        position={located.position}
+                        onPickPlace={onPickPlace}
+                        ListEmptyComponent={result.isCurrent ? none : <Skeleton />}
                     />
                 )}
             </Loaded>
+        </Fixed>
+    );
+}
+
+/** Stops and Places together. If one search fails, the other's results still show. */
+export function MixedResults({ text, located, onPickStop, onPickPlace, onFilter }) {
+    const results = [useStopSearch(text, located.area), usePlaceSearch(text, located.area)];
+    const [stops, places] = results;
+    // Rows would jump under the rider's finger if each answer were drawn as it came.
+    const isSettled = results.every(({ answer, error }) => answer || error);
+    const found = isSettled ? mixedSections(stops.answer ?? { stops: [] }, places.answer?.places ?? []) : [];
+    const failed = results.find(result => result.error);
+    const isCurrent = results.every(result => result.isCurrent);
+    return (
+        <Fixed fills>
+            {failed && <ResultError {...failed} />}
+            <ResultList
+                text={text}
+                sections={[...phoneSections(stops.onPhone), ...found]}
+                position={located.position}
+                onPickStop={onPickStop}
+                onPickPlace={onPickPlace}
+                onMoreStops={() => onFilter('stop')}
+                ListEmptyComponent={isCurrent ? <Unsupported title={t('search.none')} /> : failed ? null : <Skeleton />}
+            />
         </Fixed>
     );
 }

@@ -2,26 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { placeOfStop } from '../../functions/common/Places.js';
+import { useKnownPosition } from '../../includes/search/useKnownPosition.js';
 import { useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
-import { Segments } from '../ui/Choices.js';
+import { Chips } from '../ui/Choices.js';
 import { Scroller, Fixed } from '../ui/Content.js';
+import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
-import { useLock } from '../ui/Lock.js';
-import NothingHere from '../ui/NothingHere.js';
+import LockRow, { useLock } from '../ui/Lock.js';
 import Page from '../ui/Page.js';
-import PlaceResults, { PLACE_ICONS } from './PlaceResults.js';
+import MapRow from './MapRow.js';
+import { MixedResults, PlaceResults } from './PlaceResults.js';
+import { PLACE_ICONS } from './PlaceRow.js';
 import SearchField from './SearchField.js';
-import StopResults, { RecentStops } from './StopResults.js';
+import StopResults from './StopResults.js';
+import Suggestions from './Suggestions.js';
 import { usePickerAnswer } from './usePicker.js';
 
-const KINDS = ['stop', 'station', 'facility', 'address'];
+const FREE_KINDS = ['all', 'stop'];
+const PREMIUM_KINDS = ['station', 'facility', 'address'];
 
 /** Its position is filled in at each search, so that a saved search never holds an old one. */
 const CURRENT_LOCATION = { kind: 'currentLocation', label: '', lat: 0, lon: 0, stopId: null };
 
+/** The ends of a route that need no typing. On the map, ここから and ここへ fill in the route form. */
 function Shortcuts({ onPick }) {
     const navigation = useNavigation();
     const { isLocked, gate } = useLock();
@@ -55,53 +61,75 @@ function Shortcuts({ onPick }) {
             />
             {savedRow('home', t('place.setHome'))}
             {savedRow('work', t('place.setWork'))}
+            <MapRow />
         </RowsCard>
     );
 }
 
+/** One box for Stops and Places. A free rider's search of all kinds finds Stops, and those around a landmark. */
 export default function PlaceSearchScreen({ route }) {
-    const { title, hasShortcuts = true, firstKind = 'stop' } = route.params;
+    const { title, hasShortcuts = true, firstKind = 'all' } = route.params;
     const [text, setText] = useState('');
     const [kind, setKind] = useState(firstKind);
     const { isLocked, gate } = useLock();
-    const answer = usePickerAnswer();
-    const pickStop = stop => answer(placeOfStop(stop));
-    const isStop = kind === 'stop';
+    const located = useKnownPosition();
+    const onPickPlace = usePickerAnswer();
+    const onPickStop = stop => onPickPlace(placeOfStop(stop));
+
+    function results() {
+        const shared = { text, located, onPickPlace, onFilter: setKind };
+        if (PREMIUM_KINDS.includes(kind)) {
+            return <PlaceResults key={kind} kind={kind} {...shared} />;
+        }
+        return isLocked || kind === 'stop' ? (
+            <StopResults
+                text={text}
+                located={located}
+                footer={kind === 'all' ? <LockRow feature="places" /> : null}
+                onPick={onPickStop}
+            />
+        ) : (
+            <MixedResults onPickStop={onPickStop} {...shared} />
+        );
+    }
+
     return (
         <Page title={title}>
-            <Fixed>
-                <SearchField
-                    autoFocus
-                    hint={t(isStop ? 'search.stopHint' : `place.hints.${kind}`)}
-                    onSearch={setText}
-                />
-                <Segments
-                    options={KINDS.map(value => ({
-                        value,
-                        label: t(`place.kinds.${value}`),
-                        isLocked: isLocked && value !== 'stop'
-                    }))}
-                    value={kind}
-                    onChange={value => (value === 'stop' ? setKind(value) : gate('places', setKind)(value))}
-                />
+            <Fixed isPadded={false}>
+                <Column>
+                    <SearchField
+                        autoFocus
+                        hint={t(isLocked ? 'search.stopHint' : `place.hints.${kind}`)}
+                        onSearch={setText}
+                    />
+                    <Chips
+                        options={[...FREE_KINDS, ...PREMIUM_KINDS].map(value => ({
+                            value,
+                            label: t(`place.kinds.${value}`),
+                            isLocked: isLocked && PREMIUM_KINDS.includes(value)
+                        }))}
+                        value={kind}
+                        onChange={value => (PREMIUM_KINDS.includes(value) ? gate('places', setKind) : setKind)(value)}
+                    />
+                </Column>
             </Fixed>
-            {text === '' ? (
-                <Scroller>
-                    {hasShortcuts && <Shortcuts onPick={answer} />}
-                    {isStop ? (
-                        <RecentStops onPick={pickStop} />
-                    ) : (
-                        <NothingHere
-                            icon={PLACE_ICONS[kind]}
-                            title={t('place.startTitle', { kind: t(`place.kinds.${kind}`) })}
-                            text={t('place.startText')}
-                        />
-                    )}
-                </Scroller>
-            ) : isStop ? (
-                <StopResults text={text} onPick={pickStop} />
+            {text ? (
+                results()
             ) : (
-                <PlaceResults key={kind} text={text} kind={kind} onPick={answer} />
+                <Scroller>
+                    {hasShortcuts ? (
+                        <Shortcuts onPick={onPickPlace} />
+                    ) : (
+                        <RowsCard>
+                            <MapRow params={{ ...route.params, wantsPlace: true }} />
+                        </RowsCard>
+                    )}
+                    <Suggestions
+                        position={located.position}
+                        onPickStop={onPickStop}
+                        onPickPlace={isLocked ? null : onPickPlace}
+                    />
+                </Scroller>
             )}
         </Page>
     );

@@ -1,4 +1,5 @@
 import PlaceSearch from './PlaceSearchScreen.js';
 import StopSearch from './StopSearchScreen.js';
+import StopsMap from './StopsMapScreen.js';
 
-export default { PlaceSearch, StopSearch };
+export default { PlaceSearch, StopSearch, StopsMap };

@@ -1,29 +1,36 @@
 import { useState } from 'react';
 
+import { useKnownPosition } from '../../includes/search/useKnownPosition.js';
 import { t } from '../../includes/text/Text.js';
+import { RowsCard } from '../ui/Card.js';
 import { Scroller, Fixed } from '../ui/Content.js';
 import Page from '../ui/Page.js';
+import MapRow from './MapRow.js';
 import SearchField from './SearchField.js';
-import StopResults, { RecentStops } from './StopResults.js';
+import StopResults from './StopResults.js';
+import Suggestions from './Suggestions.js';
 import { usePickerAnswer } from './usePicker.js';
 
 /** Opens the chosen stop in the `next` screen, or else hands it back to the form that asked. */
 export default function StopSearchScreen({ navigation, route }) {
-    const { next, nextParams, title = t('search.stopTitle') } = route.params;
+    const { next, title = t('search.stopTitle') } = route.params;
     const [text, setText] = useState('');
+    const located = useKnownPosition();
     const answer = usePickerAnswer();
-    const pick = stop =>
-        next ? navigation.push(next, { ...nextParams, stopId: stop.id, stopName: stop.name }) : answer(stop);
+    const pick = stop => (next ? navigation.push(next, { stopId: stop.id, stopName: stop.name }) : answer(stop));
     return (
         <Page title={title}>
             <Fixed>
                 <SearchField autoFocus hint={t('search.stopHint')} onSearch={setText} />
             </Fixed>
             {text ? (
-                <StopResults text={text} onPick={pick} />
+                <StopResults text={text} located={located} onPick={pick} />
             ) : (
                 <Scroller>
-                    <RecentStops onPick={pick} />
+                    <RowsCard>
+                        <MapRow params={route.params} />
+                    </RowsCard>
+                    <Suggestions position={located.position} onPickStop={pick} />
                 </Scroller>
             )}
         </Page>

@@ -18,6 +18,6 @@ export function usePicker(onPick) {
 /** For a picker screen: hands a choice back to the form that opened it. */
 export function usePickerAnswer() {
     const navigation = useNavigation();
-    const { field, returnTo } = useRoute().params;
+    const { field, returnTo } = useRoute().params ?? {};
     return value => navigation.popTo(returnTo, { picked: { field, value } }, { merge: true });
 }

@@ -1,122 +1,126 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption, Disc } from '../../components/map/MarkerViews.js';
 import { IconButton } from '../../components/ui/Buttons.js';
 import { longitudeScale, METERS_PER_DEGREE } from '../../functions/common/Geo.js';
-import { regionAround } from '../../includes/MapContent.js';
+import { lookOf } from '../../includes/map/Markers.js';
+import { projectionOf } from '../../includes/map/Regions.js';
 import { FONT, RADIUS, useColors } from '../../includes/Theme.js';
 
-const RADII = { place: 8, bus: 10, stop: 7, minor: 4 };
-const BY_IMPORTANCE = Object.keys(RADII);
-const LABEL_SIZE = 12;
+const REST_MS = 150;
+const SHIFTS = { middle: '-50% -50%', right: '0 -50%', left: '-100% -50%' };
 
-/** Gives a label to as many markers as have room on either side, in their order. */
-function placeLabels(markers, width) {
-    const dots = markers.filter(({ kind }) => kind !== 'minor').map(({ x, y }) => ({ left: x - 8, length: 16, y }));
-    const placed = [];
-    for (const { id, label, kind, x, y } of markers) {
-        const length = label.length * LABEL_SIZE;
-        const isClearOf = (others, left) =>
-            others.every(
-                other =>
-                    Math.abs(other.y - y) > LABEL_SIZE + 2 ||
-                    other.left > left + length ||
-                    left > other.left + other.length
-            );
-        const sides = [x + 14, x - 14 - length].filter(
-            left => left >= 0 && left + length <= width && isClearOf(placed, left)
-        );
-        const left = sides.find(side => isClearOf(dots, side)) ?? (kind === 'place' ? sides[0] : undefined);
-        if (left !== undefined && !placed.some(other => other.label === label && Math.abs(other.y - y) < 24)) {
-            placed.push({ id, label, left, length, y, isBefore: left < x });
-        }
-    }
-    return placed;
+/** A region widened to the shape of its frame, as a phone's map reports it. */
+function filling(region, size) {
+    const { pixelsPerDegree } = projectionOf(region, size);
+    return {
+        ...region,
+        latitudeDelta: size.height / pixelsPerDegree,
+        longitudeDelta: size.width / pixelsPerDegree / longitudeScale(region.latitude)
+    };
 }
 
-/** The map for a browser: the phone's markers and paths to scale, with pan and zoom, and no tiles to load. */
-export default function SketchMap({ markers, paths }) {
-    const colors = useColors();
-    const [region] = useState(() => regionAround(markers, paths));
-    const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
-    const [{ zoom, panX, panY }, setView] = useState({ zoom: 1, panX: 0, panY: 0 });
+function SketchMarker({ marker, project, onPress }) {
+    const { x: left, y: top } = project(marker.lat, marker.lon);
+    const placed = (side, zIndex, view) => (
+        <div
+            style={{ position: 'absolute', left, top, width: 'max-content', translate: SHIFTS[side], zIndex }}
+            onClick={() => onPress?.(marker.id)}
+        >
+            {view}
+        </div>
+    );
+    const zIndex = 2 * lookOf(marker).layer;
+    return (
+        <>
+            {marker.caption && placed(marker.caption.side, zIndex, <Caption marker={marker} />)}
+            {placed('middle', zIndex + 1, <Disc marker={marker} />)}
+        </>
+    );
+}
 
-    const eastScale = longitudeScale(region.latitude);
-    const pixelsPerDegree = zoom * Math.min(height / region.latitudeDelta, width / (region.longitudeDelta * eastScale));
-    const project = (lat, lon) => ({
-        x: width / 2 + panX + (lon - region.longitude) * eastScale * pixelsPerDegree,
-        y: height / 2 + panY - (lat - region.latitude) * pixelsPerDegree
-    });
-    const zoomBy = factor => setView({ zoom: zoom * factor, panX: panX * factor, panY: panY * factor });
-    const drag = event =>
-        event.buttons && setView({ zoom, panX: panX + event.movementX, panY: panY + event.movementY });
-    const spots = markers
-        .map(marker => ({ ...marker, ...project(marker.lat, marker.lon) }))
-        .sort((a, b) => BY_IMPORTANCE.indexOf(a.kind) - BY_IMPORTANCE.indexOf(b.kind));
+function SizedMap({ markers, paths, start, size, onRegionChange, onMarkerPress }) {
+    const colors = useColors();
+    const [moved, setMoved] = useState(null);
+    const region = filling(moved ?? start, size);
+    const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+    const { project, pixelsPerDegree } = projectionOf(region, size);
+    const comeToRest = useEffectEvent(() => onRegionChange(region));
+    useEffect(() => {
+        const timer = setTimeout(() => comeToRest(), REST_MS);
+        return () => clearTimeout(timer);
+    }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+
+    // With no height of its own, a moved region keeps its scale when the frame grows or shrinks.
+    const move = change => setMoved(last => ({ ...(last ?? region), ...change(last ?? region), latitudeDelta: 0 }));
+    const zoomBy = factor => move(last => ({ longitudeDelta: last.longitudeDelta / factor }));
+    const drag = ({ buttons, movementX, movementY }) =>
+        buttons &&
+        move(last => ({
+            latitude: last.latitude + movementY / pixelsPerDegree,
+            longitude: last.longitude - (movementX / size.width) * longitudeDelta
+        }));
     const barMeters = Number(((90 * METERS_PER_DEGREE) / pixelsPerDegree).toPrecision(1));
 
     return (
-        <View
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.variant }]}
-            onLayout={event => setSize(event.nativeEvent.layout)}
-        >
-            <svg
-                width={width}
-                height={height}
-                fontFamily={FONT.bold}
-                fontSize={LABEL_SIZE}
-                style={{ touchAction: 'none', userSelect: 'none', cursor: 'grab' }}
+        <>
+            <div
+                aria-hidden
+                style={{
+                    position: 'absolute',
+                    inset: 0,
+                    zIndex: 0,
+                    touchAction: 'none',
+                    userSelect: 'none',
+                    cursor: 'grab'
+                }}
                 onPointerMove={drag}
                 onWheel={event => zoomBy(0.998 ** event.deltaY)}
             >
-                {paths.map(({ id, points, color, isThin, isDashed }) => (
-                    <polyline
-                        key={id}
-                        points={points.map(point => Object.values(project(...point)).join()).join(' ')}
-                        fill="none"
-                        stroke={color}
-                        strokeWidth={isThin ? 3 : 5}
-                        strokeLinejoin="round"
-                        strokeDasharray={isDashed ? '6 6' : undefined}
-                    />
-                ))}
-                {spots.toReversed().map(({ id, x, y, kind, color }) => (
-                    <circle
-                        key={id}
-                        cx={x}
-                        cy={y}
-                        r={RADII[kind]}
-                        stroke={color}
-                        strokeWidth={kind === 'minor' ? 2 : 4}
-                        fill={kind === 'bus' || kind === 'place' ? color : colors.background}
-                    />
-                ))}
-                <g fill={colors.text} stroke={colors.variant} strokeWidth={4} paintOrder="stroke">
-                    {placeLabels(spots, width).map(({ id, label, left, length, y, isBefore }) => (
-                        <text
+                <svg width={size.width} height={size.height} fontFamily={FONT.bold} fontSize={12} fill={colors.text}>
+                    {paths.map(({ id, points, color, isThin, isDashed }) => (
+                        <polyline
                             key={id}
-                            x={isBefore ? left + length : left}
-                            y={y + 4}
-                            textAnchor={isBefore ? 'end' : 'start'}
-                        >
-                            {label}
-                        </text>
+                            points={points.map(point => Object.values(project(...point)).join()).join(' ')}
+                            fill="none"
+                            stroke={color}
+                            strokeWidth={isThin ? 3 : 5}
+                            strokeLinejoin="round"
+                            strokeDasharray={isDashed ? '6 6' : undefined}
+                        />
                     ))}
-                    <text x={16} y={height - 22}>
+                    <text x={16} y={size.height - 22}>
                         {barMeters >= 1000 ? `${barMeters / 1000}km` : `${barMeters}m`}
                     </text>
                     <rect
                         x={16}
-                        y={height - 16}
-                        width={(barMeters * pixelsPerDegree) / METERS_PER_DEGREE || 0}
+                        y={size.height - 16}
+                        width={(barMeters * pixelsPerDegree) / METERS_PER_DEGREE}
                         height={3}
                     />
-                </g>
-            </svg>
+                </svg>
+                {markers.map(marker => (
+                    <SketchMarker key={marker.id} marker={marker} project={project} onPress={onMarkerPress} />
+                ))}
+            </div>
             <View style={[styles.zoom, { backgroundColor: colors.background }]}>
                 <IconButton icon="plus" label="拡大" onPress={() => zoomBy(2)} />
                 <IconButton icon="minus" label="縮小" onPress={() => zoomBy(0.5)} />
             </View>
+        </>
+    );
+}
+
+/** The map for a browser: the phone's markers and paths to scale, with pan and zoom, and no tiles to load. */
+export default function SketchMap(props) {
+    const colors = useColors();
+    const [size, setSize] = useState(null);
+    // A screen that is hidden behind another has no size.
+    const measure = ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout);
+    return (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.variant }]} onLayout={measure}>
+            {size && <SizedMap size={size} {...props} />}
         </View>
     );
 }

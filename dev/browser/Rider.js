@@ -30,18 +30,19 @@ export class Rider {
     tab = name => this.find('tab', name).last().click();
     tick = name => this.find('checkbox', name).first().click();
     back = () => this.tap('戻る');
+    openStopSearch = () => this.tap('バス停・駅・施設の名前');
 
     /** Types into the search box and taps the result that starts with `name`. */
     async search(name, typed = name) {
         await this.find('searchbox').fill(typed);
-        await this.text('最近使ったバス停').waitFor({ state: 'hidden' });
+        await this.find('button', '地図から選ぶ').waitFor({ state: 'hidden' });
         await this.tap(new RegExp(`^${name}(、|$)`));
     }
 
     async openStop(name) {
         await this.tab('接近情報');
         await this.tab('接近情報');
-        await this.tap('バス停名・よみがなで検索');
+        await this.openStopSearch();
         await this.search(name);
     }
 
@@ -83,7 +84,7 @@ export class Rider {
     async openLines(stop) {
         await this.tab('時刻表');
         await this.tab('時刻表');
-        await this.tap('バス停名・よみがなで検索');
+        await this.openStopSearch();
         await this.search(stop);
         await this.find('checkbox').first().waitFor();
     }

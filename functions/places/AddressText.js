@@ -2,8 +2,6 @@ import { fold } from '../common/Folding.js';
 import { KANJI_NUMBER, kanjiNumber, withPlainDashes } from '../common/matching/Spelling.js';
 import { PREFECTURES } from '../common/Prefectures.js';
 
-export { withoutCounty } from '../search/AreaText.js';
-
 const NUMBER_OF_A_BLOCK = new RegExp(`(${KANJI_NUMBER})(?=丁目|条[東西南北通])`, 'g');
 
 /** Folds an address so that its numbers can be read: 一丁目 becomes 1丁目, while 三田 stays a name. */

@@ -1,7 +1,8 @@
-import { PlaceSearchAnswer, StopSearchAnswer } from '../../functions/common/schemas/Stops.js';
+import { PlaceSearchAnswer, StopsAroundAnswer, StopSearchAnswer } from '../../functions/common/schemas/Stops.js';
 import { get } from './Requests.js';
 
 export const searchCalls = {
     searchStops: get(StopSearchAnswer, '/stops/search'),
+    stopsAround: get(StopsAroundAnswer, '/stops/around'),
     searchPlaces: get(PlaceSearchAnswer, '/places/search')
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isSamePlace } from '../../functions/common/Places.js';
-import { Place, Stop } from '../../functions/common/schemas/Stops.js';
+import { ListedPlace, ListedStop, Place } from '../../functions/common/schemas/Stops.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 import { createRecents } from './Recents.js';
 import { createStoredList } from './StoredList.js';
@@ -14,7 +14,8 @@ export function createPreferences(storage) {
     const theme = createStoredList(storage, 'theme', z.enum(THEME_CHOICES));
     const Trip = z.object({ from: Place, to: Place });
     return {
-        recentStops: createRecents(storage, 'recentStops', Stop, (a, b) => isSameStop(a.id, b.id)),
+        recentStops: createRecents(storage, 'recentStops', ListedStop, (a, b) => isSameStop(a.id, b.id)),
+        recentPlaces: createRecents(storage, 'recentPlaces', ListedPlace, isSamePlace),
         recentTrips: createRecents(
             storage,
             'recentTrips',

@@ -68,8 +68,7 @@ export const StopsAroundAnswer = z.object({
     hasMore: z.boolean()
 });
 
-export const PlaceSearchAnswer = z.object({
-    places: z.array(
-        Place.extend({ category: z.string(), area: z.string(), approximate: z.boolean(), isExact: z.boolean() })
-    )
-});
+/** A Place of the index. `area` is its municipality, and it is `approximate` when a house number was dropped. */
+export const ListedPlace = Place.extend({ category: z.string(), area: z.string(), approximate: z.boolean() });
+
+export const PlaceSearchAnswer = z.object({ places: z.array(ListedPlace.extend({ isExact: z.boolean() })) });

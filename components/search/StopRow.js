@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+
+import { metersApart } from '../../functions/common/Geo.js';
+import { distanceLabel, neighboursLabel, readingLabel } from '../../includes/search/StopWords.js';
+import { useServices } from '../../includes/Services.js';
+import { dotted, spoken } from '../../includes/text/Format.js';
+import { t } from '../../includes/text/Text.js';
+import { RADIUS, SPACE } from '../../includes/Theme.js';
+import Icon from '../ui/Icon.js';
+import Label from '../ui/Label.js';
+import { Column, Row } from '../ui/Layout.js';
+import Tappable from '../ui/Tappable.js';
+
+/** A Stop to pick, with its distance from its landmark or else from `position`. Picking it makes it a recent one. */
+export default function StopRow({ stop, position, leadsOn = false, onPick }) {
+    const { recentStops } = useServices();
+    const meters = stop.landmarkMeters ?? (position && metersApart(position, stop));
+    const distance = meters >= 0 && distanceLabel(meters);
+    const [reading, neighbours] = [readingLabel(stop), neighboursLabel(stop)];
+    const about = dotted(stop.municipality, ...stop.operatorNames);
+
+    function pick() {
+        onPick(stop);
+        recentStops.remember(stop);
+    }
+
+    return (
+        <Tappable
+            label={spoken(stop.name, reading, neighbours, about, distance, stop.hasRealtime && t('search.hasRealtime'))}
+            onPress={pick}
+            style={styles.row}
+        >
+            <Icon name="bus-stop" tone="primary" />
+            <Column fills>
+                <Row wraps style={styles.name}>
+                    <Label bold>{stop.name}</Label>
+                    {reading && (
+                        <Label size="tiny" tone="muted">
+                            {reading}
+                        </Label>
+                    )}
+                </Row>
+                {neighbours && <Label size="small">{neighbours}</Label>}
+                <Label size="small" tone="muted">
+                    {about}
+                </Label>
+            </Column>
+            <Column style={styles.marks}>
+                {distance && <Label size="small">{distance}</Label>}
+                {stop.hasRealtime && <Icon name="access-point" size={18} tone="live" />}
+            </Column>
+            {leadsOn && <Icon name="chevron-right" size={20} tone="muted" />}
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.m,
+        minHeight: 56,
+        padding: SPACE.s,
+        borderRadius: RADIUS.control
+    },
+    name: { alignItems: 'baseline', rowGap: 0 },
+    marks: { alignItems: 'flex-end' }
+});

@@ -1,0 +1,77 @@
+import { NEARBY } from '../../functions/common/Limits.js';
+import { isSameStop } from '../../functions/common/StopIds.js';
+import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useStopsOnPhone } from '../../includes/search/useStopsOnPhone.js';
+import { useIsOffline, useServices, useStored } from '../../includes/Services.js';
+import { t } from '../../includes/text/Text.js';
+import { Button } from '../ui/Buttons.js';
+import { RowsCard } from '../ui/Card.js';
+import Heading from '../ui/Heading.js';
+import NothingHere from '../ui/NothingHere.js';
+import PlaceRow from './PlaceRow.js';
+import StopRow from './StopRow.js';
+
+// What a picker offers before anything is typed.
+
+/** Of each kind, so that the nearby stops below them are not pushed far down. */
+const RECENTS_IN_A_PICKER = 4;
+
+function Group({ title, action, rows }) {
+    return (
+        rows.length > 0 && (
+            <>
+                <Heading size="body" title={title}>
+                    {action}
+                </Heading>
+                <RowsCard>{rows}</RowsCard>
+            </>
+        )
+    );
+}
+
+const stopRows = (stops, props) => stops.map(stop => <StopRow key={stop.id} stop={stop} {...props} />);
+
+/** Recent Stops, and recent Places too if there is an `onPickPlace`. */
+function Recents({ most, position, onPickStop, onPickPlace }) {
+    const { recentStops, recentPlaces, notices } = useServices();
+    const stops = useStored('recentStops').slice(0, most);
+    const places = useStored('recentPlaces').slice(0, onPickPlace ? most : 0);
+    const forget = () => notices.saving(Promise.all([recentStops.forget(), recentPlaces.forget()]));
+    return (
+        <Group
+            title={t(places.length > 0 ? 'place.recent' : 'search.recentStops')}
+            action={<Button kind="plain" label={t('common.clearHistory')} onPress={forget} />}
+            rows={[
+                ...places.map((place, at) => (
+                    <PlaceRow key={at} place={place} position={position} onPick={onPickPlace} />
+                )),
+                ...stopRows(stops, { position, onPick: onPickStop })
+            ]}
+        />
+    );
+}
+
+/** Every recent Stop, or a word on searching while there is none. */
+export function RecentStops({ onPick }) {
+    return useStored('recentStops').length > 0 ? (
+        <Recents onPickStop={onPick} />
+    ) : (
+        <NothingHere icon="bus-stop" title={t('search.startTitle')} text={t('search.startText')} />
+    );
+}
+
+/** Recents and nearby Stops. Offline, the other Stops that are saved on the phone follow. */
+export default function Suggestions({ position, onPickStop, onPickPlace }) {
+    const around = { ...position, meters: NEARBY.meters, limit: NEARBY.stops };
+    const nearby = useAnswer('stopsAround', around, { enabled: Boolean(position) }).answer?.stops ?? [];
+    const shown = [...useStored('recentStops').slice(0, RECENTS_IN_A_PICKER), ...nearby];
+    const saved = useStopsOnPhone(useIsOffline()).filter(stop => !shown.some(other => isSameStop(stop.id, other.id)));
+    const rowProps = { position, onPick: onPickStop };
+    return (
+        <>
+            <Recents most={RECENTS_IN_A_PICKER} position={position} onPickStop={onPickStop} onPickPlace={onPickPlace} />
+            <Group title={t('search.nearbyStops')} rows={stopRows(nearby, rowProps)} />
+            <Group title={t('search.savedStops')} rows={stopRows(saved, rowProps)} />
+        </>
+    );
+}
