@@ -19,7 +19,7 @@ test('2. Permission denied', async ({ rider, context }) => {
     await rider.open({ location: 'device' });
     await expect(rider.text('位置情報が許可されていない')).toBeVisible();
     await expect(rider.find('button', '設定を開く')).toBeVisible();
-    await rider.tap('バス停名・よみがなで検索');
+    await rider.openStopSearch();
     await rider.search('市役所前', 'しやく');
     await expect(cardsOf(rider).first()).toBeVisible();
 });

@@ -26,9 +26,9 @@ export async function withoutStops(rider, look, { stop }) {
 
 export async function emptySearches(rider, look, { stop, trip }) {
     await rider.open();
-    await rider.tap('バス停名・よみがなで検索');
+    await rider.openStopSearch();
     await rider.find('searchbox').fill('存在しない');
-    await look('no-stop-found', 'バス停が見つかりません');
+    await look('no-stop-found', '見つかりませんでした');
     await rider.openLines(stop);
     await rider.find('searchbox').fill('存在しない');
     await look('no-line-found', '該当する系統がありません');
