@@ -1,6 +1,6 @@
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
-import { boardedLately } from '../../includes/journey/Changes.js';
+import { alreadyAboard } from '../../includes/journey/Changes.js';
 import { useServices } from '../../includes/Services.js';
 import { clockTime } from '../../includes/text/Format.js';
 import { boundFor } from '../../includes/text/LineWords.js';
@@ -18,7 +18,7 @@ export default function AlightPickerScreen({ route: { params } }) {
     const { clock } = useServices();
     const result = useAnswer('runStops', run);
     const { startRide, question } = useStartJourney();
-    const prepare = journey => (isAboard ? boardedLately(journey, clock.now()) : journey);
+    const prepare = journey => (isAboard ? alreadyAboard(journey, clock.now()) : journey);
     const [isBusy, choose] = useBusy(({ stopId, stopCount }) =>
         startRide({ ...run, toStopId: stopId, stopCount }, prepare)
     );

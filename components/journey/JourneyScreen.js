@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { titleOf } from '../../includes/journey/JourneyWords.js';
+import { legsOf } from '../../includes/journey/Legs.js';
 import { useJourney } from '../../includes/journey/useJourney.js';
 import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
@@ -63,8 +64,18 @@ export default function JourneyScreen({ navigation }) {
         );
     }
     const onEnd = guidance.stage === 'arrive' ? end : () => setEnding(true);
+    const [pole] = legsOf(itinerary)[guidance.legIndex].calls;
+    const map = {
+        icon: 'map-outline',
+        label: t('journey.map'),
+        onPress: () => navigation.push('StopMap', { stopId: pole.stopId, stopName: pole.name, pole })
+    };
     return (
-        <Page title={titleOf(guidance)} backIcon="chevron-down" actions={[{ label: t('journey.end'), onPress: onEnd }]}>
+        <Page
+            title={titleOf(guidance)}
+            backIcon="chevron-down"
+            actions={[...(guidance.isRiding ? [] : [map]), { label: t('journey.end'), onPress: onEnd }]}
+        >
             <Guide itinerary={itinerary} guidance={guidance} onEnd={onEnd} />
             {isEnding && (
                 <Dialog

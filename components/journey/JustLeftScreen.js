@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
-import { boardedLately } from '../../includes/journey/Changes.js';
+import { alreadyAboard } from '../../includes/journey/Changes.js';
 import { runKeyOf } from '../../includes/journey/Itinerary.js';
 import { signOf, statusOfDelay } from '../../includes/live/BusStatus.js';
 import { useServices } from '../../includes/Services.js';
@@ -43,7 +43,7 @@ export default function JustLeftScreen({ navigation, route: { params } }) {
     const [isBusy, choose] = useBusy(bus => {
         const run = runKeyOf(bus, stopId);
         return toStopId
-            ? startRide({ ...run, toStopId }, journey => boardedLately(journey, clock.now()))
+            ? startRide({ ...run, toStopId }, journey => alreadyAboard(journey, clock.now()))
             : navigation.push('AlightPicker', { run, isAboard: true });
     });
     return (

@@ -49,7 +49,9 @@ export default function LaterLegs({ itinerary, guidance: { transfers, trouble } 
     const { to, lastWalkMinutes } = itinerary;
     return (
         <>
-            {transfers.length > 0 && <Heading size="body" title={t('journey.transfers')} />}
+            {(transfers.length > 0 || lastWalkMinutes > 0) && (
+                <Heading size="body" title={t(transfers.length > 0 ? 'journey.transfers' : 'journey.afterwards')} />
+            )}
             {transfers.map(transfer => (
                 <TransferCard
                     key={transfer.legIndex}

@@ -10,10 +10,10 @@ const CHANGES = { boarded: (journey, nowMs) => boarded(journey, nowMs - MINUTE_M
 /** Buttons for what the app cannot see for itself. */
 export default function RiderAnswers({ guidance, isBusLost }) {
     const { journeys } = useServices();
-    const { stage, isRiding, isAboard, isEstimate, minutesLeft, stopsLeft } = guidance;
+    const { stage, isRiding, isAboard, isDelayKnown, isEstimate, minutesLeft, stopsLeft } = guidance;
     const mayHaveLeft = !isAboard && (isRiding || minutesLeft <= 1);
     const offered = {
-        boarded: mayHaveLeft && (!isRiding || isEstimate),
+        boarded: isRiding ? isEstimate && !(isAboard && isDelayKnown) : mayHaveLeft,
         missed: mayHaveLeft && !isBusLost,
         alighted: stage === 'due' || (isRiding && stopsLeft === 1)
     };

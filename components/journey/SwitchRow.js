@@ -9,7 +9,7 @@ import { Row } from '../ui/Layout.js';
 /** A setting that is on or off. Its words can be tapped as well as its switch. */
 export default function SwitchRow({ icon, label, isOn, onChange }) {
     return (
-        <Row gap="m" isRigid style={styles.row}>
+        <Row isRigid style={styles.row}>
             <Icon name={icon} tone="primary" />
             <Label bold aria-hidden onPress={() => onChange(!isOn)} style={styles.label}>
                 {label}

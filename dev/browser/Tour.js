@@ -4,6 +4,7 @@ import { commuteScreens } from './tour/Commutes.js';
 import { afterTheLastBus, emptySearches, lapsedPremium, withoutStops } from './tour/DeadEnds.js';
 import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
+import { journeyStages, journeyStarts } from './tour/Journeys.js';
 import { premiumScreens } from './tour/Screens.js';
 
 /** When and where a tour goes in the demo town. */
@@ -25,6 +26,8 @@ export const TOURS = {
     premiumScreens,
     freeScreens,
     commuteScreens,
+    journeyStages,
+    journeyStarts,
     disruptions,
     agingData,
     failedCalls,

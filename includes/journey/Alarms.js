@@ -20,6 +20,13 @@ const TOO_LATE_TO_MOVE_MS = 1000;
 
 export const coachNoticeMinutes = ({ calls }) => (calls.at(-1).arriveMs - calls[0].departMs >= LONG_COACH_MS ? 10 : 5);
 
+/** About how long before the stop a leg's alarm rings. */
+export function usualNoticeMs(leg) {
+    const longestMs = coachNoticeMinutes(leg) * MINUTE_MS;
+    const lastHopMs = leg.calls.at(-1).arriveMs - leg.calls.at(-2).departMs;
+    return leg.isCoach ? longestMs : Math.min(longestMs, Math.max(LEAST_NOTICE.ms, lastHopMs));
+}
+
 /** The metres along the road from which the alarm is due, whatever the time. */
 function dueMeters({ calls }) {
     const noSoonerThan = calls.length > 2 ? calls.at(-3).meters + LEAST_NOTICE.meters / 4 : 0;

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../functions/common/Time.js';
+import { usualNoticeMs } from './Alarms.js';
 import { withFoundRides } from './Itinerary.js';
 import { currentLegIndex } from './Journey.js';
 import { legsOf } from './Legs.js';
@@ -23,8 +24,16 @@ export const boarded = (journey, leftMs) =>
         ...(hasRung && { hasRung: false, alarmMs: null })
     }));
 
-/** The rider picked a bus that has just left. It takes some minutes to sit down and do so. */
-export const boardedLately = (journey, nowMs) => boarded(journey, nowMs - 5 * MINUTE_MS);
+/**
+ * The rider is somewhere on the way. Guessing at a delay could make the alarm late, so the bus is taken to be only as
+ * late as leaves a minute for the position or live data to tell.
+ */
+export const alreadyAboard = (journey, nowMs) =>
+    withCurrentLeg(journey, ({ delayMs }, leg) => ({
+        isAboard: true,
+        passed: 0,
+        delayMs: Math.max(delayMs, nowMs + MINUTE_MS + usualNoticeMs(leg) - leg.calls.at(-1).arriveMs)
+    }));
 
 /** With the delays that a route's search knew of. They hold until the first report, which may never come. */
 export function withDelaysOf(journey, route) {

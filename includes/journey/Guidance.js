@@ -5,7 +5,7 @@ import { countdownMinutes, MINUTE_MS, minuteAt } from '../../functions/common/Ti
 import { currentLegIndex } from './Journey.js';
 import { legsOf } from './Legs.js';
 import { isAtPole } from './Progress.js';
-import { expectedTimes, isRecent } from './Times.js';
+import { arrivalMinuteAt, expectedTimes, isRecent } from './Times.js';
 import { isBusLost, transferTo, troubleOf } from './Trouble.js';
 
 /** How long a journey stays after its end. Where that end was not seen, the bus may only be late. */
@@ -92,17 +92,19 @@ export function guidanceOf(journey, nowMs) {
     const hasLeft =
         progress.passed >= 0 || (times.basis === 'live' ? times.passed >= 0 : nowMs >= departMs + MINUTE_MS);
     const isRiding = progress.isAboard || progress.hasArrived || (hasLeft && !isOnStreet);
+    const minutes = [minuteAt(departMs), ...times.arrivals.slice(1).map(arrivalMinuteAt)];
     const scheduledMs = isRiding ? leg.calls.at(-1).arriveMs : leg.calls[0].departMs;
     return {
         ...(isRiding ? onBoard(leg, progress, times, nowMs) : beforeBoarding(journey, legIndex, { departMs, nowMs })),
         legIndex,
         isRiding,
         isAboard: progress.isAboard,
+        isDelayKnown: progress.learntMs !== null,
         basis: times.basis,
         passed: progress.passed,
-        minutes: [departMs, ...times.arrivals.slice(1)].map(minuteAt),
+        minutes,
         minutesLeft: countdownMinutes(isRiding ? arriveMs : departMs, nowMs),
-        delayMinutes: minuteAt(isRiding ? arriveMs : departMs) - minuteAt(scheduledMs),
+        delayMinutes: minutes.at(isRiding ? -1 : 0) - minuteAt(scheduledMs),
         hasRung: progress.hasRung,
         transfers: range(legIndex + 1, legs.length).map(at => transferTo(journey, at, nowMs)),
         trouble,

@@ -11,6 +11,9 @@ export const timeOn = (today, minute) => clockTimeFrom(today, isoOfMinute(minute
 
 export const fareOf = rides => fareLabel(...fareOfRides(rides));
 
+export const fareAside = rides =>
+    rides.every(ride => ride.fareYen !== null) ? t('common.aside', { text: fareOf(rides) }) : '';
+
 /** 乗換1回・460円 */
 export function outlineOf(itinerary) {
     const transfers = legsOf(itinerary).length - 1;
@@ -22,10 +25,10 @@ export function alarmWords({ itinerary, progress }, legIndex) {
     const { calls, rides, isCoach } = legsOf(itinerary)[legIndex];
     const { name } = calls.at(-1);
     const isNext = progress[legIndex].passed >= calls.length - 2 && !isCoach;
-    const fare = rides.every(ride => ride.fareYen !== null) ? t('common.aside', { text: fareOf(rides) }) : '';
+
     return {
         title: t(isNext ? 'journey.alight' : 'journey.alarmTitle', { name }),
-        body: t(isNext ? 'journey.alightBody' : 'journey.alarmBody', { name }) + fare
+        body: t(isNext ? 'journey.alightBody' : 'journey.alarmBody', { name }) + fareAside(rides)
     };
 }
 

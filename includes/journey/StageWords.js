@@ -2,7 +2,7 @@ import { dotted, duration } from '../text/Format.js';
 import { poleName } from '../text/LineWords.js';
 import { placeName } from '../text/PlaceWords.js';
 import { t } from '../text/Text.js';
-import { fareOf, timeOn } from './JourneyWords.js';
+import { fareAside, fareOf, timeOn } from './JourneyWords.js';
 import { legsOf } from './Legs.js';
 
 /** A longer wait is given as a time of day. */
@@ -12,6 +12,9 @@ const LONGEST_COUNT = 99;
 const PRESS_WITHIN_MINUTES = 10;
 
 const walking = minutes => [t('journey.onFoot'), minutes, t('time.minuteUnit')];
+
+/** Most buses take the fare at the door on the way out, so it stays in view. */
+const gettingOff = ({ calls, rides }) => t('journey.getOffFirst', { name: calls.at(-1).name + fareAside(rides) });
 
 function whereTheBusIs({ basis, minutesLeft, delayMinutes }, { stopsAway, time }) {
     if (stopsAway === 0) {
@@ -28,11 +31,12 @@ function whereTheBusIs({ basis, minutesLeft, delayMinutes }, { stopsAway, time }
         : [t('bus.in'), minutesLeft, t('time.minuteUnit')];
 }
 
-function beforeBoarding(legs, guidance, { today, stopsAway }) {
+function beforeBoarding(legs, guidance, { today, bus }) {
     const { stage, legIndex, minutesLeft, minutesToLeave, walkMinutes, delayMinutes } = guidance;
     const { calls, rides } = legs[legIndex];
     const isOverdue = guidance.basis === 'timetable' && minutesLeft === 0 && delayMinutes > 0;
     const time = timeOn(today, guidance.minutes[0] - (isOverdue ? delayMinutes : 0));
+    const isChanging = stage === 'walk' && legIndex > 0;
     const leaveTime = timeOn(today, guidance.leaveMinute);
     const answers = {
         leave:
@@ -40,19 +44,19 @@ function beforeBoarding(legs, guidance, { today, stopsAway }) {
                 ? ['', leaveTime, t('journey.leaves')]
                 : [t('bus.in'), minutesToLeave, t('journey.leaveUnit')],
         walk: walking(walkMinutes),
-        wait: whereTheBusIs(guidance, { stopsAway, time })
+        wait: whereTheBusIs(guidance, { stopsAway: bus.approach?.stopsAway, time })
     };
     return {
-        before: stage === 'walk' && legIndex > 0 && t('journey.getOffFirst', legs[legIndex - 1].calls.at(-1)),
+        before: isChanging && gettingOff(legs[legIndex - 1]),
         place: calls[0],
         verb: t(stage === 'walk' ? 'journey.walkTo' : 'journey.departsFrom'),
-        pole: poleName(rides[0]),
+        pole: bus.newPole ?? poleName(rides[0]),
         answer: answers[stage],
         facts: dotted(
             stage === 'leave' && t('route.walk', { minutes: walkMinutes }),
             t('bus.departs', { time }) +
-                (minutesLeft > 0 ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
-            fareOf(rides)
+                (minutesLeft > 0 && stage !== 'leave' ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
+            !isChanging && fareOf(rides)
         ),
         warning: (guidance.isTooFar && t('journey.tooFar')) || (isOverdue && t('journey.overdueNote'))
     };
@@ -80,13 +84,13 @@ function onBoard(legs, guidance, { today }) {
 /**
  * What a stage's card says, from top to bottom: `before`, a `place` (`{name, reading}`) with its `verb`, the `pole`,
  * the `answer` in the largest type (a phrase, or `[lead, figure, unit]`), `facts` and a `warning`. `known` has the
- * calendar day `today`, and `stopsAway` if live data tells.
+ * calendar day `today`, and what live data says of the `bus`.
  */
 export function stageWords(itinerary, guidance, known) {
     const legs = legsOf(itinerary);
     if (guidance.stage === 'arrive' && itinerary.lastWalkMinutes > 0) {
         return {
-            before: t('journey.getOffFirst', legs.at(-1).calls.at(-1)),
+            before: gettingOff(legs.at(-1)),
             place: { name: placeName(itinerary.to) },
             verb: t('journey.walkTo'),
             answer: walking(itinerary.lastWalkMinutes),

@@ -1,9 +1,13 @@
 import { isFresh } from '../../functions/common/Buses.js';
+import { MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
 
 /** After this long without a fix on the road, as in a tunnel, the position no longer says where the bus is. */
 const POSITION_HOLDS_MS = 30_000;
 
 export const isRecent = (ms, nowMs) => ms !== null && nowMs - ms <= POSITION_HOLDS_MS;
+
+/** A departure is rounded down, so that it is not missed. That would flatter an arrival, so it takes the nearest minute. */
+export const arrivalMinuteAt = ms => minuteAt(ms + MINUTE_MS / 2);
 
 /** How late the bus is at `meters` along the road. A bus that waits at a stop for its time is not early. */
 export function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {

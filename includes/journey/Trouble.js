@@ -1,6 +1,6 @@
 import { MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
 import { legsOf } from './Legs.js';
-import { expectedTimes } from './Times.js';
+import { arrivalMinuteAt, expectedTimes } from './Times.js';
 
 /** Why the rider cannot board a leg's bus: it is `cancelled`, `skipsBoarding`, or they `missed` it. */
 function whyLost({ itinerary, reports, progress }, legIndex) {
@@ -17,13 +17,13 @@ export function transferTo({ itinerary, progress, reports }, legIndex, nowMs) {
     const legs = legsOf(itinerary);
     const timesOf = at => expectedTimes(legs[at], progress[at], reports, nowMs);
     const walkedMs = timesOf(legIndex - 1).arrivals.at(-1) + legs[legIndex].rides[0].walkMinutes * MINUTE_MS;
-    const readyMs = Math.min(walkedMs, progress[legIndex].reachedPoleMs ?? Infinity);
+    const readyMinute = Math.min(arrivalMinuteAt(walkedMs), minuteAt(progress[legIndex].reachedPoleMs ?? Infinity));
     const { basis, departures } = timesOf(legIndex);
     // Waiting at the pole shows that a bus is late only if the rider was there before its time.
     const isWaitingInVain =
         basis === 'timetable' && progress[legIndex].reachedPoleMs > legs[legIndex].calls[0].departMs;
     const departMs = isWaitingInVain ? legs[legIndex].calls[0].departMs : departures[0];
-    return { legIndex, departMinute: minuteAt(departMs), spareMinutes: minuteAt(departMs) - minuteAt(readyMs) };
+    return { legIndex, departMinute: minuteAt(departMs), spareMinutes: minuteAt(departMs) - readyMinute };
 }
 
 function troubleOfLeg(journey, legIndex, nowMs) {

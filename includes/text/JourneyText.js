@@ -44,6 +44,8 @@ export const journey = {
         live: '接近情報をもとに案内しています',
         timetable: '時刻表をもとに案内しています'
     },
+    withDelay: '遅れを含む予定',
+    map: 'のりばの地図',
     checkAboard: '。車内の案内も確かめてください',
     boarded: 'いま乗りました',
     missed: '乗れませんでした',
@@ -78,6 +80,7 @@ export const journey = {
     noSpare: '余裕なし',
     shortBy: '%{time}足りません',
     ifMissed: '逃すと次は %{departs}発（%{arrives}着）',
+    afterwards: '降りたあと',
     lastWalk: '最後に%{name}まで徒歩%{minutes}分',
     trouble: {
         cancelled: '%{bus}は運休です',
@@ -106,7 +109,7 @@ export const journey = {
     whereOff: '降りるバス停',
     aboard: 'もう乗っている',
     aboardTitle: '乗っているバス',
-    aboardHint: 'このバス停を出たバスを、新しい順に並べています。',
+    aboardHint: 'このバス停を出たバス（新しい順）',
     noneLeft: '3時間以内にこのバス停を出たバスはありません'
 };
 

@@ -13,7 +13,7 @@ const LEFT_WITHIN_MINUTES = 3 * 60;
 /** How far from its timetable live data can put a bus. */
 const OFF_SCHEDULE_MINUTES = { early: 30, late: 12 * 60 };
 
-/** Live data lags, so a bus that it expects this soon may have left already. */
+/** Live data lags, so a late bus that it expects this soon may have left already. */
 const LAG_MS = 2 * MINUTE_MS;
 
 /** The buses that a rider who boarded at a Stop can be on, latest first. With `to`, only those that go there. */
@@ -29,7 +29,7 @@ export async function departedBuses(network, { from, to }, { liveFeeds, nowMs })
         const at = departure.boardCall - run?.firstCall;
         const forecastMs = run?.lastDepartures[at];
         const leavesMs = forecastMs || msOfMinute(departure.minute);
-        const mayHaveLeft = run?.hasPassed(at) || leavesMs <= nowMs + (forecastMs ? LAG_MS : 0);
+        const mayHaveLeft = run?.hasPassed(at) || Math.max(msOfMinute(departure.minute), leavesMs - LAG_MS) <= nowMs;
         const isRecent = leavesMs >= nowMs - LEFT_WITHIN_MINUTES * MINUTE_MS || run?.isLive;
         const leftMs = Math.min(nowMs, leavesMs);
         return mayHaveLeft && isRecent && !calledOffPart(departure, view)
