@@ -5,7 +5,7 @@ import { isoAt } from '../../functions/common/Time.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
 import { useServices } from '../../includes/Services.js';
-import { reminderChoices, ringMsOf } from '../../includes/reminders/Reminder.js';
+import { leadsOf, reminderChoices, ringMsOf } from '../../includes/reminders/Reminder.js';
 import { useReminder } from '../../includes/reminders/useReminder.js';
 import { expectedTime } from '../../includes/live/BusStatus.js';
 import { clockTime } from '../../includes/text/Format.js';
@@ -24,27 +24,13 @@ export const REMINDER_ICONS = {
 };
 
 /** A button that names a bus and says how its reminder stands. */
-export function ReminderButton({ stopId, bus, isShort = false, ...rest }) {
+export function ReminderButton({ stopId, bus, onPress }) {
     const { reminder, state } = useReminder(stopId, bus);
     const [time, minutes] = [expectedTime(bus), reminder?.minutesBefore];
-    const long = state
+    const label = state
         ? t('reminder.stateFor', { time, state: t(`reminder.state.${state}`, { minutes }) })
         : t('reminder.askFor', { time });
-    const short = state ? t(`reminder.shortState.${state}`, { minutes }) : t('reminder.short');
-    return (
-        <Button
-            icon={REMINDER_ICONS[state] ?? 'bell-outline'}
-            label={isShort ? short : long}
-            spokenLabel={long}
-            {...rest}
-        />
-    );
-}
-
-/** The reminder button of the first of some buses that is still far enough off to be reminded of. */
-export function NextReminder({ stopId, buses, onOpen }) {
-    const bus = buses[useTicking(nowMs => buses.findIndex(each => reminderChoices(each, nowMs).length > 0))];
-    return bus && <ReminderButton stopId={stopId} bus={bus} onPress={() => onOpen(bus)} />;
+    return <Button icon={REMINDER_ICONS[state] ?? 'bell-outline'} label={label} onPress={onPress} />;
 }
 
 function stateSentence(reminder, state) {
@@ -59,7 +45,10 @@ export default function ReminderChoices({ stopId, stopName, bus, line, onDone })
     const [isDenied, setDenied] = useState(false);
     const { reminder, state } = useReminder(stopId, bus);
     const isAhead = useTicking(nowMs => isStillToCome(bus, nowMs)) && !isCalledOff(bus);
-    const choices = JSON.parse(useTicking(nowMs => JSON.stringify(reminderChoices(bus, nowMs, line))));
+    const choices = leadsOf(line).slice(
+        0,
+        useTicking(nowMs => reminderChoices(bus, nowMs, line).length)
+    );
     const note = line.hasRealtime ? 'reminder.followNote' : 'reminder.fixedNote';
     if (!isAhead && !reminder) {
         return null;

@@ -1,33 +1,37 @@
 import { StyleSheet } from 'react-native';
 
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { countdownLabel, countdownParts } from '../../includes/live/BusStatus.js';
-import { t } from '../../includes/text/Text.js';
+import { countdownParts } from '../../includes/live/BusStatus.js';
 import Label, { Figure, FigureLine } from './Label.js';
-import { Row } from './Layout.js';
-import Pill from './Pill.js';
+import { Column, Row } from './Layout.js';
 
 // These watch the clock themselves, so that a tick redraws them and nothing around them.
 
-/** The minutes until a bus as a large figure, or its time if it is far off. */
-export default function Countdown({ bus, size }) {
-    const [lead, figure, unit] = useTicking(nowMs => countdownParts(bus, nowMs).join()).split(',');
-    const isHero = size === 'hero';
-    if (!figure && lead === '') {
-        return null;
-    }
+function HeroCountdown({ lead, figure, unit }) {
     if (!figure) {
-        return isHero ? (
+        return (
             <Label bold centred size="figure" maxFontSizeMultiplier={1}>
                 {lead}
             </Label>
-        ) : (
-            <Label bold centred size="small" style={styles.rigid}>
-                {size === 'figure' ? lead.replace(t('bus.soon'), '$&\n') : lead}
-            </Label>
         );
     }
-    if (size === 'headline' && unit) {
+    return (
+        <Row gap="xs" wraps style={styles.hero}>
+            {lead !== '' && (
+                <Label size="title" bold={!unit}>
+                    {lead}
+                </Label>
+            )}
+            <Label bold size="hero" style={styles.number}>
+                {figure}
+            </Label>
+            {unit && <Label size="title">{unit}</Label>}
+        </Row>
+    );
+}
+
+function RowCountdown({ lead, figure, unit }) {
+    if (unit) {
         return (
             <FigureLine style={styles.rigid}>
                 {lead}
@@ -36,26 +40,27 @@ export default function Countdown({ bus, size }) {
             </FigureLine>
         );
     }
-    const isStacked = !unit && !isHero;
-    const wordSize = isHero ? 'title' : 'small';
     return (
-        <Row gap={isHero ? 'xs' : 'none'} wraps={isHero} style={[styles.figure, isStacked && styles.stacked]}>
+        <Column style={[styles.rigid, styles.stacked]}>
             {lead !== '' && (
-                <Label size={wordSize} bold={!unit}>
+                <Label bold size="small">
                     {lead}
                 </Label>
             )}
-            <Label bold size={isStacked ? 'headline' : size} style={styles.number}>
-                {figure}
-            </Label>
-            {unit && <Label size={wordSize}>{unit}</Label>}
-        </Row>
+            {figure && (
+                <Label bold size="headline">
+                    {figure}
+                </Label>
+            )}
+        </Column>
     );
 }
 
-export function CountdownPill({ bus }) {
-    const label = useTicking(nowMs => countdownLabel(bus, nowMs));
-    return label && <Pill tone="primary" icon="clock-outline" label={label} />;
+/** The minutes until a bus as a large figure, or its time if it is far off. Its `size` is `hero`, or `headline` in a row. */
+export default function Countdown({ bus, size }) {
+    const [lead, figure, unit] = useTicking(nowMs => countdownParts(bus, nowMs).join()).split(',');
+    const Parts = size === 'hero' ? HeroCountdown : RowCountdown;
+    return lead || figure ? <Parts lead={lead} figure={figure} unit={unit} /> : null;
 }
 
 /** A tappable `Frame` whose sentence for a screen reader, `labelAt(nowMs)`, keeps up with its countdown. */
@@ -64,8 +69,8 @@ export function Ticking({ as: Frame, labelAt, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-    figure: { alignItems: 'baseline', justifyContent: 'center', flexShrink: 0 },
+    hero: { alignItems: 'baseline', justifyContent: 'center', flexShrink: 0 },
     rigid: { flexShrink: 0 },
-    stacked: { flexDirection: 'column', alignItems: 'flex-end' },
+    stacked: { alignItems: 'flex-end' },
     number: { paddingHorizontal: 2 }
 });

@@ -1,6 +1,6 @@
 import { ARRIVING_STOPS, expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
 import { calendarDayAt, countdownMinutes, minuteOfIso } from '../../functions/common/Time.js';
-import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
+import { clockTime, clockTimeFrom, duration, laterDayLabel, spoken } from '../text/Format.js';
 import { boundFor, signWords } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 import { delayMinutesOf } from './LiveBuses.js';
@@ -98,16 +98,6 @@ export const signOf = (bus, line) => `${line.shortName} ${signWords(bus)}`.trim(
 export const expectedTime = bus => clockTime(bus.realtimeTime ?? bus.scheduledTime);
 
 export const departsLabel = bus => t('bus.departs', { time: expectedTime(bus) });
-
-/** The two buses after the first, each with its destination if that is another. */
-export function afterThat([first, ...later]) {
-    const described = later.slice(0, 2).map((bus, at) => {
-        const key = bus === later.at(-1) ? 'last' : ['second', 'third'][at];
-        const aside = bus.headsign === first.headsign ? '' : t('common.aside', { text: boundFor(bus.headsign) });
-        return t(`clips.${key}`, { time: clockTime(bus.scheduledTime) }) + aside;
-    });
-    return dotted(...described) || t('timetable.lastBus');
-}
 
 const stopsToGo = ({ approach }) => approach.stopsAway ?? approach.previousStops.length;
 

@@ -13,8 +13,6 @@ const NOTHING_KNOWN = { ...Object.fromEntries(Object.keys(liveState).map(field =
 export const busKey = bus =>
     `${bus.lineId} ${bus.direction} ${bus.isExtra ? bus.tripId : bus.scheduledTime} ${bus.headsign}`;
 
-export const withoutLive = bus => ({ ...bus, ...NOTHING_KNOWN });
-
 /** Minutes late as the clock shows them, so that the figure agrees with the two times beside it. */
 export const delayMinutesOf = bus =>
     bus.realtimeTime ? minuteOfIso(bus.realtimeTime) - minuteOfIso(bus.scheduledTime) : 0;
@@ -33,7 +31,7 @@ export function withLive(departures, liveBuses) {
     }
     const byKey = new Map(liveBuses.map(bus => [busKey(bus), bus]));
     const known = departures
-        .map(each => (byKey.has(busKey(each)) ? { ...withoutLive(each), ...byKey.get(busKey(each)) } : each))
+        .map(each => (byKey.has(busKey(each)) ? { ...each, ...NOTHING_KNOWN, ...byKey.get(busKey(each)) } : each))
         .filter(each => !each.isRemoved);
     const extra = liveBuses.filter(
         bus =>

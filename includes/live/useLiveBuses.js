@@ -29,7 +29,6 @@ export const approachRequest = (stopId, enabled = true) => [
     { stopId },
     { cacheKey: `approach.${stopId}`, isLive: true, enabled }
 ];
-export const approachCall = approachRequest;
 
 /** The buses of a stop's answer as they stand now, after any late ones that the answer has lost. */
 export function useStopBuses(answer) {

@@ -36,10 +36,13 @@ const dueMsOf = ({ departAt, minutesBefore }) => Date.parse(departAt) - minutesB
 
 export const ringMsOf = reminder => Date.parse(reminder.ringAt) || dueMsOf(reminder);
 
-/** The leads, in minutes, that a bus's reminder can still be given. */
-export function reminderChoices(bus, nowMs, { kind = 'local' } = {}) {
+/** How many minutes before its bus a reminder may ring. */
+export const leadsOf = line => (line.kind === 'local' ? LEAD_MINUTES.local : LEAD_MINUTES.coach);
+
+/** The leads that a bus's reminder can still be given. */
+export function reminderChoices(bus, nowMs, line) {
     const departAt = bestDepartureOf(bus);
-    const leads = isCalledOff(bus) || bus.status === 'passed' ? [] : (LEAD_MINUTES[kind] ?? LEAD_MINUTES.coach);
+    const leads = isCalledOff(bus) || bus.status === 'passed' ? [] : leadsOf(line);
     return leads.filter(minutesBefore => dueMsOf({ departAt, minutesBefore }) > nowMs);
 }
 

@@ -13,7 +13,6 @@ export const bus = {
     arriving: 'まもなく到着',
     leaving: 'まもなく発車',
     dueToLeave: 'まもなく発車予定',
-    soon: 'まもなく',
     late: '約%{minutes}分遅れ',
     early: '約%{minutes}分早め',
     forecast: '%{time}発の見込み',
@@ -54,12 +53,10 @@ export const alert = {
 
 export const reminder = {
     channel: '発車前のお知らせ',
-    short: '通知',
     ask: '発車前に通知する',
     askFor: '%{time}発の前に通知する',
     stateFor: '%{time}発は%{state}',
     state: { set: '%{minutes}分前に通知', rung: '通知済み', calledOff: '運休・通過を通知済み', left: '発車済み' },
-    shortState: { set: '%{minutes}分前', rung: '通知済み', calledOff: '通知済み', left: '発車済み' },
     willRing: '%{time}に通知します。',
     hasRung: '%{time}に通知しました。',
     armed: '%{minutes}分前に通知します',

@@ -114,8 +114,8 @@ test('a reminder stored by release 0.2.0 opens and follows its bus', async () =>
 });
 
 test('the choices are the leads that are still ahead, and a coach has longer ones', () => {
-    assert.deepEqual(reminderChoices(scheduled(), msAt('9:05')), [3, 5]);
-    assert.deepEqual(reminderChoices(stale('9:27', '9:10'), msAt('9:15')), [3, 5, 10]);
-    assert.deepEqual(reminderChoices(cancelled('8:00'), msAt('8:00')), []);
+    assert.deepEqual(reminderChoices(scheduled(), msAt('9:05'), { kind: 'local' }), [3, 5]);
+    assert.deepEqual(reminderChoices(stale('9:27', '9:10'), msAt('9:15'), { kind: 'local' }), [3, 5, 10]);
+    assert.deepEqual(reminderChoices(cancelled('8:00'), msAt('8:00'), { kind: 'local' }), []);
     assert.equal(reminderChoices(scheduled(), msAt('6:00'), { kind: 'highway' }).at(-1), 120);
 });

@@ -9,13 +9,13 @@ export async function disruptions(rider, look) {
     await rider.tap('閉じる');
     await rider.tab('1番のりば');
     await look('late', '分遅れ');
-    await rider.tap(/通知する$/);
+    await rider.tap(/ 行、あと\d\d分/);
     await rider.tap(/^\d+分前$/);
     await look('notifications-denied', '通知が許可されていません');
 
     await rider.open();
     await rider.openStop('みなと駅前');
-    await rider.tap(/通知する$/);
+    await rider.tap(/ 行、あと\d\d分/);
     await rider.tap(/^\d+分前$/);
     await rider.tab('その他');
     await rider.tap('設定中の通知');

@@ -3,6 +3,7 @@ import { runKey } from '../../network/Network.js';
 import { FeedAlerts } from './alerts/FeedAlerts.js';
 import { EXTRA_BUSES_KEY, routeKey } from './feed/Message.js';
 import { ROW, TYPES } from './feed/Schema.js';
+import { isIdle } from './feed/Untracked.js';
 import { detouredRuns } from './runs/Detours.js';
 import { extraBusReports } from './runs/ExtraBuses.js';
 import { matchRun } from './feed/MatchRuns.js';
@@ -60,10 +61,14 @@ export class FeedSnapshot {
     /** The reports on a pattern's timetabled runs: at least those that may be on the road within a day of `day`. */
     reportsOf(pattern, day) {
         const { patternTripStarts, tripService, calendar } = this.network;
+        const { edition, ids } = this.sourceOf(pattern);
         const days = range(day - 2, day + 2);
         for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
             const service = tripService[trip];
-            if (days.some(each => calendar.isListedOn(service, each))) {
+            if (
+                days.some(each => calendar.isListedOn(service, each)) &&
+                this.#mayHaveNews(trip, ids.tripIds[trip - edition.tripStart])
+            ) {
                 this.#matchTrip(trip);
             }
         }
@@ -87,6 +92,10 @@ export class FeedSnapshot {
             all = found && all !== NONE ? all.concat(found) : (found ?? all);
         }
         return all;
+    }
+
+    #mayHaveNews(trip, tripId) {
+        return this.#hasUnnamedTrips || this.#entities(tripId).some(entity => !isIdle(this.network, entity, trip));
     }
 
     #matchTrip(trip) {

@@ -1,5 +1,5 @@
 import { LIVE } from '../../common/Limits.js';
-import { ensure, range } from '../../common/Lists.js';
+import { ensure } from '../../common/Lists.js';
 import { calendarDayAt } from '../../common/Time.js';
 import { ALIGHT, BOARD } from '../../network/CallFlags.js';
 import { linesSharingBuses } from '../../network/Copies.js';
@@ -42,13 +42,6 @@ export class LiveView {
     runsOf(pattern, day = calendarDayAt(this.nowMs)) {
         const all = this.hasNews ? this.#runs.factsOfPattern(pattern, day) : NO_RUNS;
         return all.length === 0 ? NO_RUNS : all.map(facts => this.#stateOf(facts));
-    }
-
-    freshRuns() {
-        return (this.hasNews ? range(0, this.network.patternLine.length) : [])
-            .flatMap(pattern => this.runsOf(pattern))
-            .filter(run => !run.extra && (run.isLive || run.calledOffMs))
-            .map(run => Object.assign(Object.create(RunState.prototype), run));
     }
 
     /** False for a ride that an extra bus does not offer, because it makes only some of its pattern's calls. */

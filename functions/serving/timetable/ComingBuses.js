@@ -38,20 +38,18 @@ export function liveDepartures(network, calls, span, view) {
     return extra.length === 0 ? timetabled : sortBy([...timetabled, ...extra], departure => departure.minute);
 }
 
-/** The departures that live data knows of and that may not have gone yet, with the others up to the minute `to`. */
+/** The timetabled departures from now to the minute `to`, and any others that live data knows of and that may not have gone. */
 function departuresAhead(network, calls, view, to) {
+    const from = minuteNotBefore(view.nowMs);
     const mayBeAhead = (run, at) =>
         run.scheduledDepartures[at] >= view.nowMs ||
         run.lastDepartures[at] >= view.nowMs ||
         (run.isLive && !run.hasPassed(at));
     const reported = reportedDepartures(network, calls, view, mayBeAhead);
+    const outside = reported.filter(({ extra, minute }) => !extra && (minute < from || minute > to));
     return [
-        ...oncePerBus(
-            network,
-            reported.filter(departure => !departure.extra)
-        ),
-        ...reported.filter(departure => departure.extra),
-        ...departuresWithin(network, calls, { from: minuteNotBefore(view.nowMs), to }).filter(each => !view.find(each))
+        ...oncePerBus(network, [...outside, ...departuresWithin(network, calls, { from, to })]),
+        ...reported.filter(departure => departure.extra)
     ];
 }
 

@@ -18,11 +18,11 @@ import { labelledCalls, rowsByCall } from './RunCalls.js';
 const nameOf = update =>
     update.fields.tripProperties?.tripId || update.tripId || update.trip.routeId + update.trip.startTime;
 
+const startOf = update => (update.fields.tripProperties?.startTime ? update.fields.tripProperties : update.trip);
+
 /** A timetabled trip run again at another time. */
 function repeatedTrip(network, source, trip, update) {
-    const { startDate, startTime } = update.fields.tripProperties?.startTime
-        ? update.fields.tripProperties
-        : update.trip;
+    const { startDate, startTime } = startOf(update);
     const day = startDate ? readDay(startDate) : calendarDayAt(update.checkedMs);
     const calls = labelledCalls(network, { trip, day }, source, trip);
     const rows = rowsByCall(calls, update.fields.stopTimeUpdate);
@@ -34,9 +34,26 @@ function repeatedTrip(network, source, trip, update) {
     return Number.isFinite(shiftMs) ? [{ trip, calls: calls.map(shifted), rows }] : [];
 }
 
+function reportsOn(network, source, update, vehicle) {
+    const [trip] = update.relationship === TRIP.NEW ? [] : tripsWithId(source, update.tripId);
+    const stretches =
+        trip === undefined ? newTrip(network, source, update) : repeatedTrip(network, source, trip, update);
+    return stretches.map(({ trip: borrowed, ...stretch }, at) => {
+        const extra = digest(
+            source.edition.feed.id,
+            nameOf(update),
+            startOf(update).startDate,
+            startOf(update).startTime,
+            at
+        );
+        const run = { trip: borrowed, day: calendarDayAt(stretch.calls[0].departure), extra };
+        return { ...stretch, run, source, update, vehicle };
+    });
+}
+
 /**
- * The reports on a feed's ADDED, NEW and DUPLICATED trips, from their `entities`. `entitiesNamed(tripId)` finds a
- * vehicle that does not say that its trip is an extra one.
+ * The reports on a feed's ADDED, NEW and DUPLICATED trips, from their `entities`. `entitiesNamed(tripId)` finds those
+ * that do not say that their trip is an extra one.
  */
 export function extraBusReports(network, sources, entities, entitiesNamed) {
     // A producer that is moving on from ADDED sends each bus both ways, and the newer form counts.
@@ -45,27 +62,14 @@ export function extraBusReports(network, sources, entities, entitiesNamed) {
         .filter(entity => entity.type === TYPES.TripUpdate)
         .filter(update => !(update.isDropped && entitiesNamed(nameOf(update)).some(entity => entity.isCancellation)))
         .sort((a, b) => a.isDropped - b.isDropped || isOldForm(a) - isOldForm(b));
-    const reports = uniqueBy(
-        updates,
-        update => nameOf(update) + (update.fields.tripProperties?.startTime || update.trip.startTime)
-    ).flatMap(update => {
-        const today = calendarDayAt(update.checkedMs);
+    const reports = uniqueBy(updates, update => nameOf(update) + startOf(update).startTime).flatMap(update => {
+        const [name, today] = [nameOf(update), calendarDayAt(update.checkedMs)];
         const source = sources.findLast(({ edition }) => edition.firstDay <= today) ?? sources[0];
-        const name = nameOf(update);
-        const [trip] = update.relationship === TRIP.NEW ? [] : tripsWithId(source, update.tripId);
-        const vehicle = [...entities, ...(tripsWithId(source, name).length > 0 ? [] : entitiesNamed(name))].find(
+        const unmarked = tripsWithId(source, name).length > 0 ? [] : entitiesNamed(name);
+        const vehicle = [...entities, ...unmarked].find(
             entity => entity.type === TYPES.VehiclePosition && entity.tripId === name
         );
-        const stretches =
-            trip === undefined ? newTrip(network, source, update) : repeatedTrip(network, source, trip, update);
-        return stretches.map(({ trip: borrowed, ...stretch }, at) => {
-            const run = {
-                trip: borrowed,
-                day: calendarDayAt(stretch.calls[0].departure),
-                extra: digest(name, update.trip.startTime, at)
-            };
-            return { ...stretch, run, source, update, vehicle };
-        });
+        return reportsOn(network, source, update, vehicle);
     });
     return uniqueBy(reports, ({ run, calls }) => `${network.tripPattern[run.trip]} ${calls.at(-1).arrival}`);
 }

@@ -13,7 +13,8 @@ import { NOT_SET_OUT } from './Progress.js';
 import { readReport } from './ReadReport.js';
 import { scheduledCalls } from './RunCalls.js';
 
-const keyOf = run => run.extra ?? runKey(run.trip, run.day);
+// An extra bus may borrow another pattern once the rows behind it are dropped, so its trip is part of its key.
+const keyOf = run => (run.extra ? `${run.extra} ${run.trip} ${run.day}` : runKey(run.trip, run.day));
 
 /**
  * Works out what is known of each run that is asked about, from every copy of its bus, the trip before it in its

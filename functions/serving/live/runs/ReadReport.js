@@ -3,7 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { LIVE } from '../../../common/Limits.js';
 import { MINUTE_MS, msOfMinute } from '../../../common/Time.js';
 import { hopPaths } from '../../timetable/TripPaths.js';
-import { msOfField, TRIP } from '../feed/Schema.js';
+import { TRIP } from '../feed/Schema.js';
+import { isIdle, isUntracked } from '../feed/Untracked.js';
 import { LATEST_MS } from './BelievedTimes.js';
 import { readChanges } from './Changes.js';
 import { estimateByUpdate, estimateByVehicle } from './Estimate.js';
@@ -17,29 +18,11 @@ const PATHS_KEPT = 500;
 
 const pathsByPattern = () => new LRUCache({ max: PATHS_KEPT, memoMethod: (_pattern, _old, { context }) => context() });
 
-/** Some cities send an update for every trip of the day. One with no vehicle and no timestamp is *untracked*. */
-const isUntracked = ({ update, vehicle }) => !vehicle && update && !update.namesVehicle && !update.ownMs;
-
 const isOnTime = (ms, scheduledMs) => !(Math.abs(ms - scheduledMs) >= MINUTE_MS);
 
-/** Whether an update plainly only repeats the timetable, told from its first and last rows without decoding the rest. */
-function repeatsTimetable(update, [startMs, endMs]) {
-    const isPlain = update.relationship === TRIP.SCHEDULED && !update.hasTripFields && !update.maySkipStops;
-    const keepsTo = (event, scheduledMs) => !event?.delay && isOnTime(msOfField(event?.time), scheduledMs);
-    const [first, last] = isPlain ? update.endRows : [];
-    return (
-        isPlain &&
-        keepsTo(first?.departure ?? first?.arrival, startMs) &&
-        keepsTo(last?.arrival ?? last?.departure, endMs)
-    );
-}
-
-function isWorthReading(network, report, nowMs) {
-    const { from, to } = spanOf(network, report.run);
-    const [startMs, endMs] = [msOfMinute(from), msOfMinute(to)];
-    const isUnderWay = nowMs >= startMs && nowMs <= endMs;
-    const isEcho = () => isUntracked(report) && !report.detours && repeatsTimetable(report.update, [startMs, endMs]);
-    return isUnderWay || (nowMs <= endMs + LATEST_MS && !isEcho());
+function isWorthReading(network, { run, update, vehicle, detours }, nowMs) {
+    const isOver = nowMs > msOfMinute(spanOf(network, run).to) + LATEST_MS;
+    return !isOver && Boolean(vehicle || detours || !isIdle(network, update, run.trip));
 }
 
 function estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs }) {
@@ -80,10 +63,11 @@ export function readReport(network, run, report, { nowMs, wasFollowed }) {
     const findPaths = () => hopPaths(network, pattern, shapes);
     const paths = shapes ? () => network.derive(pathsByPattern).memo(pattern, { context: findPaths }) : findPaths;
     const estimate = estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs });
-    const isFollowed = estimate && (!isUntracked(report) || wasFollowed || showsProgress(calls, rows, estimate, nowMs));
+    const isOnlyUntracked = !vehicle && update !== undefined && isUntracked(update);
+    const isFollowed = estimate && (!isOnlyUntracked || wasFollowed || showsProgress(calls, rows, estimate, nowMs));
     return {
         calls,
         changes: readChanges(network, calls, rows, report),
-        estimate: isFollowed ? Object.assign(estimate, { isUntracked: Boolean(isUntracked(report)) }) : null
+        estimate: isFollowed ? Object.assign(estimate, { isUntracked: isOnlyUntracked }) : null
     };
 }

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { encodeMessage } from '../../dev/RealtimeMessage.js';
+import { late, leaves, liveCase, LONG_LINE, marked, seconds, skips, update, withLive } from '../support/LiveLine.js';
+import { iso, msAt } from '../support/TestBackend.js';
+
+const TWO_BUSES = [...LONG_LINE, 'R1: A 9:00, C 9:10, E 9:20'];
+
+const PAUSES = {
+    fails: () => 'Service Unavailable',
+    'is an empty file': () => Buffer.alloc(0),
+    'stands still': entities => encodeMessage(entities, msAt('7:50')),
+    'goes back to an older message': () => encodeMessage([], msAt('7:45'))
+};
+
+for (const [pause, bytesOf] of Object.entries(PAUSES)) {
+    test(`what is called off stays so while the feed ${pause}, until it is withdrawn`, async t => {
+        for (const [status, entity] of Object.entries({ cancelled: marked('CANCELED'), skipped: update([skips(3)]) })) {
+            const api = await withLive(t, { now: '7:50', trips: TWO_BUSES, entities: [entity] });
+            await api.approach('C');
+            api.later('8:05', () => bytesOf([entity]));
+            const { buses, silentLineIds } = await api.approach('C');
+            assert.deepEqual(
+                [buses[0].status, buses[0].calledOffAt, silentLineIds],
+                [status, iso('7:50'), [buses[0].lineId]]
+            );
+            assert.equal(await api.bestRoute('C', 'E', '8:05'), 'C 9:10 R1 9:20 E');
+            api.later('8:07', []);
+            assert.equal(await api.bestRoute('C', 'E', '8:07'), 'C 8:10 R1 8:20 E');
+        }
+    });
+}
+
+test('a feed that loses all its buses at once withdraws nothing', async t => {
+    const others = [...'uvwxy'].map(tripId => update([late(1, 60)], { trip: { tripId } }));
+    const api = await withLive(t, { now: '7:50', entities: [marked('CANCELED'), ...others] });
+    await api.approach('C');
+    api.later('7:55', []);
+    assert.equal(await api.at('C'), 'cancelled 8:10');
+});
+
+liveCase('a skipped stop holds however old its own timestamp', {
+    now: '8:02',
+    entities: [update([skips(3)], { timestamp: seconds('2026-06-01 17:00') })],
+    expected: { B: 'scheduled 8:05', C: 'skipped 8:10' }
+});
+
+test('a late bus stays listed when its rows turn bad, and when it is then cancelled', async t => {
+    const api = await withLive(t, { now: '8:12', entities: [update([late(3, 600)])] });
+    await api.approach('C');
+    api.later('8:13', [update([leaves('C', '17:20')])]);
+    assert.equal((await api.approach('C')).buses[0].staleTime, iso('8:20'));
+    api.later('8:14', [marked('CANCELED')]);
+    assert.equal(await api.at('C'), 'cancelled 8:10');
+});
+
+test('the last forecast of a bus that left the feed is kept, though nobody had asked about it', async t => {
+    const trips = [...LONG_LINE, 'R2: X 8:30, Y 8:40'];
+    const api = await withLive(t, { now: '8:12', trips, entities: [update([late(3, 600)])] });
+    await api.approach('X');
+    api.later('8:16', []);
+    assert.equal((await api.approach('C')).buses[0].staleTime, iso('8:20'));
+});
+
+test("a cancellation without a date means that day's bus, from early morning to late at night", async t => {
+    const entities = [marked('CANCELED'), marked('CANCELED', { tripId: 't2' })];
+    const api = await withLive(t, { now: '5:00', trips: ['R1: A 7:00, B 7:10', 'R1: A 22:00, B 22:10'], entities });
+    assert.deepEqual(
+        (await api.timetable('A')).departures.map(bus => bus.status),
+        ['cancelled', 'cancelled']
+    );
+    api.later('23:50');
+    assert.equal(await api.at('A'), 'scheduled 7:00');
+});
