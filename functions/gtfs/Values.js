@@ -4,10 +4,14 @@ import { dateOfDay, dayOfDate } from '../common/Time.js';
 // Each reader gives NaN for a value that it cannot read without guessing.
 
 const PLAIN_NUMBER = /^-?\d+(\.\d+)?$/;
+const GROUPED_NUMBER = /^-?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
 const LATEST_HOUR = 167;
 
+/** A number from `1200`, `１２００` or a spreadsheet's `1,200.0`. */
 export function readNumber(text) {
-    const digits = PLAIN_NUMBER.test(text) ? text : text.normalize('NFKC').match(PLAIN_NUMBER)?.[0];
+    const digits = PLAIN_NUMBER.test(text)
+        ? text
+        : text.normalize('NFKC').match(GROUPED_NUMBER)?.[0].replaceAll(',', '');
     return Number(digits);
 }
 

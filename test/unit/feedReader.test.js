@@ -20,7 +20,8 @@ const clean = () =>
         ],
         {
             ...fareTables('R1 A>B 200', 'R1 A>C 1200'),
-            calendar_dates: [{ service_id: 'weekday', date: '20260803', exception_type: 2 }]
+            calendar_dates: [{ service_id: 'weekday', date: '20260803', exception_type: 2 }],
+            transfers: [{ from_stop_id: 'C', to_stop_id: 'C', transfer_type: 2, min_transfer_time: 1800 }]
         }
     );
 
@@ -64,6 +65,8 @@ const SAVED_AGAIN = {
     ),
     'trailing commas': eachText(text => text.replaceAll('\n', ',,\n')),
     'capitals in the header': eachText(text => text.replace(/.*/, header => header.toUpperCase())),
+    'words in the header': eachText(text => text.replace(/.*/, header => header.replaceAll('_', ' '))),
+    'a full-width currency': eachText(text => text.replaceAll('JPY', 'ＪＰＹ')),
     'columns in another order': eachTable((name, rows) => [
         name,
         rows.map(row => Object.fromEntries(Object.entries(row).reverse()))
@@ -72,6 +75,7 @@ const SAVED_AGAIN = {
         text
             .replace(/0(\d:\d\d):00/g, '$1')
             .replace('20260803', '2026/8/3')
+            .replace(',1800', ',"1,800"')
             .replace('1200,1200', '1200,"¥1,200"')
     ),
     'dates saved as decimals': eachText(text => text.replace(/2026\d{4}/g, '$&.0')),
@@ -195,6 +199,24 @@ test('readings and English names come from either layout of translations.txt', a
         const [{ reading, english }] = (await compile({ ...clean(), translations })).parts.schedule.poles;
         assert.deepEqual([reading, english], ['えー', 'Ay']);
     }
+});
+
+test('a name finds its reading although a Mac saved one of the files with its accents apart', async () => {
+    const tables = { ...clean(), translations: [{ trans_id: '港が丘', lang: 'ja-Hrkt', translation: 'みなとがおか' }] };
+    tables.stops[0].stop_name = '港が丘'.normalize('NFD');
+    const [{ name, reading }] = (await compile(tables)).parts.schedule.poles;
+    assert.deepEqual([name, reading], ['港が丘', 'みなとがおか']);
+});
+
+test('a service_id in calendar_dates.txt that matches nothing is reported', async () => {
+    const removing = service => ({ service_id: service, date: '20260803', exception_type: 2 });
+    const tables = tinyFeed(['R1: A 7:00, B 7:10', 'R1 service=lost: A 8:00, B 8:10'], {
+        calendar_dates: ['daily', 'dialy', 'lost'].map(removing)
+    });
+    assert.deepEqual(causesOf(await compile(tables)), [
+        'calendar_dates.txt 1 service_id that is in neither calendar.txt nor trips.txt',
+        'calendar_dates.txt 1 service_id that only removes days and is not in calendar.txt'
+    ]);
 });
 
 test('a damaged zip is refused or read rightly, and damaged text is refused or reported, never a crash', async () => {

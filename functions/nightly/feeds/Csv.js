@@ -46,7 +46,7 @@ async function* decode(bytes, encoding) {
 const isBlank = cell => cell.trim() === '';
 
 function readHeader(row, required) {
-    const names = row.cells.map(name => valueOf(name).toLowerCase());
+    const names = row.cells.map(name => valueOf(name).toLowerCase().replaceAll(' ', '_'));
     if (names.some(name => name.includes('\r'))) {
         throw new FeedError('lines must end in LF or CRLF, not in CR alone', row);
     }

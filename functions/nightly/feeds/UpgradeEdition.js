@@ -4,9 +4,8 @@ import { packService } from './Calendars.js';
 import { FareTableBuilder } from './FareTableBuilder.js';
 import { HOLIDAYS } from './Holidays.js';
 import { plainNote } from './names/PlainText.js';
+import { SUNDAY } from './ServiceGroup.js';
 import { packTransfers } from './tables/Transfers.js';
-
-const SUNDAY = 0;
 
 /** Format 1 marked a service that keeps Sunday's days on every holiday for which it has no exception. */
 function upgradeService({ followsHolidays, added, removed, dayShift, ...weekly }) {

@@ -12,7 +12,9 @@ const UNKNOWN_ZONE = -1;
 async function readPrices(archive, agencies) {
     const fares = new Map();
     await archive.readIfPresent('fare_attributes.txt', ['fare_id', 'price'], row => {
-        const yen = ['', 'JPY'].includes(row.get('currency_type').toUpperCase()) ? readYen(row.get('price')) : NaN;
+        const yen = ['', 'JPY'].includes(row.get('currency_type').normalize('NFKC').toUpperCase())
+            ? readYen(row.get('price'))
+            : NaN;
         const isUsable = yen <= HIGHEST_YEN;
         if (!isUsable) {
             archive.report.leaveOut(

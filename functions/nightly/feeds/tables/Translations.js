@@ -1,3 +1,5 @@
+import { plainName } from '../names/PlainText.js';
+
 const LANGUAGES = { reading: /^ja[-_](?:hrkt|hira|kana)$/i, english: /^en(?:[-_]|$)/i };
 
 /**
@@ -11,14 +13,18 @@ export async function readTranslations(archive) {
         const tag = row.get('language') || row.get('lang');
         const language = Object.keys(LANGUAGES).find(name => LANGUAGES[name].test(tag));
         if (!language) {
-            return;
+            return !tag && archive.report.leaveOut('translation without a language', row);
         }
         if (row.get('trans_id')) {
-            byName.set(`${language} ${row.get('trans_id')}`, row.get('translation'));
+            byName.set(`${language} ${plainName(row.get('trans_id'))}`, row.get('translation'));
         } else if (row.get('table_name') === 'stops' && row.get('field_name') === 'stop_name') {
             const recordId = row.get('record_id');
-            (recordId ? byId : byName).set(`${language} ${recordId || row.get('field_value')}`, row.get('translation'));
+            (recordId ? byId : byName).set(
+                `${language} ${recordId || plainName(row.get('field_value'))}`,
+                row.get('translation')
+            );
         }
     });
-    return (stop, language) => byId.get(`${language} ${stop.id}`) ?? byName.get(`${language} ${stop.name}`) ?? '';
+    return (stop, language) =>
+        byId.get(`${language} ${stop.id}`) ?? byName.get(`${language} ${plainName(stop.name)}`) ?? '';
 }

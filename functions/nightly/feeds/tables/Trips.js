@@ -4,9 +4,11 @@ import { plainName, plainNote } from '../names/PlainText.js';
 
 /** A service that only calendar_dates.txt names is most likely a misspelt one, whose exceptions are then not applied. */
 function reportUnknownServices(archive, services, used) {
-    for (const [id, { firstException }] of services) {
+    for (const [id, { firstException, exceptions }] of services) {
         if (firstException && !used.has(id)) {
             archive.report.leaveOut('service_id that is in neither calendar.txt nor trips.txt', firstException, id);
+        } else if (firstException && ![...exceptions.values()].includes(true)) {
+            archive.report.leaveOut('service_id that only removes days and is not in calendar.txt', firstException, id);
         }
     }
 }
@@ -39,7 +41,7 @@ export async function readTrips(archive, { routes, services }) {
                 headsign: row.get('trip_headsign'),
                 note: plainNote(row.get('jp_trip_desc')),
                 shortName: plainName(row.get('trip_short_name')),
-                directionId: ['0', '1'].indexOf(row.get('direction_id')),
+                directionId: [0, 1].indexOf(readNumber(row.get('direction_id'))),
                 needsBooking: /要予約|予約制/.test(row.get('trip_short_name')),
                 booking: null,
                 blockId: row.get('block_id'),
