@@ -6,6 +6,7 @@ import { agingData, disruptions } from './tour/Disruptions.js';
 import { failedCalls, offline } from './tour/Failures.js';
 import { journeyStages, journeyStarts } from './tour/Journeys.js';
 import { premiumScreens } from './tour/Screens.js';
+import { searchScreens } from './tour/Search.js';
 
 /** When and where a tour goes in the demo town. */
 export const DEMO_SIGHTS = {
@@ -28,6 +29,7 @@ export const TOURS = {
     commuteScreens,
     journeyStages,
     journeyStarts,
+    searchScreens,
     disruptions,
     agingData,
     failedCalls,

@@ -25,9 +25,3 @@ export function usePosition() {
         ask: async () => queries.setQueryData(POSITION_KEY, await locator.locate({ mayAsk: true, isDeliberate: true }))
     };
 }
-
-/** Roughly where the rider was last seen, to put nearer search results first. It never asks for a position. */
-export function useLastPosition() {
-    const { roughPosition, position = roughPosition } = useServices().queries.getQueryData(POSITION_KEY) ?? {};
-    return position && { lat: position.lat.toFixed(2), lon: position.lon.toFixed(2) };
-}

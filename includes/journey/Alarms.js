@@ -41,7 +41,7 @@ function bestKnownMs(leg, { delayMs, learntMs }, { arrivals, departures }) {
     const expectedMs = leg.isCoach
         ? arrivals.at(-1) - coachNoticeMinutes(leg) * MINUTE_MS
         : Math.min(departures.at(-2), arrivals.at(-1) - LEAST_NOTICE.ms);
-    const runningMs = expectedMs - Math.max(learntMs, departures[0]);
+    const runningMs = learntMs === null ? 0 : expectedMs - Math.max(learntMs, departures[0]);
     return Math.max(departures[0], expectedMs - Math.max(0, Math.min(delayMs, runningMs * CATCH_UP)));
 }
 

@@ -115,7 +115,7 @@ test('the back button leaves a screen, then a tab, and only then the app', async
     await launch();
     const pressBack = () => act(async () => listen.mock.calls.some(([, handle]) => handle()));
     openTab('時刻表');
-    fireEvent.press(screen.getByRole('button', { name: 'バス停名・よみがなで検索' }));
+    fireEvent.press(screen.getByRole('button', { name: 'バス停・駅・施設の名前' }));
     await screen.findByRole('searchbox');
     expect(await pressBack()).toBe(true);
     expect(screen.queryByRole('searchbox')).toBeNull();
