@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { isCalledOff } from '../../functions/common/Buses.js';
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { boardOf } from '../../includes/approach/Board.js';
@@ -8,21 +9,26 @@ import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { useStopBuses } from '../../includes/live/useLiveBuses.js';
 import { useServices } from '../../includes/Services.js';
-import { clockTime } from '../../includes/text/Format.js';
+import { clockTime, laterDayLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import RunOut from '../buses/RunOut.js';
+import RouteFromHere from '../search/RouteFromHere.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
 import NothingHere from '../ui/NothingHere.js';
 import BoardFooter from './BoardFooter.js';
 import BusList from './BusList.js';
 
-function BoardNotice({ result, state, hasBuses }) {
+function BoardNotice({ result, state, buses }) {
+    const { clock } = useServices();
     if (state === 'runOut') {
         return <RunOut result={result} />;
     }
-    const title = t(`approach.states.${state}`);
-    return hasBuses ? (
+    // After midnight, 本日 would be read as the day of the morning's buses.
+    const isSmallHours =
+        state === 'noMoreToday' && !laterDayLabel(buses.find(bus => !isCalledOff(bus)).scheduledTime, clock.now());
+    const title = t(`approach.states.${isSmallHours ? 'noneUntilMorning' : state}`);
+    return buses.length > 0 ? (
         <Banner text={title} />
     ) : (
         <NothingHere icon="bus-clock" title={title} text={state === 'setDownOnly' && t('approach.setDownText')} />
@@ -51,7 +57,8 @@ export default function AllBuses({ result, from }) {
             result={result}
             coming={buses}
             from={from}
-            notice={state !== 'running' && <BoardNotice result={result} state={state} hasBuses={buses.length > 0} />}
+            notice={state !== 'running' && <BoardNotice result={result} state={state} buses={buses} />}
+            actions={answer && <RouteFromHere stop={answer.stop} kind="plain" />}
             heading={t('approach.following')}
             footer={
                 <BoardFooter result={result} from={from} extent={extent}>

@@ -29,7 +29,7 @@ export default function BoardFooter({ result, from, to, extent, children }) {
             )}
             <Updated result={result} />
             {children}
-            <JustLeftButton stopId={from.id} toStopId={to?.id} />
+            {result.answer?.lines.length > 0 && <JustLeftButton stopId={from.id} toStopId={to?.id} />}
         </Column>
     );
 }

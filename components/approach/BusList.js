@@ -19,9 +19,9 @@ import FirstBusCard from './FirstBusCard.js';
 
 /**
  * The `coming` buses of a result, at the Stop `from`: the next one as a card and the rest as rows, with a filter by
- * pole. `notice` says why there are none, or none today.
+ * pole. `notice` says why there are none, or none today, and `actions` stand under the card.
  */
-export default function BusList({ result, coming, from, to, notice, heading, footer }) {
+export default function BusList({ result, coming, from, to, notice, actions, heading, footer }) {
     const { lines, alerts = [], directions = [] } = result.answer ?? {};
     const [filterValue, setFilterValue] = useState(null);
     const { open, sheet } = useBusSheet(coming, result, { from, to });
@@ -53,6 +53,7 @@ export default function BusList({ result, coming, from, to, notice, heading, foo
                 <NothingHere icon="bus-clock" title={t('approach.noneInFilter')} />
             )}
             {first && <FirstBusCard {...propsOf(first)} from={from} to={to} />}
+            {actions}
             {others.length > 0 && <Heading size="body" title={heading} />}
         </Column>
     );

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { placeOfStop } from '../../functions/common/Places.js';
 import { suggestDestinations } from '../../includes/approach/Destinations.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { savedPartners } from '../../includes/offline/SavedStops.js';
@@ -9,9 +7,9 @@ import { destinationsRequest } from '../../includes/rides/RideRequests.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { dotted, duration } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
+import RouteFromHere from '../search/RouteFromHere.js';
 import SearchField from '../search/SearchField.js';
 import { usePickerAnswer } from '../search/usePicker.js';
-import { Button } from '../ui/Buttons.js';
 import { Fixed, LongList } from '../ui/Content.js';
 import { Rule } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
@@ -26,19 +24,12 @@ const aboutStop = ({ reading, minutes, after, hasNamesake }) =>
         hasNamesake && t('destinations.after', { name: after })
     );
 
-function NotReached({ from }) {
-    const navigation = useNavigation();
-    const params = { picked: { field: 'from', value: placeOfStop(from) } };
-    return (
-        <NothingHere icon="bus-stop" title={t('destinations.noneTitle')} text={t('destinations.noneText', from)}>
-            <Button
-                icon="sign-direction"
-                label={t('between.searchRoute')}
-                onPress={() => navigation.navigate('route', { screen: 'Top', pop: true, params })}
-            />
-        </NothingHere>
-    );
-}
+const NotReached = ({ from }) => (
+    <>
+        <NothingHere icon="bus-stop" title={t('destinations.noneTitle')} text={t('destinations.noneText', from)} />
+        <RouteFromHere stop={from} />
+    </>
+);
 
 /** Hands back one of the Stops that a bus from `stopId` reaches. */
 export default function DestinationPickerScreen({ route: { params } }) {

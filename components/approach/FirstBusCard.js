@@ -18,7 +18,7 @@ import { Pills } from '../ui/Pill.js';
 import BusTrack, { spokenTrack } from './BusTrack.js';
 
 /** A value longer than this, such as a pole named by where its buses go, takes smaller type and more room. */
-const SHORT_VALUE_LENGTH = 7;
+const SHORT_VALUE_LENGTH = 6;
 
 /** The card's columns, each `{caption, value}`: the pole, the time and, for a ride, its arrival and fare. */
 function factsOf(bus) {

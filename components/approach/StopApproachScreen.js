@@ -23,7 +23,7 @@ function useStopActions({ stopId, stopName }) {
     ];
 }
 
-function StopBoard({ board: { from, to, stop, result, chooseDestination, clearDestination } }) {
+function StopBoard({ board: { from, to, result, chooseDestination, clearDestination } }) {
     return (
         <>
             <Fixed fills>
@@ -36,7 +36,11 @@ function StopBoard({ board: { from, to, stop, result, chooseDestination, clearDe
                     <AllBuses result={result} from={from} />
                 )}
             </Fixed>
-            <Fixed>{to ? <ClipButton target={targetOfPair({ from, to })} /> : stop && null}</Fixed>
+            {to && (
+                <Fixed>
+                    <ClipButton target={targetOfPair({ from, to })} />
+                </Fixed>
+            )}
         </>
     );
 }

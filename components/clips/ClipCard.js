@@ -36,7 +36,7 @@ export default function ClipCard({ name, head, about, calledOff, next, later, no
     const below = (
         <Column gap="s">
             <Alerts isCompact {...alerts} />
-            {hasFailed && <ResultError {...result} />}
+            {hasFailed && <ResultError {...result} isBrief={Boolean(next)} />}
         </Column>
     );
     return (

@@ -56,13 +56,11 @@ export default function NextBus(next) {
                 </Row>
                 <Wait {...next} />
             </Row>
-            <Row apart wraps>
-                <Row wraps>
-                    <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
-                    <Label size="small" tone="muted">
-                        {poleName(bus)}
-                    </Label>
-                </Row>
+            <Row wraps>
+                <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
+                <Label size="small" tone="muted" style={styles.pole}>
+                    {poleName(bus)}
+                </Label>
                 <Pills statuses={statusesOf(next)} />
             </Row>
         </Column>
@@ -70,5 +68,6 @@ export default function NextBus(next) {
 }
 
 const styles = StyleSheet.create({
-    onBaseline: { alignItems: 'baseline', rowGap: 0 }
+    onBaseline: { alignItems: 'baseline', rowGap: 0 },
+    pole: { flexGrow: 1 }
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { dateOfDay } from '../../functions/common/Time.js';
-import { arrivesLabel, briefStatuses } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
@@ -13,26 +13,24 @@ import { useComingRides } from '../../includes/rides/useComingRides.js';
 import { useRides } from '../../includes/rides/useRides.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
 import { clockTime, dotted, spoken } from '../../includes/text/Format.js';
-import { holidayNote, lineTag, lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { holidayNote, lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
-import { LineTag } from '../ui/LineBadge.js';
+import LineBadge from '../ui/LineBadge.js';
 import { Pills } from '../ui/Pill.js';
 import ClipCard, { ClipName } from './ClipCard.js';
 
 function LaterRide({ time, line, detail, statuses }) {
     return (
-        <Row apart wraps>
-            <Row wraps>
-                <Label bold>{time}</Label>
-                <LineTag line={line} />
-                <Label size="small" tone="muted">
-                    {detail}
-                </Label>
-            </Row>
+        <Row wraps>
+            <Label bold>{time}</Label>
+            <LineBadge line={line} />
+            <Label size="small" tone="muted" style={styles.detail}>
+                {detail}
+            </Label>
             <Pills statuses={statuses} />
         </Row>
     );
@@ -43,12 +41,16 @@ function laterRides(rides, lines, showsArrival) {
     const rows = rides.map(ride => ({
         time: clockTime(ride.scheduledTime),
         line: lineWithId(lines, ride.lineId),
-        detail: dotted(showsArrival && arrivesLabel(ride), poleName(ride)),
+        detail: dotted(
+            showsArrival && arrivesLabel(ride),
+            poleName(ride),
+            unnumberedName(lineWithId(lines, ride.lineId))
+        ),
         statuses: briefStatuses(ride)
     }));
     return {
         view: rows.map((row, at) => <LaterRide key={at} {...row} />),
-        words: spoken(...rows.flatMap(row => [row.time, lineTag(row.line), row.detail, spokenStatuses(row.statuses)]))
+        words: spoken(...rows.flatMap(row => [row.time, row.line.shortName, row.detail, spokenStatuses(row.statuses)]))
     };
 }
 
@@ -120,5 +122,6 @@ export default function PairClipCard({ clip }) {
 }
 
 const styles = StyleSheet.create({
+    detail: { flexGrow: 1, flexBasis: '30%' },
     head: { paddingHorizontal: SPACE.s, paddingTop: SPACE.xs }
 });

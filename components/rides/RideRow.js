@@ -8,10 +8,10 @@ import { clockTime, dotted, duration, fareLabel, minutesBetween, spoken } from '
 import { poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
-import BusFacts from '../ui/BusFacts.js';
 import Label, { Figure, FigureLine } from '../ui/Label.js';
-import { Column } from '../ui/Layout.js';
+import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
+import { Pills } from '../ui/Pill.js';
 import Tappable from '../ui/Tappable.js';
 
 /** A ride in a stop-to-stop timetable, by its timetabled times. The one that `isBest` for the search is outlined. */
@@ -30,7 +30,7 @@ export default function RideRow({ ride: given, line, warnings, isBest, onPress }
     const statuses = [...briefStatuses(ride, { showsForecast: true }), ...warnings];
     return (
         <Tappable
-            label={spoken(t('bus.departs', { time }), arrives, signOf(ride, line), detail, spokenStatuses(statuses))}
+            label={spoken(t('bus.departs', { time }), arrives, signOf(ride, line), spokenStatuses(statuses), detail)}
             onPress={onPress}
             style={[styles.row, !isStacked && styles.beside, isBest && { borderColor: colors.primary }]}
         >
@@ -44,8 +44,13 @@ export default function RideRow({ ride: given, line, warnings, isBest, onPress }
                 </Label>
             </Column>
             <Column fills={!isStacked} gap="xs">
-                <BusTitle line={line} headsign={ride.headsign} via={ride.via} />
-                <BusFacts detail={detail} statuses={statuses} />
+                <Row apart wraps>
+                    <BusTitle line={line} headsign={ride.headsign} via={ride.via} />
+                    <Pills statuses={statuses} />
+                </Row>
+                <Label size="small" tone="muted">
+                    {detail}
+                </Label>
             </Column>
         </Tappable>
     );

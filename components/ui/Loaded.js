@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBusy } from '../../includes/hooks/useBusy.js';
 import { CATALOGUE, t } from '../../includes/text/Text.js';
-import { RADIUS, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
 import Banner from './Banner.js';
+import { Button } from './Buttons.js';
 import Card from './Card.js';
-import { Column } from './Layout.js';
+import Label from './Label.js';
+import { Column, Row } from './Layout.js';
 
 export function SkeletonLine({ width }) {
     return <View style={[styles.line, { width, backgroundColor: useColors().variant }]} />;
@@ -25,11 +27,25 @@ export function Skeleton() {
     );
 }
 
-/** A result's error, with a retry button. When a saved answer is shown offline, the page's offline pill says enough. */
-export function ResultError({ error, retry, answer }) {
+/**
+ * A result's error, with a retry button. It `isBrief` on a card that still shows its buses. When a saved answer is
+ * shown offline, the page's offline pill says enough.
+ */
+export function ResultError({ error, retry, answer, isBrief = false }) {
     const [isBusy, onPress] = useBusy(retry);
     if (!error || (answer && error.code === 'offline')) {
         return null;
+    }
+    const action = { label: t('common.retry'), isBusy, onPress };
+    if (isBrief) {
+        return (
+            <Row apart wraps style={styles.brief}>
+                <Label size="small" tone="alarm" role="alert">
+                    {t('busCard.refreshFailed')}
+                </Label>
+                <Button kind="plain" {...action} />
+            </Row>
+        );
     }
     const isWait = error.code === 'not_ready';
     return (
@@ -37,13 +53,13 @@ export function ResultError({ error, retry, answer }) {
             tone={isWait ? 'plain' : 'alarm'}
             icon={isWait ? 'timer-sand' : 'alert-circle-outline'}
             text={t(`error.${Object.hasOwn(CATALOGUE.error, error.code) ? error.code : 'other'}`)}
-            action={{ label: t('common.retry'), isBusy, onPress }}
+            action={action}
         />
     );
 }
 
 /** A result's answer drawn by `children(answer)`, or a skeleton before it. A failed refresh leaves the answer showing. */
-export default function Loaded({ call, result = call, children }) {
+export default function Loaded({ result, children }) {
     return (
         <>
             <ResultError {...result} />
@@ -53,5 +69,6 @@ export default function Loaded({ call, result = call, children }) {
 }
 
 const styles = StyleSheet.create({
+    brief: { paddingLeft: SPACE.s },
     line: { height: 18, marginVertical: 2, borderRadius: RADIUS.badge }
 });

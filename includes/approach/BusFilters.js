@@ -7,7 +7,7 @@ const POLE = 'pole ';
 const numberOf = label => parseInt(label, 10) + 1 || Number.MAX_SAFE_INTEGER;
 
 /** Numbered poles in order, then the others by name. */
-export const byPoleNumber = (a, b) => numberOf(a) - numberOf(b) || (a < b ? -1 : 1);
+const byPoleNumber = (a, b) => numberOf(a) - numberOf(b) || (a < b ? -1 : 1);
 
 /**
  * The ways to narrow a stop's buses, as `{value, label, accepts}`: by pole, or by direction where they all use one.

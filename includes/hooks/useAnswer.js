@@ -43,7 +43,6 @@ export function answerQuery(
 }
 
 export const stopRequest = stopId => ['stop', { stopId }, { cacheKey: `stop.${stopId}` }];
-export const stopCall = stopRequest;
 
 /**
  * A result: the `answer` and when it was `fetchedAt` (ISO), both undefined until there is one; the last fetch's

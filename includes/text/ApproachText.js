@@ -5,7 +5,6 @@ export const approach = {
     askText: '位置情報を許可すると、800m以内のバス停と次のバスがすぐに分かります。',
     allow: '位置情報を許可する',
     denied: '位置情報が許可されていないため、近くのバス停を表示できません。バス停は名前で検索できます。',
-    deniedShort: '位置情報が許可されていません。端末の設定で許可してください。',
     noFixTitle: '現在地を取得できません',
     noFixText: '端末の位置情報がオンになっているか確認してください。バス停は名前でも検索できます。',
     approximateTitle: 'おおよその位置しか分かりません',
@@ -18,6 +17,7 @@ export const approach = {
     states: {
         noBuses: 'この先の運行予定はありません',
         noMoreToday: '本日は、このあと出るバスがありません',
+        noneUntilMorning: '今朝の始発まで、バスはありません',
         unpublished: 'この日の時刻表はまだ公開されていません',
         setDownOnly: 'このバス停は降車専用です'
     },
@@ -49,13 +49,15 @@ export const destinations = {
     takes: '約%{time}',
     after: '%{name}の次',
     noneTitle: '見つかりませんでした',
-    noneText: 'ここでは、%{name}から乗換なしで行けるバス停だけを選べます。'
+    noneText:
+        'ここでは、%{name}から乗換なしで行けるバス停だけを選べます。乗り換える行き方は「ここから」で検索できます。'
 };
 
 export const busCard = {
     cancelled: '%{time}発 %{sign}は運休',
     skipped: '%{time}発 %{sign}は停車しません',
     moreCalledOff: '（ほか%{others}本）',
+    refreshFailed: '更新できませんでした',
     runOut: '保存された予定はここまでです',
     runOutText: 'このあとのバスは、通信できるようになると表示されます。'
 };

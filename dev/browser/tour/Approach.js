@@ -4,7 +4,7 @@ export async function approachScreens(rider, look, { stop }) {
         .first()
         .waitFor();
     await look('approach');
-    await rider.tap('バス停名・よみがなで検索');
+    await rider.openStopSearch();
     await rider.find('searchbox').fill(stop.slice(0, 1));
     await rider
         .find('button', new RegExp(`^${stop.slice(0, 1)}`))

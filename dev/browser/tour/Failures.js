@@ -19,7 +19,7 @@ export async function failedCalls(rider, look, { stop, trip }) {
     await rider.planRoute(...trip);
     await rider.journeys.first().waitFor();
     await answerWith(500, 'internal');
-    await rider.tap('逆方向を検索');
+    await rider.tap('帰りを検索');
     await look('route-error', '情報を取得できませんでした');
     await rider.tab('接近情報');
     await look('refresh-error', '情報を取得できませんでした');
