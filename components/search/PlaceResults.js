@@ -49,7 +49,7 @@ export function MixedResults({ text, located, onPickStop, onPickPlace, onFilter 
     const isCurrent = results.every(result => result.isCurrent);
     return (
         <Fixed fills>
-            {failed && <ResultError {...failed} />}
+            {failed && <ResultError {...failed} answer={failed.answer ?? stops.onPhone[0]} />}
             <ResultList
                 text={text}
                 sections={[...phoneSections(stops.onPhone), ...found]}

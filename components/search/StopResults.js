@@ -14,7 +14,7 @@ export default function StopResults({ text, located, footer, onPick }) {
     const { answer, error, isCurrent, onPhone } = result;
     return (
         <Fixed fills>
-            <ResultError {...result} />
+            <ResultError {...result} answer={answer ?? onPhone[0]} />
             <ResultList
                 text={text}
                 sections={answer && onPhone.length === 0 ? stopSections(answer) : phoneSections(onPhone)}

@@ -17,7 +17,7 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
     const meters = stop.landmarkMeters ?? (position && metersApart(position, stop));
     const distance = meters >= 0 && distanceLabel(meters);
     const [reading, neighbours] = [readingLabel(stop), neighboursLabel(stop)];
-    const about = dotted(stop.municipality, ...stop.operatorNames);
+    const about = [stop.municipality, dotted(...stop.operatorNames)].filter(Boolean);
 
     function pick() {
         onPick(stop);
@@ -26,29 +26,40 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
 
     return (
         <Tappable
-            label={spoken(stop.name, reading, neighbours, about, distance, stop.hasRealtime && t('search.hasRealtime'))}
+            label={spoken(
+                stop.name,
+                reading,
+                distance,
+                neighbours,
+                ...about,
+                stop.hasRealtime && t('search.hasRealtime')
+            )}
             onPress={pick}
             style={styles.row}
         >
             <Icon name="bus-stop" tone="primary" />
             <Column fills>
-                <Row wraps style={styles.name}>
-                    <Label bold>{stop.name}</Label>
-                    {reading && (
-                        <Label size="tiny" tone="muted">
-                            {reading}
-                        </Label>
-                    )}
+                <Row style={styles.baseline}>
+                    <Row wraps fills style={styles.baseline}>
+                        <Label bold>{stop.name}</Label>
+                        {reading && (
+                            <Label size="tiny" tone="muted">
+                                {reading}
+                            </Label>
+                        )}
+                    </Row>
+                    {distance && <Label size="small">{distance}</Label>}
                 </Row>
                 {neighbours && <Label size="small">{neighbours}</Label>}
-                <Label size="small" tone="muted">
-                    {about}
-                </Label>
+                <Row wraps style={styles.baseline}>
+                    {about.map(words => (
+                        <Label key={words} size="small" tone="muted">
+                            {words}
+                        </Label>
+                    ))}
+                </Row>
             </Column>
-            <Column style={styles.marks}>
-                {distance && <Label size="small">{distance}</Label>}
-                {stop.hasRealtime && <Icon name="access-point" size={18} tone="live" />}
-            </Column>
+            {stop.hasRealtime && <Icon name="access-point" size={18} tone="live" />}
             {leadsOn && <Icon name="chevron-right" size={20} tone="muted" />}
         </Tappable>
     );
@@ -63,6 +74,5 @@ const styles = StyleSheet.create({
         padding: SPACE.s,
         borderRadius: RADIUS.control
     },
-    name: { alignItems: 'baseline', rowGap: 0 },
-    marks: { alignItems: 'flex-end' }
+    baseline: { alignItems: 'baseline', rowGap: 0 }
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { placeOfStop } from '../../functions/common/Places.js';
-import { regionOfCircle } from '../../includes/map/Regions.js';
 import { stopsContent } from '../../includes/MapContent.js';
+import { useFirstView } from '../../includes/search/useFirstView.js';
 import { useKnownPosition } from '../../includes/search/useKnownPosition.js';
 import { useStopsInView } from '../../includes/search/useStopsInView.js';
-import { useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { useColors } from '../../includes/Theme.js';
 import MapFrame from '../map/MapFrame.js';
@@ -17,9 +17,6 @@ import Page from '../ui/Page.js';
 import RouteFromHere from './RouteFromHere.js';
 import StopRow from './StopRow.js';
 import { usePickerAnswer } from './usePicker.js';
-
-const FIRST_VIEW_METERS = 450;
-const JAPAN = regionOfCircle({ lat: 37, lon: 137 }, 800_000);
 
 /** The Stop that is picked out on the map. From a picker it is handed back, as a Place if the picker `wantsPlace`. */
 function ChosenStop({ stop, position, navigation, params: { next = 'StopApproach', returnTo, wantsPlace } }) {
@@ -41,10 +38,9 @@ function ChosenStop({ stop, position, navigation, params: { next = 'StopApproach
 /** The Stops around any point, loaded as the map is moved. Until one is tapped, the one in the middle is picked out. */
 export default function StopsMapScreen({ navigation, route: { params = {} } }) {
     const colors = useColors();
-    const { position, area } = useKnownPosition();
-    const [lastStop] = useState(useStored('recentStops')[0]);
-    const centre = area ?? lastStop;
-    const start = centre ? regionOfCircle(centre, FIRST_VIEW_METERS) : JAPAN;
+    const located = useKnownPosition();
+    const { position, area } = located;
+    const start = useFirstView(located);
     const [region, setRegion] = useState(null);
     const [tappedId, setTappedId] = useState(null);
     const [returns, setReturns] = useState(0);
@@ -62,11 +58,19 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
                 onMarkerPress={setTappedId}
             />
             {(chosen || result.error) && (
-                <Fixed>
-                    <ResultError {...result} />
-                    {chosen && <ChosenStop stop={chosen} position={position} navigation={navigation} params={params} />}
-                </Fixed>
+                <ScrollView style={styles.panel} alwaysBounceVertical={false}>
+                    <Fixed>
+                        <ResultError {...result} answer={chosen} />
+                        {chosen && (
+                            <ChosenStop stop={chosen} position={position} navigation={navigation} params={params} />
+                        )}
+                    </Fixed>
+                </ScrollView>
             )}
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    panel: { flexGrow: 0 }
+});

@@ -29,6 +29,8 @@ function Group({ title, action, rows }) {
     );
 }
 
+const without = (stops, others) => stops.filter(stop => !others.some(other => isSameStop(stop.id, other.id)));
+
 const stopRows = (stops, props) => stops.map(stop => <StopRow key={stop.id} stop={stop} {...props} />);
 
 /** Recent Stops, and recent Places too if there is an `onPickPlace`. */
@@ -63,9 +65,10 @@ export function RecentStops({ onPick }) {
 /** Recents and nearby Stops. Offline, the other Stops that are saved on the phone follow. */
 export default function Suggestions({ position, onPickStop, onPickPlace }) {
     const around = { ...position, meters: NEARBY.meters, limit: NEARBY.stops };
-    const nearby = useAnswer('stopsAround', around, { enabled: Boolean(position) }).answer?.stops ?? [];
-    const shown = [...useStored('recentStops').slice(0, RECENTS_IN_A_PICKER), ...nearby];
-    const saved = useStopsOnPhone(useIsOffline()).filter(stop => !shown.some(other => isSameStop(stop.id, other.id)));
+    const { answer } = useAnswer('stopsAround', around, { enabled: Boolean(position) });
+    const recent = useStored('recentStops').slice(0, RECENTS_IN_A_PICKER);
+    const nearby = without(answer?.stops ?? [], recent);
+    const saved = without(useStopsOnPhone(useIsOffline()), [...recent, ...nearby]);
     const rowProps = { position, onPick: onPickStop };
     return (
         <>

@@ -24,23 +24,24 @@ export function stopSections({ stops, landmark }) {
 /** The section of the matches among the Stops on the phone, if there are any. */
 export const phoneSections = stops => (stops.length > 0 ? [{ title: t('search.savedStops'), stops }] : []);
 
-/** Stops and Places in one list. A few Stops lead, unless a Place has the whole name and none of them does. */
+/** Stops and Places in one list. A few Stops of that name lead, unless only a Place has the whole of it. */
 export function mixedSections(stopsAnswer, places) {
-    if (places.length === 0) {
-        return stopSections(stopsAnswer);
-    }
-    const named = stopsAnswer.stops.filter(stop => stop.match === 'name');
-    const ofPlaces = { title: t('place.places'), places };
-    if (named.length === 0) {
-        return [ofPlaces, ...stopSections(stopsAnswer)];
+    const sections = stopSections(stopsAnswer);
+    const named = sections.find(section => !section.title);
+    const ofPlaces = some => (some.length > 0 ? [{ title: t('place.places'), places: some }] : []);
+    if (!named || places.length === 0) {
+        return [...ofPlaces(places), ...sections];
     }
     const ofStops = {
         title: t('place.kinds.stop'),
-        stops: named.slice(0, STOPS_AMONG_PLACES),
-        hasMore: named.length > STOPS_AMONG_PLACES
+        stops: named.stops.slice(0, STOPS_AMONG_PLACES),
+        hasMore: named.stops.length > STOPS_AMONG_PLACES
     };
-    const [best, ...others] = places;
-    return best.isExact && !named[0].isExact
-        ? [{ places: [best] }, ofStops, ...(others.length > 0 ? [{ ...ofPlaces, places: others }] : [])]
-        : [ofStops, ofPlaces];
+    const leading = places[0].isExact && !named.stops[0].isExact ? 1 : 0;
+    return [
+        { places: places.slice(0, leading) },
+        ofStops,
+        ...ofPlaces(places.slice(leading)),
+        ...sections.filter(section => section !== named)
+    ];
 }

@@ -21,7 +21,7 @@ export function useKnownPosition() {
     const [query] = useWhileShown([{ queryKey: ['knownPosition'], queryFn, gcTime: RECENT_MS }]);
     const { data } = useQuery(query);
     const { roughPosition, position: area = roughPosition } = data ?? queries.getQueryData(POSITION_KEY) ?? {};
-    return { position: data?.position, area };
+    return { position: data?.position, area, isLocating: !data };
 }
 
 /** A position to about 1 km, which is all that the backend needs to put near results first. */

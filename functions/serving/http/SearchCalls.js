@@ -7,7 +7,8 @@ import { checked, ready } from './Refusals.js';
 export const searchCalls = {
     'GET /stops/search'({ network, query, loadPlaces }) {
         const { q, ...position } = checked(StopSearchQuery, query);
-        return searchStops(network, { q, position: optionalPosition(position) }, loadPlaces);
+        // A place index that cannot be read costs only the landmarks.
+        return searchStops(network, { q, position: optionalPosition(position) }, () => loadPlaces().catch(() => null));
     },
 
     'GET /stops/around': ({ network, query }) => stopsAround(network, checked(StopsAroundQuery, query)),

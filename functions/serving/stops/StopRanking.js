@@ -6,7 +6,8 @@ import { QUALITY } from '../../common/matching/Terms.js';
 import { NameSearch } from '../../search/NameSearch.js';
 
 const LOCAL_METERS = 30_000;
-const MOST_IMPORTANCE = 3;
+const MOST_POINTS_FOR_BUSES = 3;
+const HUB_NAME = /(駅前?|駅[^入]{1,3}口|空港)$|ターミナル|バスセンター/;
 
 /**
  * A whole name comes before any part of one, however far away. Among whole names the one as typed leads, but not from
@@ -14,14 +15,17 @@ const MOST_IMPORTANCE = 3;
  */
 const pointsOf = quality => (quality === QUALITY.exact ? 28 : isWholeName(quality) ? 22 : 14 * quality ** 2);
 
-/** A Stop's importance grows with its buses: 1 point for 15 trips, 2 for 250 and 3 for 4,000. */
+/** A Stop's importance grows with its buses: 1 point for 15 trips, 2 for 250 and 3 for 4,000. A hub gains 1. */
 function importanceOfStops(network) {
     const { callPattern, patternTripStarts } = network;
     const trips = new Float32Array(network.stopLat.length);
     callPattern.forEach((pattern, call) => {
         trips[network.stopOfCall(call)] += patternTripStarts[pattern + 1] - patternTripStarts[pattern];
     });
-    return trips.map(count => Math.min(MOST_IMPORTANCE, Math.log2(1 + count) / 4));
+    return trips.map(
+        (count, stop) =>
+            Math.min(MOST_POINTS_FOR_BUSES, Math.log2(1 + count) / 4) + Number(HUB_NAME.test(network.stopName(stop)))
+    );
 }
 
 export const stopNameSearch = network =>
