@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
-import { linesOfAlert } from '../../includes/live/Alerts.js';
+import { subjectOf } from '../../includes/live/Alerts.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
@@ -11,12 +11,12 @@ import { Column, Rule } from '../ui/Layout.js';
 
 function AlertInFull({ alert, lines }) {
     const { openLink } = useOpeners();
-    const named = linesOfAlert(alert, lines);
+    const subject = subjectOf(alert, lines);
     return (
         <Column gap="xs">
-            {named !== '' && (
+            {subject !== '' && (
                 <Label size="small" tone="muted">
-                    {named}
+                    {subject}
                 </Label>
             )}
             {alert.title !== '' && <Label bold>{alert.title}</Label>}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import Label from './Label.js';
 import { Row } from './Layout.js';
 import { Pills } from './Pill.js';
@@ -6,10 +8,14 @@ import { Pills } from './Pill.js';
 export default function BusFacts({ detail, statuses }) {
     return (
         <Row wraps apart>
-            <Label size="small" tone="muted">
+            <Label size="small" tone="muted" style={styles.detail}>
                 {detail}
             </Label>
             <Pills statuses={statuses} />
         </Row>
     );
 }
+
+const styles = StyleSheet.create({
+    detail: { flexGrow: 1, flexBasis: '55%' }
+});

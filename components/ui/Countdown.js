@@ -7,10 +7,18 @@ import { Column, Row } from './Layout.js';
 
 // These watch the clock themselves, so that a tick redraws them and nothing around them.
 
+/** More characters than this do not fit across a narrow phone in the figure's size. */
+const LONGEST_FIGURE_WORDS = 6;
+
 function HeroCountdown({ lead, figure, unit }) {
     if (!figure) {
         return (
-            <Label bold centred size="figure" maxFontSizeMultiplier={1}>
+            <Label
+                bold
+                centred
+                size={lead.length > LONGEST_FIGURE_WORDS ? 'headline' : 'figure'}
+                maxFontSizeMultiplier={1}
+            >
                 {lead}
             </Label>
         );

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../functions/common/Time.js';
-import { dotted } from '../text/Format.js';
+import { clockTime, dotted } from '../text/Format.js';
 import { lineTag } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
@@ -10,7 +10,18 @@ const MOST_LINES_NAMED = 3;
 
 export const areAlertsCurrent = (fetchedAt, nowMs) => nowMs - Date.parse(fetchedAt) <= ALERTS_CURRENT_MS;
 
-export const alertsOfBus = (alerts, bus) => alerts.filter(alert => bus.alertIds?.includes(alert.id));
+/** One bus's alerts, which beside it need not say which buses they are about. */
+export const alertsOfBus = (alerts, bus) =>
+    alerts.filter(alert => bus.alertIds?.includes(alert.id)).map(alert => ({ ...alert, busTimes: [] }));
+
+/** The alerts for a card that shows only some `buses`: all but those about other buses. */
+export function alertsBeside(alerts, buses) {
+    return alerts.flatMap(alert => {
+        const own = buses.filter(bus => bus.alertIds?.includes(alert.id));
+        const busTimes = own.map(bus => bus.realtimeTime ?? bus.scheduledTime);
+        return alert.scope !== 'bus' ? alert : own.length > 0 ? { ...alert, busTimes } : [];
+    });
+}
 
 export const alertsOfLines = (alerts, lineIds) =>
     alerts.filter(alert => alert.lineIds.some(id => lineIds.includes(id)));
@@ -21,17 +32,20 @@ export const isOwnAlert = alert => alert.scope === 'stop' || alert.scope === 'bu
 /** A general notice, which changes nothing about the rider's bus as far as its feed says. */
 export const isGeneralAlert = alert => alert.level === 'info' && !isOwnAlert(alert);
 
-/** Which of the `lines` on a screen an alert is about, if that is only a few of them. */
-export function linesOfAlert(alert, lines) {
+/** Which of the `lines` on a screen an alert is about, if that is only a few of them, and which of their buses. */
+export function subjectOf(alert, lines) {
     const own = lines.filter(line => alert.lineIds.includes(line.id));
     const isFew = alert.scope !== 'operator' && own.length < lines.length && own.length <= MOST_LINES_NAMED;
-    return isFew ? dotted(...new Set(own.map(lineTag))) : '';
+    const [first, second] = alert.busTimes;
+    const buses = first && t(second ? 'alert.severalBuses' : 'alert.oneBus', { time: clockTime(first) });
+    return [isFew && dotted(...new Set(own.map(lineTag))), buses].filter(Boolean).join(' ');
 }
 
-/** An alert in one sentence. Titles are often just お知らせ, so one about this stop or bus goes on with its text. */
+/** An alert in one sentence. One about this stop or bus goes on with its text, and a title of just お知らせ gives way to it. */
 export function headlineOf(alert, lines) {
-    const parts = isOwnAlert(alert) || !alert.title ? [alert.title, alert.text] : [alert.title];
+    const title = alert.text && alert.title.startsWith(t('alert.title')) ? '' : alert.title;
+    const parts = isOwnAlert(alert) || !title ? [title, alert.text] : [title];
     const headline = parts.join(' ').replace(/\s+/g, ' ').trim();
-    const named = linesOfAlert(alert, lines);
-    return named ? t('alert.about', { lines: named, headline }) : headline;
+    const subject = subjectOf(alert, lines);
+    return subject ? t('alert.about', { subject, headline }) : headline;
 }

@@ -48,7 +48,9 @@ export const alert = {
     title: 'お知らせ',
     more: 'ほか%{others}件',
     details: '詳しく見る',
-    about: '%{lines}：%{headline}'
+    about: '%{subject}：%{headline}',
+    oneBus: '%{time}発',
+    severalBuses: '%{time}発ほか'
 };
 
 export const reminder = {

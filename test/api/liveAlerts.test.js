@@ -96,6 +96,7 @@ test('one notice on many trips is shown once, on those buses', async t => {
     );
     const board = await api.approach('B');
     assert.deepEqual([titles(board), board.buses.map(bus => bus.notice)], [['のりば変更'], [undefined, 'のりば変更']]);
+    assert.deepEqual(board.alerts[0].busTimes, [board.buses[1].scheduledTime]);
     api.later('8:36');
     assert.deepEqual(titles(await api.approach('B')), []);
 });

@@ -40,6 +40,15 @@ test('a feed that loses all its buses at once withdraws nothing', async t => {
     assert.equal(await api.at('C'), 'cancelled 8:10');
 });
 
+test('when the clock is set back, what was known later is forgotten', async t => {
+    const api = await withLive(t, { now: '8:30', entities: [update([late(2, 60)])] });
+    await api.approach('C');
+    api.later('8:02', []);
+    assert.deepEqual((await api.approach('C')).buses[0].staleTime, null);
+    api.later('8:01', [update([late(2, 30)])]);
+    assert.equal(await api.at('C'), 'running 8:10 2');
+});
+
 liveCase('a skipped stop holds however old its own timestamp', {
     now: '8:02',
     entities: [update([skips(3)], { timestamp: seconds('2026-06-01 17:00') })],

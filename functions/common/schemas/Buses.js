@@ -73,5 +73,7 @@ export const Alert = z.object({
     scope: z.enum(ALERT_SCOPES).default('operator'),
     level: z.enum(ALERT_LEVELS).default('info'),
     /** The lines in the answer that it concerns. */
-    lineIds: z.array(Id).default([])
+    lineIds: z.array(Id).default([]),
+    /** If it is about certain buses, when the first two of those in the answer leave. */
+    busTimes: z.array(Moment).default([])
 });

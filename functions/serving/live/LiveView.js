@@ -99,8 +99,10 @@ export class LiveView {
             const matches = this.#feeds.snapshotOf(network.callPattern[call])?.alerts.atCall(call, this.nowMs) ?? [];
             return matches.map(match => ({ ...match, lineId: network.lineOfCall(call).id }));
         };
-        const onBus = ({ alertIds = [], lineId }) =>
-            alertIds.flatMap(id => [...(this.#matchesByAlertId.get(id) ?? [])]).map(match => ({ ...match, lineId }));
+        const onBus = ({ alertIds = [], lineId, realtimeTime, scheduledTime }) =>
+            alertIds
+                .flatMap(id => [...(this.#matchesByAlertId.get(id) ?? [])])
+                .map(match => ({ ...match, lineId, time: realtimeTime ?? scheduledTime }));
         return this.#feeds.hasAlerts ? presentAlerts([...calls.flatMap(atCall), ...buses.flatMap(onBus)]) : [];
     }
 

@@ -7,7 +7,7 @@ function rank({ scope, level }) {
     return (isOwn ? 0 : 100) + ALERT_LEVELS.indexOf(level) * 10 + ALERT_SCOPES.indexOf(scope);
 }
 
-/** Alerts as answers give them, each once and in order, from `{alert, selector, lineId}` for each place it applies. */
+/** Alerts as answers give them, each once and in order, from `{alert, selector, lineId, time}` for each place it applies. */
 export function presentAlerts(matches) {
     const alerts = [...groupBy(matches, match => match.alert.id).values()].map(same => {
         const { alert, selector } = minBy(same, match => ALERT_SCOPES.indexOf(match.selector.scope));
@@ -18,7 +18,13 @@ export function presentAlerts(matches) {
             url: alert.url,
             scope: selector.scope,
             level: alert.level ?? (selector.scope === 'operator' ? 'info' : 'warning'),
-            lineIds: unique(same.map(match => match.lineId))
+            lineIds: unique(same.map(match => match.lineId)),
+            busTimes:
+                selector.scope === 'bus'
+                    ? unique(same.flatMap(match => match.time ?? []))
+                          .sort()
+                          .slice(0, 2)
+                    : []
         };
     });
     return sortBy(alerts, rank);

@@ -81,7 +81,7 @@ export class LiveUrl {
     }
 
     #hasRecentMessage() {
-        return this.clock.now() - this.message?.fetchedMs <= RECENT_MS;
+        return Math.abs(this.clock.now() - this.message?.fetchedMs) <= RECENT_MS;
     }
 
     async #download(fetch) {
@@ -92,7 +92,9 @@ export class LiveUrl {
             // An idle feed may be an empty file. That says nothing, so it withdraws nothing.
             if (bytes.length > 0) {
                 const message = readMessage(bytes, this.clock.now());
-                this.message = this.message ? latestMessage(this.message, message) : message;
+                // If the clock has been set back, what we hold is from the future and must not outrank this.
+                const isInOrder = this.message?.fetchedMs <= message.fetchedMs;
+                this.message = isInOrder ? latestMessage(this.message, message) : message;
             }
             this.#failures = 0;
             this.#health = fetch.isOverdue ? 'slow' : 'healthy';

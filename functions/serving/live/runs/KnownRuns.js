@@ -1,3 +1,4 @@
+import { LIVE } from '../../../common/Limits.js';
 import { ensure, minBy, range, unique } from '../../../common/Lists.js';
 import { msOfMinute } from '../../../common/Time.js';
 import { copiesOf } from '../../../network/Copies.js';
@@ -25,7 +26,7 @@ export class KnownRuns {
     #facts = new Map();
     #byDay = new Map();
 
-    /** `remembered` keeps each run's `{estimate, calledOffMs}` as last worked out, from one message to the next. */
+    /** `remembered` keeps each run's `{estimate, calledOffMs, atMs}` as last worked out, from one message to the next. */
     constructor(network, { feeds, remembered }, nowMs) {
         Object.assign(this, { network, feeds, remembered, nowMs });
     }
@@ -70,7 +71,8 @@ export class KnownRuns {
 
     #workOut(run) {
         const { network, feeds, nowMs } = this;
-        const before = this.remembered.get(keyOf(run));
+        const last = this.remembered.get(keyOf(run));
+        const before = last?.atMs <= nowMs + LIVE.freshMs ? last : undefined;
         const reports = feeds.reportsOn(run);
         const options = { nowMs, wasFollowed: before?.estimate?.isUntracked };
         const readings = reports.map(report => readReport(network, run, report, options)).filter(Boolean);
@@ -94,7 +96,7 @@ export class KnownRuns {
         const learntMs = Math.min(nowMs, ...reports.map(({ update }) => update?.checkedMs ?? nowMs));
         const calledOffMs = isCalledOffAnywhere(changes) ? before?.calledOffMs || learntMs : NaN;
         if (own || calledOffMs || before) {
-            this.remembered.set(keyOf(run), { estimate: own, calledOffMs });
+            this.remembered.set(keyOf(run), { estimate: own, calledOffMs, atMs: nowMs });
         }
 
         const { unserved, headsign, update } = reports[0] ?? {};
