@@ -5,7 +5,7 @@ import { range } from '../../functions/common/Lists.js';
 import { isoOfMinute } from '../../functions/common/Time.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { signOf } from '../../includes/live/BusStatus.js';
-import { clockTime } from '../../includes/text/Format.js';
+import { clockTime, dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
 import { Button } from '../ui/Buttons.js';
@@ -45,6 +45,7 @@ function StopRow({ leg: { calls, rides, rideStarts }, guidance, at, isTop }) {
     // Only a stop that is known to be behind is drawn so.
     const toneAfter = call => (call < passed ? 'border' : 'primary');
     const dot = { borderColor: colors[toneAfter(at)], backgroundColor: isLast ? colors.primary : colors.background };
+    const hasTwin = [at - 1, at + 1].some(other => calls[other]?.name === calls[at].name);
     const goesOnAs = at > 0 && rides[rideStarts.indexOf(at)];
     return (
         <TrackRow
@@ -63,7 +64,7 @@ function StopRow({ leg: { calls, rides, rideStarts }, guidance, at, isTop }) {
         >
             <Column style={styles.name}>
                 <Label bold={isNext || isLast} tone={at <= passed ? 'muted' : 'text'}>
-                    {calls[at].name}
+                    {dotted(calls[at].name, hasTwin && calls[at].pole)}
                 </Label>
                 {isNext && !isLast && calls[at].reading && (
                     <Label size="tiny" tone="muted">

@@ -20,7 +20,7 @@ export const placeOfCall = ({ name, lat, lon, stopId }) => ({ kind: 'stop', labe
 
 const shifted = (iso, minutes) => isoOfMinute(minuteOfIso(iso) + minutes);
 
-const minutesOnFoot = leg => (leg?.type === 'walk' ? minuteOfIso(leg.arriveAt) - minuteOfIso(leg.departAt) : 0);
+export const minutesOnFoot = leg => (leg?.type === 'walk' ? minuteOfIso(leg.arriveAt) - minuteOfIso(leg.departAt) : 0);
 
 /** A route's leg has no readings and no shape, but enough to be followed until the backend has been asked. */
 function callsOfLeg(leg) {

@@ -34,7 +34,7 @@ export function alarmWords({ itinerary, progress }, legIndex) {
 
 export function troubleWords(itinerary, { kind, legIndex }) {
     const { calls, rides } = legsOf(itinerary)[legIndex];
-    const bus = `${t('bus.departs', { time: clockTime(calls[0].departAt) })} ${signOf(rides[0], rides[0].line)}`;
+    const bus = `${t('bus.departs', { time: clockTime(calls[0].departAt) })} ${signOf({ ...rides[0], via: null }, rides[0].line)}`;
     return t(`journey.trouble.${kind}`, { bus, from: calls[0].name, to: calls.at(-1).name });
 }
 

@@ -14,7 +14,7 @@ const PRESS_WITHIN_MINUTES = 10;
 const walking = minutes => [t('journey.onFoot'), minutes, t('time.minuteUnit')];
 
 /** Most buses take the fare at the door on the way out, so it stays in view. */
-const gettingOff = ({ calls, rides }) => t('journey.getOffFirst', { name: calls.at(-1).name + fareAside(rides) });
+const gettingOff = ({ calls, rides }) => t('journey.getOffFirst', { name: calls.at(-1).name }) + fareAside(rides);
 
 function whereTheBusIs({ basis, minutesLeft, delayMinutes }, { stopsAway, time }) {
     if (stopsAway === 0) {

@@ -1,6 +1,6 @@
 import { minBy, sortBy } from '../../functions/common/Lists.js';
 import { isoOfMinute, minuteNotBefore, minuteOfIso } from '../../functions/common/Time.js';
-import { itineraryOfRoute, placeOfCall } from './Itinerary.js';
+import { itineraryOfRoute, minutesOnFoot, placeOfCall } from './Itinerary.js';
 import { journeyOf } from './Journey.js';
 import { legsOf } from './Legs.js';
 
@@ -10,8 +10,8 @@ import { legsOf } from './Legs.js';
 /** Each exit costs a route search. */
 const MOST_OTHER_EXITS = 4;
 
-/** What a change of bus, and getting off at another stop than planned, must save to be worth it. */
-const WORTH_MINUTES = { transfer: 5, otherExit: 2 };
+/** What each of these must save to be worth it. A change with no minute in hand would break again at the next light. */
+const WORTH_MINUTES = { transfer: 5, otherExit: 2, tightChange: 15 };
 
 /** The planned stop and the best-connected ones still ahead, or the pole that the rider is at or walking to. */
 export function exitsOf(itinerary, guidance, nowMs) {
@@ -43,6 +43,15 @@ export const noFurtherRoute = ({ time }) => ({ legs: [], departAt: time, arriveA
 
 const busLegsOf = route => route.legs.filter(leg => leg.type === 'bus');
 
+function isTight(exit, route) {
+    const [bus] = busLegsOf(route);
+    return (
+        exit.callIndex !== null &&
+        bus &&
+        minuteOfIso(bus.departAt) <= minuteOfIso(exit.time) + minutesOnFoot(route.legs[0])
+    );
+}
+
 /** The best `{exit, route, lines}` of some searches, each `{exit, routes, lines}`. It never uses the bus that was lost. */
 export function bestWayOn(itinerary, { legIndex, trouble }, searches) {
     const legs = legsOf(itinerary);
@@ -58,6 +67,7 @@ export function bestWayOn(itinerary, { legIndex, trouble }, searches) {
             minuteOfIso(route.arriveAt) +
             route.walkMinutes +
             busLegsOf(route).length * WORTH_MINUTES.transfer +
+            (isTight(exit, route) ? WORTH_MINUTES.tightChange : 0) +
             (exit.callIndex === legs[legIndex].calls.length - 1 ? 0 : WORTH_MINUTES.otherExit)
     );
 }

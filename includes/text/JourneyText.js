@@ -25,7 +25,7 @@ export const journey = {
     leaveUnit: '分で出発',
     leaves: '出発',
     onFoot: '徒歩',
-    getOffFirst: '%{name}で降りて',
+    getOffFirst: '%{name}で降車',
     dueToLeave: 'まもなく発車予定',
     overdue: '発車予定を過ぎています',
     overdueNote: 'バスが遅れている可能性があります',
