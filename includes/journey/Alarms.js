@@ -12,8 +12,8 @@ const CATCH_UP = 0.2;
 /** While fixes show that the bus has not come that far, the alarm is kept this long ahead of the last one. */
 const HOLD_MS = 15_000;
 
-/** Times are rounded down to this, so that the notification is not moved at every fix. */
-const STEP_MS = 5000;
+/** Times are rounded down, and more so when far off, so that the notification is not moved at every fix. */
+const stepMs = aheadMs => (aheadMs > 5 * MINUTE_MS ? MINUTE_MS : 5000);
 
 /** A notification this close to its time may have rung already, so moving it could ring twice. */
 const TOO_LATE_TO_MOVE_MS = 1000;
@@ -60,7 +60,7 @@ export function alarmTime(leg, progress, times, { nowMs, notBeforeMs }) {
     }
     const heldMs = progress.seenMs !== null && isHeld(leg, progress) ? progress.seenMs + HOLD_MS : 0;
     const ms = Math.max(bestKnownMs(leg, progress, times), heldMs, notBeforeMs);
-    return Math.max(nowMs, ms - (ms % STEP_MS));
+    return Math.max(nowMs, ms - (ms % stepMs(ms - nowMs)));
 }
 
 /** A leg's progress with its alarm at `alarmMs`, or with none for null. An alarm that has rung stays as it is. */

@@ -37,6 +37,8 @@ function beforeBoarding(legs, guidance, { today, bus }) {
     const isOverdue = guidance.basis === 'timetable' && minutesLeft === 0 && delayMinutes > 0;
     const time = timeOn(today, guidance.minutes[0] - (isOverdue ? delayMinutes : 0));
     const isChanging = stage === 'walk' && legIndex > 0;
+    const stopsAway = bus.approach?.stopsAway;
+    const isCountedDown = stage === 'leave' || (stage === 'wait' && !Number.isInteger(stopsAway));
     const leaveTime = timeOn(today, guidance.leaveMinute);
     const answers = {
         leave:
@@ -44,7 +46,7 @@ function beforeBoarding(legs, guidance, { today, bus }) {
                 ? ['', leaveTime, t('journey.leaves')]
                 : [t('bus.in'), minutesToLeave, t('journey.leaveUnit')],
         walk: walking(walkMinutes),
-        wait: whereTheBusIs(guidance, { stopsAway: bus.approach?.stopsAway, time })
+        wait: whereTheBusIs(guidance, { stopsAway, time })
     };
     return {
         before: isChanging && gettingOff(legs[legIndex - 1]),
@@ -55,7 +57,7 @@ function beforeBoarding(legs, guidance, { today, bus }) {
         facts: dotted(
             stage === 'leave' && t('route.walk', { minutes: walkMinutes }),
             t('bus.departs', { time }) +
-                (minutesLeft > 0 && stage !== 'leave' ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
+                (minutesLeft > 0 && !isCountedDown ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
             !isChanging && fareOf(rides)
         ),
         warning: (guidance.isTooFar && t('journey.tooFar')) || (isOverdue && t('journey.overdueNote'))

@@ -63,6 +63,10 @@ test('a journey and a saved route open after a relaunch with no signal, on the t
     await expect(rider.text('みなとえきまえ')).toBeVisible();
     await expect(rider.text('時刻表をもとに')).toBeVisible();
     expect(await alarmTitles(page)).toHaveLength(2);
+    await rider.back();
+    await rider.tab('その他');
+    await rider.tab('My時刻表');
+    await rider.tap(/^案内中、/);
     await rider.tap('終了');
     await rider.tap('案内を終了');
     await expect.poll(() => alarmTitles(page)).toEqual([]);
