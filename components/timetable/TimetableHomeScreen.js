@@ -1,6 +1,6 @@
 import { t } from '../../includes/text/Text.js';
 import { SearchButton } from '../search/SearchField.js';
-import { RecentStops } from '../search/StopResults.js';
+import { RecentStops } from '../search/Suggestions.js';
 import { RowsCard } from '../ui/Card.js';
 import { Scroller } from '../ui/Content.js';
 import ListRow from '../ui/ListRow.js';

@@ -27,7 +27,6 @@ export class Network extends StoredColumns {
         this.poleCalls = invert(columns.callPole, this.poleStop.length);
         this.linePatterns = invert(columns.patternLine, columns.lines.length);
         this.poleIndex = new PointIndex(columns.poleLat, columns.poleLon);
-        this.linesById = new Map(columns.lines.map(line => [line.id, line]));
         this.editionsByFeed = groupBy(columns.editions, edition => edition.feed.id);
     }
 

@@ -54,7 +54,6 @@ export const timetable = {
     unknown: 'この日の時刻表は端末に保存されていません',
     premiumOnly: '8日以上先の時刻表は、プレミアムで見られます',
     emptyWindow: 'これから3時間以内のバスはありません',
-    nextServiceOn: '次の運行は%{date}です',
     firstBus: '始発便',
     lastBus: '最終便',
     gone: 'ダイヤ改正で、この系統・方面はなくなりました',

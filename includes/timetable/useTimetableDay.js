@@ -25,6 +25,14 @@ function useDay({ stopId, directions }, savedWeeks, day, isAllowed) {
     return { weeks, result: { answer: weeks && dayOfWeeks(weeks, directions, day), error, retry } };
 }
 
+/** Gives an extra bus what the grid needs and only a week's buses have. */
+function placeExtraBus(bus, timetabled, day) {
+    const alike = timetabled.find(
+        ({ direction, headsign }) => direction === bus.direction && headsign === bus.headsign
+    );
+    return { ...bus, nextStop: alike?.nextStop, minute: minuteOfIso(bus.scheduledTime) - day * DAY_MINUTES };
+}
+
 /**
  * A day's timetable as this rider may see it: its `result`, the `weeks` that it is from, all its `departures` and the
  * `shown` ones. Today has a `next` bus until the last `hasGone`. `nowMinute` counts from today's midnight.
@@ -38,8 +46,9 @@ export function useTimetableDay(timetable, savedWeeks, day) {
     const liveBuses = useLiveBuses(timetable.stopId, isToday && savedWeeks.some(week => week.line.hasRealtime));
     const nowMinute = useTicking(minuteNotBefore) - today * DAY_MINUTES;
 
-    const departures = withLive(result.answer?.departures ?? [], isToday ? liveBuses : []).map(bus =>
-        bus.isExtra ? { ...bus, minute: minuteOfIso(bus.scheduledTime) - day * DAY_MINUTES } : bus
+    const timetabled = result.answer?.departures ?? [];
+    const departures = withLive(timetabled, isToday ? liveBuses : []).map(bus =>
+        bus.isExtra ? placeExtraBus(bus, timetabled, day) : bus
     );
     const isAhead = bus => (isToday ? isStillToCome(bus, clock.now()) : bus.minute >= nowMinute);
     const isInWindow = bus => isAhead(bus) && bus.minute <= nowMinute + timetableMinutes;

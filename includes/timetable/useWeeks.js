@@ -2,7 +2,6 @@ import { useAnswers } from '../hooks/useAnswer.js';
 import { isGone, weekCacheKey } from './Weeks.js';
 
 export const weekRequest = (stopId, lineId) => ['week', { stopId, lineId }, { cacheKey: weekCacheKey(stopId, lineId) }];
-export const weekCall = weekRequest;
 
 /**
  * The coming week of each chosen line, fetched one line at a time so that it needs no premium. `weeks` waits for

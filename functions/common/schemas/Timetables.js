@@ -101,6 +101,7 @@ export const WeekAnswer = z.object({
     line: LineAtStop,
     /** The lines that its buses carry on their fronts. */
     lines: lines.default([]),
+    /** Any live feed may carry alerts. */
     hasAlerts: z.boolean().default(false),
     hasOtherLines: z.boolean().default(true),
     signs: z.array(WeekSign),

@@ -73,7 +73,7 @@ export function presentWeek(network, { stop, listing, lineId, day }, nowMs) {
         stop: presentStop(network, stop),
         line: { ...presentListing(network, listing), id: lineId },
         lines: presentLinesOf(network, listing.calls),
-        hasAlerts: days.lines.some(line => network.editionsOf(line)[0].feed.realtime?.alerts),
+        hasAlerts: days.lines.some(line => network.editionsOf(line)[0].feed.realtime),
         hasOtherLines: linesAt(network, stop).homes.size > listing.calls.length,
         ...tablesOf(days, listing.directions).packWeek(today, [...nextDays, day])
     };
