@@ -63,12 +63,16 @@ export function Fitted({ children }) {
     );
 }
 
+/** In pixels past the fold. FlashList's own default draws more hidden rows than shown ones when a list opens. */
+const DRAWN_AHEAD = 100;
+
 /** A long list. Filtering it must show its top, so it does not hold its place when rows change. */
 export function LongList({ onRefresh, ...rest }) {
     return (
         <FlashList
             {...KEYBOARD}
             nestedScrollEnabled
+            drawDistance={DRAWN_AHEAD}
             refreshControl={usePullToRefresh(onRefresh)}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.scrolled}
