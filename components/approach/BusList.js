@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { isCalledOff } from '../../functions/common/Buses.js';
 import { busFilters } from '../../includes/approach/BusFilters.js';
+import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { overtakenWarnings } from '../../includes/rides/RideWords.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -22,9 +23,14 @@ import FirstBusCard from './FirstBusCard.js';
  * pole. `notice` says why there are none, or none today, and `actions` stand under the card.
  */
 export default function BusList({ result, coming, from, to, notice, actions, heading, footer }) {
-    const { lines, alerts = [], directions = [] } = result.answer ?? {};
+    const { lines, alerts = [], directions = [], silentLineIds = [] } = result.answer ?? {};
     const [filterValue, setFilterValue] = useState(null);
+    const isRecent = useIsRecent(result);
     const { open, sheet } = useBusSheet(coming, result, { from, to });
+    // A list that starts with its card in place draws only the rows that fit under it.
+    if (!result.answer && !result.error) {
+        return notice;
+    }
 
     const filters = busFilters(coming, directions, filterValue);
     const filter = filters.find(each => each.value === filterValue) ?? filters[0];
@@ -52,7 +58,14 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
             {coming.length > 0 && buses.length === 0 && (
                 <NothingHere icon="bus-clock" title={t('approach.noneInFilter')} />
             )}
-            {first && <FirstBusCard {...propsOf(first)} from={from} to={to} />}
+            {first && (
+                <FirstBusCard
+                    {...propsOf(first)}
+                    isFeedSilent={isRecent && silentLineIds.includes(first.lineId)}
+                    from={from}
+                    to={to}
+                />
+            )}
             {actions}
             {others.length > 0 && <Heading size="body" title={heading} />}
         </Column>

@@ -66,12 +66,16 @@ function Facts({ facts }) {
 }
 
 /** The next bus to leave the Stop `from`, or the next ride if the rider has chosen a Stop to go `to`. */
-export default function FirstBusCard({ bus, line, warnings, from, to, onPress }) {
+export default function FirstBusCard({ bus, line, warnings, isFeedSilent, from, to, onPress }) {
     const about = aboutLine(line);
     const statuses = [...busStatuses(bus), ...warnings];
     const facts = factsOf(bus);
     const hasTrack = bus.status === 'running' && !to;
-    const notes = [bus.needsBooking && bus.note, !line.hasRealtime && t('approach.noLive')].filter(Boolean);
+    const notes = [
+        bus.needsBooking && bus.note,
+        !line.hasRealtime && t('approach.noLive'),
+        isFeedSilent && bus.status === 'scheduled' && t('approach.feedSilent')
+    ].filter(Boolean);
 
     const above = spoken(signOf(bus, line), spokenStatuses(statuses), about);
     const below = spoken(

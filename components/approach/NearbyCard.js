@@ -6,6 +6,7 @@ import { briefStatuses, calledOffStatus, unnumberedName } from '../../includes/b
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
+import { alertsBeside } from '../../includes/live/Alerts.js';
 import { departsLabel, expectedTime } from '../../includes/live/BusStatus.js';
 import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
@@ -83,7 +84,8 @@ export default function NearbyCard({ stop, result, ...card }) {
     const hasRunOut = ways.length > 0 ? shown.length < ways.length : !isRecent;
     const noBuses = ways.length === 0 && t(stop.published ? 'approach.states.noBuses' : 'approach.states.unpublished');
     const message = hasRunOut ? isStuck && t(shown.length > 0 ? 'approach.otherWayRunOut' : 'busCard.runOut') : noBuses;
-    const dated = shown.length > 0 ? [stop, ...shown.map(way => way.summary.bus)] : [];
+    const buses = ways.flatMap(way => [way.bus, way.reachable]).filter(Boolean);
+    const dated = buses.length > 0 ? [stop, ...buses] : [];
     const voices = shown.map(way => spokenSummary(way.summary));
     const labelAt = nowMs =>
         spoken(
@@ -97,7 +99,14 @@ export default function NearbyCard({ stop, result, ...card }) {
     return (
         <BusCard
             labelAt={labelAt}
-            below={<Alerts isCompact alerts={stop.alerts} lines={result.answer.lines} fetchedAt={result.fetchedAt} />}
+            below={
+                <Alerts
+                    isCompact
+                    alerts={alertsBeside(stop.alerts, buses)}
+                    lines={result.answer.lines}
+                    fetchedAt={result.fetchedAt}
+                />
+            }
             {...card}
         >
             <Row>

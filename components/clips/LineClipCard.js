@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { unnumberedName } from '../../includes/buses/BusWords.js';
 import { afterThat } from '../../includes/clips/ClipWords.js';
 import { useClippedBuses } from '../../includes/clips/useClippedBuses.js';
+import { alertsBeside } from '../../includes/live/Alerts.js';
 import { useStopAlerts } from '../../includes/live/useLiveBuses.js';
 import { dotted } from '../../includes/text/Format.js';
 import { holidayNote, noBusTitle } from '../../includes/text/LineWords.js';
@@ -57,7 +58,7 @@ export default function LineClipCard({ clip }) {
             calledOff={coming?.calledOff ?? []}
             next={bus && { bus, line, isOnLaterDay: hasNoMore }}
             notes={notes}
-            alerts={{ alerts }}
+            alerts={{ alerts: alertsBeside(alerts, coming?.buses.slice(0, 3) ?? []) }}
             result={result}
             onPress={() =>
                 navigation.push(isGone ? 'LinePicker' : 'Timetable', { stopId, stopName, directions, clipId: clip.id })

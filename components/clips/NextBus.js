@@ -46,7 +46,7 @@ function Wait(next) {
 export default function NextBus(next) {
     const { bus, line } = next;
     return (
-        <Column>
+        <Column gap="xs">
             <Row apart wraps style={styles.onBaseline}>
                 <Row wraps gap="xs" style={styles.onBaseline}>
                     <Label size="figure" bold>

@@ -6,6 +6,7 @@ import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buse
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
+import { alertsBeside } from '../../includes/live/Alerts.js';
 import { spokenStatuses } from '../../includes/live/BusStatus.js';
 import { cardRides } from '../../includes/clips/CardRides.js';
 import { overtakenWarnings, pairTitle } from '../../includes/rides/RideWords.js';
@@ -66,11 +67,8 @@ export default function PairClipCard({ clip }) {
     const result = useRides(pair);
     const { answer, fetchedAt } = result;
     const coming = useComingRides(result);
-    const {
-        rides: [first, ...later],
-        calledOff,
-        ending
-    } = cardRides(coming, answer, today);
+    const { rides, calledOff, ending } = cardRides(coming, answer, today);
+    const [first, ...later] = rides;
     const isStuck = useIsOffline() || Boolean(result.error);
 
     const warnings = overtakenWarnings(coming.rides)(first);
@@ -114,7 +112,11 @@ export default function PairClipCard({ clip }) {
             }
             later={later.length > 0 ? laterRides(later, answer.lines, warnings.length > 0) : undefined}
             notes={[{ text: endings[ending]?.() }, { text: first && holidayNote([answer, first]), tone: 'late' }]}
-            alerts={{ alerts: answer?.alerts ?? [], lines: answer?.lines, fetchedAt }}
+            alerts={{
+                alerts: alertsBeside(answer?.alerts ?? [], [...rides, ...calledOff]),
+                lines: answer?.lines,
+                fetchedAt
+            }}
             result={result}
             onPress={() => navigation.push('StopToStop', pair)}
         />

@@ -33,6 +33,7 @@ export const approach = {
     departure: '発車時刻',
     narrow: '降りるバス停で絞り込む',
     showAll: '絞り込みを解除',
+    feedSilent: '接近情報を取得できないため、時刻表の時刻を表示しています',
     noLive: 'この路線の接近情報はありません',
     spokenTrack: '%{names} の順に進み、今は%{reached}まで来ています',
     all: 'すべて',
