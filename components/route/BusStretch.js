@@ -72,7 +72,8 @@ export default function BusStretch({ leg, line, onMenu, children }) {
                 <Button
                     kind="quiet"
                     icon="bookmark-plus-outline"
-                    label={t('clips.addPair')}
+                    label={t('route.clipLeg')}
+                    spokenLabel={t('clips.addPair')}
                     onPress={() => addClip(pair)}
                 />
             </Row>

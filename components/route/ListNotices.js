@@ -2,7 +2,7 @@ import { timetableDayAt } from '../../functions/common/Days.js';
 import { calendarDayAt } from '../../functions/common/Time.js';
 import { useTicking, useToday } from '../../includes/hooks/useTicking.js';
 import { spanLabel } from '../../includes/route/RouteWords.js';
-import { clockTime, dayLabel } from '../../includes/text/Format.js';
+import { clockTime, clockTimeFrom, dayLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import Banner from '../ui/Banner.js';
 
@@ -19,21 +19,35 @@ function TooLate({ request, soonestRoute, onSearch }) {
     );
 }
 
+function DayIsOver({ askedDay, notice, lastRoute }) {
+    const day = askedDay === useToday() ? t('route.today') : dayLabel(askedDay);
+    const hasLeft = useTicking(nowMs => nowMs > Date.parse(lastRoute?.departAt));
+    const aboutLast =
+        lastRoute &&
+        t(hasLeft ? 'route.lastHasLeft' : 'route.lastIsEarlier', {
+            day,
+            time: clockTimeFrom(askedDay, lastRoute.departAt)
+        });
+    const aboutDay = !(aboutLast && notice === 'last_bus_gone') && t(`route.notices.${notice}`, { day });
+    return <Banner tone="late" icon="weather-night" text={[aboutLast, aboutDay].filter(Boolean).join('\n')} />;
+}
+
 /** What must be said above a list: that the day's buses are over, that a time cannot be met, or the last way home. */
 export default function ListNotices({ request, answer: { notice, soonestRoute, lastRoute }, onSearch }) {
-    const askedMs = Date.parse(request.time);
-    const askedDay = timetableDayAt(askedMs);
-    const day = askedDay === useToday() ? t('route.today') : dayLabel(askedDay);
-    const last = lastRoute && { span: spanLabel(lastRoute, askedDay) };
+    const askedDay = timetableDayAt(Date.parse(request.time));
     if (notice === 'too_late') {
         return <TooLate request={request} soonestRoute={soonestRoute} onSearch={onSearch} />;
     }
     if (notice) {
-        const text = t(`route.notices.${notice}`, { day }) + (last ? t('route.lastWas', last) : '');
-        return <Banner tone="late" icon="weather-night" text={text} />;
+        return <DayIsOver askedDay={askedDay} notice={notice} lastRoute={lastRoute} />;
     }
     return (
-        last &&
-        request.mode !== 'last' && <Banner tone="primary" icon="weather-night" text={t('route.lastHome', last)} />
+        lastRoute && (
+            <Banner
+                tone="primary"
+                icon="weather-night"
+                text={t('route.lastHome', { span: spanLabel(lastRoute, askedDay) })}
+            />
+        )
     );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { spokenStatuses } from '../../includes/live/BusStatus.js';
-import { leavingState, leavingStatus, warningsOf, wayOf } from '../../includes/route/CardFacts.js';
+import { leavingState, leavingStatus, shortcutOf, warningsOf, wayOf } from '../../includes/route/CardFacts.js';
 import { isOnFoot } from '../../includes/route/Routes.js';
 import { effortOf, lengthOf, routeFare, spokenSpan } from '../../includes/route/RouteWords.js';
 import { useLiveRoute } from '../../includes/route/useLiveRoute.js';
@@ -33,17 +33,17 @@ export default function RouteCard({ route, lines, alerts, askedDay, title, merit
     const leaving = useTicking(nowMs => leavingState(live, nowMs));
     const status = leavingStatus(leaving, live);
     const minutesLeft = !status && leaving;
-    const way = wayOf(route);
+    const details = [wayOf(route), shortcutOf(route)].filter(Boolean);
     const fare = !isOnFoot(route) && routeFare(route);
 
     const label = spoken(
-        spokenSpan(route),
+        spokenSpan(route, askedDay),
         title,
         ...merits.map(merit => t(`route.merits.${merit}`)),
         status?.label,
         spokenChain(live.legs, lines),
         minutesLeft && t('bus.in') + minutesLeft + t('time.minuteUnit'),
-        way,
+        ...details,
         spokenStatuses(warnings),
         lengthOf(route),
         effortOf(route),
@@ -53,7 +53,7 @@ export default function RouteCard({ route, lines, alerts, askedDay, title, merit
     return (
         <Card label={label} style={styles.card} {...rest}>
             <Row apart wraps>
-                <TimeSpan span={route} />
+                <TimeSpan span={route} day={askedDay} />
                 <Row gap="xs" wraps>
                     {title && <Pill tone="primary" label={title} />}
                     {merits.map(merit => (
@@ -72,11 +72,11 @@ export default function RouteCard({ route, lines, alerts, askedDay, title, merit
                     </FigureLine>
                 )}
             </Row>
-            {way !== '' && (
-                <Label size="small" tone="muted">
-                    {way}
+            {details.map(detail => (
+                <Label key={detail} size="small" tone="muted">
+                    {detail}
                 </Label>
-            )}
+            ))}
             <Pills statuses={warnings} />
             <Row apart wraps>
                 <Row wraps>

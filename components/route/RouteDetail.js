@@ -1,4 +1,5 @@
 import { calendarDayAt } from '../../functions/common/Time.js';
+import { shortcutOf } from '../../includes/route/CardFacts.js';
 import { isOnFoot } from '../../includes/route/Routes.js';
 import { effortOf, lengthOf, routeFare } from '../../includes/route/RouteWords.js';
 import { useLiveRoute } from '../../includes/route/useLiveRoute.js';
@@ -48,6 +49,7 @@ export default function RouteDetail({ route, request, lines, alerts, fetchedAt, 
             <HolidayNotice of={buses} />
             <FollowRouteButton route={route} lines={lines} />
             <Timeline route={live} lines={lines} day={day} alerts={alerts} fetchedAt={fetchedAt} />
+            {route.shortcut && <Banner icon="walk" text={shortcutOf(route)} />}
             <RouteActions route={route} buses={buses} lines={lines} request={request} />
             {buses.length > 0 && (
                 <Label size="tiny" tone="muted">

@@ -24,7 +24,7 @@ export default function RouteList({ request, answer, order, openId, onOrder, onO
                 />
             )}
             <ListNotices request={request} answer={answer} onSearch={onSearch} />
-            <HolidayNotice of={routes.flatMap(busLegsOf)} />
+            <HolidayNotice of={[answer, ...routes.flatMap(busLegsOf)]} />
             {reason && <NoRoutes request={request} reason={reason} onSearch={onSearch} />}
             {sortRoutes(routes, order, mode).map(route => (
                 <RouteCard

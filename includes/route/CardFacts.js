@@ -8,21 +8,41 @@ import { clockTimeFrom, dayLabel, dotted, duration, minutesBetween } from '../te
 import { boundFor, poleName, viaAside } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 import { busLegsOf, transfersOf } from './Routes.js';
+import { spanTimes } from './RouteWords.js';
 
 const SOON_MINUTES = 60;
 
 /** Where to board what, and where to change: 2番のりば・県立病院 行／中央公園で乗換. Empty for a route on foot. */
 export function wayOf(route) {
     const [first] = busLegsOf(route);
+    if (!first) {
+        return '';
+    }
+    const pole = poleName(first);
     const walksThere = route.legs[0].type === 'walk';
-    const changes = transfersOf(route).map(({ before }) => before.to.label);
-    return [
-        first &&
-            dotted(walksThere && first.from.label, poleName(first), boundFor(first.headsign) + viaAside(first.via)),
-        changes.length > 0 && t('route.changeAt', { stops: changes.join('、') })
-    ]
-        .filter(Boolean)
-        .join('／');
+    const where = walksThere ? first.from.label + (pole ? t('common.aside', { text: pole }) : '') : pole;
+    // A whole list of vias would bury the rest, so it waits for the detail.
+    const via = first.via?.includes('・') ? null : first.via;
+    const boarding = dotted(where, boundFor(first.headsign) + viaAside(via));
+    const stops = transfersOf(route)
+        .map(({ before }) => before.to.label)
+        .join('、');
+    return stops ? `${boarding}／${t('route.changeAt', { stops })}` : boarding;
+}
+
+/** The quicker way on a route's own bus for a rider who will walk, or null: 市役所前で降りて徒歩3分なら 8:58着. */
+export function shortcutOf(route) {
+    const { shortcut } = route;
+    if (!shortcut) {
+        return null;
+    }
+    const buses = busLegsOf(route);
+    const day = calendarDayAt(Date.parse(route.departAt));
+    const boardsElsewhere = shortcut.fromName !== buses[0].from.label;
+    const alightsElsewhere = shortcut.toName !== buses.at(-1).to.label;
+    const kind = boardsElsewhere ? (alightsElsewhere ? 'both' : 'boarding') : 'alighting';
+    const [departs, arrives] = spanTimes(shortcut, day);
+    return t(`route.shortcuts.${kind}`, { ...shortcut, departs, arrives });
 }
 
 /** What can go wrong at one of a route's transfers, as a status for a Pill, or null. */

@@ -26,7 +26,7 @@ test('the same stop twice is an error, and the last bus runs past midnight', asy
     await rider.pickEnd('目的地', '桜台車庫');
     await rider.tab('最終便');
     await rider.tap('検索');
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^1:10発、\S+着、最終便、.*6月3日\(水\)発/);
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^翌1:10発、\S+着、最終便、.*6月3日\(水\)発/);
 });
 
 test('a village with no bus today says so, and its route is found on the next day', async ({ rider }) => {
@@ -36,7 +36,7 @@ test('a village with no bus today says so, and its route is found on the next da
     await expect(rider.find('button', /明日9:30、9:30発、要予約、前日の17時までに/)).toBeVisible();
     await rider.planRoute('棚田の里', 'やまびこ町役場');
     await rider.tap('翌日で検索する');
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^9:30発.*要予約/);
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^翌?9:30発.*要予約/);
 });
 
 test('from 720 px a list and its detail stand side by side', async ({ rider, page }) => {
@@ -150,4 +150,17 @@ test('a refused location leads to the settings', async ({ rider }) => {
     await rider.tap(/^現在地/);
     await rider.tap('検索');
     await expect(rider.find('button', '設定を開く')).toBeVisible();
+});
+
+test('a time that cannot be met, and a last bus that has gone, are said plainly', async ({ rider, setClock }) => {
+    await setClock('2026-06-02T23:50:00+09:00');
+    await rider.open();
+    await rider.tab('ルート検索');
+    await rider.tab('到着');
+    await rider.pickDate(/^日時を選ぶ/, { time: '23:55' });
+    await rider.planRoute('県立病院', TERMINAL);
+    await expect(rider.text('今からでは23:55に間に合いません')).toBeVisible();
+    await rider.tap('今から出発で検索');
+    await expect(rider.text(/本日の最終便（2\d:\d\d発）は発車しました/)).toBeVisible();
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^翌\d:/);
 });

@@ -12,9 +12,6 @@ const SHORTEST_NIGHT_MINUTES = 4 * 60;
 
 const STATION_METERS = 300;
 
-/** Some feeds say that a coach must be booked only in its name. */
-const MUST_BOOK = /要予約|予約制/;
-
 const isOvernight = (departure, arrival) =>
     arrival - departure >= SHORTEST_NIGHT_MINUTES &&
     dayOfMinute(arrival - DEAD_OF_NIGHT) > dayOfMinute(departure - DEAD_OF_NIGHT);
@@ -55,7 +52,6 @@ export function presentCoach(network, coach, fareOf) {
     const line = network.lineOfCall(boardCalls[0]);
     const operator = network.operators[line.operator];
     const booking = network.bookings[network.patternBooking[pattern]];
-    const name = network.text(network.tripShortName[trip]);
     const note = noteOf(network, { trip, boardCall: boardCalls[0] });
     const fares = boardCalls.map(boardCall => alightCalls.map(alightCall => fareOf({ boardCall, alightCall })));
     const faresTo = at => fares.map(row => row[at]);
@@ -68,7 +64,7 @@ export function presentCoach(network, coach, fareOf) {
         tripId: tripIdOf(network, trip),
         lineId: line.id,
         operatorId: operator.id,
-        name,
+        name: network.text(network.tripShortName[trip]),
         headsign: network.text(network.callHeadsign[boardCalls[0]]),
         departAt: isoOfMinute(departure),
         arriveAt: isoOfMinute(arrival),
@@ -76,7 +72,7 @@ export function presentCoach(network, coach, fareOf) {
         fares,
         overnight: isOvernight(departure, arrival),
         assumedHoliday: isRunAssumed(network, coach),
-        needsBooking: MUST_BOOK.test(name ?? '') || boardCalls.some(call => network.callFlags[call] & BOOK_TO_BOARD),
+        needsBooking: boardCalls.some(call => network.callFlags[call] & BOOK_TO_BOARD),
         notes: unique([note, network.text(network.patternNote[pattern]), booking?.message]).filter(Boolean),
         bookingUrl: booking?.url ?? null,
         phone: booking?.phone ?? operator.phone,
