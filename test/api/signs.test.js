@@ -11,7 +11,7 @@ const STRAIGHT = 'R1: A 8:00, B 8:05, C 8:10, D 8:15';
 
 /** What a trip shows at each call but its last, given its trip_headsign and its calls' stop_headsigns. */
 async function shown(trip, tripSign, callSigns = []) {
-    const feed = tinyFeed([trip]);
+    const feed = tinyFeed([trip], { at: { A: [3000, 20_000], North: [3000, 20_400] } });
     feed.trips[0].trip_headsign = tripSign;
     feed.stop_times.forEach((row, at) => (row.stop_headsign = callSigns[at]));
     const network = await linkFeeds([feed]);
@@ -38,6 +38,18 @@ test('a loop signed with its own first stop, with nothing or with each next stop
         assert.deepEqual(await shown(LOOP, ...signs), ['D 方面', 'D 方面', 'A', 'A']);
     }
     assert.deepEqual((await shown(LOOP, '右回り')).slice(1, 3), ['D 方面 右回り', 'A 右回り']);
+});
+
+test('a bus that goes round twice is signed lap by lap, never with the stop that it is leaving', async () => {
+    const twice = 'R1: A 8:00, D 8:10, A_2 8:20, A 8:21, D 8:30, A_2 8:40';
+    for (const signs of [['A'], ['', 'DAADA']]) {
+        assert.deepEqual(await shown(twice, ...signs), ['D 方面', 'A', 'D 方面', 'D 方面', 'A']);
+    }
+});
+
+test('a loop that ends across the station from where it starts is signed as a loop', async () => {
+    assert.deepEqual(await shown('R1: A 8:00, D 8:10, North 8:20', 'North'), ['D 方面', 'North']);
+    assert.deepEqual(await shown('R1: A 8:00, North 8:02', 'North'), ['North']);
 });
 
 test('a sign that the operator changes for the way back is left alone', async () => {
