@@ -1,3 +1,4 @@
+import { NOT_LIVE } from '../../functions/common/Buses.js';
 import { MORNING } from './DevRun.js';
 import { expect, test } from './Fixtures.js';
 
@@ -22,11 +23,32 @@ test('live data goes stale by itself when refreshes fail, and a hidden screen is
     expect(calls).toBe(2);
 });
 
+test('a cancelled bus stays so after a relaunch, when the backend has forgotten it', async ({ rider, page }) => {
+    async function expectCancelled() {
+        await rider.open();
+        const answered = page.waitForResponse('**/approach?*');
+        await rider.tap(/^みなと駅前、/);
+        await answered;
+        await rider.tab(/^3番のりば/);
+        await expect(rider.find('button', /発.*運休（\d+:\d\d確認）/).first()).toBeVisible();
+    }
+    await expectCancelled();
+    await page.route('**/approach?*', async route => {
+        const answer = await (await route.fetch()).json();
+        const buses = answer.buses.map(({ checkedAt, calledOffAt, ...bus }) => ({ ...bus, ...NOT_LIVE }));
+        await route.fulfill({ json: { ...answer, buses } });
+    });
+    await expectCancelled();
+    // By now the saved answer is the forgetful one too.
+    await expectCancelled();
+});
+
 test('a reminder is set and cancelled, and a refused permission is explained', async ({ rider, page }) => {
     const pending = () =>
         page.evaluate(() => Object.values(window.scheduledNotifications).map(each => each.afterMs / 60_000));
     async function remind(choices) {
         await rider.open(choices);
+        await rider.tab('接近情報');
         await rider.tap(/^みなと駅前、/);
         await rider.tap(/県立病院 行、あと18分、9:05発・2番のりば/);
         await rider.tap('10分前');

@@ -23,8 +23,8 @@ export async function disruptions(rider, look) {
     await rider.openStop('棚田の里');
     await look('needs-booking', '要予約');
 
-    await rider.page.route('**/stops/nearby', async call =>
-        call.fulfill({ json: { ...(await (await call.fetch()).json()), lines: [] } })
+    await rider.page.route('**/stops/nearby', async route =>
+        route.fulfill({ json: { ...(await (await route.fetch()).json()), lines: [] } })
     );
     await rider.tab('接近情報');
     await look('recovery', '画面を表示できませんでした');
@@ -38,15 +38,15 @@ export async function agingData(rider, look, { now, trip }) {
     await rider.planRoute(...trip);
     await rider.journeys.nth(1).click();
     await rider.find('button', '地図').waitFor();
-    await page.route('**/api/route', async call =>
-        call.fulfill({ json: { ...(await (await call.fetch()).json()), routes: [], reason: 'no_service' } })
+    await page.route('**/api/route', async route =>
+        route.fulfill({ json: { ...(await (await route.fetch()).json()), routes: [], reason: 'no_service' } })
     );
     await page.clock.fastForward(31_000);
     await look('route-changed', '運行状況が変わりました');
 
     await rider.openStop('みなと駅前');
     await rider.tab('1番のりば');
-    await page.route('**/approach?*', call => call.fulfill({ status: 500 }));
+    await page.route('**/approach?*', route => route.fulfill({ status: 500 }));
     await page.clock.fastForward(125_000);
     await look('stale', rider.find('button', '再試行'));
 }
