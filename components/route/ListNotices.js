@@ -1,6 +1,6 @@
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { useTicking, useToday } from '../../includes/hooks/useTicking.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
 import { spanLabel } from '../../includes/route/RouteWords.js';
 import { clockTime, clockTimeFrom, dayLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -20,7 +20,7 @@ function TooLate({ request, soonestRoute, onSearch }) {
 }
 
 function DayIsOver({ askedDay, notice, lastRoute }) {
-    const day = askedDay === useToday() ? t('route.today') : dayLabel(askedDay);
+    const day = askedDay === useTicking(calendarDayAt) ? t('route.today') : dayLabel(askedDay);
     const hasLeft = useTicking(nowMs => nowMs > Date.parse(lastRoute?.departAt));
     const aboutLast =
         lastRoute &&

@@ -96,11 +96,17 @@ export function leavingStatus(state, { buses: [first] }) {
     ];
 }
 
+function alertStatus(alerts) {
+    if (alerts.some(alert => alert.level === 'severe')) {
+        return { tone: 'alarm', icon: 'alert-outline', label: t('route.hasSevereAlerts') };
+    }
+    return !alerts.every(isGeneralAlert) && { tone: 'late', icon: 'alert-outline', label: t('route.hasAlerts') };
+}
+
 /** What a rider should know before choosing a live route, as statuses. */
 export function warningsOf(route, { askedDay, alerts }) {
     const { buses } = route;
     const day = calendarDayAt(Date.parse(route.departAt));
-    const ownAlerts = buses.flatMap(bus => alertsOfBus(alerts, bus));
     const warnings = [
         day !== askedDay && {
             tone: 'primary',
@@ -110,7 +116,8 @@ export function warningsOf(route, { askedDay, alerts }) {
         ...buses.filter(isCalledOff).map(whereStatus),
         ...transfersOf(route).map(transfer => transferStatus(transfer, route)),
         buses.some(bus => bus.needsBooking) && bookingStatus(),
-        !ownAlerts.every(isGeneralAlert) && { tone: 'late', icon: 'alert-outline', label: t('route.hasAlerts') }
+        buses.some(bus => bus.isExtra) && { tone: 'primary', label: t('bus.extra') },
+        alertStatus(buses.flatMap(bus => alertsOfBus(alerts, bus)))
     ];
     return uniqueBy(warnings.filter(Boolean), warning => warning.label);
 }

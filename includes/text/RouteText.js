@@ -37,6 +37,7 @@ export const route = {
         alighting: '%{toName}で降りれば %{arrives}着（徒歩%{walkMinutes}分）',
         both: '%{fromName}から乗り%{toName}で降りれば %{departs}発 → %{arrives}着（徒歩%{walkMinutes}分）'
     },
+    hasSevereAlerts: '運休などのお知らせあり',
     hasAlerts: 'お知らせあり',
     takes: '所要%{time}',
     direct: '乗換なし',

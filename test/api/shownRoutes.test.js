@@ -71,6 +71,19 @@ test('a card says where to change, what missing a tight transfer costs, and when
     ]);
 });
 
+test("a card is loud about a line's NO_SERVICE alert, and silent about general notices and other buses'", async t => {
+    const route = asLive(await firstRoute(t, ['R1: A 8:00, D 8:10']));
+    route.buses[0].alertIds = ['own'];
+    const tonesFor = (id, level) =>
+        warningsOf(route, { askedDay: calendarDayAt(msAt('7:00')), alerts: [{ id, level, scope: 'line' }] }).map(
+            ({ tone }) => tone
+        );
+    assert.deepEqual(
+        [tonesFor('own', 'severe'), tonesFor('own', 'warning'), tonesFor('own', 'info'), tonesFor('other', 'severe')],
+        [['alarm'], ['late'], [], []]
+    );
+});
+
 const WALKS = { A: [0, 0], E: [300, 0], B: [5000, 0], C: [5200, 0] };
 const WITH_WALKS = ['R1: E 8:00, B 8:10', 'R2: C 8:25, D 8:50', 'R3: A 12:00, Z 12:30'];
 
