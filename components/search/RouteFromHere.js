@@ -6,8 +6,8 @@ import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { Row } from '../ui/Layout.js';
 
-/** ここから and ここへ, which open the route form with a Stop at one end. */
-export default function RouteFromHere({ stop }) {
+/** ここから and ここへ, which open the route form with a Stop at one end. `kind` is that of the buttons. */
+export default function RouteFromHere({ stop, kind }) {
     const navigation = useNavigation();
     const fill = field =>
         navigation.navigate('route', {
@@ -18,6 +18,7 @@ export default function RouteFromHere({ stop }) {
     const button = (words, icon, field) => (
         <Button
             fills
+            kind={kind}
             icon={icon}
             label={t(words)}
             spokenLabel={spoken(t(words), t('tabs.route'))}

@@ -22,4 +22,9 @@ export const CATEGORIES = Object.keys(IMPORTANCE);
 
 export const importanceOf = ({ category, renown = 0 }) => IMPORTANCE[category] + renown * RENOWN_POINTS;
 
+/** What a place is called by people who mean the one where they are: 市役所, 県庁, くうこう. */
+export const commonNamesOf = ({ name, category }) =>
+    (category === 'townHall' && name.match(/.役[所場]$|.庁$/)) ||
+    (category === 'airport' ? ['くうこう', 'airport'] : []);
+
 export const kindOfCategory = category => (category === 'station' || category === 'address' ? category : 'facility');

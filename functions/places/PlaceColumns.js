@@ -2,7 +2,7 @@ import { fieldsAt, packTexts, textAt } from '../containers/TextColumn.js';
 import { packKeys } from '../search/KeyColumn.js';
 import { digest } from '../storage/Digest.js';
 import { AIRPORTS } from './Airports.js';
-import { CATEGORIES, importanceOf } from './Categories.js';
+import { CATEGORIES, commonNamesOf, importanceOf } from './Categories.js';
 import { prefecturalOffices } from './PrefecturalOffices.js';
 
 /** Raised whenever the columns or the matcher's keys change. An index of format 1 has no number in it. */
@@ -14,7 +14,7 @@ const FORMAT = 2;
  * it stands out in its category, from 0 to 1. `missing` lists the sources that could not be read.
  */
 export function placeColumns({ municipalities, places, missing = [] }) {
-    const keys = packKeys(places.map(place => [place.name, ...place.aliases]));
+    const keys = packKeys(places.map(place => [place.name, ...place.aliases, ...commonNamesOf(place)]));
     return {
         format: FORMAT,
         version: digest(keys.text, JSON.stringify(municipalities)),

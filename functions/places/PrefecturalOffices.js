@@ -56,7 +56,7 @@ const TABLE = [
 export const prefecturalOffices = municipalities =>
     TABLE.map(([city, lat, lon], at) => ({
         name: `${PREFECTURES[at]}庁`,
-        aliases: [`${PREFECTURE_READINGS[at]}ちょう`, `${PREFECTURES[at].at(-1)}庁`],
+        aliases: [`${PREFECTURE_READINGS[at]}ちょう`],
         category: 'townHall',
         renown: 1,
         lat,

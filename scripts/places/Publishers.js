@@ -43,7 +43,7 @@ export async function readTownHalls(source, municipalities) {
         return [
             {
                 name: name + hall,
-                aliases: [reading + hallReading, name.at(-1) + hall],
+                aliases: [reading + hallReading],
                 category: 'townHall',
                 renown: name.endsWith('市') ? 0.3 : 0,
                 ...where
@@ -146,7 +146,7 @@ export function readShelters(source, municipalities) {
 export const listAirports = () =>
     AIRPORTS.map(({ name, aliases, isHub, lat, lon }) => ({
         name,
-        aliases: [...aliases, 'くうこう', 'airport'],
+        aliases,
         category: 'airport',
         renown: Number(isHub),
         lat,

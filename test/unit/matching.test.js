@@ -53,6 +53,7 @@ const KINDS = {
     ],
     'readings and romaji': [
         ['きくち', '菊池温泉', 'キクチオンセン'],
+        ['くまもｔ', 'くまもとえきまえ'],
         ['kumamoto', 'くまもとえきまえ'],
         ['Kumamoto Station', 'くまもとえきまえ'],
         ...['toricho', 'toorichou', 'Tōrichō-suji', 'tohrityo', 'toric', 'ｔｏｒｉ'].map(typed => [

@@ -4,8 +4,8 @@ export async function searchScreens(rider, look) {
     await rider.open();
     await rider.openStopSearch();
     await look('search-start', '地図から選ぶ');
-    await type('minato');
-    await look('search-romaji', rider.find('button', /^西みなと駅/));
+    await type('shiyakusho');
+    await look('search-romaji', rider.find('button', /^市役所/));
     await type('すいそくかん');
     await look('search-similar', 'もしかして');
     await type('県立みなと病院');

@@ -11,7 +11,11 @@ const WEIGHT = { asTyped: 1, trimmed: 0.9, words: 0.8, guessedWords: 0.6 };
 export const isWholeName = quality => quality > WEIGHT.words;
 
 const ENDING = /(?<=..)(前|まえ|MAE)?(ばす停|ばすてい|停留所|のりば|乗場|行|ゆき|方面|BUSTOP|BASUTEI)?$/;
-const trimmed = key => withoutPrefix(key).replace(ENDING, '');
+
+/** A romaji keyboard shows くまもt until the vowel is typed. */
+const UNFINISHED_KANA = new RegExp(`(?<=[${KANA}])[bcdfghjkmnprstwyz]{1,2}$`);
+
+const trimmed = key => withoutPrefix(key).replace(UNFINISHED_KANA, '').replace(ENDING, '');
 
 const SCRIPT_RUN = new RegExp(`[${KANA}]+|[a-zA-Z]+|\\d+(?=[${KANA}A-Z])|[^${KANA}a-zA-Z]+`, 'g');
 const LONG_ENOUGH_FOR_A_WORD = new RegExp(`[^${KANA}a-zA-Z].|.[^${KANA}a-zA-Z]|[${KANA}]{3}|[A-Z]{5}`);
