@@ -4,6 +4,7 @@ import { dotted, spoken } from '../../includes/text/Format.js';
 import { lineTag, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { destinationsOf } from '../../includes/timetable/LineChoice.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Row, Rule } from '../ui/Layout.js';
@@ -31,7 +32,7 @@ export function PoleHeading({ pole: { label, toward } }) {
 
 /** The checkbox of one line going one way. `callsAt` is the Stop that the rider filtered by. */
 export default function LineRow({ line, direction, callsAt, opensGroup, namesOperator, isChecked, ...rest }) {
-    const toward = towardLabel(direction.headsigns);
+    const toward = towardLabel(destinationsOf(direction));
     const about = dotted(
         callsAt && !toward.includes(callsAt) && t('timetable.callsAt', { name: callsAt }),
         viaLabel(direction.vias[0]),

@@ -7,9 +7,14 @@ import { towardLabel } from '../text/LineWords.js';
 export const chosenDirections = (lines, choice) =>
     lines.flatMap(line => directionsWithIds(line.directions, choice[line.id] ?? []));
 
-/** Where the chosen directions lead: each one's commonest destination. */
-export const headingOf = (lines, choice) =>
-    towardLabel(unique(chosenDirections(lines, choice).map(direction => direction.headsigns[0])));
+/** Where most of a direction's buses go. */
+export const destinationsOf = ({ headsigns, mainHeadsigns }) => headsigns.slice(0, mainHeadsigns);
+
+/** Where the chosen directions lead, beginning with each one's commonest destination. */
+export function headingOf(lines, choice) {
+    const destinations = chosenDirections(lines, choice).map(destinationsOf);
+    return towardLabel(unique([...destinations.map(([commonest]) => commonest), ...destinations.flat()]));
+}
 
 const withoutEmptyLines = entries => Object.fromEntries(entries.filter(([, ids]) => ids.length > 0));
 

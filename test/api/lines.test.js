@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { digest } from '../../functions/storage/Digest.js';
+import { headingOf } from '../../includes/timetable/LineChoice.js';
 import { hhmm, startBackend } from '../support/TestBackend.js';
 import { headingsAt, named, timesOfClip, weekOf } from '../support/Timetables.js';
 import { tinyFeed } from '../support/TinyFeed.js';
@@ -46,6 +47,18 @@ test('a direction is headed by where most buses go, not by the many trips of one
         calendar_dates: [{ service_id: 'fair', date: '20260701', exception_type: 1 }]
     });
     assert.deepEqual(await headingsAt(await startBackend(t, [feed]), 'A'), ['R1 C']);
+});
+
+test('a second destination is in the heading only if a good share of the buses go there', async t => {
+    const trips = ['R1', 'R2'].flatMap((line, at) => [
+        ...['10', '11', '12', '13'].slice(at * 2).map(hour => `${line}: A ${hour}:0${at}, B ${hour}:1${at}`),
+        `${line}: A 8:0${at}, B 8:1${at}, C 8:2${at}`
+    ]);
+    const { lines } = await (await startBackend(t, [tinyFeed(trips)])).detail('A');
+    assert.deepEqual(
+        lines.map(line => headingOf([line], { [line.id]: [toward('B')] })),
+        ['B 方面', 'B・C 方面']
+    );
 });
 
 const THROUGH = [

@@ -47,6 +47,8 @@ export const Direction = z.object({
     aliases,
     name: z.string(),
     headsigns: z.array(z.string()),
+    /** How many of them head its timetable. */
+    mainHeadsigns: z.int().default(1),
     vias: z.array(z.string()).default([]),
     poles: z.array(z.string())
 });

@@ -1,8 +1,11 @@
 import { fold } from '../../common/Folding.js';
 import { unique } from '../../common/Lists.js';
-import { busiestCall, commonestHeadsigns, commonestTexts } from './Busiest.js';
+import { busiestCall, commonestHeadsigns, commonestTexts, runCountAt } from './Busiest.js';
 import { stopsAfter } from './Courses.js';
 import { hasRealtime, presentLine } from './PresentLines.js';
+
+/** A second destination joins a direction's heading if this share of its buses go there. */
+const HEADING_SHARE = 0.25;
 
 const headingOf = ([headsign]) => fold(headsign).replace(/方面$/, '');
 
@@ -23,11 +26,13 @@ function presentDirections(network, directions) {
         const [commonest, ...others] = signs[at];
         const twins = directions.filter((_, other) => other !== at && headingOf(signs[other]) === headingOf(signs[at]));
         const heading = twins.length > 0 ? unique([ownStopName(network, direction, twins), commonest]) : [commonest];
+        const toSecond = calls.filter(call => network.text(network.callHeadsign[call]) === others[0]);
         return {
             id,
             aliases,
             name: network.stopName(stop),
             headsigns: [heading.join('・'), ...others],
+            mainHeadsigns: runCountAt(network, toSecond) > runCountAt(network, calls) * HEADING_SHARE ? 2 : 1,
             vias: commonestTexts(network, calls, call => network.callVia[call]),
             poles: commonestTexts(network, calls, call => network.poleLabel[network.callPole[call]])
         };
