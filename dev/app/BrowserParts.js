@@ -29,10 +29,16 @@ function createBrowserNotifications(isAllowed, speed) {
     return { requestPermission: async () => isAllowed, hasPermission: async () => isAllowed, schedule, cancel };
 }
 
-/** A phone detaches the tabs that are not in front. A browser only stacks them behind, where the Tab key finds them. */
-export function hideTabsBehind() {
+/**
+ * Hides screens as a phone does. A browser only stacks the other tabs behind, where the Tab key finds them. It also
+ * takes a covered screen out of the layout, so that its list measures each row as 0 px and draws them all.
+ */
+export function hideScreensBehind() {
     const sheet = new CSSStyleSheet();
-    sheet.replaceSync('[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }');
+    sheet.replaceSync(`
+        [style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }
+        [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }
+    `);
     document.adoptedStyleSheets.push(sheet);
 }
 

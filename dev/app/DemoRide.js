@@ -8,7 +8,9 @@ import { between, pointOnRoad, scheduledMeters } from '../demo/Riding.js';
 /** The ride's clock goes in steps of this, with a fix after each. */
 const STEP_MS = 3000;
 
-const SYNC_EVERY_MS = 15_000;
+/** Often enough for live data to stay fresh. */
+const SYNC_EVERY_MS = 30_000;
+
 const JAM_AFTER_MS = 1.5 * MINUTE_MS;
 
 /** Where a rider who does as a journey says is at `nowMs`. `runOf(leg)` gives its bus's `{delayMs, jamMs}`. */

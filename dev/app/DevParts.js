@@ -4,14 +4,14 @@ import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { openAuth, startSession } from '../../includes/SignIn.js';
-import { createBrowserParts, hideTabsBehind } from './BrowserParts.js';
+import { createBrowserParts, hideScreensBehind } from './BrowserParts.js';
 import { createDemoRide } from './DemoRide.js';
 import { LocalBilling } from './LocalBilling.js';
 import { locatorFor } from './Locators.js';
 
 const isBrowser = Platform.OS === 'web';
 if (isBrowser) {
-    hideTabsBehind();
+    hideScreensBehind();
 }
 
 // Required only on a phone, because react-native-maps fails on import in a browser.

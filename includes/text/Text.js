@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
 
+import { ensure } from '../../functions/common/Lists.js';
 import * as approach from './ApproachText.js';
 import * as clip from './ClipText.js';
 import * as common from './CommonText.js';
@@ -39,4 +40,7 @@ const i18n = new I18n({ ja: CATALOGUE }, { locale: 'ja', defaultLocale: 'ja' });
 // The library's own filling would read `%{…}` inside a stop's name as one more placeholder.
 i18n.interpolate = (_i18n, message, values) => message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
 
-export const t = (key, values) => i18n.t(key, values);
+// A long list asks for the same few words hundreds of times, and the library looks each up afresh.
+const plainTexts = new Map();
+
+export const t = (key, values) => (values ? i18n.t(key, values) : ensure(plainTexts, key, () => i18n.t(key)));

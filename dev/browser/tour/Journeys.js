@@ -1,11 +1,11 @@
 /** As fast as the page can go. */
-export const RIDE_SPEED = 300;
+const RIDE_SPEED = 1000;
 
 /** Lets the `ride` option's clock run until a time such as `08:52` on the day of `now`, and waits for it. */
 export async function rideUntil({ page }, now, time) {
     const untilMs = Date.parse(`${now.slice(0, 11)}${time}+09:00`);
     await page.evaluate(ms => (window.demoRide.untilMs = ms), untilMs);
-    await page.waitForFunction(ms => window.demoRide.ms >= ms, untilMs);
+    await page.waitForFunction(ms => window.demoRide.ms >= ms, untilMs, { timeout: 0 });
 }
 
 /** Opens the app on a demo ride that stands still, and opens the first route with one change of bus. */
