@@ -100,3 +100,10 @@ test("要予約 in a trip's name or on its sign marks the bus as one to book", a
         ]
     );
 });
+
+test('the number on a sign is kept as a note where the line has none of its own', async () => {
+    const feed = tinyFeed([STRAIGHT]);
+    Object.assign(feed.routes[0], { route_short_name: '', route_long_name: '海岸線' });
+    feed.trips[0].trip_headsign = '51　急行・港';
+    assert.equal(noteOf(await linkFeeds([feed]), { trip: 0, boardCall: 0 }), '行先番号 51・急行');
+});

@@ -1,30 +1,21 @@
 import { unique } from '../../../common/Lists.js';
 import { plainName } from './PlainText.js';
 import { isPlatform, splitPoleName } from './PoleNames.js';
+import {
+    BOUND_FOR,
+    ENDS_HERE,
+    LEADING_CODE,
+    LEADING_LINE,
+    LEADING_REMARK,
+    LINE_NAME,
+    NONSTOP_STRETCH,
+    ONLY_CODE,
+    REMARK,
+    SPACED_OUT,
+    TRAILING_REMARK
+} from './SignWords.js';
 
 const [OPENING, CLOSING] = ['（＜<【[［〈《〔', '）＞>】]］〉》〕'];
-
-const CLASS = '(?:(?:区間|通勤|深夜)?(?:急行|快速)|準急|特急|直行|直通)(?:バス|便)?';
-const OCCASION = '(?:深夜|臨時|普通|各停|循環)(?:バス|便)?';
-const TURN = '(?:[右左内外東西南北]|反?時計)(?:回り|廻り|周り|まわり)';
-const LINE_WORD = '(?:線|ルート|コース|バス|号|ライナー|系統)';
-const CODE = '(?:(?!第)\\p{sc=Han}{0,2}|[A-ZＡ-Ｚ]{1,3}-?)\\p{Nd}{1,4}[A-ZＡ-Ｚa-z甲乙]?(?:-\\p{Nd}{1,2})?(?:系統|番)?';
-
-const ONLY_CODE = new RegExp(`^${CODE}$`, 'u');
-const LEADING_CODE = new RegExp(`^(?:${CODE}(?: |(?=${CLASS}))|(?:${CODE}|[A-Z]{1,3}) ?[;；:：] ?|[A-Z]?\\d+$)`, 'u');
-const LEADING_LINE = new RegExp(`^\\S{2,}(?:${LINE_WORD}|循環) (?!経由|方面)`);
-const LEADING_REMARK = new RegExp(`^(${CLASS}|${TURN}|${OCCASION}(?=[ ・]|$))[ ・]*`);
-const TRAILING_REMARK = new RegExp(`[ ・]?(${CLASS}|${TURN}|(?<= )${OCCASION})$`);
-const REMARK = new RegExp(
-    `^※|予約|運行|運休|発車|停車|通過|のみ|経由(?:せず|しない|なし)|(?:${CLASS}|${OCCASION}|${TURN}|便|まで|止まり)$`
-);
-const ENDS_HERE = /^(?:まで|止ま?り?|終点)$/;
-const NONSTOP_STRETCH = /^(\S+間 ?直[行通]?)[，、 ]*/;
-const LINE_NAME = new RegExp(`(?<!国[内際]|\\p{Nd}(?=線))${LINE_WORD}$`, 'u');
-const BOUND_FOR = / ?(?:行き|ゆき|(?<![急直銀夜運旅飛修善])行)$/;
-
-/** A name that is spaced out to fill a display, such as `藤 田`. */
-const SPACED_OUT = /(?<![^ ・])[^ -~](?: [^ -~])+(?![^ ・（])/g;
 
 /** Calls `replace(inside, whole, at)` for each outermost pair of brackets, and puts what it returns in their place. */
 function replaceBrackets(text, replace) {
@@ -147,3 +138,6 @@ export function splitHeadsign(text, stopNamed = () => undefined) {
     }
     return { headsign: stopNamed(sign.text) ?? sign.text, via: joined(sign.vias), note: joined(sign.notes) };
 }
+
+/** The number at the start of a sign, such as the 62 of `62 駅`, or ''. */
+export const signNumber = text => LEADING_CODE.exec(plainName(text))?.[0].replace(/[ ;；:：]/g, '') ?? '';

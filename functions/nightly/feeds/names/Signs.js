@@ -1,4 +1,5 @@
 import { Course } from './Course.js';
+import { signNumber } from './Headsigns.js';
 
 /** The calls' own signs. Some feeds sign a loop with each next stop, which tells a rider nothing, so those are blanked. */
 function usefulSigns(calls) {
@@ -29,10 +30,16 @@ export function signsOf(trip, calls) {
         return loop && destinationAt(loop.from) === destination ? loop : null;
     }
 
+    /** Where the line has no number for its badge, the one on the sign is how a rider knows the bus. */
+    function numberAt(at) {
+        const number = !trip.route.number && signNumber(calls[at].headsign || trip.headsign);
+        return number && `行先番号 ${number}`;
+    }
+
     return signs.map(({ via, note }, at) => {
         const destination = destinationAt(at);
         const loop = destination ? loopTo(destination, at) : course.lapAt(at);
         const headsign = (loop && course.farEndAhead(loop, at)) || destination || course.terminus.name;
-        return { headsign, via: course.stillAhead(via, at), note };
+        return { headsign, via: course.stillAhead(via, at), note: [numberAt(at), note].filter(Boolean).join('・') };
     });
 }
