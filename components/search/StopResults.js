@@ -6,8 +6,6 @@ import { ResultError, Skeleton } from '../ui/Loaded.js';
 import ResultList from './ResultList.js';
 import Unsupported from './Unsupported.js';
 
-export { RecentStops } from './Suggestions.js';
-
 /** The Stops for a typed text. `located` is what `useKnownPosition` gives. */
 export default function StopResults({ text, located, footer, onPick }) {
     const result = useStopSearch(text, located.area);

@@ -23,10 +23,12 @@ function passesOf({ terms, weight }, areasOf) {
             ceiling: weight * quality
         }));
     }
-    // A word that names no area must be in the keys. If every word names one, any of them may be.
+    const inKeys = some => ({ needles: some.map(needleOf), ceiling: weight });
+    // In an area that a word names, only the other words must be in the keys. If every word names one, any may be.
+    const within = new Set(terms.flatMap(term => [...areasOf(term).keys()]));
     const required = terms.filter(term => areasOf(term).size === 0);
-    const choices = required.length > 0 ? [required] : terms.map(term => [term]);
-    return choices.map(choice => ({ needles: choice.map(needleOf), ceiling: weight }));
+    const choices = within.size === 0 ? [] : required.length > 0 ? [required] : terms.map(term => [term]);
+    return [inKeys(terms), ...choices.map(choice => ({ ...inKeys(choice), within }))];
 }
 
 /**
@@ -34,8 +36,8 @@ function passesOf({ terms, weight }, areasOf) {
  * points, less points for its distance.
  *
  * A search takes the options `{limit, position, accepts(row)}` and gives `{row, quality}`, best first. It is made of
- * *passes*. A pass `{needles, missable, ceiling, qualityOf}` rates the index's candidates for some needles, and its
- * ceiling is the best quality that a row can have if no earlier pass has met it.
+ * *passes*. A pass `{needles, missable, within, ceiling, qualityOf}` rates the index's candidates for some needles,
+ * perhaps only `within` some municipalities. Its ceiling is the best quality of a row that no earlier pass has met.
  */
 export class NameSearch {
     #columns;
@@ -80,13 +82,13 @@ export class NameSearch {
     }
 
     #best(passes, { limit, position, accepts = () => true }) {
-        const { lats, lons, importance, pointsOf } = this.#columns;
+        const { lats, lons, importance, municipality, pointsOf } = this.#columns;
         const scale = position && longitudeScale(position.lat);
         const squaredDegreesTo = row =>
             position ? (lats[row] - position.lat) ** 2 + ((lons[row] - position.lon) * scale) ** 2 : 0;
         const best = new BestRows(limit);
 
-        for (const { needles, missable, ceiling, qualityOf } of passes) {
+        for (const { needles, missable, within, ceiling, qualityOf } of passes) {
             const mostPoints = pointsOf(ceiling);
             const reachNow = () => squaredDegreesCosting(mostPoints + this.#mostImportance - best.toBeat);
             let reach = reachNow();
@@ -94,6 +96,9 @@ export class NameSearch {
             // Rows lie in order of position. Taken in that order, each would beat the last on the way to the rider.
             for (let step = 0, at = 0; step < rows.length; step++, at = (at + PRIME_STRIDE) % rows.length) {
                 const row = rows[at];
+                if (within && !within.has(municipality[row])) {
+                    continue;
+                }
                 const squaredDegrees = squaredDegreesTo(row);
                 // Comparing keys is the slow part, so rows that could not make the list are passed over first.
                 const appeal = squaredDegrees > reach ? -Infinity : importance[row] - costOf(squaredDegrees);

@@ -4,6 +4,7 @@ import { range, unique } from '../common/Lists.js';
 import { EDGE } from '../common/matching/Keys.js';
 import { isWholeName } from '../common/matching/Query.js';
 import { soundOfKana } from '../common/matching/Sound.js';
+import { hasKanji } from '../common/matching/Spelling.js';
 import { QUALITY, termOf, termQuality } from '../common/matching/Terms.js';
 
 // A *slip* is one character dropped, added or wrong, or two the wrong way round.
@@ -12,10 +13,10 @@ import { QUALITY, termOf, termQuality } from '../common/matching/Terms.js';
 const GRAMS_LOST_TO_A_SLIP = 2;
 
 /** How many characters a text needs before it says enough about a whole name, or the start of one. */
-const LEAST_LENGTH = { spelling: { whole: 3, start: 6 }, sound: { whole: 6, start: 10 } };
+const LEAST_LENGTH = { kanji: { whole: 3, start: 6 }, kana: { whole: 4, start: 6 }, sound: { whole: 7, start: 10 } };
 const LONGEST_TEXT = 50;
 
-const leastLengthsOf = text => LEAST_LENGTH[/[A-Z]/.test(text) ? 'sound' : 'spelling'];
+const leastLengthsOf = text => LEAST_LENGTH[hasKanji(text) ? 'kanji' : /[A-Z]/.test(text) ? 'sound' : 'kana'];
 
 function keyQuality(text, key) {
     const name = key.length > text.length + 1 ? key.replace(/(前|まえ|MAE)$/, '') : key;

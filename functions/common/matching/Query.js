@@ -19,7 +19,7 @@ const trimmed = key => withoutPrefix(key).replace(UNFINISHED_KANA, '').replace(E
 
 const SCRIPT_RUN = new RegExp(`[${KANA}]+|[a-zA-Z]+|\\d+(?=[${KANA}A-Z])|[^${KANA}a-zA-Z]+`, 'g');
 const LONG_ENOUGH_FOR_A_WORD = new RegExp(`[^${KANA}a-zA-Z].|.[^${KANA}a-zA-Z]|[${KANA}]{3}|[A-Z]{5}`);
-const LONGEST_GUESSED_TEXT = 30;
+const LONGEST_GUESSED_TEXT = 24;
 const MOST_WORDS = 8;
 
 /** Where the words of a text typed without spaces may part: 熊本|えき, 熊本|市役所. */

@@ -1,7 +1,10 @@
 import { fold } from '../Folding.js';
 
-export const KANJI = '\\u3400-\\u9fff';
+const KANJI = '\\u3400-\\u9fff';
 export const KANA = 'ぁ-ゖ';
+
+const ANY_KANJI = new RegExp(`[${KANJI}]`);
+export const hasKanji = text => ANY_KANJI.test(text);
 
 // Pairs of an old or variant character and the one that a phone's keyboard offers first.
 const VARIANT_PAIRS = `

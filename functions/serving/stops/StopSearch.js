@@ -1,6 +1,6 @@
 import { uniqueBy } from '../../common/Lists.js';
 import { isWholeName, parseQuery } from '../../common/matching/Query.js';
-import { KANJI } from '../../common/matching/Spelling.js';
+import { hasKanji } from '../../common/matching/Spelling.js';
 import { findLandmark } from './Landmarks.js';
 import { presentStopList } from './StopList.js';
 import { asTypedFirst, stopNameSearch } from './StopRanking.js';
@@ -10,7 +10,6 @@ const RESULTS = 30;
 /** With fewer sure matches than this and no whole name among them, similar names and a landmark are looked for too. */
 const FEW_RESULTS = 5;
 const SHORTEST_TEXT_TO_WIDEN = 3;
-const HAS_KANJI = new RegExp(`[${KANJI}]`);
 
 /** `{named, similar, landmark}` for a query that few Stops are `named` like. */
 function widen(network, places, query, position, named) {
@@ -25,7 +24,7 @@ function widen(network, places, query, position, named) {
     const similar = network.derive(stopNameSearch).findSimilar(query, { limit: FEW_RESULTS, position });
     const wholeNames = similar.filter(({ quality }) => isWholeName(quality));
     // In kana or romaji, a whole name with one slip is likelier than words that were typed without a space.
-    const isSlip = wholeNames.length > 0 && !HAS_KANJI.test(query.texts[0]);
+    const isSlip = wholeNames.length > 0 && !hasKanji(query.texts[0]);
     return {
         named: isSlip ? sure : named.slice(0, RESULTS - 2 * FEW_RESULTS),
         similar: named.length > 0 ? wholeNames : similar,
