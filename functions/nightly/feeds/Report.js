@@ -9,6 +9,7 @@ export class Report {
             .count++;
     }
 
+    /** `{file, cause, count, line, example}` for each cause. The line and the example are of its first case. */
     list() {
         return [...this.#causes.values()];
     }

@@ -8,7 +8,7 @@ const CORPORATE_NUMBER = /^\d{13}(_\d{1,2})?$/;
 
 const everydayName = name => name.replace(/株式会社|有限会社|合同会社|㈱|㈲|[(（][^()（）]*[)）]/g, '').trim();
 
-/** The feed's operators, by agency_id. */
+/** The feed's operators by agency_id: `{index, id, key, name, url, phone, fareUrl}`. The id is made from the key. */
 export async function readAgencies(archive, feed) {
     const agencies = new Map();
     await archive.read('agency.txt', ['agency_name'], row => {

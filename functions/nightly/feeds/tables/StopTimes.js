@@ -13,7 +13,10 @@ const DROP_OFF_FLAGS = [ALIGHT, 0, ALIGHT | BOOK_TO_ALIGHT, ALIGHT];
 // Rows may come in any order, so all are held until the file ends: as six small integers each, not as objects.
 const ROW_WIDTH = 6;
 
-/** Reads stop_times.txt into the trips, and returns `callsOf(trip)`: its calls in order, or null if unusable. */
+/**
+ * Reads stop_times.txt into the trips, and returns `callsOf(trip)`: its calls in order, or null if it is unusable.
+ * A call is `{sequence, pole, arrival, departure, flags, headsign}`, with times in seconds after the day's midnight.
+ */
 export async function readStopTimes(archive, { trips, poles, bookings }) {
     const headsigns = new Interner();
     const knownTimes = new Map([['', BLANK]]);
