@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 
 import { walkMinutes } from '../../functions/common/Limits.js';
+import { reasonForNoBus } from '../../includes/approach/Board.js';
 import { nearbyWays } from '../../includes/approach/NearbyWays.js';
 import { briefStatuses, calledOffStatus, unnumberedName } from '../../includes/buses/BusWords.js';
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
@@ -82,7 +83,7 @@ export default function NearbyCard({ stop, result, ...card }) {
     const walk = t('route.walk', { minutes });
     const calledOff = calledOffStatus(ways.flatMap(way => way.calledOff));
     const hasRunOut = ways.length > 0 ? shown.length < ways.length : !isRecent;
-    const noBuses = ways.length === 0 && t(stop.published ? 'approach.states.noBuses' : 'approach.states.unpublished');
+    const noBuses = ways.length === 0 && t(`approach.states.${reasonForNoBus(stop)}`);
     const message = hasRunOut ? isStuck && t(shown.length > 0 ? 'approach.otherWayRunOut' : 'busCard.runOut') : noBuses;
     const buses = ways.flatMap(way => [way.bus, way.reachable]).filter(Boolean);
     const dated = buses.length > 0 ? [stop, ...buses] : [];

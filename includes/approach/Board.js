@@ -2,9 +2,13 @@ import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/B
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { sortBy } from '../../functions/common/Lists.js';
 
+/** Why a Stop has no coming bus at all. */
+export const reasonForNoBus = ({ suspended, published }) =>
+    suspended ? 'suspended' : published ? 'noBuses' : 'unpublished';
+
 /**
  * What a stop's board shows, as `{state, buses}`, from an answer of any age and its `buses` as they stand now.
- * `state` is `running`, `noMoreToday`, `noBuses`, `unpublished`, `setDownOnly`, or `runOut` when only a newer answer
+ * `state` is `running`, `noMoreToday`, `setDownOnly`, a reason for no bus, or `runOut` when only a newer answer
  * can tell what comes next. Only an answer that `isRecent` may say that there are no buses.
  */
 export function boardOf(answer, buses, { nowMs, isRecent }) {
@@ -16,14 +20,13 @@ export function boardOf(answer, buses, { nowMs, isRecent }) {
         expectedMs
     );
     const first = coming.find(bus => !isCalledOff(bus));
-    const unlessUnpublished = state => ({ state: answer.published ? state : 'unpublished', buses: coming });
     if (!first && isRecent && answer.buses.every(isCalledOff)) {
-        return unlessUnpublished('noBuses');
+        return { state: reasonForNoBus(answer), buses: coming };
     }
     // Past `listedUntil`, a bus is only the next of its own way, and others may leave before it.
     if (!first || Date.parse(first.scheduledTime) > Date.parse(answer.listedUntil)) {
         return { state: 'runOut', buses: [] };
     }
     const isToday = timetableDayAt(Date.parse(first.scheduledTime)) <= timetableDayAt(nowMs);
-    return isToday ? { state: 'running', buses: coming } : unlessUnpublished('noMoreToday');
+    return { state: isToday ? 'running' : answer.published ? 'noMoreToday' : 'unpublished', buses: coming };
 }

@@ -18,6 +18,7 @@ export const approach = {
         noBuses: 'この先の運行予定はありません',
         noMoreToday: '本日は、このあと出るバスがありません',
         noneUntilMorning: '今朝の始発まで、バスはありません',
+        suspended: '運休・休止のため、ここから乗れるバスはありません',
         unpublished: 'この日の時刻表はまだ公開されていません',
         setDownOnly: 'このバス停は降車専用です'
     },

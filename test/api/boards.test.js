@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { range } from '../../functions/common/Lists.js';
 import { NearbyAnswer } from '../../functions/common/schemas/Boards.js';
+import { reasonForNoBus } from '../../includes/approach/Board.js';
+import { withLive } from '../support/LiveLine.js';
 import { feedOfPoles } from '../support/PoleFeed.js';
 import { hhmm, iso, msAt, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
@@ -77,4 +79,13 @@ test('a nearby stop has the other way, and buses beyond the walk to it', async t
         stop.ways.map(buses => buses.map(bus => hhmm(bus.scheduledTime) + bus.headsign).join(' ')),
         ['7:02C 7:04C 7:05D 7:06C 7:08C 7:10C 7:12C', '11:20A']
     );
+});
+
+test('a closed stop is suspended, which a stop whose timetable has ended is not', async t => {
+    const headerText = { translation: [{ text: '休止' }] };
+    const closure = { alert: { headerText, informedEntity: [{ stopId: 'B' }], effect: 'NO_SERVICE' } };
+    const api = await withLive(t, { now: '7:00', entities: [closure] });
+    assert.equal(reasonForNoBus(await api.approach('B')), 'suspended');
+    api.later('2026-12-31 9:00', []);
+    assert.equal(reasonForNoBus(await api.approach('B')), 'noBuses');
 });

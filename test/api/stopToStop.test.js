@@ -5,6 +5,7 @@ import { daysFrom } from '../../functions/common/Days.js';
 import { DestinationsAnswer, RideWeekAnswer } from '../../functions/common/schemas/Boards.js';
 import { dateOfDay, dayOfDate } from '../../functions/common/Time.js';
 import { dayOfRideWeek } from '../../includes/rides/RideWeek.js';
+import { marked, withLive } from '../support/LiveLine.js';
 import { hhmm, iso, msAt, startBackend, TUESDAY } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
@@ -113,4 +114,11 @@ test("each day of a pair's saved week is that day's answer", async t => {
             );
         }
     }
+});
+
+test('a cancelled ride is listed, and does not use up one of the five', async t => {
+    const trips = [8, 9, 10, 11, 12, 13, 14].map(hour => `R1: A ${hour}:00, B ${hour}:30`);
+    const api = await withLive(t, { now: '7:50', trips, entities: [marked('CANCELED')] });
+    const { rides, hasMore } = await api.between('A', 'B', {});
+    assert.deepEqual([rides[0].status, rides.length, hasMore], ['cancelled', 6, true]);
 });

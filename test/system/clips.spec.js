@@ -10,6 +10,7 @@ test('launched without a connection, nearby stops and cards come from the cache 
     await rider.clip(TERMINAL, /^12 /);
     await page.route('**/api/**', route => route.abort());
     await rider.open();
+    await rider.tab('接近情報');
     await expect(rider.find('button', /^オフライン・6月2日\(火\) 8:47/)).toBeVisible();
     await expect(rider.find('button', /徒歩.*、予定/)).toHaveCount(3);
     await rider.tab('My時刻表');

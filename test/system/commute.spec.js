@@ -52,7 +52,7 @@ for (const [plan, shown] of [
         await page.route(API, route => route.abort());
         await page.clock.fastForward(26 * HOUR_MS);
         await page.reload();
-        await expect(rider.find('button', new RegExp(`${TERMINAL} → `))).toHaveAccessibleName(shown);
+        await expect(rider.find('button', new RegExp(`^${TERMINAL} → `))).toHaveAccessibleName(shown);
     });
 }
 

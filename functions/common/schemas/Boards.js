@@ -22,8 +22,14 @@ export const StopToStopQuery = PairQuery.extend({
     ...whichDay
 });
 
-/** What a board and a nearby card say of their Stop today. */
-const stopToday = { alerts: z.array(Alert), published: z.boolean(), assumedHoliday: z.boolean() };
+/** What a board and a nearby card say of their Stop today. The defaults let a board that 0.2.0 saved be read. */
+const stopToday = {
+    alerts: z.array(Alert),
+    published: z.boolean(),
+    assumedHoliday: z.boolean().default(false),
+    /** Its timetable has buses, but all are called off, as at a closed stop. */
+    suspended: z.boolean().default(false)
+};
 
 export const NearbyAnswer = z.object({
     stops: z.array(
@@ -45,9 +51,9 @@ export const ApproachAnswer = z.object({
     leftEarly: z.array(Departure),
     ...liveNews,
     /** No bus up to this time is missing from `buses`. After it they hold only the next bus of a way. */
-    listedUntil: Moment,
+    listedUntil: Moment.optional(),
     directions: z.array(Direction.pick({ id: true, name: true })),
-    setDownOnly: z.boolean(),
+    setDownOnly: z.boolean().default(false),
     ...stopToday,
     lines
 });

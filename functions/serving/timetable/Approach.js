@@ -24,6 +24,16 @@ export function linesOfBuses(network, calls, buses) {
     );
 }
 
+/** What a board and a nearby card both say of a Stop's `days`, given its `next` bus that runs, if any. */
+export function presentToday(days, next, nowMs) {
+    const today = timetableDayAt(nowMs);
+    return {
+        published: days.isPublished(today),
+        assumedHoliday: days.isAssumedHoliday(today),
+        suspended: !next && days.nextAfter(today) !== null
+    };
+}
+
 /** The buses after the coming hour where they are few, and the `lastMinute` that the board then covers. */
 function restOfDay(network, calls, view) {
     const hourEnd = minuteAt(view.nowMs) + LIVE.dueMinutes;
@@ -50,7 +60,6 @@ export async function approachAt(network, stop, { liveFeeds }) {
     const ways = waysOf(network, calls);
     const days = new ServiceDays(network, calls);
     const view = await liveFeeds.viewOf(network, days.lines);
-    const today = timetableDayAt(view.nowMs);
 
     const { buses: approaching, ...news } = approachingBuses(network, calls, view);
     const rest = restOfDay(network, calls, view);
@@ -70,8 +79,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
         directions: [...ways].map(([id, [call]]) => ({ id, name: directionNameOf(network, call) })),
         alerts: view.alertsAt(calls, buses),
         setDownOnly: calls.length === 0,
-        published: days.isPublished(today),
-        assumedHoliday: days.isAssumedHoliday(today),
+        ...presentToday(days, first, view.nowMs),
         // The app puts back late buses that it knows of on lines whose feed is silent, and needs those lines too.
         lines: linesOfBuses(network, calls, [...buses, ...news.silentLineIds.map(lineId => ({ lineId }))])
     };

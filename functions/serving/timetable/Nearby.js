@@ -1,5 +1,4 @@
 import { expectedMs, isCalledOff } from '../../common/Buses.js';
-import { timetableDayAt } from '../../common/Days.js';
 import { longitudeScale } from '../../common/Geo.js';
 import { NEARBY, walkMinutes } from '../../common/Limits.js';
 import { sortBy, uniqueBy } from '../../common/Lists.js';
@@ -8,7 +7,7 @@ import { departureCallsAt } from '../stops/Directions.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
 import { stopIndex } from '../stops/StopLookup.js';
-import { linesOfBuses, waysOf } from './Approach.js';
+import { linesOfBuses, presentToday, waysOf } from './Approach.js';
 import { approachingBuses, laterBuses } from './ComingBuses.js';
 import { ServiceDays } from './ServiceDays.js';
 
@@ -69,8 +68,6 @@ function bothWays(network, { calls, meters }, view, soon, soonest) {
 
 function presentNearbyStop(network, found, view) {
     const { stop, meters, calls } = found;
-    const days = new ServiceDays(network, calls);
-    const today = timetableDayAt(view.nowMs);
     const soon = approachingBuses(network, calls, view).buses;
     const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, LATER_BUSES + 1));
     const ways = next ? bothWays(network, found, view, soon, next) : [];
@@ -81,8 +78,7 @@ function presentNearbyStop(network, found, view) {
         later: later.slice(0, LATER_BUSES),
         ways,
         alerts: view.alertsAt(calls, ways.flat()),
-        published: days.isPublished(today),
-        assumedHoliday: days.isAssumedHoliday(today)
+        ...presentToday(new ServiceDays(network, calls), next, view.nowMs)
     };
 }
 
