@@ -12,8 +12,19 @@ const FIRST_POINT_DEGREES = 2000 / METERS_PER_DEGREE;
 const costOf = squaredDegrees => Math.log2(1 + Math.sqrt(squaredDegrees) / FIRST_POINT_DEGREES);
 const squaredDegreesCosting = points => (points < 0 ? -1 : ((2 ** points - 1) * FIRST_POINT_DEGREES) ** 2);
 
-/** A prime above any number of rows, so that stepping by it round a list visits each row once. */
-const PRIME_STRIDE = 100_000_007;
+const SAMPLE_STEP = 40;
+
+/**
+ * Rows lie in order of position, so on the way to the rider each would beat the last. A sample from all over the
+ * country is therefore visited first, which sets the score to beat.
+ */
+function visitSampleFirst(rows, visit) {
+    for (const step of [SAMPLE_STEP, 1]) {
+        for (let at = step - 1; at < rows.length; at += step) {
+            visit(rows[at]);
+        }
+    }
+}
 
 function passesOf({ terms, weight }, areasOf) {
     if (terms.length === 1) {
@@ -92,12 +103,9 @@ export class NameSearch {
             const mostPoints = pointsOf(ceiling);
             const reachNow = () => squaredDegreesCosting(mostPoints + this.#mostImportance - best.toBeat);
             let reach = reachNow();
-            const rows = reach < 0 ? [] : this.#index.candidates(needles, missable);
-            // Rows lie in order of position. Taken in that order, each would beat the last on the way to the rider.
-            for (let step = 0, at = 0; step < rows.length; step++, at = (at + PRIME_STRIDE) % rows.length) {
-                const row = rows[at];
+            visitSampleFirst(reach < 0 ? [] : this.#index.candidates(needles, missable), row => {
                 if (within && !within.has(municipality[row])) {
-                    continue;
+                    return;
                 }
                 const squaredDegrees = squaredDegreesTo(row);
                 // Comparing keys is the slow part, so rows that could not make the list are passed over first.
@@ -109,7 +117,7 @@ export class NameSearch {
                         reach = reachNow();
                     }
                 }
-            }
+            });
         }
         return best.drain();
     }

@@ -20,7 +20,11 @@ export function iconOf({ kind, bearing }) {
     return Number.isFinite(bearing) ? 'arrow-up-thick' : { bus: 'bus', place: 'map-marker', pole: 'bus-stop' }[kind];
 }
 
-const shortened = label => (label.length > LABEL.longest ? `${label.slice(0, LABEL.longest - 1)}…` : label);
+/** A long label loses its middle, since its end holds a pole's number or a bus's delay. */
+const shortened = label =>
+    label.length > LABEL.longest + 1
+        ? `${label.slice(0, LABEL.longest / 2)}…${label.slice(-LABEL.longest / 2)}`
+        : label;
 
 const overlap = (a, b) => a.left < b.right && b.left < a.right && Math.abs(a.y - b.y) < LABEL.height;
 
@@ -35,7 +39,7 @@ export function withCaptions(markers, region, size) {
         const { radius, layer } = lookOf(marker);
         return { marker, layer, y, left: x - radius, right: x + radius };
     });
-    const discs = spots.filter(({ marker }) => marker.kind !== 'minor');
+    const majorSpots = spots.filter(({ marker }) => marker.kind !== 'minor');
     const boxes = new Map();
     for (const { marker, y, left, right } of sortBy(spots, spot => -spot.layer)) {
         const text = shortened(marker.label);
@@ -51,6 +55,7 @@ export function withCaptions(markers, region, size) {
                 y <= size.height &&
                 ![...boxes.values()].some(other => overlap(box, other))
         );
+        const discs = marker.kind === 'minor' ? spots : majorSpots;
         const clear = free.find(box => !discs.some(disc => overlap(box, disc)));
         const box = clear ?? (marker.kind === 'place' && free[0]);
         if (box && marker.kind !== 'rider') {
