@@ -1,4 +1,4 @@
-import { groupBy, range } from '../common/Lists.js';
+import { ensure } from '../common/Lists.js';
 
 /** The minutes that stand for a change which a feed forbids: more than any search looks ahead. */
 export const FORBIDDEN_MINUTES = 0xffff;
@@ -7,24 +7,22 @@ const NO_RULES = [];
 
 /** What the feeds' transfers.txt ask of a change from one pole to another. */
 class TransferRules {
-    constructor({ transfers, tripPattern, poleStop }) {
+    constructor({ transfers, tripPattern }) {
         const tripSets = transfers.tripGroups.map(trips => trips && new Set(trips));
-        /** A rule holds for all trips, or for those in its sets. The most specific of a pair of poles comes first. */
-        const rules = range(0, transfers.minutes.length).map(rule => ({
-            pair: transfers.fromPole[rule] * poleStop.length + transfers.toPole[rule],
-            minutes: transfers.minutes[rule],
-            fromTrips: tripSets[transfers.fromGroup[rule]],
-            toTrips: tripSets[transfers.toGroup[rule]]
-        }));
-        this.poleCount = poleStop.length;
-        this.byPair = groupBy(rules, rule => rule.pair);
+        /** By pole, then by far pole: rules for all trips or for those in their sets, the most specific first. */
+        this.byPoles = new Map();
+        transfers.minutes.forEach((minutes, at) => {
+            const byFarPole = ensure(this.byPoles, transfers.fromPole[at], () => new Map());
+            const [fromTrips, toTrips] = [tripSets[transfers.fromGroup[at]], tripSets[transfers.toGroup[at]]];
+            ensure(byFarPole, transfers.toPole[at], () => []).push({ minutes, fromTrips, toTrips });
+        });
         this.namedPatterns = new Set(
             transfers.tripGroups.flatMap(trips => trips?.map(trip => tripPattern[trip]) ?? [])
         );
     }
 
     #between(fromPole, toPole) {
-        return this.byPair.get(fromPole * this.poleCount + toPole) ?? NO_RULES;
+        return this.byPoles.get(fromPole)?.get(toPole) ?? NO_RULES;
     }
 
     /** Whether a rule singles out trips of this pattern, so that one of its runs cannot stand in for another. */
@@ -32,12 +30,13 @@ class TransferRules {
         return this.namedPatterns.has(pattern);
     }
 
-    /** Whether the minutes between these poles depend on which buses the rider changes between. */
-    dependsOnTrips(fromPole, toPole) {
-        return this.#between(fromPole, toPole).some(rule => rule.fromTrips || rule.toTrips);
+    /** The least minutes for any change between two poles, or null if that depends on the buses. */
+    minutesForAll(fromPole, toPole) {
+        const rule = this.#between(fromPole, toPole).at(0);
+        return rule?.fromTrips || rule?.toTrips ? null : (rule?.minutes ?? 0);
     }
 
-    /** The least minutes for a change, or 0 where no rule asks for any. Without the trips, only general rules count. */
+    /** The least minutes for a change between two trips, or 0 where no rule asks for any. */
     minutesFor(fromPole, toPole, fromTrip, toTrip) {
         const applies = rule => (rule.fromTrips?.has(fromTrip) ?? true) && (rule.toTrips?.has(toTrip) ?? true);
         return this.#between(fromPole, toPole).find(applies)?.minutes ?? 0;

@@ -1,55 +1,88 @@
 import { metersApart } from '../../functions/common/Geo.js';
 
-const walkMinutes = (a, b) => (metersApart(a, b) <= 1000 ? Math.ceil(metersApart(a, b) / 80) : Infinity);
-const walkFromAny = (points, pole) => Math.min(...points.map(point => walkMinutes(point, pole)));
+// The transit rules once more, by brute force and with no code of the router's.
+//
+// A run is `{trip, calls, onward}`, where `onward` are the runs that a rider can stay aboard for. A way is
+// `{departure, arrival, buses, walkMinutes, yen, firstMeters, transferMeters, lastMeters}`.
 
-/** The earliest arrival with each number of buses, by trying every run at every call. It shares no code with the router. */
-function earliestArrivals(runs, poles, { origin, destination }, start) {
-    let ready = new Map(poles.map(pole => [pole, start + walkFromAny(origin, pole)]));
-    return [1, 2, 3, 4, 5].map(() => {
-        const arrived = new Map(poles.map(pole => [pole, Infinity]));
-        function ride(run, isAboard) {
-            for (const { pole, minute, canBoard, canAlight } of run.calls.slice(isAboard ? 1 : 0)) {
-                if (isAboard && canAlight) {
-                    arrived.set(pole, Math.min(arrived.get(pole), minute));
-                }
-                isAboard ||= canBoard && ready.get(pole) <= minute;
-            }
-            (isAboard ? run.onward : []).forEach(next => ride(next, true));
-        }
-        runs.forEach(run => ride(run, false));
-        ready = new Map(
-            poles.map(pole => [
-                pole,
-                Math.min(...poles.map(from => arrived.get(from) + Math.max(3, walkMinutes(from, pole))))
-            ])
-        );
-        return Math.min(...poles.map(pole => arrived.get(pole) + walkFromAny(destination, pole)));
-    });
+const SPEEDS = { slow: 60, normal: 80, fast: 100 };
+
+const LOWER_IS_BETTER = ['arrival', 'buses', 'walkMinutes', 'yen', 'firstMeters', 'transferMeters', 'lastMeters'];
+
+export const isAsGood = (a, b) => a.departure >= b.departure && LOWER_IS_BETTER.every(field => a[field] <= b[field]);
+
+function walkBetween(a, b, { pace }) {
+    const meters = Math.ceil(metersApart(a, b));
+    return { meters, minutes: meters <= 1000 ? Math.ceil(meters / SPEEDS[pace]) : Infinity };
 }
 
-/**
- * The best `{minute, transfers}` under the transit rules, or null. A run is `{calls, onward}`, where `onward` are the
- * runs that a rider can stay aboard for, and each end is a list of points.
- */
-export function searchExhaustively(runs, poles, question) {
-    const { origin, destination, minute, arriveBy } = question;
-    const onFoot = Math.min(...destination.map(point => walkFromAny(origin, point)));
-    const options = [{ minute: arriveBy ? minute - onFoot : minute + onFoot, transfers: 0 }];
-    const departures = runs.flatMap(run => run.calls.map(call => call.minute - walkFromAny(origin, call.pole)));
-    for (const start of arriveBy
-        ? new Set(departures.filter(each => each >= minute - 1440 && each <= minute))
-        : [minute]) {
-        earliestArrivals(runs, poles, question, start).forEach((arrival, transfers) => {
-            if (!arriveBy || arrival <= minute) {
-                options.push({ minute: arriveBy ? start : arrival, transfers });
+function ruleMinutes(rules, [fromRun, fromPole], [toRun, toPole]) {
+    const fits = (side, { trip }, pole) =>
+        side.pole === pole && ['', trip.route].includes(side.route) && ['', trip.id].includes(side.tripId);
+    const count = (rule, field) => [rule.from, rule.to].filter(side => side[field]).length;
+    const [rule] = rules
+        .filter(({ from, to }) => fits(from, fromRun, fromPole) && fits(to, toRun, toPole))
+        .sort(
+            (a, b) =>
+                count(b, 'tripId') - count(a, 'tripId') ||
+                count(b, 'route') - count(a, 'route') ||
+                b.minutes - a.minutes ||
+                0
+        );
+    return rule?.minutes ?? 0;
+}
+
+/** Every way that no other is as good as in all respects, found by trying each run at each call. */
+export function searchExhaustively({ runs, rules }, question) {
+    const { origin, destination, minute, arriveBy, transferMinutes } = question;
+    const [earliest, latest] = arriveBy ? [minute - 1440, minute] : [minute, minute + 1440];
+    const boardings = runs.flatMap(run => run.calls.flatMap((call, at) => (call.canBoard ? { run, call, at } : [])));
+    const waysOff = new Map(runs.flatMap(run => run.calls.map(call => [call, []])));
+    const queue = [];
+
+    function ride(before, run, from) {
+        const aboard = { ...before, run, yen: before.yen + run.trip.yen };
+        for (const call of run.calls.slice(from + 1).filter(each => each.canAlight && each.minute <= latest)) {
+            const way = { ...aboard, pole: call.pole, arrival: call.minute };
+            if (!waysOff.get(call).some(other => isAsGood(other, way))) {
+                waysOff.get(call).push(way);
+                queue.push(way);
             }
-        });
+        }
+        run.onward.forEach(next => ride(aboard, next, 0));
     }
-    const distance = option => Math.abs(option.minute - minute);
-    return (
-        options
-            .filter(option => distance(option) <= 1440)
-            .sort((a, b) => distance(a) - distance(b) || a.transfers - b.transfers)[0] ?? null
-    );
+
+    for (const { run, call, at } of boardings) {
+        const { meters, minutes } = walkBetween(origin, call.pole, question);
+        const walks = { walkMinutes: minutes, firstMeters: meters, transferMeters: 0, lastMeters: 0 };
+        if (call.minute - minutes >= earliest) {
+            ride({ departure: call.minute - minutes, buses: 1, yen: 0, ...walks }, run, at);
+        }
+    }
+    for (const way of queue) {
+        for (const { run, call, at } of way.buses < 5 ? boardings : []) {
+            const { meters, minutes } = walkBetween(way.pole, call.pole, question);
+            const gap = call.minute - way.arrival;
+            if (
+                gap >= Math.max(transferMinutes, minutes) &&
+                gap >= ruleMinutes(rules, [way.run, way.pole], [run, call.pole])
+            ) {
+                const walks = {
+                    walkMinutes: way.walkMinutes + minutes,
+                    transferMeters: Math.max(way.transferMeters, meters)
+                };
+                ride({ ...way, buses: way.buses + 1, ...walks }, run, at);
+            }
+        }
+    }
+
+    const byBus = queue.map(({ run, pole, ...way }) => {
+        const { meters, minutes } = walkBetween(pole, destination, question);
+        return { ...way, arrival: way.arrival + minutes, walkMinutes: way.walkMinutes + minutes, lastMeters: meters };
+    });
+    const { meters, minutes } = walkBetween(origin, destination, question);
+    const departure = arriveBy ? minute - minutes : minute;
+    const walks = { walkMinutes: minutes, firstMeters: meters, transferMeters: 0, lastMeters: meters };
+    const onFoot = { departure, arrival: departure + minutes, buses: 0, yen: 0, ...walks };
+    return [onFoot, ...byBus].filter(way => way.arrival <= latest);
 }

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { gtfsTime } from '../../dev/GtfsZip.js';
-import { tinyFeed } from './TinyFeed.js';
+import { metersApart } from '../../functions/common/Geo.js';
+import { fareTables, tinyFeed } from './TinyFeed.js';
 
 /** The days around the tests' Tuesday, which is 0, on which each service runs. */
 const DAYS = { daily: [-2, -1, 0, 1, 2], monday: [-1], tuesday: [0], alternate: [-1, 1] };
@@ -25,18 +26,58 @@ const trip = fc.record({
 const call = fc.tuple(evenly(POLE_COUNT - 1), sometimes('', '', 'up', 'down'));
 const line = fc.record({
     calls: fc.array(call, { minLength: 2, maxLength: 6 }),
-    trips: fc.array(trip, { minLength: 1, maxLength: 4 })
+    trips: fc.array(trip, { minLength: 1, maxLength: 4 }),
+    yen: sometimes(200, 100, 500, 900)
 });
+// A row of transfers.txt between two calls. Each side is for every bus, or only for that call's route or trip.
+const ruleSide = fc.record({
+    trip: evenly(40),
+    call: evenly(5),
+    scope: sometimes('stop', 'route', 'route', 'trip', 'trip')
+});
+const transferRule = fc.record({ from: ruleSide, to: ruleSide, minutes: sometimes(Infinity, 0, 0, 10, 25) });
 const end = fc.oneof(evenly(POLE_COUNT - 1), spot);
 
-function buildTown({ spots, lines, questions }) {
+/** Rules `{from, to, minutes}` at poles where two trips meet. A side is `{pole, route, tripId}`. */
+function transferRulesOf(choices, trips) {
+    const sideOf = (each, pole, scope) => ({
+        pole,
+        route: scope === 'route' ? each.route : '',
+        tripId: scope === 'trip' ? each.id : ''
+    });
+    return choices.map(({ from, to, minutes }) => {
+        const first = trips[from.trip % trips.length];
+        const { pole } = first.calls[from.call % first.calls.length];
+        const meeting = trips.flatMap(each =>
+            each.calls.filter(stop => metersApart(stop.pole, pole) < 700).map(stop => [each, stop.pole])
+        );
+        return {
+            from: sideOf(first, pole, from.scope),
+            to: sideOf(...meeting[to.trip % meeting.length], to.scope),
+            minutes
+        };
+    });
+}
+
+const transferRow = ({ from, to, minutes }) => ({
+    from_stop_id: from.pole.name,
+    to_stop_id: to.pole.name,
+    from_route_id: from.route,
+    to_route_id: to.route,
+    from_trip_id: from.tripId,
+    to_trip_id: to.tripId,
+    transfer_type: minutes === Infinity ? 3 : 2,
+    min_transfer_time: minutes === Infinity ? '' : minutes * 60
+});
+
+function buildTown({ spots, lines, transfers, questions }) {
     const poles = spots.map((at, number) => ({
         name: `P${String.fromCharCode(65 + number)}`,
         at,
         ...positionAt(...at)
     }));
     const trips = [];
-    for (const [number, { calls, trips: buses }] of lines.entries()) {
+    for (const [number, { calls, trips: buses, yen }] of lines.entries()) {
         for (const { start, pace, layover, ...rest } of buses) {
             // A trip with a layover shares a block with the one before it, and starts where that one ends.
             const before = layover !== null && trips.at(-1);
@@ -51,6 +92,7 @@ function buildTown({ spots, lines, questions }) {
                 ...rest,
                 id: `t${trips.length + 1}`,
                 route: `R${number}`,
+                yen,
                 block: before ? before.block : `b${trips.length}`,
                 calls: timed
             });
@@ -63,14 +105,19 @@ function buildTown({ spots, lines, questions }) {
     const textOf = ({ route, service, block, calls }) =>
         `${route} service=${service} block=${block}: ${calls.map(({ pole, minute, rule }) => `${pole.name} ${gtfsTime(minute)} ${rule}`.trim()).join(', ')}`;
     const pointOf = choice => (Array.isArray(choice) ? positionAt(...choice) : served[choice % served.length]);
+    const rules = transferRulesOf(transfers, trips);
     return {
-        tables: tinyFeed(trips.map(textOf), { at: Object.fromEntries(poles.map(pole => [pole.name, pole.at])) }),
+        tables: tinyFeed(trips.map(textOf), {
+            at: Object.fromEntries(poles.map(pole => [pole.name, pole.at])),
+            transfers: rules.map(transferRow),
+            ...fareTables(...lines.map(({ yen }, number) => `R${number} ${yen}`))
+        }),
+        rules,
         entities: trips.filter(each => each.delays).map(updateOf),
-        poles: served,
         runs: runsOf(trips),
         questions: questions
-            .map(({ ends, ...rest }) => ({ ...rest, origin: [pointOf(ends[0])], destination: [pointOf(ends[1])] }))
-            .filter(({ origin: [from], destination: [to] }) => from.lat !== to.lat || from.lon !== to.lon)
+            .map(({ ends, ...rest }) => ({ ...rest, origin: pointOf(ends[0]), destination: pointOf(ends[1]) }))
+            .filter(({ origin: from, destination: to }) => from.lat !== to.lat || from.lon !== to.lon)
     };
 }
 
@@ -112,16 +159,19 @@ function runsOf(trips) {
     return runs;
 }
 
-/** A small network with loops, overtaking, through-running and live delays, both as GTFS and as plain runs. */
+/** A small network with loops, overtaking, through-running, fares, transfer rules and live delays, both as GTFS and as plain runs. */
 export const randomTown = fc
     .record({
         spots: fc.array(spot, { minLength: POLE_COUNT, maxLength: POLE_COUNT }),
         lines: fc.array(line, { minLength: 3, maxLength: 8 }),
+        transfers: fc.array(transferRule, { minLength: 1, maxLength: 20, size: 'max' }),
         questions: fc.array(
             fc.record({
                 ends: fc.tuple(end, end),
                 minute: minuteOfDay.map(minute => minute % 1440),
-                arriveBy: fc.boolean()
+                arriveBy: fc.boolean(),
+                pace: sometimes('normal', 'slow', 'fast'),
+                transferMinutes: sometimes(3, 10)
             }),
             { minLength: 8, maxLength: 8 }
         )

@@ -5,12 +5,11 @@ import { polesWithWalks } from '../poles/Crowding.js';
 
 // A walk is held as one number while it is sorted: its length, then its far end, then whether it follows streets.
 const POLE_SPAN = 2 ** 24;
-export const encodeWalk = ({ meters, followsStreets }, pole) =>
-    (meters * POLE_SPAN + pole) * 2 + Number(followsStreets);
-export const metersOf = walk => Math.floor(walk / 2 / POLE_SPAN);
-export const farEndOf = walk => Math.floor(walk / 2) % POLE_SPAN;
+const encodeWalk = ({ meters, followsStreets }, pole) => (meters * POLE_SPAN + pole) * 2 + Number(followsStreets);
+const metersOf = walk => Math.floor(walk / 2 / POLE_SPAN);
+const farEndOf = walk => Math.floor(walk / 2) % POLE_SPAN;
 
-export function flatten(lists) {
+function flatten(lists) {
     const starts = startsOf(lists.map(list => list.length));
     const walks = new Float64Array(starts.at(-1));
     lists.forEach((list, at) => {

@@ -31,7 +31,7 @@ export async function readTransfers(archive, { poles, routes, trips }) {
     const tables = { poles, routes, trips, polesByStation: groupBy(poles.values(), pole => pole.stationId) };
     const transfers = [];
     let pairs = 0;
-    await archive.readIfPresent('transfers.txt', [], row => {
+    await archive.readIfPresent('transfers.txt', ['transfer_type'], row => {
         const type = readCode(row.get('transfer_type'), NOT_IN_SEAT);
         const minutes = minutesOf(type, row);
         const [from, to] = ['from', 'to'].map(side => readSide(row, side, tables));

@@ -3,13 +3,20 @@ import { ROUTE } from '../../../common/Limits.js';
 import { unique } from '../../../common/Lists.js';
 import { endsWorthRiding, ownPolesOf, walkBetween } from '../model/Ends.js';
 import { createRoute, startTimeOf } from '../model/Routes.js';
+import { SOONEST } from '../search/Goals.js';
 import { searchRoutes, soonestRoutes } from '../search/SearchRoutes.js';
 
-/** Apart from the soonest, routes change buses within this distance, unless no good one does. */
-const SHORT_TRANSFER_METERS = 400;
+/** A trip of this many buses fills a screen with fewer routes, and takes far longer to search. */
+const LONG_TRIP = { buses: 3, routes: 3 };
 
-/** A direct bus is worth knowing of for this long after the first, if it is cheaper or stops nearer. */
-const DIRECT_SLACK_MINUTES = 120;
+const NO_TROUBLE = { buses: 2, transferMeters: 400 };
+
+/** How far a search by fare goes. */
+const THRIFTY = {
+    usual: { maxBuses: 3, slackMinutes: 60 },
+    frequent: { maxBuses: 3, slackMinutes: 20 },
+    direct: { maxBuses: 1, slackMinutes: 120 }
+};
 
 /** Some searches for later routes find only a night at a stop, so this is more than there are results. */
 const MOST_LATER_SEARCHES = 8;
@@ -28,17 +35,20 @@ export function walkingRoutes(query) {
     return walk ? [createRoute(query, [], [walk])] : [];
 }
 
-/** The sensible routes that start after the `first` ones, until there are enough or they reach another day. */
+/** Whether there are routes enough for a list, or they already reach into another day. */
+function areEnough(routes) {
+    const usable = routes.filter(route => !route.hasOvernightWait);
+    const countOf = keyOf => unique(usable.map(keyOf)).length;
+    const wanted = routes.every(route => route.buses >= LONG_TRIP.buses) ? LONG_TRIP.routes : ROUTE.results;
+    return countOf(route => route.runsKey) >= wanted || countOf(route => timetableDayOfMinute(route.departure)) > 1;
+}
+
+/** The sensible routes that start after the `first` ones, each searched from just after the one before. */
 function laterRoutes(query, first) {
     const { direction, goals } = query;
     const routes = [...first];
     let latest = first;
-    for (let searches = 0; searches < MOST_LATER_SEARCHES && latest.length > 0; searches++) {
-        const usable = routes.filter(route => !route.hasOvernightWait);
-        const days = unique(usable.map(route => timetableDayOfMinute(route.departure)));
-        if (days.length > 1 || unique(usable.map(route => route.runsKey)).length >= ROUTE.results) {
-            break;
-        }
+    for (let searches = 0; searches < MOST_LATER_SEARCHES && latest.length > 0 && !areEnough(routes); searches++) {
         const nextTime = Math.max(...latest.map(route => startTimeOf(route, direction))) + 1;
         [latest] = searchRoutes({ ...query, minute: direction.sign * nextTime }, [goals.sensible]);
         routes.push(...latest);
@@ -46,25 +56,27 @@ function laterRoutes(query, first) {
     return routes.slice(first.length);
 }
 
-/** The routes that a rider may prefer to the `soonest`: more sensible, cheaper or later ones. */
-function alternativesTo(soonest, query) {
-    const { sensible, thrifty } = query.goals;
-    const [best, cheap] = searchRoutes(query, [sensible, thrifty], soonest);
-    const longestTransfer = Math.max(0, ...soonest[0].walks.slice(1, -1).map(walk => walk.meters));
-    if (best.length === 0 && longestTransfer > query.maxTransferMeters) {
-        return alternativesTo(soonest, { ...query, maxTransferMeters: longestTransfer });
-    }
-    const [direct] = searchRoutes({ ...query, maxBuses: 1 }, [{ ...thrifty, slackMinutes: DIRECT_SLACK_MINUTES }]);
-    return [...best, ...cheap, ...direct, ...laterRoutes(query, best.length > 0 ? best : soonest)];
+/** A route that a rider in no hurry would prefer to all the `known` ones. Where buses are frequent, they wait less. */
+function thriftyRoutes(query, known, isFrequent) {
+    const search = ({ maxBuses, slackMinutes }) =>
+        searchRoutes({ ...query, maxBuses }, [{ ...query.goals.thrifty, slackMinutes }], known)[0];
+    return [...search(isFrequent ? THRIFTY.frequent : THRIFTY.usual), ...search(THRIFTY.direct)];
 }
+
+const longestTransferOf = route => Math.max(0, ...route.walks.slice(1, -1).map(walk => walk.meters));
 
 /** The `routes` by bus that a list is chosen from. They include the soonest, and the `firstDirect` ones. */
 export function findCandidates(query) {
-    const soonest = soonestRoutes(query);
+    const [soonest, sensible] = searchRoutes(query, [SOONEST, query.goals.sensible]);
     if (soonest.length === 0) {
         return { routes: [], firstDirect: [] };
     }
     const firstDirect = soonestRoutes(directOnly(query));
-    const comfortable = { ...query, ...endsWorthRiding(query), maxTransferMeters: SHORT_TRANSFER_METERS };
-    return { routes: [...soonest, ...firstDirect, ...alternativesTo(soonest, comfortable)], firstDirect };
+    // The other routes are of interest only if they are hardly more trouble than the best.
+    const best = sensible.length > 0 ? sensible : soonest;
+    const maxTransferMeters = Math.max(NO_TROUBLE.transferMeters, ...best.map(longestTransferOf));
+    const maxBuses = Math.max(NO_TROUBLE.buses, ...best.map(route => route.buses));
+    const easy = { ...query, ...endsWorthRiding(query), maxTransferMeters };
+    const routes = [...soonest, ...firstDirect, ...sensible, ...laterRoutes({ ...easy, maxBuses }, best)];
+    return { routes: [...routes, ...thriftyRoutes(easy, routes, best.length > 1)], firstDirect };
 }

@@ -1,8 +1,6 @@
-import { endTimeOf, startTimeOf, transferCountOf } from '../model/Routes.js';
+import { endTimeOf, priceOf, startTimeOf, transferCountOf } from '../model/Routes.js';
 
 // Each rule here is a reason why nobody would take route `b` when they can see route `a`.
-
-const priceOf = route => route.fareYen ?? Infinity;
 
 const isNoWorse = (a, b) =>
     a.departure >= b.departure &&
@@ -21,6 +19,16 @@ const walksForLittle = (a, b, direction) =>
     endTimeOf(a, direction) - endTimeOf(b, direction) <= LONG_WALK.gainMinutes &&
     (a.fareYen ?? 0) - priceOf(b) <= LONG_WALK.savingYen;
 
+/** One more bus and its fare are not worth setting out this few minutes later. */
+const SLIGHTLY_LATER_MINUTES = 5;
+
+const changesForLittle = (a, b, direction) =>
+    a.buses < b.buses &&
+    startTimeOf(b, direction) - startTimeOf(a, direction) <= SLIGHTLY_LATER_MINUTES &&
+    endTimeOf(a, direction) <= endTimeOf(b, direction) &&
+    a.walkMinutes <= b.walkMinutes &&
+    a.comparedYen <= b.comparedYen;
+
 /** `b` only fills a gap in the timetable by going far round: more buses, and half as much time and money again. */
 const isDetour = (a, b) =>
     a.buses < b.buses &&
@@ -28,4 +36,5 @@ const isDetour = (a, b) =>
     b.comparedYen >= 1.5 * a.comparedYen;
 
 /** Whether `a` leaves no reason to list `b`. Both go by bus. */
-export const outdoes = (a, b, direction) => isNoWorse(a, b) || walksForLittle(a, b, direction) || isDetour(a, b);
+export const outdoes = (a, b, direction) =>
+    [isNoWorse, walksForLittle, changesForLittle, isDetour].some(rule => rule(a, b, direction));

@@ -4,12 +4,15 @@ import { ALIGHT, BOARD } from '../../../network/CallFlags.js';
 import { callsAt } from '../model/Ends.js';
 import { throughTrips } from '../runs/ThroughTrips.js';
 import { FORWARDS } from '../model/Directions.js';
+import { busesToEnd } from '../search/LineDistances.js';
 
 /** Whether lines lead from one end to the other at all, whatever their days and times. A breadth-first search. */
 function areJoined({ network, origin, destination }) {
     const { callPole, callFlags, callPattern, poleCalls, walkStarts, walkPole } = network;
     const { patternCallStarts, patternTripStarts, tripPattern } = network;
     const { onward, continues } = throughTrips(network, FORWARDS);
+    const distances = busesToEnd(network, destination);
+    let busesLeft = ROUTE.maxBuses;
     const isRidden = new Uint8Array(callPole.length);
     const isReady = new Uint8Array(walkStarts.length);
     const arrived = new Set();
@@ -35,15 +38,17 @@ function areJoined({ network, origin, destination }) {
         if (!isReady[pole]) {
             isReady[pole] = 1;
             for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
-                if (callFlags[poleCalls.items[at]] & BOARD) {
-                    rideFrom(poleCalls.items[at]);
+                const call = poleCalls.items[at];
+                if (callFlags[call] & BOARD && distances[network.patternLine[callPattern[call]]] <= busesLeft) {
+                    rideFrom(call);
                 }
             }
         }
     }
 
     origin.walks.forEach(({ pole }) => boardAt(pole));
-    for (let buses = 1, walkedFrom = 0; buses < ROUTE.maxBuses; buses++) {
+    let walkedFrom = 0;
+    while (--busesLeft > 0) {
         const poles = [...arrived].slice(walkedFrom);
         walkedFrom = arrived.size;
         for (const pole of poles) {

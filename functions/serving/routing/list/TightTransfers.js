@@ -1,33 +1,56 @@
-import { ROUTE } from '../../../common/Limits.js';
+import { ALIGHT, BOARD } from '../../../network/CallFlags.js';
+import { FORWARDS, NEVER } from '../model/Directions.js';
 import { endAtPole } from '../model/Ends.js';
 import { createQuery } from '../search/Queries.js';
-import { FORWARDS } from '../model/Directions.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
 
 /** A transfer with no more than this in hand can be lost to one red light. */
 const LITTLE_SPARE_MINUTES = 2;
 
-/** A miss that delays a rider by more than this is worth a warning, and a search of every other way. */
+/** A miss that delays a rider by more than this is worth a warning, and a search for another way. */
 const COSTLY_MISS_MINUTES = 30;
 
-/** The soonest way on, as `{departure, arrival}`, for a rider who just misses ride number `at`. Null if there is none. */
+const NO_WAY = { departure: NEVER, arrival: NEVER };
+
+/** The `{departure, arrival}` of the next bus between a ride's two poles, from a minute on. */
+function nextBusLike({ network, runs }, ride, minute) {
+    let best = NO_WAY;
+    runs.eachEntry(network.callPole[ride.boardCall], BOARD, (list, position) => {
+        const alighting = list.poles.indexOf(network.callPole[ride.alightCall], position + 1);
+        const index = list.firstFrom(FORWARDS, position, Math.min(minute, NEVER));
+        if (alighting >= 0 && list.flags[alighting] & ALIGHT && list.arrival(index, alighting) < best.arrival) {
+            best = { departure: list.departure(index, position), arrival: list.arrival(index, alighting) };
+        }
+    });
+    return best;
+}
+
+/** The rest of a route from ride number `at`, on the next buses between the same poles. */
+function sameWayLater(query, { rides, transfers, arrival }, at) {
+    const first = nextBusLike(query, rides[at], query.minute);
+    let last = first;
+    for (let next = at + 1; next < rides.length; next++) {
+        last = nextBusLike(query, rides[next], last.arrival + (transfers[next]?.needs ?? 0));
+    }
+    return { departure: first.departure, arrival: last.arrival + arrival - rides.at(-1).arrival };
+}
+
+/** The way on, as `{departure, arrival}`, for a rider who just misses ride number `at`. Null if there is none. */
 function wayOnAfterMissing(context, route, at) {
     const { network, pace, destination } = context;
-    const ride = route.rides[at];
-    const pole = network.callPole[ride.boardCall];
-    const minute = ride.departure + 1;
-    const fromPole = createQuery(
-        { ...context, origin: endAtPole(network, pole, pace) },
-        { direction: FORWARDS, minute }
-    );
-    const soonestWith = maxBuses => soonestRoutes({ ...fromPole, runs: fromPole.runs.without(ride), maxBuses })[0];
-
-    const alike = soonestWith(route.transfers.slice(at).filter(Boolean).length);
-    const byBus = alike?.arrival <= route.arrival + COSTLY_MISS_MINUTES ? alike : soonestWith(ROUTE.maxBuses);
-    const onFoot = destination.walks.has(pole)
-        ? { departure: minute, arrival: minute + destination.walks.get(pole).minutes }
-        : null;
-    return !byBus || onFoot?.arrival < byBus.arrival ? onFoot : byBus;
+    const missed = route.rides[at];
+    const pole = network.callPole[missed.boardCall];
+    const query = createQuery(context, { direction: FORWARDS, minute: missed.departure + 1, missedRun: missed });
+    const sameWay = sameWayLater(query, route, at);
+    if (sameWay.arrival <= route.arrival + COSTLY_MISS_MINUTES) {
+        return sameWay;
+    }
+    const walk = destination.walks.get(pole);
+    const onFoot = walk ? { departure: query.minute, arrival: query.minute + walk.minutes } : NO_WAY;
+    const known = onFoot.arrival < sameWay.arrival ? onFoot : sameWay;
+    const untilMinute = Math.min(query.untilMinute, known.arrival - 1);
+    const [better] = soonestRoutes({ ...query, origin: endAtPole(network, pole, pace), untilMinute });
+    return better ?? (known.arrival <= query.untilMinute ? known : null);
 }
 
 /** For each ride of a route, `{isTight, ifMissed}`: whether the transfer onto it deserves a warning, and what is next. */

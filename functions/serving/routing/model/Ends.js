@@ -9,6 +9,7 @@ import { Reach } from '../../../streets/Reach.js';
 //   points  where the rider is, or wants to be: one position, or all the poles of a Stop
 //   reach   measures and draws walks from the nearest of those points
 //   walks   by pole, for those within a walk: `{pole, meters, minutes, followsStreets, origin}`
+//   allWalks  the same, before any search narrowed it to the nearer poles
 
 /** For an end that is no Stop, poles this much farther than the nearest still count as its own. */
 const NEARLY_AS_CLOSE_METERS = 160;
@@ -17,7 +18,9 @@ const NEARLY_AS_CLOSE_METERS = 160;
 export const reachFrom = (network, points, limit) =>
     network.streets.reachFrom(points, limit).catch(() => new Reach(points, null, limit));
 
-const withWalks = (end, walks) => ({ ...end, walks: new Map(walks.map(walk => [walk.pole, walk])) });
+const byPole = walks => new Map(walks.map(walk => [walk.pole, walk]));
+
+const withWalks = (end, walks) => ({ ...end, walks: byPole(walks) });
 
 const within = (end, meters) =>
     withWalks(
@@ -40,7 +43,7 @@ export async function createEnd(network, { stop, place }, pace) {
             walks.set(pole, { pole, meters, minutes: pace.walkMinutes[meters], followsStreets, origin });
         }
     }
-    return { points, reach, walks };
+    return { points, reach, walks, allWalks: walks };
 }
 
 /** The End at one pole, from the walks that the network stores. It has no `reach`, so its walks cannot be drawn. */
@@ -53,7 +56,7 @@ export function endAtPole(network, from, pace) {
         followsStreets: network.walkFollowsStreets[walk] === 1,
         origin
     }));
-    return withWalks({ points: [origin], reach: null }, walks);
+    return { points: [origin], reach: null, walks: byPole(walks), allWalks: byPole(walks) };
 }
 
 /** The End for a rider who steps off a bus at the pole of `stop` nearest to `place`: each walk is a transfer. */

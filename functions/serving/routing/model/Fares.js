@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { metersApart } from '../../../common/Geo.js';
-import { ensure } from '../../../common/Lists.js';
+import { startsOf } from '../../../containers/Columns.js';
 import { HIGHEST_YEN } from '../../../network/FareTable.js';
 import { priceRide } from '../../fares/RideFares.js';
 
@@ -11,12 +11,20 @@ export const LEAST_COMPARED_YEN = 100;
 /** An unknown fare is compared as a usual one for its distance, so that it never looks free. Riders never see this. */
 const USUAL_FARE = { baseYen: 170, yenPerMeter: 0.04 };
 
-const UNKNOWN = { fareYen: null, lowestFareYen: null };
+const WITHOUT_TABLE = { fareYen: null, lowestFareYen: null };
 
-const EDITIONS_KEPT = 100;
+const TABLES_KEPT = 100;
+const recentTables = () => new LRUCache({ max: TABLES_KEPT });
 
-/** By edition: its fare `table`, and the compared fares worked out so far as a row of yen for each call. */
-const recentFares = () => new LRUCache({ max: EDITIONS_KEPT });
+/** Fares are remembered for rides of up to this many stops. */
+const LONGEST_REMEMBERED = 100;
+
+/** The compared fares worked out so far, or 0. Each call has a row, with an entry for each call after it. */
+function rememberedFares({ callPattern, patternCallStarts }) {
+    const rowLength = (pattern, call) => Math.min(LONGEST_REMEMBERED, patternCallStarts[pattern + 1] - call - 1);
+    const rowStarts = startsOf(callPattern.map(rowLength));
+    return { rowStarts, yen: new Uint16Array(rowStarts.at(-1)) };
+}
 
 /**
  * The fares that one request knows. A search cannot wait for a fare table, so the editions that it lacked are noted
@@ -24,60 +32,62 @@ const recentFares = () => new LRUCache({ max: EDITIONS_KEPT });
  */
 export class Fares {
     missing = new Set();
-    #byEdition = new Map();
+    /** By edition: its fare table, or null if that is not at hand. */
+    #tables = new Map();
 
     constructor(network) {
         this.network = network;
-        this.recent = network.derive(recentFares);
+        this.recent = network.derive(recentTables);
+        this.remembered = network.derive(rememberedFares);
     }
 
     /** A table that cannot be read leaves its fares unknown, for this request only. */
     async load(editions) {
-        const wanted = editions.filter(edition => !this.#of(edition).table);
+        const wanted = editions.filter(edition => !this.#tableOf(edition));
         this.missing.clear();
         await Promise.allSettled(
             wanted.map(async edition => {
-                const fares = { table: await this.network.loadPart(edition, 'fares'), rows: new Map() };
-                this.#byEdition.set(edition, fares);
-                this.recent.set(edition, fares);
+                const table = await this.network.loadPart(edition, 'fares');
+                this.#tables.set(edition, table);
+                this.recent.set(edition, table);
             })
         );
     }
 
     /** The `{fareYen, lowestFareYen}` of a ride. */
     fareOf(ride) {
-        const { table } = this.#ofCall(ride.boardCall);
-        return table ? priceRide(this.network, table, ride) : UNKNOWN;
+        const table = this.#tableOf(this.network.editionOfPattern(this.network.callPattern[ride.boardCall]));
+        return table ? priceRide(this.network, table, ride) : WITHOUT_TABLE;
     }
 
-    /** The fare between two calls of a pattern, in either order, as routes are compared by. */
-    comparedYen(call, otherCall) {
-        const { patternCallStarts, callPattern } = this.network;
-        const firstCall = patternCallStarts[callPattern[call]];
-        const newRow = () => new Uint16Array(patternCallStarts[callPattern[call] + 1] - firstCall);
-        const row = ensure(this.#ofCall(call).rows, call, newRow);
-        return (row[otherCall - firstCall] ||= this.#compare(Math.min(call, otherCall), Math.max(call, otherCall)));
+    /** The fare of a ride as routes are compared by. */
+    comparedYen(boardCall, alightCall) {
+        const { rowStarts, yen } = this.remembered;
+        const slot =
+            alightCall - boardCall <= LONGEST_REMEMBERED ? rowStarts[boardCall] + alightCall - boardCall - 1 : null;
+        if (slot !== null && yen[slot] > 0) {
+            return yen[slot];
+        }
+        const fare = this.fareOf({ boardCall, alightCall });
+        const compared = Math.max(LEAST_COMPARED_YEN, fare.fareYen ?? this.#usualYen(boardCall, alightCall));
+        if (slot !== null && fare !== WITHOUT_TABLE) {
+            yen[slot] = compared;
+        }
+        return compared;
     }
 
-    #compare(boardCall, alightCall) {
-        const positionOf = call => this.network.polePosition(this.network.callPole[call]);
-        const yen =
-            this.fareOf({ boardCall, alightCall }).fareYen ??
-            USUAL_FARE.baseYen + USUAL_FARE.yenPerMeter * metersApart(positionOf(boardCall), positionOf(alightCall));
-        return Math.min(HIGHEST_YEN, Math.max(LEAST_COMPARED_YEN, Math.round(yen)));
-    }
-
-    #ofCall(call) {
-        return this.#of(this.network.editionOfPattern(this.network.callPattern[call]));
-    }
-
-    #of(edition) {
-        return ensure(this.#byEdition, edition, () => {
-            const fares = this.recent.get(edition);
-            if (!fares) {
+    #tableOf(edition) {
+        if (!this.#tables.has(edition)) {
+            this.#tables.set(edition, this.recent.get(edition) ?? null);
+            if (!this.recent.has(edition)) {
                 this.missing.add(edition);
             }
-            return fares ?? { table: null, rows: new Map() };
-        });
+        }
+        return this.#tables.get(edition);
+    }
+
+    #usualYen(boardCall, alightCall) {
+        const [from, to] = [boardCall, alightCall].map(call => this.network.polePosition(this.network.callPole[call]));
+        return Math.min(HIGHEST_YEN, Math.round(USUAL_FARE.baseYen + USUAL_FARE.yenPerMeter * metersApart(from, to)));
     }
 }

@@ -70,3 +70,6 @@ export const startTimeOf = (route, { sign }) => (sign > 0 ? route.departure : -r
 export const endTimeOf = (route, { sign }) => (sign > 0 ? route.arrival : -route.departure);
 
 export const transferCountOf = route => Math.max(0, route.buses - 1);
+
+/** An unknown fare is never the lower one. */
+export const priceOf = route => route.fareYen ?? Infinity;

@@ -7,7 +7,10 @@ import { NEVER } from '../model/Directions.js';
  * too late for any search, so loops need no other bounds.
  */
 export class RunList {
+    #lastMissed = 0;
+
     constructor({
+        pattern,
         firstCall,
         poles,
         flags,
@@ -19,6 +22,7 @@ export class RunList {
         state,
         removed
     }) {
+        this.pattern = pattern;
         this.firstCall = firstCall;
         /** By position: the pole, and the CallFlags there. */
         this.poles = poles;
@@ -65,6 +69,19 @@ export class RunList {
         return sign > 0 ? this.poles.length - 1 : 0;
     }
 
+    /** The index that comes after every run, in a search's direction. */
+    endIndex({ sign }) {
+        return sign > 0 ? this.starts.length - 1 : 0;
+    }
+
+    enterOffsets({ sign }) {
+        return sign > 0 ? this.departureOffsets : this.arrivalOffsets;
+    }
+
+    leaveOffsets({ sign }) {
+        return sign > 0 ? this.arrivalOffsets : this.departureOffsets;
+    }
+
     departure(index, position) {
         return this.starts[index] + this.departureOffsets[this.profiles[index] + position];
     }
@@ -89,33 +106,32 @@ export class RunList {
         return index;
     }
 
-    /** The index of the first run that can be entered at a position from `time` on. A binary search. */
+    /** The index of the first run that can be entered at a position from `time` on. */
     firstFrom(direction, position, time) {
-        let missed = direction.sign > 0 ? 0 : this.starts.length - 1;
-        let caught = this.starts.length - 1 - missed;
-        while (missed + direction.sign !== caught) {
-            const middle = (missed + caught) >> 1;
-            if (this.enterTime(direction, middle, position) < time) {
-                missed = middle;
-            } else {
-                caught = middle;
-            }
+        // The searches of a request ask for much the same times, so stepping from the last answer beats halving.
+        let missed = this.#lastMissed;
+        while (this.enterTime(direction, missed, position) < time) {
+            missed += direction.sign;
         }
+        do {
+            missed -= direction.sign;
+        } while (this.enterTime(direction, missed, position) >= time);
+        this.#lastMissed = missed;
         return this.next(direction, missed);
     }
 }
 
-/** `runs` are `{trip, start, profile}`. */
-function createList(network, pattern, runs, columns) {
+function createList(network, pattern, { trips, starts, profiles, ...columns }) {
     const [firstCall, endCall] = network.patternCallStarts.subarray(pattern);
-    const column = (field, before, after) => new Int32Array([before, ...runs.map(run => run[field]), after]);
+    const padded = (before, values, after) => new Int32Array([before].concat(values, after));
     return new RunList({
+        pattern,
         firstCall,
         poles: network.callPole.subarray(firstCall, endCall),
         flags: network.callFlags.subarray(firstCall, endCall),
-        trips: column('trip', -1, -1),
-        starts: column('start', -NEVER, NEVER),
-        profiles: column('profile', 0, 0),
+        trips: padded(-1, trips, -1),
+        starts: padded(-NEVER, starts, NEVER),
+        profiles: padded(0, profiles, 0),
         arrivalOffsets: network.arrivalOffsets,
         departureOffsets: network.departureOffsets,
         state: null,
@@ -129,19 +145,16 @@ export function listScheduledRuns(network, pattern, firstDay, lastDay) {
     const [firstTrip, endTrip] = network.patternTripStarts.subarray(pattern);
     const lastCall = network.patternCallStarts[pattern + 1] - 1;
     const daysOnTheRoad = dayOfMinute(network.arrivalMinute({ trip: endTrip - 1, day: 0 }, lastCall));
-    const runs = [];
+    const [trips, starts] = [[], []];
     for (let day = firstDay - daysOnTheRoad; day <= lastDay; day++) {
         for (let trip = firstTrip; trip < endTrip; trip++) {
             if (network.calendar.setsOutOn(network.tripService[trip], day)) {
-                runs.push({
-                    trip,
-                    start: day * DAY_MINUTES + network.tripStart[trip],
-                    profile: network.tripProfile[trip]
-                });
+                trips.push(trip);
+                starts.push(day * DAY_MINUTES + network.tripStart[trip]);
             }
         }
     }
-    return createList(network, pattern, runs);
+    return createList(network, pattern, { trips, starts, profiles: trips.map(trip => network.tripProfile[trip]) });
 }
 
 /** A list of the one run that a live RunState describes, since it may overtake others or skip stops. */
@@ -151,7 +164,10 @@ export function listChangedRun(network, state) {
         Array.from(state.departures, minuteAt)
     ];
     const start = Math.min(arrivals[0], departures[0]);
-    return createList(network, network.tripPattern[state.trip], [{ trip: state.trip, start, profile: 0 }], {
+    return createList(network, network.tripPattern[state.trip], {
+        trips: [state.trip],
+        starts: [start],
+        profiles: [0],
         flags: new Uint8Array(state.flags),
         arrivalOffsets: new Uint16Array(arrivals.map(minute => minute - start)),
         departureOffsets: new Uint16Array(departures.map(minute => minute - start)),

@@ -23,7 +23,7 @@ function meet([first, second]) {
     return firstOf(second) >= lastOf(first) && lastOf(second) > firstOf(first);
 }
 
-/** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them. */
+/** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them, but for a `missedRun`. */
 export class RunTable {
     #withChanges = new Map();
 
@@ -36,15 +36,23 @@ export class RunTable {
         this.scheduled = network.derive(scheduledByDay).memo(day);
     }
 
-    /** The same buses for a rider who has missed one. */
-    without(run) {
-        return new RunTable(this.network, this.day, this.view, run);
-    }
-
     /** The RunLists that together hold a pattern's runs. */
     listsOf(pattern) {
         const lists = (this.scheduled[pattern] ??= this.#listScheduled(pattern));
         return this.isAsScheduled ? lists : ensure(this.#withChanges, pattern, () => this.#change(pattern, lists));
+    }
+
+    /** Calls `visit(list, position)` for each call at a pole that has a flag. */
+    eachEntry(pole, flag, visit) {
+        const { poleCalls, callPattern } = this.network;
+        for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
+            const call = poleCalls.items[at];
+            for (const list of this.listsOf(callPattern[call])) {
+                if (list.flags[call - list.firstCall] & flag) {
+                    visit(list, call - list.firstCall);
+                }
+            }
+        }
     }
 
     /** A run as `{list, index}`, or undefined if it does not run. */

@@ -1,120 +1,86 @@
 import { transferRules } from '../../../network/TransferRules.js';
+import { inOrder, opposite } from '../model/Directions.js';
 import { LEAST_COMPARED_YEN } from '../model/Fares.js';
 import { throughTrips } from '../runs/ThroughTrips.js';
-import { inOrder, NEVER, opposite } from '../model/Directions.js';
-import { Label, LabelBags } from './Labels.js';
+import { labelAfterRide, labelAfterWalk, labelAtEnd, LabelBags } from './Labels.js';
 
 /** More time in hand than this makes a transfer no safer. */
 const AMPLE_SPARE_MINUTES = 5;
 
-const NONE = -1;
-
-const unbeaten = labels => labels.filter(label => !label.isBeaten);
-
 /**
  * Finds routes by a goal's cost, in rounds like RAPTOR but with a bag of labels at each pole. It runs against the
  * query's direction, from the far end back to the asked time, so every route starts as late as it can.
- *
- * `deadlines[buses]` is the time, in the query's direction, by which a route with that many buses must end. `soonest`
- * holds RAPTOR's times, which show where a rider cannot be. Routes that cost over `maxCost` are not wanted.
  */
 export class CostSearch {
-    #arrivedBags = new LabelBags();
-    #readyBags = new LabelBags();
-    #finishedBag = new LabelBags();
-    #arrived = [];
-    #finished = [];
+    #arrived = new LabelBags();
+    #ready = new LabelBags();
+    #finished = new LabelBags();
 
-    constructor(query, goal, { deadlines, soonest, maxCost }) {
+    constructor(query, goal, bounds) {
         this.query = query;
         this.goal = goal;
-        this.deadlines = deadlines;
-        this.soonest = query.prunings.reachable ? soonest : null;
-        this.maxCost = maxCost;
+        this.bounds = bounds;
         this.direction = opposite(query.direction);
-        this.askedTime = this.direction.sign * query.minute;
         this.rules = query.network.derive(transferRules);
         this.continues = throughTrips(query.network, this.direction).continues;
     }
 
-    /** The label of the last ride of each route found. */
-    run() {
+    /**
+     * The label of the last ride of each route found. `deadlines[buses]` is the time, in the query's direction, by
+     * which a route with that many buses must end.
+     */
+    run(deadlines) {
         const [start, end] = inOrder(this.direction, this.query.origin, this.query.destination);
-        start.walks.forEach(walk => this.#enterFirstBuses(walk));
-        while (this.#arrived.length > 0) {
-            const arrived = unbeaten(this.#arrived.splice(0));
-            const ready = [];
+        start.walks.forEach(walk => this.#enterFirstBuses(walk, deadlines));
+        for (let arrived = this.#arrived.takeNew(); arrived.length > 0; arrived = this.#arrived.takeNew()) {
             arrived.forEach(label => end.walks.has(label.pole) && this.#finish(label, end.walks.get(label.pole)));
-            arrived.forEach(label => label.busesLeft > 0 && this.#walk(label, ready));
-            unbeaten(ready).forEach(label => this.#enterNextBuses(label));
+            arrived.forEach(
+                label => Math.min(label.busesLeft, this.bounds.busesAfforded(label.cost)) > 0 && this.#walk(label)
+            );
+            this.#ready.takeNew().forEach(label => this.#enterNextBuses(label));
         }
-        return unbeaten(this.#finished)
-            .filter(label => label.cost <= this.maxCost)
-            .map(label => label.previous);
-    }
-
-    /** The fewest buses, this one included, that finish a route which enters a bus at this pole and time. */
-    #busesFromEntering(pole, time) {
-        return time > this.askedTime ? NEVER : (this.soonest?.arrived.busesNeeded(pole, -time) ?? 1);
-    }
-
-    /** The fewest more buses that finish a route which leaves a bus at this pole and time. */
-    #busesAfterLeaving(pole, time) {
-        return time > this.askedTime ? NEVER : (this.soonest?.ready.busesNeeded(pole, -time) ?? 0);
-    }
-
-    #isTooCostly(cost, moreBuses) {
-        return this.query.prunings.cost && cost + moreBuses * (this.goal.perBus + LEAST_COMPARED_YEN) > this.maxCost;
-    }
-
-    /** Calls `visit(list, position, pattern)` wherever a bus can be entered at a pole. */
-    #eachEntry(pole, visit) {
-        const { poleCalls, callPattern } = this.query.network;
-        for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
-            const call = poleCalls.items[at];
-            for (const list of this.query.runs.listsOf(callPattern[call])) {
-                if (list.flags[call - list.firstCall] & this.direction.enterFlag) {
-                    visit(list, call - list.firstCall, callPattern[call]);
-                }
-            }
-        }
+        return this.#finished.takeNew().flatMap(label => (label.cost <= this.bounds.maxCost ? [label.previous] : []));
     }
 
     /** The first bus fixes when the route ends, which is part of its cost, so every run is tried. */
-    #enterFirstBuses({ pole, minutes }) {
-        const { direction, goal, deadlines } = this;
-        this.#eachEntry(pole, (list, position) => {
-            for (
-                let index = list.firstFrom(direction, position, minutes - deadlines[1]);
-                ;
-                index = list.next(direction, index)
-            ) {
-                const time = list.enterTime(direction, index, position);
-                const buses = deadlines.findLastIndex(deadline => minutes - time <= deadline);
-                if (this.#busesFromEntering(pole, time) >= deadlines.length) {
-                    return;
-                }
-                const cost =
-                    goal.perMinute * (this.askedTime - time + minutes) + goal.perWalkMinute * minutes + goal.perBus;
-                this.#ride(null, list, index, position, cost, buses - 1, AMPLE_SPARE_MINUTES);
+    #enterFirstBuses({ pole, minutes }, deadlines) {
+        const { direction, goal, bounds } = this;
+        const readyTime = minutes - deadlines[1];
+        const isOfUse = time => bounds.busesFromEntering(pole, time) < deadlines.length;
+        if (!isOfUse(readyTime)) {
+            return;
+        }
+        this.query.runs.eachEntry(pole, direction.enterFlag, (list, position) => {
+            let index = list.firstFrom(direction, position, readyTime);
+            for (; isOfUse(list.enterTime(direction, index, position)); index = list.next(direction, index)) {
+                const endTime = minutes - list.enterTime(direction, index, position);
+                const cost = goal.perMinute * (endTime + bounds.lastTime) + goal.perWalkMinute * minutes + goal.perBus;
+                const busesLeft = deadlines.findLastIndex(deadline => endTime <= deadline) - 1;
+                this.#ride({ list, index, position, cost, busesLeft, spare: AMPLE_SPARE_MINUTES, previous: null });
             }
         });
     }
 
     #enterNextBuses(label) {
-        const { direction } = this;
-        this.#eachEntry(label.pole, (list, position, pattern) => {
-            // The first run caught stands in for the later ones, unless they go on differently or have rules of their own.
-            const triesAll = this.continues[pattern] || this.rules.namesTripsOf(pattern);
-            for (let index = list.firstFrom(direction, position, label.time); ; index = list.next(direction, index)) {
-                const time = list.enterTime(direction, index, position);
-                if (this.#busesFromEntering(label.pole, time) > label.busesLeft) {
-                    return;
-                }
-                if (time - label.previous.time >= this.#ruleMinutes(label.previous, label.pole, list.trips[index])) {
-                    const spare = Math.min(label.spare, time - label.time);
-                    this.#ride(label, list, index, position, label.cost + this.goal.perBus, label.busesLeft - 1, spare);
-                    if (!triesAll) {
+        const { direction, bounds, rules } = this;
+        const { pole, previous, busesLeft } = label;
+        const isOfUse = time => bounds.busesFromEntering(pole, time) <= busesLeft;
+        const dependsOnTrip = this.#minutesForAll(previous.pole, pole) === null;
+        const cost = label.cost + this.goal.perBus;
+        this.query.runs.eachEntry(pole, direction.enterFlag, (list, position) => {
+            let index = list.firstFrom(direction, position, label.time);
+            for (; isOfUse(list.enterTime(direction, index, position)); index = list.next(direction, index)) {
+                const ruleTime = dependsOnTrip
+                    ? previous.time + this.#minutesFor(previous, pole, list.trips[index])
+                    : label.time;
+                const spare = Math.min(
+                    label.spare,
+                    list.enterTime(direction, index, position) - Math.max(label.time, ruleTime)
+                );
+                if (spare >= 0) {
+                    this.#ride({ list, index, position, cost, busesLeft: busesLeft - 1, spare, previous: label });
+                    // This run stands in for the later ones, unless they go on differently or have rules of their own.
+                    if (!this.continues[list.pattern] && !rules.namesTripsOf(list.pattern)) {
                         return;
                     }
                 }
@@ -122,99 +88,99 @@ export class CostSearch {
         });
     }
 
+    #minutesForAll(leftAt, pole) {
+        return this.direction.sign > 0
+            ? this.rules.minutesForAll(leftAt, pole)
+            : this.rules.minutesForAll(pole, leftAt);
+    }
+
     /** What transfers.txt asks for between the ride of an `arrived` label and a trip at a pole. */
-    #ruleMinutes(arrived, pole, trip) {
-        const arrivedTrip = arrived.ride.list.trips[arrived.ride.index];
+    #minutesFor(arrived, pole, trip) {
+        const arrivedTrip = arrived.entry.list.trips[arrived.entry.index];
         return this.direction.sign > 0
             ? this.rules.minutesFor(arrived.pole, pole, arrivedTrip, trip)
             : this.rules.minutesFor(pole, arrived.pole, trip, arrivedTrip);
     }
 
-    /** Offers a label at each later call of a run, and of the runs that it goes on as. */
-    #ride(previous, list, index, enterPosition, costBeforeFare, busesLeft, spare) {
-        const { direction, query } = this;
-        const pattern = query.network.callPattern[list.firstCall];
-        const labelAt = leavePosition => {
-            const fare = query.fares.comparedYen(list.firstCall + enterPosition, list.firstCall + leavePosition);
-            const time = list.leaveTime(direction, index, leavePosition);
-            const ride = { list, index, enterPosition, leavePosition };
-            return new Label(
-                list.poles[leavePosition],
-                time,
-                costBeforeFare + fare,
-                busesLeft,
-                spare,
-                previous,
-                ride,
-                NONE
-            );
-        };
+    /** Leaves a run at each later call, and so too the runs that it goes on as. */
+    #ride(entry) {
+        const { direction, bounds } = this;
+        const { list, index, busesLeft } = entry;
+        const { poles, flags } = list;
         const last = list.lastPosition(direction);
-        for (let position = enterPosition; position !== last;) {
-            // If a rider cannot get to this call by this bus's time, they cannot be on the bus beyond it either.
-            if (
-                list.flags[position] & direction.enterFlag &&
-                this.#busesFromEntering(list.poles[position], list.enterTime(direction, index, position)) >
-                    busesLeft + 1
-            ) {
+        const mostBuses = 1 + Math.min(busesLeft, bounds.busesAfforded(entry.cost + LEAST_COMPARED_YEN));
+        for (let position = entry.position; position !== last;) {
+            // If no route can enter the bus here, none can be aboard when it passes either.
+            const buses = bounds.busesFromEntering(poles[position], list.enterTime(direction, index, position));
+            if (buses > mostBuses && flags[position] & direction.enterFlag) {
                 return;
             }
             position += direction.sign;
-            const moreBuses = this.#busesAfterLeaving(list.poles[position], list.leaveTime(direction, index, position));
-            if (moreBuses <= busesLeft && list.flags[position] & direction.leaveFlag) {
-                const label = labelAt(position);
-                if (
-                    !this.#isTooCostly(label.cost, moreBuses) &&
-                    (this.rules.namesTripsOf(pattern) || this.#arrivedBags.add(label))
-                ) {
-                    this.#arrived.push(label);
-                }
+            const moreBuses = bounds.busesAfterLeaving(poles[position], list.leaveTime(direction, index, position));
+            if (moreBuses < mostBuses && flags[position] & direction.leaveFlag) {
+                this.#leave(this.#labelAt(entry, position), moreBuses);
             }
         }
-        for (const onward of this.continues[pattern] ? query.runs.onwardRuns(direction, list, index) : []) {
-            const aboard = labelAt(last);
-            this.#ride(
-                aboard,
-                onward.list,
-                onward.index,
-                onward.list.firstPosition(direction),
-                aboard.cost,
-                busesLeft,
-                spare
-            );
+        if (this.continues[list.pattern]) {
+            this.#stayAboard(this.#labelAt(entry, last));
         }
     }
 
-    /** Adds to `ready` a label for each pole that is worth walking to from where a bus was left. */
-    #walk(arrived, ready) {
+    #labelAt(entry, position) {
+        const { list, index } = entry;
+        const boardCall = list.firstCall + Math.min(entry.position, position);
+        const alightCall = list.firstCall + Math.max(entry.position, position);
+        const fareYen = this.query.fares.comparedYen(boardCall, alightCall);
+        return labelAfterRide(entry, position, list.leaveTime(this.direction, index, position), fareYen);
+    }
+
+    #leave(label, moreBuses) {
+        if (moreBuses <= this.bounds.busesAfforded(label.cost)) {
+            this.#arrived.add(label, { isComparable: !this.rules.namesTripsOf(label.entry.list.pattern) });
+        }
+    }
+
+    #stayAboard(previous) {
+        const { entry, cost, busesLeft, spare } = previous;
+        for (const { list, index } of this.query.runs.onwardRuns(this.direction, entry.list, entry.index)) {
+            this.#ride({ list, index, position: list.firstPosition(this.direction), cost, busesLeft, spare, previous });
+        }
+    }
+
+    #walk(arrived) {
+        const { bounds } = this;
         const { network, pace, maxTransferMeters } = this.query;
         const { walkStarts, walkPole, walkMeters } = network;
         const end = walkStarts[arrived.pole + 1];
         for (let walk = walkStarts[arrived.pole]; walk < end && walkMeters[walk] <= maxTransferMeters; walk++) {
-            const pole = walkPole[walk];
-            const minutes = pace.transferMinutes[walkMeters[walk]];
-            const cost = arrived.cost + this.goal.perWalkMinute * pace.walkMinutes[walkMeters[walk]];
-            const moreBuses = this.#busesFromEntering(pole, arrived.time + minutes);
-            if (moreBuses > arrived.busesLeft || this.#isTooCostly(cost, moreBuses)) {
-                continue;
-            }
-            // A change whose minutes depend on the next bus is checked on entering it, and so is not compared here.
-            const [from, to] = inOrder(this.direction, arrived.pole, pole);
-            const dependsOnTrips = this.rules.dependsOnTrips(from, to);
-            const time = arrived.time + Math.max(minutes, dependsOnTrips ? 0 : this.rules.minutesFor(from, to));
-            const label = new Label(pole, time, cost, arrived.busesLeft, arrived.spare, arrived, null, walk);
-            if (dependsOnTrips || this.#readyBags.add(label)) {
-                ready.push(label);
+            const moreBuses = bounds.busesFromEntering(
+                walkPole[walk],
+                arrived.time + pace.transferMinutes[walkMeters[walk]]
+            );
+            if (moreBuses <= arrived.busesLeft) {
+                this.#transfer(arrived, walk, moreBuses);
             }
         }
     }
 
+    #transfer(arrived, walk, moreBuses) {
+        const { network, pace } = this.query;
+        const pole = network.walkPole[walk];
+        const yen = this.goal.perWalkMinute * pace.walkMinutes[network.walkMeters[walk]];
+        if (moreBuses <= this.bounds.busesAfforded(arrived.cost + yen)) {
+            const byRule = this.#minutesForAll(arrived.pole, pole);
+            const minutes = Math.max(pace.transferMinutes[network.walkMeters[walk]], byRule ?? 0);
+            const label = labelAfterWalk(arrived, { pole, walk, minutes, yen, busesLeft: arrived.busesLeft });
+            this.#ready.add(label, { isComparable: byRule !== null });
+        }
+    }
+
     #finish(arrived, { minutes }) {
-        const cost = arrived.cost + this.goal.perWalkMinute * minutes;
-        const label = new Label(NONE, arrived.time + minutes, cost, 0, arrived.spare, arrived, null, NONE);
-        if (label.time <= this.askedTime && this.#finishedBag.add(label)) {
-            this.#finished.push(label);
-            this.maxCost = Math.min(this.maxCost, cost + this.goal.slackYen);
+        const { bounds, goal } = this;
+        const label = labelAtEnd(arrived, minutes, goal.perWalkMinute * minutes);
+        if (label.time <= bounds.lastTime) {
+            this.#finished.add(label);
+            bounds.maxCost = Math.min(bounds.maxCost, label.cost + goal.slackYen);
         }
     }
 }

@@ -1,3 +1,4 @@
+import { NEVER } from '../model/Directions.js';
 import { endTimeOf } from '../model/Routes.js';
 
 // A goal says which routes a search is after. A route's *cost* is its fare plus what the goal charges, in yen:
@@ -24,7 +25,7 @@ export const SOONEST = {
 };
 
 /** What most riders would take: a change of bus has to save 8 minutes besides its fare, and a minute's walk two. */
-const SENSIBLE = { perMinute: 25, perBus: 200, perWalkMinute: 50, slackMinutes: 15, minutesPerBus: 12, slackYen: 375 };
+const SENSIBLE = { perMinute: 25, perBus: 200, perWalkMinute: 50, slackMinutes: 15, minutesPerBus: 16, slackYen: 375 };
 
 /** For a rider who would wait an hour to save ¥120. */
 const THRIFTY = { perMinute: 2, perBus: 50, perWalkMinute: 20, slackMinutes: 60, minutesPerBus: 12, slackYen: 0 };
@@ -45,6 +46,7 @@ export const costOf = (route, goal, { direction, minute }) =>
 
 /** The time by which a route with this many buses must end, given the soonest `endTimes` by number of buses. */
 export function deadlineOf(goal, endTimes, buses) {
-    const soonest = Math.min(...endTimes.map((time, itsBuses) => time + goal.minutesPerBus * (itsBuses - buses)));
+    let soonest = NEVER;
+    endTimes.forEach((time, itsBuses) => (soonest = Math.min(soonest, time + goal.minutesPerBus * (itsBuses - buses))));
     return Math.floor(soonest + goal.slackMinutes);
 }

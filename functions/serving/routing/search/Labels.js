@@ -1,27 +1,55 @@
-import { ensure } from '../../../common/Lists.js';
+// A Label is one way of getting to a pole:
+//
+//   pole, time
+//   cost           in yen, by the search's goal
+//   busesLeft      how many more buses the route may take
+//   spare          the minutes in hand at its tightest transfer, which decides between labels that are otherwise equal
+//   previous       the label that this step set out from, or null before the first bus
+//   entry          after a ride: its Entry, with the `leavePosition` where the bus was left. Otherwise null
+//   walk           after a transfer: its index among the network's walks
+//   isBeaten       set when a better label reaches the same pole
+//
+// An Entry is getting onto a run: its `list` and `index`, the `position` entered, and `cost`, `busesLeft`, `spare` and
+// `previous` as they are for every label of that ride, before the fare.
 
-/** One way of getting to a pole: by a `ride`, or by a transfer `walk` after one. */
-export class Label {
-    /** Set when a better label reaches the same pole, so that this one is not followed up. */
-    isBeaten = false;
+const NONE = -1;
+const NO_LABELS = [];
 
-    constructor(pole, time, cost, busesLeft, spare, previous, ride, walk) {
-        this.pole = pole;
-        this.time = time;
-        /** In yen, by the search's goal. */
-        this.cost = cost;
-        /** How many more buses the route may take. */
-        this.busesLeft = busesLeft;
-        /** The minutes in hand at the tightest transfer so far. It decides between labels that are otherwise equal. */
-        this.spare = spare;
-        /** The label that the ride or the walk set out from, or null before the first bus. */
-        this.previous = previous;
-        /** `{list, index, enterPosition, leavePosition}`, or null. */
-        this.ride = ride;
-        /** An index into the network's walks, or -1. */
-        this.walk = walk;
-    }
+export function labelAfterRide(entry, leavePosition, time, fareYen) {
+    const { list, cost, busesLeft, spare, previous } = entry;
+    return {
+        pole: list.poles[leavePosition],
+        time,
+        cost: cost + fareYen,
+        busesLeft,
+        spare,
+        previous,
+        entry,
+        leavePosition,
+        walk: NONE,
+        isBeaten: false
+    };
 }
+
+export function labelAfterWalk(previous, { pole, walk, minutes, yen, busesLeft }) {
+    const { time, cost, spare } = previous;
+    return {
+        pole,
+        time: time + minutes,
+        cost: cost + yen,
+        busesLeft,
+        spare,
+        previous,
+        entry: null,
+        leavePosition: NONE,
+        walk,
+        isBeaten: false
+    };
+}
+
+/** A finished route. All are at the same place, and buses left no longer count. */
+export const labelAtEnd = (previous, minutes, yen) =>
+    labelAfterWalk(previous, { pole: NONE, walk: NONE, minutes, yen, busesLeft: 0 });
 
 const isAsGood = (a, b) =>
     a.time <= b.time &&
@@ -32,22 +60,35 @@ const isAsGood = (a, b) =>
 /** At each pole, the labels that no other beats in time, cost and buses left together. */
 export class LabelBags {
     #bags = new Map();
+    #added = [];
 
-    /** Adds a label unless another is as good, and says whether it did. */
-    add(label) {
-        const bag = ensure(this.#bags, label.pole, () => []);
-        if (bag.some(other => isAsGood(other, label))) {
-            return false;
+    /** Adds a label unless another is as good. One is not comparable if transfers.txt treats its bus differently. */
+    add(label, { isComparable = true } = {}) {
+        if (!isComparable || this.#admit(label)) {
+            this.#added.push(label);
         }
-        let kept = 0;
+    }
+
+    #admit(label) {
+        const bag = this.#bags.get(label.pole) ?? NO_LABELS;
+        for (const other of bag) {
+            if (isAsGood(other, label)) {
+                return false;
+            }
+        }
+        const kept = [label];
         for (const other of bag) {
             other.isBeaten = isAsGood(label, other);
             if (!other.isBeaten) {
-                bag[kept++] = other;
+                kept.push(other);
             }
         }
-        bag[kept] = label;
-        bag.length = kept + 1;
+        this.#bags.set(label.pole, kept);
         return true;
+    }
+
+    /** The labels added since the last call that are still unbeaten, oldest first. */
+    takeNew() {
+        return this.#added.splice(0).filter(label => !label.isBeaten);
     }
 }

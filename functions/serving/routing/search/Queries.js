@@ -8,13 +8,13 @@ import { RunTable } from '../runs/RunTable.js';
  */
 export function createQuery(
     { network, view, fares, pace, goals, prunings, origin, destination },
-    { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes }
+    { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes, missedRun }
 ) {
     return {
         network,
         /** The live data, and the RunTable that follows from it. */
         view,
-        runs: new RunTable(network, dayOfMinute(untilMinute) - direction.sign, view),
+        runs: new RunTable(network, dayOfMinute(untilMinute) - direction.sign, view, missedRun),
         fares,
         /** The rider's Pace, and their `{sensible, thrifty}` goals. */
         pace,

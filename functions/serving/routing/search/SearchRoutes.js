@@ -1,4 +1,5 @@
 import { range } from '../../../common/Lists.js';
+import { Bounds } from './Bounds.js';
 import { CostSearch } from './CostSearch.js';
 import { costOf, deadlineOf, SOONEST } from './Goals.js';
 import { withSoonestTimes } from './Raptor.js';
@@ -8,13 +9,17 @@ import { traceRoute } from './TraceRoute.js';
 export const ALL_PRUNINGS = {
     /** RAPTOR passes over times that are already too late for every goal. */
     deadline: true,
+    /** RAPTOR passes over lines that are too many buses away from the far end (see LineDistances.js). */
+    lineDistance: true,
+    /** RAPTOR passes over walks that are sooner from the pole before or after (see Walks.js). */
+    neighbours: true,
     /** The cost search passes over poles that RAPTOR could not reach in time with the buses that are left. */
     reachable: true,
     /** The cost search drops a label that is bound to cost too much. */
     cost: true
 };
 
-const ANY_COST = 2 ** 31 - 1;
+const ANY_COST = 2 ** 30 - 1;
 
 /** The routes for each goal, or null if no bus gets there before the query's `untilMinute`. */
 function searchOnce(query, goals, rivals) {
@@ -31,8 +36,8 @@ function searchOnce(query, goals, rivals) {
         for (const goal of goals) {
             const deadlines = range(0, query.maxBuses + 1).map(buses => deadlineFor(goal, soonest.endTimes, buses));
             const costs = rivals.concat(...found).map(route => costOf(route, goal, query) + goal.slackYen);
-            const search = new CostSearch(query, goal, { deadlines, soonest, maxCost: Math.min(ANY_COST, ...costs) });
-            found.push(search.run().map(label => traceRoute(query, label)));
+            const bounds = new Bounds(query, goal, { soonest, maxCost: Math.min(ANY_COST, ...costs) });
+            found.push(new CostSearch(query, goal, bounds).run(deadlines).map(label => traceRoute(query, label)));
         }
         return found;
     });
@@ -40,12 +45,15 @@ function searchOnce(query, goals, rivals) {
 
 /**
  * A list of Routes for each goal. RAPTOR finds how soon the far end can be reached, and the cost search then picks the
- * buses and the poles. A route is left out if one of the `rivals`, or one for an earlier goal, costs far less.
+ * buses and the poles. A goal's list is empty if one of the `rivals`, or of an earlier goal's routes, suits it far better.
  */
 export function searchRoutes(query, goals, rivals = []) {
     const found = searchOnce(query, goals, rivals);
-    const isBarred = found?.[0].length === 0 && rivals.length === 0;
-    if (isBarred && goals[0].slackMinutes <= Math.abs(query.untilMinute - query.minute)) {
+    if (
+        found?.[0].length === 0 &&
+        rivals.length === 0 &&
+        goals[0].slackMinutes <= Math.abs(query.untilMinute - query.minute)
+    ) {
         // transfers.txt rules out the times that RAPTOR found, so look further ahead.
         return searchRoutes(
             query,

@@ -3,7 +3,8 @@ import { FORWARDS } from '../model/Directions.js';
 
 const NO_WALK = { meters: 0, followsStreets: false };
 
-function rideOf({ list, index, enterPosition, leavePosition }, stayAboard) {
+function rideOf({ entry, leavePosition }, stayAboard) {
+    const { list, index, position: enterPosition } = entry;
     const [board, alight] = [Math.min(enterPosition, leavePosition), Math.max(enterPosition, leavePosition)];
     const { trip, day, extra } = list.runAt(index);
     return {
@@ -29,10 +30,11 @@ export function traceRoute(query, lastLabel) {
     // The cost search runs against the query's direction, so for a forward query this is already the order of travel.
     const steps = query.direction === FORWARDS ? labels : labels.reverse();
     const [rides, transfers] = [[], []];
-    steps.forEach(({ ride, walk }, at) => {
-        const stayAboard = Boolean(ride && steps[at - 1]?.ride);
-        if (ride) {
-            rides.push(rideOf(ride, stayAboard));
+    steps.forEach((label, at) => {
+        const { entry, walk } = label;
+        const stayAboard = Boolean(entry && steps[at - 1]?.entry);
+        if (entry) {
+            rides.push(rideOf(label, stayAboard));
         } else {
             transfers.push({
                 meters: network.walkMeters[walk],

@@ -1,0 +1,115 @@
+import { LRUCache } from 'lru-cache';
+
+/** Takes each transfer walk from where a bus has `arrived`, to make the rider `ready` at other poles by `limit`. */
+export function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, pole, limit) {
+    const { walkStarts, walkPole, walkMeters } = network;
+    const { transferMinutes } = pace;
+    const arrival = arrived.best[pole];
+    for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
+        const time = arrival + transferMinutes[walkMeters[walk]];
+        // A pole's walks are stored shortest first.
+        if (time > limit || walkMeters[walk] > maxTransferMeters) {
+            return;
+        }
+        if (time < ready.best[walkPole[walk]]) {
+            ready.improve(walkPole[walk], time);
+        }
+    }
+}
+
+// A walk is packed into one number, which sorts by its lead: 6 bits of lead, 5 of minutes and 21 of far pole.
+const pack = (lead, minutes, farPole) => (lead << 26) | (minutes << 21) | farPole;
+const leadOf = walk => walk >> 26;
+const minutesOf = walk => (walk >> 21) & 31;
+const farPoleOf = walk => walk & (2 ** 21 - 1);
+
+/** The lead of a walk to somewhere that the neighbour cannot walk to at all. */
+const ONLY_WAY = 31;
+
+/**
+ * Skips the walks from a pole that are sure to be beaten by a walk from the pole before or after it on the road.
+ *
+ * A pole has two *sides*, one for each of those neighbours, and each walk is listed on the side that it heads for. Its
+ * *lead* is by how many minutes it is shorter than the neighbour's walk to the same place. It is only worth taking if
+ * that lead makes up for how much sooner a bus got to the neighbour.
+ */
+class WalksBySide {
+    constructor(network, pace) {
+        const poleCount = network.poleStop.length;
+        this.network = network;
+        this.pace = pace;
+        /** Laid out like the network's walks, but with each pole's split into its sides, the greatest lead first. */
+        this.walks = new Int32Array(network.walkPole.length);
+        /** By pole: where its second side starts, or -1 until a search first walks from it. */
+        this.splits = new Int32Array(poleCount).fill(-1);
+        this.poleBefore = new Int32Array(poleCount);
+        this.poleAfter = new Int32Array(poleCount);
+        /** By far pole, while walks are being sorted. Otherwise 0. */
+        this.neighbourMinutes = new Uint8Array(poleCount);
+    }
+
+    take({ arrived, ready }, pole, limit) {
+        const { walkStarts } = this.network;
+        const split = this.splits[pole] < 0 ? this.#sort(pole) : this.splits[pole];
+        const arrival = arrived.best[pole];
+        this.#takeSide(ready, walkStarts[pole], split, arrival, arrived.best[this.poleBefore[pole]], limit);
+        this.#takeSide(ready, split, walkStarts[pole + 1], arrival, arrived.best[this.poleAfter[pole]], limit);
+    }
+
+    #takeSide(ready, start, end, arrival, neighbourArrival, limit) {
+        const { walks } = this;
+        const leadNeeded = Math.min(ONLY_WAY, arrival - neighbourArrival);
+        for (let at = start; at < end && leadOf(walks[at]) >= leadNeeded; at++) {
+            const time = arrival + minutesOf(walks[at]);
+            if (time < ready.best[farPoleOf(walks[at])] && time <= limit) {
+                ready.improve(farPoleOf(walks[at]), time);
+            }
+        }
+    }
+
+    /** Lists a pole's walks by side, and returns where its second side starts. */
+    #sort(pole) {
+        const { callPole, poleCalls, walkStarts } = this.network;
+        // Any two poles would give the right result. Those of a bus that calls here are the likeliest to beat it.
+        const call = poleCalls.items[poleCalls.starts[pole]];
+        this.poleBefore[pole] = callPole[call - 1] ?? pole;
+        this.poleAfter[pole] = callPole[call + 1] ?? pole;
+        const overBefore = this.#packWithLeads(pole, this.poleBefore[pole]);
+        const overAfter = this.#packWithLeads(pole, this.poleAfter[pole]);
+        let [split, end] = [walkStarts[pole], walkStarts[pole + 1]];
+        overBefore.forEach(
+            (walk, at) => (this.walks[walk <= overAfter[at] ? split++ : --end] = Math.min(walk, overAfter[at]))
+        );
+        this.walks.subarray(walkStarts[pole], split).sort().reverse();
+        this.walks
+            .subarray(split, walkStarts[pole + 1])
+            .sort()
+            .reverse();
+        return (this.splits[pole] = split);
+    }
+
+    /** A pole's walks, each with its lead over a neighbour. */
+    #packWithLeads(pole, neighbour) {
+        const { walkStarts, walkPole, walkMeters } = this.network;
+        const { neighbourMinutes } = this;
+        const eachWalk = (from, visit) => {
+            for (let walk = walkStarts[from]; walk < walkStarts[from + 1]; walk++) {
+                visit(walkPole[walk], this.pace.transferMinutes[walkMeters[walk]]);
+            }
+        };
+        const walks = [];
+        eachWalk(neighbour, (farPole, minutes) => (neighbourMinutes[farPole] = minutes));
+        eachWalk(pole, (farPole, minutes) =>
+            walks.push(
+                pack(neighbourMinutes[farPole] ? neighbourMinutes[farPole] - minutes : ONLY_WAY, minutes, farPole)
+            )
+        );
+        eachWalk(neighbour, farPole => (neighbourMinutes[farPole] = 0));
+        return walks;
+    }
+}
+
+const PACES_KEPT = 3;
+const byPace = network => new LRUCache({ max: PACES_KEPT, memoMethod: pace => new WalksBySide(network, pace) });
+
+export const walksBySide = (network, pace) => network.derive(byPace).memo(pace);
