@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { timetableDayAt } from '../../functions/common/Days.js';
 import { usePosition } from '../../includes/hooks/usePosition.js';
+import { useToday } from '../../includes/hooks/useTicking.js';
 import { useIsOffline } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { SearchButton } from '../search/SearchField.js';
@@ -8,6 +10,7 @@ import Unsupported from '../search/Unsupported.js';
 import { usePicker } from '../search/usePicker.js';
 import { Scroller } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
+import HolidayNotice from '../ui/HolidayNotice.js';
 import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import Page from '../ui/Page.js';
@@ -20,12 +23,16 @@ import WithoutPosition from './WithoutPosition.js';
 
 function NearbyStops({ result, selected, onOpen }) {
     const { stops } = result.answer;
+    const today = useToday();
+    const isAhead = time => timetableDayAt(Date.parse(time)) >= today;
+    const buses = stops.flatMap(stop => stop.ways.map(([first]) => first)).filter(bus => isAhead(bus.scheduledTime));
     if (stops.length === 0) {
         return <Unsupported title={t('approach.noneTitle')} text={t('approach.noneText')} />;
     }
     return (
         <>
             {result.isElsewhere && <Heading size="body" title={t('approach.lastNearby')} />}
+            <HolidayNotice of={isAhead(result.fetchedAt) ? [...stops, ...buses] : buses} />
             {stops.map(stop => (
                 <NearbyCard
                     key={stop.id}

@@ -12,12 +12,11 @@ import { departsLabel, expectedTime } from '../../includes/live/BusStatus.js';
 import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
-import { boundFor, holidayNote, lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { boundFor, lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import BusCard from '../buses/BusCard.js';
 import BusSummary, { spokenSummary } from '../buses/BusSummary.js';
 import Alerts from '../live/Alerts.js';
-import HolidayNotice from '../ui/HolidayNotice.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Row, Rule } from '../ui/Layout.js';
@@ -86,7 +85,6 @@ export default function NearbyCard({ stop, result, ...card }) {
     const noBuses = ways.length === 0 && t(`approach.states.${reasonForNoBus(stop)}`);
     const message = hasRunOut ? isStuck && t(shown.length > 0 ? 'approach.otherWayRunOut' : 'busCard.runOut') : noBuses;
     const buses = ways.flatMap(way => [way.bus, way.reachable]).filter(Boolean);
-    const dated = buses.length > 0 ? [stop, ...buses] : [];
     const voices = shown.map(way => spokenSummary(way.summary));
     const labelAt = nowMs =>
         spoken(
@@ -94,8 +92,7 @@ export default function NearbyCard({ stop, result, ...card }) {
             walk,
             calledOff?.label,
             ...shown.flatMap((way, at) => [voices[at](nowMs), way.hint]),
-            message,
-            holidayNote(dated)
+            message
         );
     return (
         <BusCard
@@ -129,7 +126,6 @@ export default function NearbyCard({ stop, result, ...card }) {
                 </Fragment>
             ))}
             {message ? <Label tone="muted">{message}</Label> : hasRunOut && <SkeletonLine width="60%" />}
-            <HolidayNotice small of={dated} />
         </BusCard>
     );
 }

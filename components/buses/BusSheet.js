@@ -4,7 +4,7 @@ import { arrivesLabel } from '../../includes/buses/BusWords.js';
 import { useDeparted } from '../../includes/buses/useDeparted.js';
 import { alertsOfBus } from '../../includes/live/Alerts.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
-import { clockTime, dayAndTime, dotted, fareLabel } from '../../includes/text/Format.js';
+import { clockTime, dayAndTime, dotted, fareLabel, spoken } from '../../includes/text/Format.js';
 import { aboutLine, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import RideButton from '../journey/RideButton.js';
@@ -13,6 +13,7 @@ import ReminderChoices from '../reminders/ReminderChoices.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { RowsCard } from '../ui/Card.js';
 import { afterClosing, Sheet } from '../ui/Dialogs.js';
+import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
@@ -41,6 +42,8 @@ function BusStopsRow({ stopId, bus, line, onClose }) {
  * a word such as 始発便, and `alerts` those of the answer that the bus came in, which was `fetchedAt` some time.
  */
 export default function BusSheet({ stopId, stopName, bus, line, to, remark, alerts = [], fetchedAt, onClose }) {
+    const navigation = useNavigation();
+    const boarding = dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus));
     const statuses = busStatuses(useDeparted(bus), { showsForecast: true });
     return (
         <Sheet title={t('bus.departs', { time: dayAndTime(bus.scheduledTime) })} onClose={onClose}>
@@ -58,7 +61,10 @@ export default function BusSheet({ stopId, stopName, bus, line, to, remark, aler
                 <ListRow
                     icon="circle-outline"
                     title={stopName}
-                    detail={dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus))}
+                    detail={boarding}
+                    label={spoken(stopName, boarding, t('approach.seeMap'))}
+                    mark={<Icon name="map-outline" size={20} tone="muted" />}
+                    onPress={afterClosing(onClose, () => navigation.push('StopMap', { stopId, stopName }))}
                 />
                 {to && (
                     <ListRow
