@@ -21,7 +21,7 @@ export async function routeScreens(rider, look, { trip, doorToDoor }) {
     await look('place-search');
     await rider.tab('施設');
     await rider.find('searchbox').fill('病院');
-    await look('place-results', rider.find('button', /・病院$/));
+    await look('place-results', rider.find('button', /^\S+病院、/));
     await rider.planRoute(...doorToDoor);
     await rider.journeys.first().click();
     await look('door-to-door');
