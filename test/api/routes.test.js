@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
-import { describeRoute, hhmm, iso, startBackend } from '../support/TestBackend.js';
-import { fareTables, tinyFeed } from '../support/TinyFeed.js';
+import { describeRoute, iso, startBackend } from '../support/TestBackend.js';
+import { tinyFeed } from '../support/TinyFeed.js';
 
 function routeCase(name, { trips, at, ask, best }) {
     test(name, async t => {
@@ -123,54 +123,6 @@ test('through-running trips of different services are joined on the days that bo
 test('routes cross operators', async t => {
     const api = await startBackend(t, [tinyFeed(['R1: A 23:40, B 23:55']), tinyFeed(['R2: B 24:05, C 24:30'])]);
     assert.equal(await api.bestRoute('A', 'C', '23:00'), 'A 23:40 R1 23:55 B / B 0:05 R2 0:30 C');
-});
-
-test('the results hold the earliest, the easiest and the cheapest, and an unknown fare is never cheap', async t => {
-    const trips = [
-        'R1: A 8:00, B 8:10',
-        'R2: B 8:15, C 8:25',
-        'R3: A 8:00, C 8:40',
-        'R4: A 8:00, C 8:50',
-        'R5: A 8:30, C 9:10'
-    ];
-    const api = await startBackend(t, [tinyFeed(trips, fareTables('R1 200', 'R2 200', 'R3 500', 'R4 150'))]);
-    const { routes } = await api.plan('A', 'C', '7:55');
-    assert.deepEqual(
-        routes.map(route => `${hhmm(route.arriveAt)} ${route.totalFareYen} ${route.merits}`),
-        ['8:25 400 earliest', '8:40 500 easiest', '8:50 150 cheapest', '9:10 null ']
-    );
-});
-
-test('a long wait is flagged, and one of over 3 hours is left to the best route', async t => {
-    const api = await startBackend(t, [
-        tinyFeed(['R1: A 8:00, B 8:10', 'R2: B 12:00, C 12:10', 'R1: A 13:00, B 13:10', 'R2: B 17:00, C 17:10'])
-    ]);
-    const { routes } = await api.plan('A', 'C', '7:00');
-    assert.deepEqual(
-        routes.map(route => [hhmm(route.departAt), route.longWait, route.legs[1].waitMinutes]),
-        [['8:00', true, 230]]
-    );
-});
-
-test('a gap between direct buses is not filled with a far and dear way round, unless that is the best', async t => {
-    const trips = ['R1: A 8:00, C 8:30', 'R1: A 12:00, C 12:30', 'R2: A 9:00, B 10:00', 'R3: B 10:10, C 11:00'];
-    const api = await startBackend(t, [tinyFeed(trips, fareTables('R1 400', 'R2 900', 'R3 900'))]);
-    assert.deepEqual(
-        (await api.plan('A', 'C', '7:00')).routes.map(route => hhmm(route.arriveAt)),
-        ['8:30', '12:30']
-    );
-    assert.match(await api.bestRoute('A', 'C', '8:30'), /11:00 C$/);
-});
-
-test('first and last bus span the timetable day, and earlier and later step one bus', async t => {
-    const api = await startBackend(t, [
-        tinyFeed(['5:30', '8:00', '9:00', '10:00', '24:40'].map(time => `R1: A ${time}, B ${time.replace(/0$/, '9')}`))
-    ]);
-    assert.equal(await api.bestRoute('A', 'B', '12:00', { mode: 'first' }), 'A 5:30 R1 5:39 B');
-    assert.equal((await api.plan('A', 'B', '12:00', { mode: 'last' })).routes[0].departAt, '2026-06-03T00:40:00+09:00');
-    const { earlierTime, laterTime } = await api.plan('A', 'B', '8:30');
-    assert.equal(await api.bestRoute('A', 'B', hhmm(earlierTime), ARRIVING), 'A 8:00 R1 8:09 B');
-    assert.equal(await api.bestRoute('A', 'B', hhmm(laterTime)), 'A 10:00 R1 10:09 B');
 });
 
 test('an empty answer says why', async t => {

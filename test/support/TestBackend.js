@@ -150,12 +150,12 @@ function connect(url) {
         });
     }
 
-    async function plan(from, to, time, { mode = 'departure', token } = {}) {
+    async function plan(from, to, time, { mode = 'departure', token, ...more } = {}) {
         const answer = await ask(
             RouteAnswer,
             '/route',
             {},
-            { token, body: { from: await place(from), to: await place(to), time: iso(time), mode } }
+            { token, body: { from: await place(from), to: await place(to), time: iso(time), mode, ...more } }
         );
         const named = leg => ({ ...leg, lineName: answer.lines.find(line => line.id === leg.lineId)?.shortName });
         return { ...answer, routes: answer.routes.map(route => ({ ...route, legs: route.legs.map(named) })) };

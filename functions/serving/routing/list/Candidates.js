@@ -35,12 +35,14 @@ export function walkingRoutes(query) {
     return walk ? [createRoute(query, [], [walk])] : [];
 }
 
-/** Whether there are routes enough for a list, or they already reach into another day. */
+/** Whether there are routes enough for a list, or the last of them is already beyond a night. */
 function areEnough(routes) {
     const usable = routes.filter(route => !route.hasOvernightWait);
-    const countOf = keyOf => unique(usable.map(keyOf)).length;
     const wanted = routes.every(route => route.buses >= LONG_TRIP.buses) ? LONG_TRIP.routes : ROUTE.results;
-    return countOf(route => route.runsKey) >= wanted || countOf(route => timetableDayOfMinute(route.departure)) > 1;
+    const [before, last] = usable.slice(-2).map(route => route.departure);
+    const isBeyondNight =
+        timetableDayOfMinute(before) !== timetableDayOfMinute(last) && Math.abs(last - before) > ROUTE.maxWaitMinutes;
+    return isBeyondNight || unique(usable.map(route => route.runsKey)).length >= wanted;
 }
 
 /** The sensible routes that start after the `first` ones, each searched from just after the one before. */

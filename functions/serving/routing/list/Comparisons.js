@@ -19,19 +19,20 @@ const walksForLittle = (a, b, direction) =>
     endTimeOf(a, direction) - endTimeOf(b, direction) <= LONG_WALK.gainMinutes &&
     (a.fareYen ?? 0) - priceOf(b) <= LONG_WALK.savingYen;
 
-/** One more bus and its fare are not worth setting out this few minutes later. */
-const SLIGHTLY_LATER_MINUTES = 5;
+/** One more bus and its fare are not worth setting out this few minutes later, or walking this few less. */
+const FEW_MINUTES = 5;
 
 const changesForLittle = (a, b, direction) =>
     a.buses < b.buses &&
-    startTimeOf(b, direction) - startTimeOf(a, direction) <= SLIGHTLY_LATER_MINUTES &&
+    startTimeOf(b, direction) - startTimeOf(a, direction) <= FEW_MINUTES &&
     endTimeOf(a, direction) <= endTimeOf(b, direction) &&
-    a.walkMinutes <= b.walkMinutes &&
+    a.walkMinutes - b.walkMinutes <= FEW_MINUTES &&
     a.comparedYen <= b.comparedYen;
 
 /** `b` only fills a gap in the timetable by going far round: more buses, and half as much time and money again. */
 const isDetour = (a, b) =>
     a.buses < b.buses &&
+    a.walkMinutes - b.walkMinutes <= FEW_MINUTES &&
     b.arrival - b.departure >= 1.5 * (a.arrival - a.departure) &&
     b.comparedYen >= 1.5 * a.comparedYen;
 

@@ -1,9 +1,11 @@
 import { timetableSpan } from '../../../common/Days.js';
 import { ROUTE } from '../../../common/Limits.js';
+import { minBy } from '../../../common/Lists.js';
 import { DAY_MINUTES } from '../../../common/Time.js';
-import { DEPARTURE } from '../../../network/CallFlags.js';
+import { ALIGHT, BOARD, DEPARTURE } from '../../../network/CallFlags.js';
 import { eachDeparture } from '../../timetable/Departures.js';
 import { callsAt, endsWorthRiding } from '../model/Ends.js';
+import { createRoute } from '../model/Routes.js';
 import { createQuery } from '../search/Queries.js';
 import { BACKWARDS, FORWARDS } from '../model/Directions.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
@@ -35,44 +37,72 @@ function startOfDay({ network, origin }, day) {
 /** Nobody who asks for the first or the last bus means one that is farther to walk to than the destination. */
 const worthRiding = context => ({ ...context, ...endsWorthRiding(context) });
 
-function keep({ routes, firstDirect }, isWanted) {
-    return { routes: routes.filter(isWanted), firstDirect: firstDirect.filter(isWanted) };
-}
-
 /** `{query, routes, firstDirect}` for the first routes that leave on a day, whenever they arrive. */
 export function firstOfDay(context, day) {
     const [minute, nextDay] = [startOfDay(context, day), startOfDay(context, day + 1)];
     const untilMinute = nextDay + ROUTE.horizonMinutes;
     const query = createQuery(worthRiding(context), { direction: FORWARDS, minute, untilMinute });
-    return { query, ...keep(findCandidates(query), route => route.departure < nextDay) };
+    const { routes, firstDirect } = findCandidates(query);
+    return { query, routes: routes.filter(route => route.departure < nextDay), firstDirect };
 }
 
-/** A day's last routes are the last to arrive before any of the next day's does. `narrow` alters both searches. */
-function queryForLast(context, day, narrow = query => query) {
+/**
+ * The last bus between the ends' own poles that leaves before the next day starts, in a list of one or none. No search
+ * would find a slow night coach that the morning's express overtakes.
+ */
+function lastDirectRoutes(query, nextDay) {
+    const { origin, destination } = directOnly(query);
+    const routes = [];
+    for (const walk of origin.walks.values()) {
+        query.runs.eachEntry(walk.pole, BOARD, (list, board) => {
+            const index = list.next(BACKWARDS, list.firstFrom(FORWARDS, board, nextDay + walk.minutes));
+            const alight = list.poles.findIndex(
+                (pole, at) => at > board && destination.walks.has(pole) && list.flags[at] & ALIGHT
+            );
+            if (alight >= 0 && list.departure(index, board) - walk.minutes >= query.untilMinute) {
+                routes.push(
+                    createRoute(
+                        query,
+                        [list.rideOn(index, board, alight)],
+                        [walk, destination.walks.get(list.poles[alight])]
+                    )
+                );
+            }
+        });
+    }
+    return routes.sort((a, b) => b.departure - a.departure || a.arrival - b.arrival).slice(0, 1);
+}
+
+/** The latest route of a backward query that needs no night at a stop, in a list of one or none. */
+function latestWithoutNight(query) {
+    const routes = soonestRoutes(query);
+    const usable = routes.filter(route => !route.hasOvernightWait);
+    return usable.length > 0 || routes.length === 0
+        ? usable.slice(0, 1)
+        : latestWithoutNight({ ...query, minute: routes[0].arrival - 1 });
+}
+
+/** A day's last routes are the last to arrive before any of the next day's does. */
+function findLast(context, day) {
     const ends = worthRiding(context);
-    const nextDay = narrow(createQuery(ends, { direction: FORWARDS, minute: startOfDay(context, day + 1) }));
+    const nextDay = createQuery(ends, { direction: FORWARDS, minute: startOfDay(context, day + 1) });
     const [first] = soonestRoutes(nextDay);
     const minute = first ? first.arrival - 1 : nextDay.untilMinute;
-    return narrow(createQuery(ends, { direction: BACKWARDS, minute, untilMinute: startOfDay(context, day) }));
-}
-
-/** The latest route of a backward query that needs no night at a stop. */
-function latestWithoutNight(query) {
-    const [route] = soonestRoutes(query);
-    return route?.hasOvernightWait ? latestWithoutNight({ ...query, minute: route.arrival - 1 }) : route;
+    const query = createQuery(ends, { direction: BACKWARDS, minute, untilMinute: startOfDay(context, day) });
+    return { query, latest: latestWithoutNight(query), direct: lastDirectRoutes(query, nextDay.minute) };
 }
 
 /** The last way of a day, or undefined. */
-export const lastRouteOfDay = (context, day) => latestWithoutNight(queryForLast(context, day));
+export function lastRouteOfDay(context, day) {
+    const { latest, direct } = findLast(context, day);
+    return minBy([...direct, ...latest], route => -route.departure);
+}
 
 /** `{query, routes, firstDirect}` for the last routes that leave on a day, whenever they arrive. */
 export function lastOfDay(context, day) {
-    const untilMorning = queryForLast(context, day);
-    const last = latestWithoutNight(untilMorning);
-    const query = {
-        ...untilMorning,
-        minute: Math.min(untilMorning.minute, Math.max(last?.arrival ?? Infinity, timetableSpan(day).to))
-    };
-    const firstDirect = soonestRoutes(queryForLast(context, day, directOnly));
-    return { query, routes: [...findCandidates(query).routes, ...firstDirect], firstDirect };
+    const { query: untilMorning, latest, direct } = findLast(context, day);
+    // Searching back from any later would only turn up more nights at a stop.
+    const endOfEvening = Math.max(timetableSpan(day).to, latest[0]?.arrival ?? Infinity);
+    const query = { ...untilMorning, minute: Math.min(untilMorning.minute, endOfEvening) };
+    return { query, routes: [...findCandidates(query).routes, ...direct], firstDirect: direct };
 }

@@ -13,8 +13,9 @@ function afterTheLastBus(context, { routes, day }) {
         return {};
     }
     const lastRoute = lastRouteOfDay(context, day);
-    // Where walking beats every bus, the list has none although they still run.
-    if (lastRoute?.departure >= routes[0]?.departure) {
+    // Where walking beats every bus, or no bus goes that way at all, the list lacks them for no reason of the hour.
+    const onFoot = routes.find(route => route.buses === 0);
+    if (onFoot && !(lastRoute?.departure < onFoot.departure)) {
         return {};
     }
     if (today.length > 0) {

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { ensure } from '../../../common/Lists.js';
 import { FORWARDS, inOrder } from '../model/Directions.js';
-import { listChangedRun, listScheduledRuns } from './RunList.js';
+import { listChangedRun, listScheduledRuns } from './ListRuns.js';
 import { throughTrips } from './ThroughTrips.js';
 
 const DAYS_KEPT = 3;

@@ -3,21 +3,8 @@ import { FORWARDS } from '../model/Directions.js';
 
 const NO_WALK = { meters: 0, followsStreets: false };
 
-function rideOf({ entry, leavePosition }, stayAboard) {
-    const { list, index, position: enterPosition } = entry;
-    const [board, alight] = [Math.min(enterPosition, leavePosition), Math.max(enterPosition, leavePosition)];
-    const { trip, day, extra } = list.runAt(index);
-    return {
-        trip,
-        day,
-        extra,
-        boardCall: list.firstCall + board,
-        alightCall: list.firstCall + alight,
-        departure: list.departure(index, board),
-        arrival: list.arrival(index, alight),
-        isLive: Boolean(list.state?.isLive),
-        stayAboard
-    };
+function rideOf({ entry: { list, index, position }, leavePosition }, stayAboard) {
+    return list.rideOn(index, Math.min(position, leavePosition), Math.max(position, leavePosition), stayAboard);
 }
 
 /** The Route that leads to a label which the cost search has finished with. */
