@@ -18,7 +18,6 @@ export const search = {
     fromHere: 'ここから',
     toHere: 'ここへ',
     none: '見つかりませんでした',
-    unsupported: 'このバス会社にはまだ対応していません',
     unsupportedText: '名前が正しい場合、このバス会社にはまだ対応していません。',
     seeOperators: '対応バス会社を見る',
     hasRealtime: '接近情報あり'
