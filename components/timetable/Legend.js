@@ -8,30 +8,34 @@ import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
 
-/** What a grid's marks stand for, and its `tags` if it holds several lines. */
+const Marks = ({ kinds }) =>
+    kinds.map(({ mark, text }) => (
+        <Label key={mark} size="small" tone="muted">
+            {t('timetable.legend', { mark: mark || t('timetable.unmarked'), text })}
+        </Label>
+    ));
+
+/** What a grid's marks stand for, line by line if it has the `tags` of several. */
 export default function Legend({ legend, tags }) {
-    const notes = legend.map(({ mark, text }) =>
-        t('timetable.legend', { mark: mark || t('timetable.unmarked'), text })
-    );
     return (
         <Column gap="xs" style={styles.legend}>
-            {notes.map(note => (
-                <Label key={note} size="small" tone="muted">
-                    {note}
-                </Label>
-            ))}
+            {tags.length === 0 && <Marks kinds={legend} />}
             {tags.map(({ line, text }) => (
-                <Row key={line.id}>
-                    <LineBadge line={line} text={text} />
-                    <Label size="small" tone="muted">
-                        {dotted(text === line.shortName ? line.longName : lineName(line), line.operatorName)}
-                    </Label>
-                </Row>
+                <Column key={line.id} gap="xs" style={styles.line}>
+                    <Row>
+                        <LineBadge line={line} text={text} />
+                        <Label size="small">
+                            {dotted(text === line.shortName ? line.longName : lineName(line), line.operatorName)}
+                        </Label>
+                    </Row>
+                    <Marks kinds={legend.filter(({ tag }) => tag.line === line)} />
+                </Column>
             ))}
         </Column>
     );
 }
 
 const styles = StyleSheet.create({
-    legend: { padding: SPACE.s }
+    legend: { padding: SPACE.s },
+    line: { paddingTop: SPACE.s }
 });

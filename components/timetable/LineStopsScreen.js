@@ -57,7 +57,7 @@ function CoursePicker({ answer: { line, courses, tripId }, onChoose }) {
 
 function mapContent(answer, buses) {
     const stops = answer.stops.map(stop =>
-        stop.time ? { ...stop, name: `${stop.name} ${clockTime(stop.time)}` } : stop
+        stop.time ? { ...stop, name: `${clockTime(stop.time)} ${stop.name}` } : stop
     );
     return lineContent({ ...answer, stops }, buses, stop => stop === stops[answer.hereIndex]);
 }

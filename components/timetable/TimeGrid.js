@@ -50,15 +50,16 @@ export default function TimeGrid({ timetable, table, alerts }) {
     const [openKey, open] = useReducer((_, bus) => bus && busKey(bus), null);
     const [hasScrolled, setScrolled] = useState(false);
 
-    const marks = markDepartures(departures);
     const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
+    const marks = markDepartures(departures, tagOf);
     const rows = hourRows(shown, widths.cellsPerRow);
     const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
     const openBus = openKey && departures.find(bus => busKey(bus) === openKey);
 
     function cellOf(bus) {
-        const { line, text } = tagOf(bus) ?? weeks[0];
-        return { line, tag: text, ...marks.kindOf(bus), isNext: bus === next, hasGone: hasGone(bus), onOpen: open };
+        const { tag, mark, text } = marks.kindOf(bus);
+        const { line } = tag ?? weeks[0];
+        return { line, tag: tag?.text, mark, text, isNext: bus === next, hasGone: hasGone(bus), onOpen: open };
     }
     const renderItem = ({ item, index }) =>
         item === FOOT ? (

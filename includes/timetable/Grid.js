@@ -1,5 +1,5 @@
 import { isCalledOff } from '../../functions/common/Buses.js';
-import { groupBy, range } from '../../functions/common/Lists.js';
+import { ensure, groupBy, range } from '../../functions/common/Lists.js';
 import { minuteOfIso } from '../../functions/common/Time.js';
 import { whereStatus } from '../live/BusStatus.js';
 import { dotted } from '../text/Format.js';
@@ -11,41 +11,51 @@ const SPARE_MARKS = '◆●▲■★◇○△□☆';
 const SPARE_TAGS = '①②③④⑤⑥';
 const LONGEST_TAG = 5;
 
-const signKey = bus => [bus.headsign, bus.via, bus.nextStop, poleName(bus), bus.needsBooking, bus.note].join('\n');
+const signKey = bus =>
+    `${bus.headsign} ${bus.via} ${bus.nextStop} ${bus.pole ?? bus.poleToward} ${bus.needsBooking} ${bus.note}`;
+
+/** What a mark stands for. The road and the pole are named only where some of the `others` differ in them. */
+function describeKind(bus, others) {
+    const hasOtherRoad = others.some(other => other.headsign === bus.headsign && other.nextStop !== bus.nextStop);
+    const hasOtherPole = others.some(other => (other.pole ?? other.poleToward) !== (bus.pole ?? bus.poleToward));
+    return dotted(
+        boundFor(bus.headsign) + viaAside(bus.via),
+        hasOtherRoad && bus.nextStop && t('timetable.nextStop', { name: bus.nextStop }),
+        hasOtherPole && poleName(bus),
+        bus.needsBooking && t('bus.needsBooking'),
+        bus.note
+    );
+}
+
+/** A letter of whatever tells a bus from the `usual` one of its line. */
+function chooseMark(bus, usual, legend) {
+    const letters = ((bus.headsign === usual.headsign ? bus.via : bus.headsign) ?? '').replace(/[\s\d()（）・]/g, '');
+    const ownLetters = [...letters].filter(letter => !usual.headsign.includes(letter));
+    const candidates = [...ownLetters, ...letters, ...SPARE_MARKS, String(legend.length)];
+    return candidates.find(letter => legend.every(({ mark }) => mark !== letter));
+}
 
 /**
- * The footnote marks of a bus-stop timetable: none for the commonest kind of bus, and one character for each other.
- * Buses that differ in next Stop or pole always differ in mark, and the legend then says how.
- * The `legend` is a `{mark, text}` for each kind, and `kindOf(bus)` is one of them.
+ * The footnote marks of a bus-stop timetable: none for each line's commonest kind of bus, and one character for every
+ * other. The `legend` is a `{tag, mark, text}` for each kind, and `kindOf(bus)` is one of them.
  */
-export function markDepartures(departures) {
-    const kinds = [...groupBy(departures, signKey).values()].sort((a, b) => b.length - a.length);
-    const hasSeveralPoles = kinds.some(([bus]) => poleName(bus) !== poleName(kinds[0][0]));
-    const hasOtherRoad = bus =>
-        kinds.some(([other]) => other.headsign === bus.headsign && other.nextStop !== bus.nextStop);
+export function markDepartures(departures, tagOf = () => undefined) {
+    const kinds = [...groupBy(departures, bus => tagOf(bus)?.text + signKey(bus)).values()];
+    const examples = kinds.sort((a, b) => b.length - a.length).map(([bus]) => bus);
+    const legend = [];
     const kindByBus = new Map();
-    const taken = new Set();
-    const legend = kinds.map((buses, rank) => {
+    for (const buses of kinds) {
         const [bus] = buses;
-        const isUsualEnd = bus.headsign === kinds[0][0].headsign;
-        const letters = [
-            ...((isUsualEnd ? bus.via : bus.headsign) ?? '').replace(/[\s\d()（）]/g, ''),
-            ...SPARE_MARKS,
-            String(rank)
-        ];
-        const mark = rank === 0 ? '' : letters.find(letter => !taken.has(letter));
-        taken.add(mark);
-        const text = dotted(
-            boundFor(bus.headsign) + viaAside(bus.via),
-            hasOtherRoad(bus) && bus.nextStop && t('timetable.nextStop', { name: bus.nextStop }),
-            hasSeveralPoles && poleName(bus),
-            bus.needsBooking && t('bus.needsBooking'),
-            bus.note
-        );
-        const kind = { mark, text };
+        const tag = tagOf(bus);
+        const usual = examples.find(other => tagOf(other) === tag);
+        const kind = {
+            tag,
+            mark: bus === usual ? '' : chooseMark(bus, usual, legend),
+            text: describeKind(bus, examples)
+        };
+        legend.push(kind);
         buses.forEach(each => kindByBus.set(each, kind));
-        return kind;
-    });
+    }
     return { kindOf: bus => kindByBus.get(bus), legend };
 }
 
@@ -59,8 +69,11 @@ export function tagLines(weeks, choice, day) {
         shortName && shortName.length <= LONGEST_TAG && lines.filter(line => line.shortName === shortName).length === 1;
     const tags = lines.map((line, at) => ({ line, text: fits(line) ? line.shortName : SPARE_TAGS[at] }));
     const wayOf = bus => `${bus.lineId} ${bus.direction}`;
-    const ways = lines.map((_, at) => new Set(chosenDepartures(weeks[at], choice, day).map(wayOf)));
-    return { tags, tagOf: bus => tags[ways.findIndex(own => own.has(wayOf(bus)))] };
+    const tagsByWay = new Map();
+    tags.forEach((tag, at) =>
+        chosenDepartures(weeks[at], choice, day).forEach(bus => ensure(tagsByWay, wayOf(bus), () => tag))
+    );
+    return { tags, tagOf: bus => tagsByWay.get(wayOf(bus)) };
 }
 
 /** What live data says of a bus, in the few letters that a cell has room for. */

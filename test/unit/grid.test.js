@@ -26,6 +26,17 @@ test('buses under one sign that take different roads never go unmarked', () => {
     assert.equal(legend.at(-1).text, '県立病院 行・次は 港公園');
 });
 
+test("among several lines, each line's usual bus goes unmarked", () => {
+    const tags = { a: { text: 'A' }, b: { text: 'B' } };
+    const other = { ...BUS, lineId: 'b', headsign: '日赤・長嶺' };
+    const buses = [{ ...BUS, lineId: 'a' }, other, other, { ...other, headsign: '日赤・月出' }];
+    const { kindOf } = markDepartures(buses, bus => tags[bus.lineId]);
+    assert.deepEqual(
+        buses.map(bus => kindOf(bus).mark),
+        ['', '', '', '月']
+    );
+});
+
 test("at 23:50 a free rider is told another day's first bus", () => {
     const day = dayOfDate('2026-06-06');
     const departures = [370, 900].map(minute => ({ minute, scheduledTime: isoOfMinute(day * DAY_MINUTES + minute) }));
