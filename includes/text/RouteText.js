@@ -39,7 +39,6 @@ export const route = {
     },
     hasSevereAlerts: '運休などのお知らせあり',
     hasAlerts: 'お知らせあり',
-    takes: '所要%{time}',
     direct: '乗換なし',
     transfers: '乗換%{transfers}回',
     walk: '徒歩%{minutes}分',
