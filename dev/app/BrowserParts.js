@@ -3,7 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import BrowserDatePicker from './BrowserDatePicker.js';
 import SketchMap from './SketchMap.js';
 
-/** As on a phone. It also lets the screen be drawn before the alert stops the page. */
+/** Lets the screen be drawn before the alert stops the page. */
 const LEAST_WAIT_MS = 1000;
 
 /** A longer timeout overflows and fires at once. */

@@ -39,16 +39,21 @@ export function createDeviceNotifications() {
         hasPermission: channel => isAllowed(Notifications.getPermissionsAsync, channel),
 
         /** Replaces any notification with the same id. */
-        schedule: ({ id, title, body, afterMs, channel = 'departures' }) =>
-            Notifications.scheduleNotificationAsync({
+        async schedule({ id, title, body, afterMs, channel: channelId = 'departures' }) {
+            const seconds = Math.round(afterMs / 1000);
+            // One that is due is shown directly, since Android may put off even an alarm for a second from now.
+            const isDue = seconds < 1;
+            if (isDue) {
+                await Notifications.cancelScheduledNotificationAsync(id);
+            }
+            await Notifications.scheduleNotificationAsync({
                 identifier: id,
                 content: { title, body, sound: true },
-                trigger: {
-                    type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-                    seconds: Math.max(1, Math.round(afterMs / 1000)),
-                    channelId: channel
-                }
-            }),
+                trigger: isDue
+                    ? { channelId }
+                    : { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId }
+            });
+        },
 
         cancel: id => Notifications.cancelScheduledNotificationAsync(id)
     };

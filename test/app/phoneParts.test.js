@@ -57,7 +57,7 @@ let phone;
 
 beforeEach(() => {
     jest.clearAllMocks();
-    phone = { mayLocate: true, mayNotify: true, pending: new Map(), watchers: new Set() };
+    phone = { mayLocate: true, mayNotify: true, pending: new Map(), shown: [], watchers: new Set() };
     for (const ask of [Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync]) {
         ask.mockImplementation(async () => permission(phone.mayLocate));
     }
@@ -77,7 +77,7 @@ beforeEach(() => {
         if (!phone.mayNotify) {
             throw new Error('Notifications are not allowed for this application');
         }
-        phone.pending.set(request.identifier, request);
+        return request.trigger.type ? phone.pending.set(request.identifier, request) : phone.shown.push(request);
     });
     Notifications.cancelScheduledNotificationAsync.mockImplementation(async id => phone.pending.delete(id));
     jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
@@ -201,11 +201,8 @@ describe('a journey with no signal', () => {
             const location = locationAt(fixAt(meters, 0), 10, Date.now() + meters * 100);
             await act(async () => phone.watchers.forEach(watcher => watcher(location)));
         }
-        const atOnce = Notifications.scheduleNotificationAsync.mock.calls.filter(
-            ([{ trigger }]) => trigger.seconds === 1
-        );
-        expect(atOnce).toMatchObject([[{ content: { title: '次で降ります' }, trigger: { channelId: 'journey' } }]]);
-        expect(pending()).toEqual([['次で降ります', 1]]);
+        expect(phone.shown).toMatchObject([{ content: { title: '次で降ります' }, trigger: { channelId: 'journey' } }]);
+        expect(pending()).toEqual([]);
         expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
     });
 

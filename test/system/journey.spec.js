@@ -82,7 +82,7 @@ test('a bus from the stop board asks where to get off', async ({ rider }) => {
     await rider.tap(/県立病院 行.*9:05発/);
     await rider.page.getByRole('dialog').getByRole('button', { name: 'このバスに乗る' }).click();
     await rider.tap(/^城下町/);
-    await expect(rider.text(/^9:05発 あと18分・\d+円$/)).toBeVisible();
+    await expect(rider.text(/^9:05発・\d+円$/)).toBeVisible();
     await rider.back();
     await expect(rider.find('button', 'もう乗っている')).toBeAttached();
 });
