@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { arrivesLabel } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, timetabledLabel } from '../../includes/buses/BusWords.js';
 import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
 import { expectedArrival } from '../../includes/rides/ComingRides.js';
-import { clockTime, fareLabel, spoken } from '../../includes/text/Format.js';
+import { fareLabel, spoken } from '../../includes/text/Format.js';
 import { aboutLine, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE, useColors } from '../../includes/Theme.js';
@@ -23,7 +22,6 @@ const SHORT_VALUE_LENGTH = 6;
 /** The card's columns, each `{caption, value}`: the pole, the time and, for a ride, its arrival and fare. */
 function factsOf(bus) {
     const pole = poleName(bus);
-    const timetabled = delayMinutesOf(bus) !== 0 && t('bus.scheduledAt', { time: clockTime(bus.scheduledTime) });
     const times = bus.arriveAt
         ? [
               { caption: departsLabel(bus), value: arrivesLabel(bus, expectedArrival(bus)) },
@@ -32,7 +30,7 @@ function factsOf(bus) {
                   value: fareLabel(bus.fareYen, bus.lowestFareYen)
               }
           ]
-        : [{ caption: timetabled || t('approach.departure'), value: departsLabel(bus) }];
+        : [{ caption: timetabledLabel(bus) || t('approach.departure'), value: departsLabel(bus) }];
     return pole ? [{ caption: t('approach.pole'), value: pole.replace(/のりば$/, '') }, ...times] : times;
 }
 

@@ -1,3 +1,4 @@
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { spoken } from '../../includes/text/Format.js';
 import BusFacts from '../ui/BusFacts.js';
@@ -13,10 +14,12 @@ export function spokenSummary({ bus, line, detail, statuses }) {
 
 /** A coming bus in two lines: its sign and countdown, then its `detail` in small print and its `statuses`. */
 export default function BusSummary({ bus, line, detail, statuses }) {
+    // Beside a countdown, large text would be left a character or two to the line.
+    const wraps = useTextScale() > 1.3;
     return (
         <>
-            <Row>
-                <BusTitle fills line={line} headsign={bus.headsign} via={bus.via} />
+            <Row apart wraps={wraps}>
+                <BusTitle fills={!wraps} line={line} headsign={bus.headsign} via={bus.via} />
                 <Countdown bus={bus} size="headline" />
             </Row>
             <BusFacts detail={detail} statuses={statuses} />

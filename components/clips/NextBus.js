@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { arrivesLabel, briefStatuses } from '../../includes/buses/BusWords.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { countdownLabel, signOf, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { clockTime, laterDayLabel, spoken } from '../../includes/text/Format.js';
+import { countdownLabel, expectedTime, signOf, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
+import { expectedArrival } from '../../includes/rides/ComingRides.js';
+import { laterDayLabel, spoken } from '../../includes/text/Format.js';
 import { poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import Label, { Figure, FigureLine } from '../ui/Label.js';
@@ -11,7 +13,9 @@ import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
 import Pill, { Pills } from '../ui/Pill.js';
 
-const afterTime = bus => t('bus.departsMark') + (bus.arriveAt ? ` → ${arrivesLabel(bus)}` : '');
+const afterTime = bus =>
+    t(delayMinutesOf(bus) === 0 ? 'bus.departsMark' : 'clips.forecastMark') +
+    (bus.arriveAt ? ` → ${arrivesLabel(bus, expectedArrival(bus))}` : '');
 
 const statusesOf = ({ bus, warnings = [] }) => [...briefStatuses(bus), ...warnings];
 
@@ -24,7 +28,7 @@ const waitLabel = ({ bus, isOnLaterDay }, nowMs) =>
 /** Gives `wordsAt(nowMs)`: what NextBus shows, for a screen reader. */
 export function spokenNextBus(next) {
     const { bus, line } = next;
-    const time = clockTime(bus.scheduledTime) + afterTime(bus);
+    const time = expectedTime(bus) + afterTime(bus);
     const about = spoken(signOf(bus, line), poleName(bus), spokenStatuses(statusesOf(next)));
     return nowMs => spoken(time, waitLabel(next, nowMs), about);
 }
@@ -42,7 +46,7 @@ function Wait(next) {
     );
 }
 
-/** The bus that a clip's card leads with: its timetabled time in the largest type, the wait for it, and its sign. */
+/** The bus that a clip's card leads with: its time in the largest type, the wait for it, and its sign. */
 export default function NextBus(next) {
     const { bus, line } = next;
     return (
@@ -50,7 +54,7 @@ export default function NextBus(next) {
             <Row apart wraps style={styles.onBaseline}>
                 <Row wraps gap="xs" style={styles.onBaseline}>
                     <Label size="figure" bold>
-                        {clockTime(bus.scheduledTime)}
+                        {expectedTime(bus)}
                     </Label>
                     <Label tone="muted">{afterTime(bus)}</Label>
                 </Row>

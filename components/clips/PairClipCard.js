@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { dateOfDay } from '../../functions/common/Time.js';
-import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, briefStatuses, timetabledLabel, unnumberedName } from '../../includes/buses/BusWords.js';
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
-import { spokenStatuses } from '../../includes/live/BusStatus.js';
+import { expectedTime, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { cardRides } from '../../includes/clips/CardRides.js';
+import { expectedArrival } from '../../includes/rides/ComingRides.js';
 import { overtakenWarnings, pairTitle } from '../../includes/rides/RideWords.js';
 import { useComingRides } from '../../includes/rides/useComingRides.js';
 import { useRides } from '../../includes/rides/useRides.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
-import { clockTime, dotted, spoken } from '../../includes/text/Format.js';
+import { dotted, spoken } from '../../includes/text/Format.js';
 import { holidayNote, lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
@@ -40,10 +41,11 @@ function LaterRide({ time, line, detail, statuses }) {
 /** The rides after the first, as ClipCard takes them. They give their arrivals when one may beat the first. */
 function laterRides(rides, lines, showsArrival) {
     const rows = rides.map(ride => ({
-        time: clockTime(ride.scheduledTime),
+        time: expectedTime(ride),
         line: lineWithId(lines, ride.lineId),
         detail: dotted(
-            showsArrival && arrivesLabel(ride),
+            timetabledLabel(ride),
+            showsArrival && arrivesLabel(ride, expectedArrival(ride)),
             poleName(ride),
             unnumberedName(lineWithId(lines, ride.lineId))
         ),

@@ -1,69 +1,56 @@
 import { StyleSheet } from 'react-native';
 
-import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
+import { briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { useDeparted } from '../../includes/buses/useDeparted.js';
-import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { signOf, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { clockTime, dotted, duration, fareLabel, minutesBetween, spoken } from '../../includes/text/Format.js';
+import { lengthOf, spokenSpan } from '../../includes/route/RouteWords.js';
+import { dotted, fareLabel, spoken } from '../../includes/text/Format.js';
 import { poleName } from '../../includes/text/LineWords.js';
-import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
-import Label, { Figure, FigureLine } from '../ui/Label.js';
-import { Column, Row } from '../ui/Layout.js';
+import Label from '../ui/Label.js';
+import { Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
 import { Pills } from '../ui/Pill.js';
 import Tappable from '../ui/Tappable.js';
+import TimeSpan from '../ui/TimeSpan.js';
 
 /** A ride in a stop-to-stop timetable, by its timetabled times. The one that `isBest` for the search is outlined. */
-export default function RideRow({ ride: given, line, warnings, isBest, onPress }) {
+export default function RideRow({ ride, line, warnings, isBest, onPress }) {
     const colors = useColors();
-    const isStacked = useTextScale() > 1.3;
-    const ride = useDeparted(given);
-    const time = clockTime(ride.departAt);
-    const arrives = arrivesLabel(ride);
-    const detail = dotted(
-        duration(minutesBetween(ride.departAt, ride.arriveAt)),
-        fareLabel(ride.fareYen, ride.lowestFareYen),
-        poleName(ride),
-        unnumberedName(line)
-    );
-    const statuses = [...briefStatuses(ride, { showsForecast: true }), ...warnings];
+    const cost = dotted(lengthOf(ride), fareLabel(ride.fareYen, ride.lowestFareYen));
+    const statuses = [...briefStatuses(useDeparted(ride), { showsForecast: true }), ...warnings];
+    const detail = dotted(poleName(ride), unnumberedName(line));
     return (
         <Tappable
-            label={spoken(t('bus.departs', { time }), arrives, signOf(ride, line), spokenStatuses(statuses), detail)}
+            label={spoken(spokenSpan(ride), cost, spokenStatuses(statuses), signOf(ride, line), detail)}
             onPress={onPress}
-            style={[styles.row, !isStacked && styles.beside, isBest && { borderColor: colors.primary }]}
+            style={[styles.row, isBest && { borderColor: colors.primary }]}
         >
-            <Column style={styles.times}>
-                <FigureLine tone={ride.status === 'passed' ? 'faded' : 'text'}>
-                    <Figure>{time}</Figure>
-                    {t('bus.departsMark')}
-                </FigureLine>
-                <Label size="small" bold tone="muted">
-                    {arrives}
+            <Row wraps>
+                <TimeSpan span={ride} />
+                <Label size="small" tone="muted" style={styles.cost}>
+                    {cost}
                 </Label>
-            </Column>
-            <Column fills={!isStacked} gap="xs">
-                <Row apart wraps>
-                    <BusTitle line={line} headsign={ride.headsign} via={ride.via} />
-                    <Pills statuses={statuses} />
-                </Row>
+                <Pills statuses={statuses} />
+            </Row>
+            <Row wraps>
+                <BusTitle line={line} headsign={ride.headsign} via={ride.via} />
                 <Label size="small" tone="muted">
                     {detail}
                 </Label>
-            </Column>
+            </Row>
         </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
     row: {
-        gap: SPACE.s,
+        gap: SPACE.xs,
         padding: SPACE.s - 2,
+        paddingBottom: SPACE.s,
         borderWidth: 2,
         borderColor: 'transparent',
         borderRadius: RADIUS.control
     },
-    beside: { flexDirection: 'row' },
-    times: { minWidth: 74 }
+    cost: { flexGrow: 1 }
 });

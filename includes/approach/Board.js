@@ -1,6 +1,6 @@
-import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { isCalledOff } from '../../functions/common/Buses.js';
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { sortBy } from '../../functions/common/Lists.js';
+import { stillToCome } from '../buses/StillToCome.js';
 
 /** Why a Stop has no coming bus at all. */
 export const reasonForNoBus = ({ suspended, published }) =>
@@ -15,10 +15,7 @@ export function boardOf(answer, buses, { nowMs, isRecent }) {
     if (answer.setDownOnly) {
         return { state: 'setDownOnly', buses: [] };
     }
-    const coming = sortBy(
-        buses.filter(bus => isStillToCome(bus, nowMs)),
-        expectedMs
-    );
+    const coming = stillToCome(buses, nowMs);
     const first = coming.find(bus => !isCalledOff(bus));
     if (!first && isRecent && answer.buses.every(isCalledOff)) {
         return { state: reasonForNoBus(answer), buses: coming };

@@ -1,6 +1,7 @@
-import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { expectedMs, isCalledOff } from '../../functions/common/Buses.js';
 import { sortBy } from '../../functions/common/Lists.js';
 import { countdownMinutes, MINUTE_MS } from '../../functions/common/Time.js';
+import { stillToCome } from '../buses/StillToCome.js';
 
 /** A rider should know that missing a bus means a wait this long. */
 const LONG_GAP_MS = 60 * MINUTE_MS;
@@ -11,10 +12,7 @@ const LONG_GAP_MS = 60 * MINUTE_MS;
  * is long after. `calledOff` are those that would have come before the last one named.
  */
 function wayOf(buses, walkMinutes, nowMs) {
-    const coming = sortBy(
-        buses.filter(bus => isStillToCome(bus, nowMs)),
-        expectedMs
-    );
+    const coming = stillToCome(buses, nowMs);
     const running = coming.filter(bus => !isCalledOff(bus));
     const [bus, second] = running;
     // Whole minutes are compared, as the card shows them.

@@ -1,5 +1,6 @@
 import { calendarDayAt } from '../../functions/common/Time.js';
 import { busStatuses } from '../live/BusStatus.js';
+import { delayMinutesOf } from '../live/LiveBuses.js';
 import { clockTime, clockTimeFrom } from '../text/Format.js';
 import { boundFor } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
@@ -10,6 +11,10 @@ export const unnumberedName = line => !line.shortName && line.longName;
 /** `busStatuses` for a row or a small card, where a live bus with no word of a delay is plainly on time. */
 export const briefStatuses = (bus, options) =>
     busStatuses(bus, options).filter(({ label }) => label !== t('bus.onTime'));
+
+/** 予定8:33, to stand beside a forecast so that nobody adds the delay to it again. False for a bus on time. */
+export const timetabledLabel = bus =>
+    delayMinutesOf(bus) !== 0 && t('bus.scheduledAt', { time: clockTime(bus.scheduledTime) });
 
 /** 8:54着, or 翌6:30着 for a ride through midnight. */
 export const arrivesLabel = (ride, time = ride.arriveAt) =>

@@ -1,10 +1,10 @@
-import { expectedMs, isCalledOff, isStillToCome } from '../../functions/common/Buses.js';
+import { isCalledOff } from '../../functions/common/Buses.js';
 import { timetableDayAt } from '../../functions/common/Days.js';
-import { sortBy } from '../../functions/common/Lists.js';
 import { dayOfDate, MINUTE_MS } from '../../functions/common/Time.js';
+import { stillToCome } from '../buses/StillToCome.js';
 
 /** A later bus must arrive this much sooner before it is worth letting one go. */
-const WORTH_WAITING_MS = 3 * MINUTE_MS;
+const WORTH_WAITING_MS = 5 * MINUTE_MS;
 
 export const expectedArrival = ride => ride.realtimeArrival ?? ride.arriveAt;
 
@@ -26,10 +26,7 @@ export function reasonForNoRide({ connected, published, rideCount }) {
  */
 export function comingRides(answer, rides, nowMs) {
     const today = timetableDayAt(nowMs);
-    const coming = sortBy(
-        rides.filter(ride => isStillToCome(ride, nowMs)),
-        expectedMs
-    );
+    const coming = stillToCome(rides, nowMs);
     const first = coming.find(ride => !isCalledOff(ride));
     const isOfToday = dayOfDate(answer?.date) === today;
     const isToday = ride => timetableDayAt(Date.parse(ride.scheduledTime)) <= today;

@@ -1,3 +1,4 @@
+import { stillToCome } from '../buses/StillToCome.js';
 import { useRefetchWhen } from '../hooks/useRefetchWhen.js';
 import { useBusesNow } from '../live/useLiveBuses.js';
 import { useServices } from '../Services.js';
@@ -11,5 +12,5 @@ export function useRideList(result, search) {
     const all = useBusesNow(ridesWithNextDay(result.answer));
     const list = rideListOf(result.answer, all, search, clock.now());
     useRefetchWhen(list.reason === 'runOut', result);
-    return { ...list, warningsOf: overtakenWarnings(all) };
+    return { ...list, warningsOf: overtakenWarnings(stillToCome(all, clock.now())) };
 }

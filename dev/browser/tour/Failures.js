@@ -43,6 +43,7 @@ export async function offline(rider, look, { stop, lines }) {
     await rider.text('追加しました').waitFor();
     await disconnect();
     await rider.open();
+    await rider.tab('接近情報');
     await look('offline-nearby', '時点の情報');
     await rider.tap(/徒歩\d+分/);
     await look('offline-stop', rider.find('button', '時刻表を見る'));
