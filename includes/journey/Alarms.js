@@ -13,7 +13,7 @@ const CATCH_UP = 0.2;
 const HOLD_MS = 15_000;
 
 /** Times are rounded down, and more so when far off, so that the notification is not moved at every fix. */
-const stepMs = aheadMs => (aheadMs > 5 * MINUTE_MS ? MINUTE_MS : 5000);
+const stepMs = aheadMs => (aheadMs > 5 * MINUTE_MS ? 30_000 : 5000);
 
 /** A notification this close to its time may have rung already, so moving it could ring twice. */
 const TOO_LATE_TO_MOVE_MS = 1000;

@@ -127,7 +127,7 @@ test('the alarm for a pocket moves with what is learnt, and allows for a late bu
     rider.at('7:50');
     assert.deepEqual(rider.alarms(), ['08:06:00', '08:20:00']);
     rider.hears('7:59', { late: 4 });
-    assert.equal(rider.alarms()[0], '08:08:00');
+    assert.equal(rider.alarms()[0], '08:08:30');
     rider.hears('8:08', { late: 4, passed: 2 });
     assert.equal(rider.alarms()[0], '08:09:35');
     rider.at('8:08:30', journey => ({ ...journey, wantsAlarm: false }));
