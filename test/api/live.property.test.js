@@ -5,10 +5,11 @@ import { createRandom } from '../../bench/Measure.js';
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
 import { isLive } from '../../functions/common/Buses.js';
 import { range } from '../../functions/common/Lists.js';
+import { Alert, Departure } from '../../functions/common/schemas/Buses.js';
 import { BOARD } from '../../functions/network/CallFlags.js';
 import { createLiveFeeds } from '../../functions/serving/live/LiveFeeds.js';
 import { approachingBuses } from '../../functions/serving/timetable/ComingBuses.js';
-import { gps, marked, seconds, skips, STOPS, update, vehicle, withLive } from '../support/LiveLine.js';
+import { gps, late, leaves, marked, seconds, skips, STOPS, update, vehicle, withLive } from '../support/LiveLine.js';
 
 const SEEDS = 60;
 const START = seconds('8:00');
@@ -92,5 +93,47 @@ test('through pauses, lags and bad rows, a coming bus is never hidden and a call
                 assert(!run || run.arrivals[at + 1] > run.departures[at], `a ride of no time: ${where}`);
             }
         }
+    }
+});
+
+test('a feed with damaged bytes still gives a board that the app can read', async t => {
+    const network = await (await withLive(t, { now: '7:00', entities: [] })).currentNetwork();
+    const [calls, nowMs] = [range(0, STOPS.length - 1), (START + 120) * 1000];
+    const start = { startDate: '20260602', startTime: '08:00:00' };
+    const modifications = [{ startStopSelector: { stopId: 'G' }, endStopSelector: { stopSequence: 7 } }];
+    const whole = encodeMessage(
+        [
+            marked('SCHEDULED', start, [late(2, 60), skips(3), leaves('E', '8:22')], { timestamp: START + 100 }),
+            vehicle({
+                trip: { routeId: 'R1', ...start },
+                position: gps(500),
+                currentStopSequence: 2,
+                currentStatus: 2
+            }),
+            marked('NEW', { tripId: 'x' }, [leaves('A', '8:30'), leaves('C', '8:38'), leaves('B', '8:46')]),
+            marked('DUPLICATED', {}, [late(1, 60)], {
+                tripProperties: { ...start, tripId: 'y', startTime: '08:10:00' }
+            }),
+            { tripModifications: { selectedTrips: [{ tripIds: ['t1'] }], serviceDates: ['20260602'], modifications } },
+            {
+                alert: {
+                    effect: 'NO_SERVICE',
+                    informedEntity: [{ stopId: 'D', trip: start }],
+                    activePeriod: [{ end: START * 2 }]
+                }
+            }
+        ],
+        nowMs
+    );
+    const [clock, host] = [{ ms: nowMs, now: () => clock.ms }, {}];
+    const liveFeeds = createLiveFeeds({ clock, log: { warn() {} }, download: async () => host });
+    for (const seed of range(0, 500)) {
+        const [random, bytes] = [createRandom(seed), Buffer.from(whole)];
+        range(0, 1 + random.below(3)).forEach(() => (bytes[random.below(bytes.length)] ^= 1 << random.below(8)));
+        [host.bytes, clock.ms] = [bytes, nowMs + (seed % 2) * 60_000];
+        const view = await liveFeeds.viewOf(network, network.lines);
+        const { buses, leftEarly, changed } = approachingBuses(network, calls, view);
+        assert(Departure.array().safeParse([...buses, ...leftEarly, ...changed]).success, `seed ${seed}`);
+        assert(Alert.array().safeParse(view.alertsAt(calls, buses)).success, `seed ${seed}`);
     }
 });

@@ -15,7 +15,9 @@ function isAnnouncement(entity) {
     const isSkip = row => row.scheduleRelationship === ROW.SKIPPED;
     const isTimed = row => !isSkip(row) && (row.arrival || row.departure);
     const rows =
-        entity.ownMs && entity.type === TYPES.TripUpdate && entity.maySkipStops ? entity.fields.stopTimeUpdate : NONE;
+        entity.outline.ownMs && entity.type === TYPES.TripUpdate && entity.maySkipStops
+            ? entity.fields.stopTimeUpdate
+            : NONE;
     return entity.isCancellation || (rows.some(isSkip) && !rows.some(isTimed));
 }
 
@@ -118,7 +120,9 @@ export class FeedSnapshot {
         this.#matchedKeys.add(key);
         for (const entity of entities) {
             const reportedMs =
-                entity.ownMs < entity.checkedMs && !isAnnouncement(entity) ? entity.ownMs : entity.checkedMs;
+                entity.outline.ownMs < entity.checkedMs && !isAnnouncement(entity)
+                    ? entity.outline.ownMs
+                    : entity.checkedMs;
             const run = matchRun(this.network, this.sources, entity, reportedMs);
             if (run) {
                 const [report, kind] = [this.#reportFor(run), entity.type === TYPES.TripUpdate ? 'update' : 'vehicle'];

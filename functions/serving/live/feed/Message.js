@@ -1,11 +1,10 @@
 import protobuf from 'protobufjs';
 
 import { LIVE } from '../../../common/Limits.js';
-import { ensure } from '../../../common/Lists.js';
 import { MINUTE_MS } from '../../../common/Time.js';
 import { readAlert } from './ReadAlert.js';
-import { decode, Entity } from './Entity.js';
-import { msOfField, TRIP, TYPES } from './Schema.js';
+import { Entity } from './Entity.js';
+import { decode, msOfField, TRIP, TYPES } from './Schema.js';
 
 const { header, entity } = TYPES.FeedMessage.fields;
 const { isDeleted, tripUpdate, vehicle, alert, tripModifications } = TYPES.FeedEntity.fields;
@@ -26,41 +25,59 @@ function keyOf(found) {
     return isExtra ? EXTRA_BUSES_KEY : tripId || routeKey(found.trip.routeId);
 }
 
-/** Calls `visit(field)` for each field up to `end`, with the reader at its value, which `visit` need not read. */
-function eachField(reader, end, visit) {
-    while (reader.pos < end) {
+const decodeWhole = (type, reader) => decode(() => type.decodeDelimited(reader)) ?? type.create();
+
+function addEntity(message, key, found) {
+    const others = message.entities.get(key);
+    if (others) {
+        others.push(found);
+    } else {
+        // Most keys have one entity, and pushing onto an empty list would set aside room for 17.
+        message.entities.set(key, [found]);
+    }
+    message.hasUnnamedTrips ||= !found.tripId;
+}
+
+/** Adds one field of a FeedEntity, with the reader at its value. */
+function addPart(message, field, reader, times) {
+    if (field === tripUpdate.id || field === vehicle.id) {
+        const found = new Entity(field === vehicle.id ? TYPES.VehiclePosition : TYPES.TripUpdate, reader, times);
+        if (found.hasTrip) {
+            addEntity(message, keyOf(found), found);
+        }
+    } else if (field === alert.id) {
+        message.alerts.push(readAlert(decodeWhole(TYPES.Alert, reader)));
+    } else if (field === tripModifications.id) {
+        message.detours.push(decodeWhole(TYPES.TripModifications, reader));
+    }
+}
+
+function readFeedEntity(message, reader, times) {
+    for (const end = reader.uint32() + reader.pos; reader.pos < end;) {
         const tag = reader.uint32();
         const position = reader.pos;
-        visit(tag >>> 3);
+        if (tag >>> 3 === isDeleted.id && reader.bool()) {
+            return;
+        }
+        addPart(message, tag >>> 3, reader, times);
         reader.pos = position;
         reader.skipType(tag & 7);
     }
 }
 
-function addEntity(message, reader) {
-    let isGone = false;
-    eachField(reader, reader.uint32() + reader.pos, field => {
-        if (field === isDeleted.id) {
-            isGone = reader.bool();
-        } else if (!isGone) {
-            addPart(message, field, reader);
+/** Where a message's header and its entities begin. */
+function findParts(reader) {
+    const parts = { headerAt: -1, entitiesAt: [] };
+    while (reader.pos < reader.len) {
+        const tag = reader.uint32();
+        if (tag >>> 3 === entity.id) {
+            parts.entitiesAt.push(reader.pos);
+        } else if (tag >>> 3 === header.id) {
+            parts.headerAt = reader.pos;
         }
-    });
-}
-
-function addPart(message, field, reader) {
-    const whole = type => decode(type, () => type.decodeDelimited(reader));
-    if (field === tripUpdate.id || field === vehicle.id) {
-        const found = new Entity(field === vehicle.id ? TYPES.VehiclePosition : TYPES.TripUpdate, reader, message);
-        if (found.hasTrip) {
-            ensure(message.entities, keyOf(found), () => []).push(found);
-            message.hasUnnamedTrips ||= !found.tripId;
-        }
-    } else if (field === alert.id) {
-        message.alerts.push(readAlert(whole(TYPES.Alert)));
-    } else if (field === tripModifications.id) {
-        message.detours.push(whole(TYPES.TripModifications));
+        reader.skipType(tag & 7);
     }
+    return parts;
 }
 
 /**
@@ -76,12 +93,11 @@ function addPart(message, field, reader) {
  */
 export function readMessage(bytes, fetchedMs) {
     const reader = protobuf.Reader.create(bytes);
-    const positions = { [header.id]: [], [entity.id]: [] };
-    eachField(reader, reader.len, field => positions[field]?.push(reader.pos));
-    if (positions[header.id].length === 0) {
+    const { headerAt, entitiesAt } = findParts(reader);
+    if (headerAt < 0) {
         throw new Error('the answer is not GTFS-Realtime');
     }
-    reader.pos = positions[header.id][0];
+    reader.pos = headerAt;
     const headerMs = msOfField(TYPES.FeedHeader.decodeDelimited(reader).timestamp);
     const feedMs = headerMs <= fetchedMs + LIVE.freshMs ? headerMs : NaN;
     const message = {
@@ -93,9 +109,10 @@ export function readMessage(bytes, fetchedMs) {
         alerts: [],
         detours: []
     };
-    for (const position of positions[entity.id]) {
+    const times = { feedMs, checkedMs: message.checkedMs };
+    for (const position of entitiesAt) {
         reader.pos = position;
-        addEntity(message, reader);
+        readFeedEntity(message, reader, times);
     }
     return message;
 }
@@ -116,12 +133,11 @@ export function latestMessage(before, message) {
     if (message.feedMs < before.feedMs || isBlackout(before, message)) {
         return before;
     }
-    message.hasUnnamedTrips ||= before.hasUnnamedTrips;
     for (const [key, entities] of before.entities) {
         for (const old of entities) {
             const isListed = message.entities.get(key)?.some(each => isSameSubject(each, old));
             if (!isListed && message.checkedMs - old.checkedMs <= DROPPED_KEPT_MS) {
-                ensure(message.entities, key, () => []).push(old.drop());
+                addEntity(message, key, old.drop());
             }
         }
     }

@@ -22,3 +22,14 @@ export const msOfField = seconds => (seconds && seconds.toNumber() * 1000) || Na
 
 /** An enum field, or null if it is missing. The decoder would read a missing one as the enum's first value. */
 export const enumOf = (message, name) => (message && Object.hasOwn(message, name) ? message[name] : null);
+
+export const fieldNumbers = type => Object.fromEntries(type.fieldsArray.map(field => [field.name, field.id]));
+
+/** What `read()` gives, or undefined if the bytes are damaged, so that they cost only their own entity. */
+export function decode(read) {
+    try {
+        return read();
+    } catch {
+        return undefined;
+    }
+}

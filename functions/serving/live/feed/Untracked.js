@@ -8,7 +8,8 @@ import { msOfField, TRIP, TYPES } from './Schema.js';
 /** How long after its time a bus may still be on the road without its last row showing it. */
 const OVERRUN_MINUTES = 60;
 
-export const isUntracked = entity => entity.type === TYPES.TripUpdate && !entity.namesVehicle && !entity.ownMs;
+export const isUntracked = entity =>
+    entity.type === TYPES.TripUpdate && !entity.outline.namesVehicle && !entity.outline.ownMs;
 
 const keepsTo = (event, minute) => !event?.delay && !((minuteAt(msOfField(event?.time)) - minute) % DAY_MINUTES);
 
@@ -17,7 +18,7 @@ const keepsTo = (event, minute) => !event?.delay && !((minuteAt(msOfField(event?
  * first and last rows, without decoding the rest or finding which day's run it means.
  */
 export function isIdle(network, entity, trip) {
-    if (!isUntracked(entity) || entity.relationship !== TRIP.SCHEDULED || entity.hasTripFields) {
+    if (!isUntracked(entity) || entity.relationship !== TRIP.SCHEDULED || entity.outline.hasTripFields) {
         return false;
     }
     const { from, to } = spanOf(network, { trip, day: 0 });
