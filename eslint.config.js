@@ -1,10 +1,33 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const APP = ['./index.js', './App.js', './components', './includes'];
 
-const MEET_AT_THE_NETWORK = 'The nightly side and the serving side meet only at the stored network.';
+/** The folders of each part, lowest first. Each may import only from those before it, so there can be no cycle. */
+const LAYERS = {
+    functions: 'common containers download storage gtfs search places streets network nightly serving',
+    'functions/nightly': 'list poles feeds link refresh',
+    'functions/serving': 'entitlement fares stops timetable live routing highway journey http',
+    includes:
+        'text api stores offline phone hooks map premium live buses reminders search approach route highway timetable journey rides clips',
+    components:
+        'ui live premium map phone reminders journey search buses other clips route timetable rides highway approach'
+};
+
+const layerBorders = Object.entries(LAYERS).flatMap(([part, names]) => {
+    const folders = names.split(' ').map(name => `./${part}/${name}`);
+    const unlisted = readdirSync(new URL(part, import.meta.url), { withFileTypes: true }).find(
+        entry => entry.isDirectory() && entry.name !== 'node_modules' && !names.split(' ').includes(entry.name)
+    );
+    if (unlisted) {
+        throw new Error(`Give ${part}/${unlisted.name} its place among the LAYERS in eslint.config.js.`);
+    }
+    const message = 'That folder is a higher layer. Move the shared part down.';
+    return folders.slice(0, -1).map((target, at) => ({ target, from: folders.slice(at + 1), message }));
+});
 
 const BORDERS = [
     {
@@ -14,10 +37,13 @@ const BORDERS = [
     },
     { target: APP, from: './functions', except: ['./common'], message: 'The app shares only functions/common.' },
     { target: './functions', from: [...APP, './scripts'], message: 'functions/ is deployed on its own.' },
-    { target: './functions/common', from: './functions', except: ['./common'], message: 'This runs on phones too.' },
-    { target: './functions/serving', from: './functions/nightly', message: MEET_AT_THE_NETWORK },
-    { target: './functions/nightly', from: './functions/serving', message: MEET_AT_THE_NETWORK },
-    { target: './includes', from: './components', message: 'includes/ holds nothing visual.' }
+    {
+        target: './functions/serving',
+        from: './functions/nightly',
+        message: 'The nightly side and the serving side meet only at the stored network.'
+    },
+    { target: './includes', from: './components', message: 'includes/ holds nothing visual.' },
+    ...layerBorders
 ];
 
 export default [

@@ -5,10 +5,16 @@ import { expect, test } from './Fixtures.js';
 
 /** Runs in the page. */
 async function seriousFaults() {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    const { violations } = await window.axe.run({ resultTypes: ['violations'], elementRef: true });
+    // Where a list's edge cuts through a row, axe reads only its tall figures. The rule is then judged on its whole text.
+    const letters = text => text.replace(/[^\p{L}\p{N}]/gu, '');
+    const isOnlyCut = (id, { element }) =>
+        id === 'label-content-name-mismatch' && letters(element.ariaLabel).includes(letters(element.textContent));
     return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`));
+        .flatMap(({ id, nodes }) =>
+            nodes.filter(node => !isOnlyCut(id, node)).map(({ html }) => `${id}: ${html.slice(0, 120)}`)
+        );
 }
 
 const REDRAW_MS = 150;
