@@ -19,7 +19,7 @@ const ridesOf = routes => routes.flatMap(route => route.rides);
 const boardCallsOf = routes => ridesOf(routes).map(ride => ride.boardCall);
 
 /** What all the searches of a request share (see Queries.js), with the fares and live data of the buses at its ends. */
-export async function createContext(network, request, liveFeeds) {
+async function createContext(network, request, liveFeeds) {
     const { from, to, afterBus, preferences = DEFAULT_PREFERENCES, prunings = ALL_PRUNINGS } = request;
     const pace = paceFor(preferences);
     const [origin, destination] = await Promise.all([

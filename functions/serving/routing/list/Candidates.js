@@ -6,9 +6,10 @@ import { createRoute, startTimeOf } from '../model/Routes.js';
 import { SOONEST } from '../search/Goals.js';
 import { searchRoutes, soonestRoutes } from '../search/SearchRoutes.js';
 
-/** A trip of this many buses fills a screen with fewer routes, and takes far longer to search. */
-const LONG_TRIP = { buses: 3, routes: 3 };
+/** Fewer routes are enough if each takes this many buses, or each has a change and they span this many minutes. */
+const SHORT_LIST = { routes: 3, buses: 3, spanMinutes: 90 };
 
+/** Any route may take this many buses and walk this far between them, however easy the best one is. */
 const NO_TROUBLE = { buses: 2, transferMeters: 400 };
 
 /** How far a search by fare goes. */
@@ -38,7 +39,10 @@ export function walkingRoutes(query) {
 /** Whether there are routes enough for a list, or the last of them is already beyond a night. */
 function areEnough(routes) {
     const usable = routes.filter(route => !route.hasOvernightWait);
-    const wanted = routes.every(route => route.buses >= LONG_TRIP.buses) ? LONG_TRIP.routes : ROUTE.results;
+    const fewestBuses = Math.min(...routes.map(route => route.buses));
+    const span = Math.abs(routes.at(-1).departure - routes[0].departure);
+    const isShort = fewestBuses >= SHORT_LIST.buses || (fewestBuses > 1 && span >= SHORT_LIST.spanMinutes);
+    const wanted = isShort ? SHORT_LIST.routes : ROUTE.results;
     const [before, last] = usable.slice(-2).map(route => route.departure);
     const isBeyondNight =
         timetableDayOfMinute(before) !== timetableDayOfMinute(last) && Math.abs(last - before) > ROUTE.maxWaitMinutes;

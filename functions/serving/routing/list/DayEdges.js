@@ -14,6 +14,9 @@ import { directOnly, findCandidates } from './Candidates.js';
 /** No bus before this minute of the day is a morning's first, however its feed lists it. */
 const EARLIEST_MORNING = 2 * 60;
 
+/** Where there is a way by day, one through the night is looked for only as a coach with one bus at each end. */
+const NIGHT_ROUTE_BUSES = 3;
+
 /**
  * The minute at which a day's routes begin, and the day before's end. It is 04:00, or sooner where a rider has to
  * set out sooner for a morning bus. A feed lists such a bus as 03:15, and a late bus of the evening as 27:15.
@@ -82,27 +85,39 @@ function latestWithoutNight(query) {
         : latestWithoutNight({ ...query, minute: routes[0].arrival - 1 });
 }
 
-/** A day's last routes are the last to arrive before any of the next day's does. */
-function findLast(context, day) {
-    const ends = worthRiding(context);
-    const nextDay = createQuery(ends, { direction: FORWARDS, minute: startOfDay(context, day + 1) });
-    const [first] = soonestRoutes(nextDay);
-    const minute = first ? first.arrival - 1 : nextDay.untilMinute;
-    const query = createQuery(ends, { direction: BACKWARDS, minute, untilMinute: startOfDay(context, day) });
-    return { query, latest: latestWithoutNight(query), direct: lastDirectRoutes(query, nextDay.minute) };
+/** The last route of a day to arrive before any of the next day's does, which may be a ride through the night. */
+function lastBeforeMorning(evening, nextDay, maxBuses) {
+    const morning = { ...createQuery(evening, { direction: FORWARDS, minute: nextDay }), maxBuses };
+    const [first] = soonestRoutes(morning);
+    const minute = first ? first.arrival - 1 : morning.untilMinute;
+    return latestWithoutNight({
+        ...createQuery(evening, { direction: BACKWARDS, minute, untilMinute: evening.untilMinute }),
+        maxBuses
+    });
 }
+
+/** A day's `last` routes, the `direct` among them, and a backward query from the end of its `evening`. */
+function findLast(context, day) {
+    const nextDay = startOfDay(context, day + 1);
+    const span = { direction: BACKWARDS, minute: nextDay - 1, untilMinute: startOfDay(context, day) };
+    const evening = createQuery(worthRiding(context), span);
+    const byDay = latestWithoutNight(evening);
+    const byNight = lastBeforeMorning(evening, nextDay, byDay.length > 0 ? NIGHT_ROUTE_BUSES : ROUTE.maxBuses);
+    return { evening, last: [...byDay, ...byNight], direct: lastDirectRoutes(evening, nextDay) };
+}
+
+const latestOf = routes => minBy(routes, route => -route.departure);
 
 /** The last way of a day, or undefined. */
 export function lastRouteOfDay(context, day) {
-    const { latest, direct } = findLast(context, day);
-    return minBy([...direct, ...latest], route => -route.departure);
+    const { last, direct } = findLast(context, day);
+    return latestOf([...direct, ...last]);
 }
 
 /** `{query, routes, firstDirect}` for the last routes that leave on a day, whenever they arrive. */
 export function lastOfDay(context, day) {
-    const { query: untilMorning, latest, direct } = findLast(context, day);
-    // Searching back from any later would only turn up more nights at a stop.
-    const endOfEvening = Math.max(timetableSpan(day).to, latest[0]?.arrival ?? Infinity);
-    const query = { ...untilMorning, minute: Math.min(untilMorning.minute, endOfEvening) };
-    return { query, routes: [...findCandidates(query).routes, ...direct], firstDirect: direct };
+    const { evening, last, direct } = findLast(context, day);
+    const query = { ...evening, minute: Math.max(evening.minute, latestOf(last)?.arrival ?? -Infinity) };
+    const routes = [...findCandidates(query).routes, ...last, ...direct];
+    return { query, routes: routes.filter(route => route.departure <= evening.minute), firstDirect: direct };
 }

@@ -4,14 +4,14 @@ import { ALIGHT, BOARD } from '../../../network/CallFlags.js';
 import { callsAt } from '../model/Ends.js';
 import { throughTrips } from '../runs/ThroughTrips.js';
 import { FORWARDS } from '../model/Directions.js';
-import { busesToEnd } from '../search/LineDistances.js';
+import { distancesTo } from '../search/LineDistances.js';
 
 /** Whether lines lead from one end to the other at all, whatever their days and times. A breadth-first search. */
 function areJoined({ network, origin, destination }) {
     const { callPole, callFlags, callPattern, poleCalls, walkStarts, walkPole } = network;
     const { patternCallStarts, patternTripStarts, tripPattern } = network;
     const { onward, continues } = throughTrips(network, FORWARDS);
-    const distances = busesToEnd(network, destination);
+    const distances = distancesTo(network, destination);
     let busesLeft = ROUTE.maxBuses;
     const isRidden = new Uint8Array(callPole.length);
     const isReady = new Uint8Array(walkStarts.length);
@@ -39,7 +39,7 @@ function areJoined({ network, origin, destination }) {
             isReady[pole] = 1;
             for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
                 const call = poleCalls.items[at];
-                if (callFlags[call] & BOARD && distances[network.patternLine[callPattern[call]]] <= busesLeft) {
+                if (callFlags[call] & BOARD && distances.busesFrom(callPattern[call]) <= busesLeft) {
                     rideFrom(call);
                 }
             }

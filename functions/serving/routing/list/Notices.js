@@ -7,15 +7,15 @@ import { soonestRoutes } from '../search/SearchRoutes.js';
 import { walkingRoutes } from './Candidates.js';
 import { lastRouteOfDay } from './DayEdges.js';
 
-function afterTheLastBus(context, { routes, day }) {
+function afterTheLastBus(context, { routes, day, query }) {
     const today = routes.filter(route => route.buses > 0 && timetableDayOfMinute(route.departure) === day);
     if (today.some(route => !route.hasOvernightWait)) {
         return {};
     }
     const lastRoute = lastRouteOfDay(context, day);
-    // Where walking beats every bus, or no bus goes that way at all, the list lacks them for no reason of the hour.
-    const onFoot = routes.find(route => route.buses === 0);
-    if (onFoot && !(lastRoute?.departure < onFoot.departure)) {
+    // Buses may be missing from a list for other reasons than the hour, such as being no quicker than walking.
+    const isWalkable = routes.some(route => route.buses === 0);
+    if (lastRoute ? lastRoute.departure >= query.minute : isWalkable) {
         return {};
     }
     if (today.length > 0) {

@@ -28,7 +28,7 @@ const within = (end, meters) =>
         [...end.walks.values()].filter(walk => walk.meters <= meters)
     );
 
-const nearestMeters = end => Math.min(...Array.from(end.walks.values(), walk => walk.meters));
+const nearestMeters = end => minBy(end.walks.values(), walk => walk.meters)?.meters ?? 0;
 
 /** The End at a `stop`, or else at a `place`. */
 export async function createEnd(network, { stop, place }, pace) {

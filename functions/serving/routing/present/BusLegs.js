@@ -29,7 +29,7 @@ export function presentBusLeg(network, ride, { fareYen, lowestFareYen }, view) {
         ? minuteNotBefore(state.arrivals[alightCall - firstCall])
         : network.arrivalMinute(ride, alightCall);
     const calls = range(boardCall, alightCall + 1);
-    return {
+    return Object.assign(presentBoarding(network, ride, view), {
         type: 'bus',
         from: placeOfCall(network, boardCall),
         to: placeOfCall(network, alightCall),
@@ -52,7 +52,6 @@ export function presentBusLeg(network, ride, { fareYen, lowestFareYen }, view) {
         transferMinutes: null,
         spareMinutes: null,
         tightTransfer: false,
-        ifMissed: null,
-        ...presentBoarding(network, ride, view)
-    };
+        ifMissed: null
+    });
 }

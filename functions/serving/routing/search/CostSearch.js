@@ -1,8 +1,8 @@
-import { transferRules } from '../../../network/TransferRules.js';
 import { inOrder, opposite } from '../model/Directions.js';
 import { LEAST_COMPARED_YEN } from '../model/Fares.js';
 import { throughTrips } from '../runs/ThroughTrips.js';
-import { labelAfterRide, labelAfterWalk, labelAtEnd, LabelBags } from './Labels.js';
+import { labelAfterRide, labelAfterWalk, labelAtEnd, LabelBags, tripOf } from './Labels.js';
+import { rulesInOrder } from './RulesInOrder.js';
 
 /** More time in hand than this makes a transfer no safer. */
 const AMPLE_SPARE_MINUTES = 5;
@@ -21,7 +21,7 @@ export class CostSearch {
         this.goal = goal;
         this.bounds = bounds;
         this.direction = opposite(query.direction);
-        this.rules = query.network.derive(transferRules);
+        this.rules = rulesInOrder(query.network, this.direction);
         this.continues = throughTrips(query.network, this.direction).continues;
     }
 
@@ -65,18 +65,16 @@ export class CostSearch {
         const { direction, bounds, rules } = this;
         const { pole, previous, busesLeft } = label;
         const isOfUse = time => bounds.busesFromEntering(pole, time) <= busesLeft;
-        const dependsOnTrip = this.#minutesForAll(previous.pole, pole) === null;
+        const dependsOnTrip = rules.minutesForAll(previous.pole, pole) === null;
         const cost = label.cost + this.goal.perBus;
         this.query.runs.eachEntry(pole, direction.enterFlag, (list, position) => {
             let index = list.firstFrom(direction, position, label.time);
             for (; isOfUse(list.enterTime(direction, index, position)); index = list.next(direction, index)) {
-                const ruleTime = dependsOnTrip
-                    ? previous.time + this.#minutesFor(previous, pole, list.trips[index])
-                    : label.time;
-                const spare = Math.min(
-                    label.spare,
-                    list.enterTime(direction, index, position) - Math.max(label.time, ruleTime)
-                );
+                const time = list.enterTime(direction, index, position);
+                const byRule = dependsOnTrip
+                    ? rules.minutesFor(previous.pole, pole, tripOf(previous), list.trips[index])
+                    : 0;
+                const spare = Math.min(label.spare, time - label.time, time - previous.time - byRule);
                 if (spare >= 0) {
                     this.#ride({ list, index, position, cost, busesLeft: busesLeft - 1, spare, previous: label });
                     // This run stands in for the later ones, unless they go on differently or have rules of their own.
@@ -86,20 +84,6 @@ export class CostSearch {
                 }
             }
         });
-    }
-
-    #minutesForAll(leftAt, pole) {
-        return this.direction.sign > 0
-            ? this.rules.minutesForAll(leftAt, pole)
-            : this.rules.minutesForAll(pole, leftAt);
-    }
-
-    /** What transfers.txt asks for between the ride of an `arrived` label and a trip at a pole. */
-    #minutesFor(arrived, pole, trip) {
-        const arrivedTrip = arrived.entry.list.trips[arrived.entry.index];
-        return this.direction.sign > 0
-            ? this.rules.minutesFor(arrived.pole, pole, arrivedTrip, trip)
-            : this.rules.minutesFor(pole, arrived.pole, trip, arrivedTrip);
     }
 
     /** Leaves a run at each later call, and so too the runs that it goes on as. */
@@ -168,7 +152,7 @@ export class CostSearch {
         const pole = network.walkPole[walk];
         const yen = this.goal.perWalkMinute * pace.walkMinutes[network.walkMeters[walk]];
         if (moreBuses <= this.bounds.busesAfforded(arrived.cost + yen)) {
-            const byRule = this.#minutesForAll(arrived.pole, pole);
+            const byRule = this.rules.minutesForAll(arrived.pole, pole);
             const minutes = Math.max(pace.transferMinutes[network.walkMeters[walk]], byRule ?? 0);
             const label = labelAfterWalk(arrived, { pole, walk, minutes, yen, busesLeft: arrived.busesLeft });
             this.#ready.add(label, { isComparable: byRule !== null });

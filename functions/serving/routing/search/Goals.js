@@ -31,7 +31,7 @@ const SENSIBLE = { perMinute: 25, perBus: 200, perWalkMinute: 50, slackMinutes: 
 const THRIFTY = { perMinute: 2, perBus: 50, perWalkMinute: 20, slackMinutes: 60, minutesPerBus: 12, slackYen: 0 };
 
 const LESS_WALKING = {
-    sensible: { ...SENSIBLE, perWalkMinute: 200, slackMinutes: 45 },
+    sensible: { ...SENSIBLE, perWalkMinute: 200, slackMinutes: 25 },
     thrifty: { ...THRIFTY, perWalkMinute: 80 }
 };
 

@@ -51,6 +51,9 @@ export function labelAfterWalk(previous, { pole, walk, minutes, yen, busesLeft }
 export const labelAtEnd = (previous, minutes, yen) =>
     labelAfterWalk(previous, { pole: NONE, walk: NONE, minutes, yen, busesLeft: 0 });
 
+/** The trip of a label that comes after a ride. */
+export const tripOf = ({ entry }) => entry.list.trips[entry.index];
+
 const isAsGood = (a, b) =>
     a.time <= b.time &&
     a.cost <= b.cost &&

@@ -1,8 +1,20 @@
 import { ROUTE } from '../../../common/Limits.js';
-import { ensure } from '../../../common/Lists.js';
+import { ensure, unique } from '../../../common/Lists.js';
 
 /** The distance of a line that no route could use. */
 const TOO_FAR = ROUTE.maxBuses + 1;
+
+const NO_LINES = [];
+
+function patternsAt({ poleCalls, callPattern }, poles) {
+    const patterns = new Set();
+    for (const pole of poles) {
+        for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
+            patterns.add(callPattern[poleCalls.items[at]]);
+        }
+    }
+    return patterns;
+}
 
 /** Which lines lead to which, whatever their directions and times. */
 class LineGraph {
@@ -14,25 +26,15 @@ class LineGraph {
         this.network = network;
         network.throughFrom.forEach((trip, at) => {
             const [a, b] = [lineOf(trip), lineOf(network.throughTo[at])];
-            ensure(this.#through, a, () => new Set()).add(b);
-            ensure(this.#through, b, () => new Set()).add(a);
+            ensure(this.#through, a, () => []).push(b);
+            ensure(this.#through, b, () => []).push(a);
         });
-    }
-
-    linesAt(poles) {
-        const { poleCalls, callPattern, patternLine } = this.network;
-        const lines = new Set();
-        for (const pole of poles) {
-            for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
-                lines.add(patternLine[callPattern[poleCalls.items[at]]]);
-            }
-        }
-        return [...lines];
+        this.#through.forEach((lines, line) => this.#through.set(line, unique(lines)));
     }
 
     /** The lines that a rider can stay aboard from or for. */
     throughLines(line) {
-        return this.#through.get(line) ?? [];
+        return this.#through.get(line) ?? NO_LINES;
     }
 
     /** The lines within a walk of a line, worked out when first needed. */
@@ -47,34 +49,56 @@ class LineGraph {
                     nearby.add(walkPole[walk]);
                 }
             }
-            return this.linesAt(nearby);
+            return unique(Array.from(patternsAt(network, nearby), pattern => network.patternLine[pattern]));
         });
     }
 }
 
 const lineGraph = network => new LineGraph(network);
 
-function measure(network, poles) {
-    const graph = network.derive(lineGraph);
-    const distances = new Uint8Array(network.lines.length).fill(TOO_FAR);
+/** By line: the fewest buses, its own included, that lead from it to the `first` lines. A breadth-first search. */
+function distancesFrom(graph, first) {
+    const distances = new Uint8Array(graph.network.lines.length).fill(TOO_FAR);
     const queue = [];
     function reach(lines, buses) {
-        for (const line of lines) {
-            if (distances[line] === TOO_FAR) {
-                distances[line] = buses;
-                queue.push(line);
-                reach([...graph.throughLines(line)], buses);
+        for (let at = 0; at < lines.length; at++) {
+            if (distances[lines[at]] === TOO_FAR) {
+                distances[lines[at]] = buses;
+                queue.push(lines[at]);
+                reach(graph.throughLines(lines[at]), buses);
             }
         }
     }
-    reach(graph.linesAt(poles), 1);
+    reach(first, 1);
     for (let at = 0; at < queue.length && distances[queue[at]] < ROUTE.maxBuses; at++) {
         reach(graph.neighbours(queue[at]), distances[queue[at]] + 1);
     }
     return distances;
 }
 
+/** How many buses it takes at least to get to some poles. */
+class LineDistances {
+    constructor(network, poles) {
+        const { patternLine } = network;
+        this.graph = network.derive(lineGraph);
+        this.patternLine = patternLine;
+        this.patternsThere = patternsAt(network, poles);
+        this.byLine = distancesFrom(
+            this.graph,
+            Array.from(this.patternsThere, pattern => patternLine[pattern])
+        );
+    }
+
+    /** The fewest buses that a rider of this pattern needs, that one included. */
+    busesFrom(pattern) {
+        const line = this.patternLine[pattern];
+        const needsAnother =
+            this.byLine[line] === 1 && !this.patternsThere.has(pattern) && this.graph.throughLines(line).length === 0;
+        return needsAnother ? 2 : this.byLine[line];
+    }
+}
+
 const measured = new WeakMap();
 
-/** By line: the fewest buses, its own included, that could get a rider from it to an End. */
-export const busesToEnd = (network, end) => ensure(measured, end.allWalks, () => measure(network, end.allWalks.keys()));
+export const distancesTo = (network, { allWalks }) =>
+    ensure(measured, allWalks, () => new LineDistances(network, allWalks.keys()));

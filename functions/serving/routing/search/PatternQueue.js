@@ -1,5 +1,22 @@
 const NOT_QUEUED = -1;
 
+/** By pole: the one that all its buses come straight from, in a direction. Where they differ, the pole itself. */
+const sharedPolesBefore =
+    sign =>
+    ({ poleCalls: { starts, items }, callPattern, callPole, poleStop }) =>
+        poleStop.map((_, pole) => {
+            const before = call => (callPattern[call - sign] === callPattern[call] ? callPole[call - sign] : pole);
+            const shared = before(items[starts[pole]]);
+            for (let at = starts[pole] + 1; at < starts[pole + 1]; at++) {
+                if (before(items[at]) !== shared) {
+                    return pole;
+                }
+            }
+            return shared;
+        });
+
+const [polesBefore, polesAfter] = [sharedPolesBefore(1), sharedPolesBefore(-1)];
+
 /** The patterns that call at some poles, each with the first of those calls in a direction. */
 export class PatternQueue {
     length = 0;
@@ -12,13 +29,18 @@ export class PatternQueue {
         this.firstCall = new Int32Array(network.patternLine.length).fill(NOT_QUEUED);
     }
 
-    /** Replaces what is queued with the patterns at these poles. */
-    fill(poles, { sign }) {
+    /** Replaces what is queued with the patterns at the poles that are marked in some PoleTimes. */
+    fill({ marked, markedCount, isUnmarked }, { direction: { sign }, prunings }) {
+        const poleBefore = this.network.derive(sign > 0 ? polesBefore : polesAfter);
         while (this.length > 0) {
             this.firstCall[this.patterns[--this.length]] = NOT_QUEUED;
         }
-        for (const pole of poles) {
-            this.#addCallsAt(pole, sign);
+        for (let at = 0; at < markedCount; at++) {
+            const pole = marked[at];
+            // Along a road, a pole adds nothing to the one before it.
+            if (poleBefore[pole] === pole || isUnmarked[poleBefore[pole]] || !prunings.neighbours) {
+                this.#addCallsAt(pole, sign);
+            }
         }
     }
 

@@ -12,16 +12,11 @@ export class PatternScanner {
         this.continues = throughTrips(network, direction).continues;
     }
 
-    /** Whether any bus of a pattern goes on as another trip. */
-    goesOn(pattern) {
-        return this.continues[pattern] === 1;
-    }
-
     /** Rides a pattern from a call on, and notes the arrivals up to the time `limit`. */
     scan(pattern, firstCall, limit) {
         for (const list of this.runs.listsOf(pattern)) {
             const soonest = this.#scanList(list, firstCall - list.firstCall, limit);
-            if (this.goesOn(pattern)) {
+            if (this.continues[pattern]) {
                 this.#stayAboardFrom(list, soonest, limit);
             }
         }
@@ -32,10 +27,10 @@ export class PatternScanner {
         const { direction } = this;
         const last = list.lastPosition(direction);
         let index = list.endIndex(direction);
-        let position = this.#firstCatch(list, index - direction.sign, firstPosition);
+        let position = this.#firstCatch(list, index - direction.sign, firstPosition, limit);
         while (position !== last) {
             index = list.firstFrom(direction, position, this.ready.best[list.poles[position]]);
-            const until = this.#firstCatch(list, index - direction.sign, position + direction.sign);
+            const until = this.#firstCatch(list, index - direction.sign, position + direction.sign, limit);
             this.#rideRun(list, index, position, until, limit);
             position = until;
         }
@@ -43,7 +38,7 @@ export class PatternScanner {
     }
 
     /** The first position from `from` on at which the rider is in time for a run, or else the list's last. */
-    #firstCatch(list, index, from) {
+    #firstCatch(list, index, from, limit) {
         const { sign, enterFlag } = this.direction;
         const { poles, flags } = list;
         const offsets = list.enterOffsets(this.direction);
@@ -55,10 +50,8 @@ export class PatternScanner {
             return last;
         }
         for (let position = from; position !== last; position += sign) {
-            if (
-                readyTimes[poles[position]] <= sign * (start + offsets[profile + position]) &&
-                flags[position] & enterFlag
-            ) {
+            const time = readyTimes[poles[position]];
+            if (time <= limit && time <= sign * (start + offsets[profile + position]) && flags[position] & enterFlag) {
                 return position;
             }
         }

@@ -5,8 +5,8 @@ const BUS_COUNTS = ROUTE.maxBuses + 1;
 
 /** The soonest time at which a search has reached each pole, and with how many buses. */
 export class PoleTimes {
-    /** The poles marked in each finished round, which is one for each number of buses from 0 on. */
-    #rounds = [];
+    /** The round under way. There is one for each number of buses, from 0 on. */
+    #buses = 0;
     /** The soonest time among the poles that the last finished round improved. */
     soonestOfRound = NEVER;
 
@@ -19,31 +19,34 @@ export class PoleTimes {
         this.marked = new Int32Array(poleCount + 1);
         this.markedCount = 0;
         this.isUnmarked = new Uint8Array(poleCount).fill(1);
+        /** The first `usedCount` of `used` are the entries of `byBuses` that hold a time. */
+        this.used = new Int32Array(poleCount * BUS_COUNTS);
+        this.usedCount = 0;
     }
 
     improve(pole, time) {
         this.best[pole] = time;
+        // The count only moves on for a pole that was not yet marked.
         this.marked[this.markedCount] = pole;
         this.markedCount += this.isUnmarked[pole];
         this.isUnmarked[pole] = 0;
     }
 
-    /** Records this round's times, and returns the poles that it improved. */
+    /** Records the times of the marked poles as this round's, and unmarks them. */
     finishRound() {
-        const { best, byBuses, marked, isUnmarked } = this;
-        const buses = this.#rounds.length;
-        const poles = new Array(this.markedCount);
+        const { best, byBuses, marked, markedCount, isUnmarked, used, usedCount } = this;
+        const buses = this.#buses++;
         let soonest = NEVER;
-        for (let at = 0; at < poles.length; at++) {
-            const pole = (poles[at] = marked[at]);
+        for (let at = 0; at < markedCount; at++) {
+            const pole = marked[at];
+            used[usedCount + at] = pole * BUS_COUNTS + buses;
             byBuses[pole * BUS_COUNTS + buses] = best[pole];
             isUnmarked[pole] = 1;
             soonest = Math.min(soonest, best[pole]);
         }
         this.soonestOfRound = soonest;
+        this.usedCount += markedCount;
         this.markedCount = 0;
-        this.#rounds.push(poles);
-        return poles;
     }
 
     /** The fewest buses that reach a pole by a time. More than a route may have, if none do. */
@@ -60,12 +63,13 @@ export class PoleTimes {
 
     /** The arrays span the country, so only the poles that were reached are cleared. */
     clear() {
-        const { best, byBuses } = this;
         this.finishRound();
-        this.#rounds.splice(0).forEach((poles, buses) => {
-            for (let at = 0; at < poles.length; at++) {
-                best[poles[at]] = byBuses[poles[at] * BUS_COUNTS + buses] = NEVER;
-            }
-        });
+        const { best, byBuses, used, usedCount } = this;
+        for (let at = 0; at < usedCount; at++) {
+            byBuses[used[at]] = NEVER;
+            best[(used[at] / BUS_COUNTS) | 0] = NEVER;
+        }
+        this.usedCount = 0;
+        this.#buses = 0;
     }
 }

@@ -1,6 +1,7 @@
-import { WALK } from '../../../common/Limits.js';
+import { ROUTE, WALK } from '../../../common/Limits.js';
+import { range } from '../../../common/Lists.js';
 import { inOrder, NEVER } from '../model/Directions.js';
-import { busesToEnd } from './LineDistances.js';
+import { distancesTo } from './LineDistances.js';
 import { PatternQueue } from './PatternQueue.js';
 import { PatternScanner } from './PatternScanner.js';
 import { PoleTimes } from './PoleTimes.js';
@@ -32,7 +33,7 @@ class Raptor {
         this.ready = ready;
         this.queue = queue;
         this.scanner = new PatternScanner(query, { arrived, ready });
-        this.lineDistances = prunings.lineDistance ? busesToEnd(network, this.end) : null;
+        this.distances = prunings.lineDistance ? distancesTo(network, this.end) : null;
     }
 
     run() {
@@ -41,41 +42,50 @@ class Raptor {
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
         for (let buses = 1; buses <= maxBuses; buses++) {
             const limit = this.limitFor(endTimes, buses);
-            this.#walkFrom(arrived.finishRound(), limit);
-            this.queue.fill(ready.finishRound(), direction);
+            this.#walkOn(limit);
+            arrived.finishRound();
+            this.queue.fill(ready, this.query);
+            ready.finishRound();
+            const groups = this.#groupQueued();
             // The buses that reach the end go first, because what they find is a limit for those that need more.
-            this.#rideQueued(0, limit);
+            this.#ride(groups[0], limit);
             const soonest = this.#soonestAtEnd();
             endTimes.push(soonest <= limit ? soonest : endTimes.at(-1));
             for (let moreBuses = 1; buses + moreBuses <= maxBuses; moreBuses++) {
-                this.#rideQueued(moreBuses, this.limitFor(endTimes, buses + moreBuses));
+                this.#ride(groups[moreBuses], this.limitFor(endTimes, buses + moreBuses));
             }
         }
         arrived.finishRound();
     }
 
-    #walkFrom(poles, limit) {
+    #walkOn(limit) {
+        const { marked, markedCount } = this.arrived;
         const { network, pace, maxTransferMeters, prunings } = this.query;
         // Where walks are kept short, a neighbour's walk may be too long to stand in for a pole's own.
         const bySide = prunings.neighbours && maxTransferMeters >= WALK.maxMeters && walksBySide(network, pace);
-        for (const pole of poles) {
+        for (let at = 0; at < markedCount; at++) {
             if (bySide) {
-                bySide.take(this, pole, limit);
+                bySide.take(this, marked[at], limit);
             } else {
-                takeAllWalks(this.query, this, pole, limit);
+                takeAllWalks(this.query, this, marked[at], limit);
             }
         }
     }
 
-    /** Rides the queued patterns that are so many more buses away from the end. */
-    #rideQueued(moreBuses, limit) {
-        const { queue, lineDistances } = this;
-        const { patternLine } = this.query.network;
+    /** The queued patterns, by how many more buses they need at least. */
+    #groupQueued() {
+        const { queue, distances } = this;
+        const groups = range(0, ROUTE.maxBuses + 1).map(() => []);
         for (let at = 0; at < queue.length; at++) {
             const pattern = queue.patterns[at];
-            if (moreBuses === (lineDistances ? lineDistances[patternLine[pattern]] - 1 : 0)) {
-                this.scanner.scan(pattern, queue.firstCall[pattern], limit);
-            }
+            groups[distances ? distances.busesFrom(pattern) - 1 : 0].push(pattern);
+        }
+        return groups;
+    }
+
+    #ride(patterns, limit) {
+        for (const pattern of patterns) {
+            this.scanner.scan(pattern, this.queue.firstCall[pattern], limit);
         }
     }
 

@@ -1,4 +1,5 @@
 import { range } from '../../../common/Lists.js';
+import { NEVER } from '../model/Directions.js';
 import { Bounds } from './Bounds.js';
 import { CostSearch } from './CostSearch.js';
 import { costOf, deadlineOf, SOONEST } from './Goals.js';
@@ -11,7 +12,7 @@ export const ALL_PRUNINGS = {
     deadline: true,
     /** RAPTOR passes over lines that are too many buses away from the far end (see LineDistances.js). */
     lineDistance: true,
-    /** RAPTOR passes over walks that are sooner from the pole before or after (see Walks.js). */
+    /** RAPTOR passes over walks and buses that the next pole along the road has already offered (see Walks.js). */
     neighbours: true,
     /** The cost search passes over poles that RAPTOR could not reach in time with the buses that are left. */
     reachable: true,
@@ -21,12 +22,18 @@ export const ALL_PRUNINGS = {
 
 const ANY_COST = 2 ** 30 - 1;
 
+/** The most that a route may cost and still be wanted beside some `known` ones. */
+const maxCostBeside = (known, goal, query) =>
+    Math.min(ANY_COST, ...known.map(route => costOf(route, goal, query) + goal.slackYen));
+
 /** The routes for each goal, or null if no bus gets there before the query's `untilMinute`. */
 function searchOnce(query, goals, rivals) {
     const horizon = query.direction.sign * query.untilMinute;
     const deadlineFor = (goal, endTimes, buses) => Math.min(horizon, deadlineOf(goal, endTimes, buses));
     const limitFor = (endTimes, buses) =>
-        query.prunings.deadline ? Math.max(...goals.map(goal => deadlineFor(goal, endTimes, buses))) : horizon;
+        query.prunings.deadline
+            ? goals.reduce((limit, goal) => Math.max(limit, deadlineFor(goal, endTimes, buses)), -NEVER)
+            : horizon;
 
     return withSoonestTimes(query, limitFor, soonest => {
         if (soonest.endTimes.at(-1) > horizon) {
@@ -35,8 +42,10 @@ function searchOnce(query, goals, rivals) {
         const found = [];
         for (const goal of goals) {
             const deadlines = range(0, query.maxBuses + 1).map(buses => deadlineFor(goal, soonest.endTimes, buses));
-            const costs = rivals.concat(...found).map(route => costOf(route, goal, query) + goal.slackYen);
-            const bounds = new Bounds(query, goal, { soonest, maxCost: Math.min(ANY_COST, ...costs) });
+            const bounds = new Bounds(query, goal, {
+                soonest,
+                maxCost: maxCostBeside(rivals.concat(...found), goal, query)
+            });
             found.push(new CostSearch(query, goal, bounds).run(deadlines).map(label => traceRoute(query, label)));
         }
         return found;

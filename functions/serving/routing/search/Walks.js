@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
+import { minBy } from '../../../common/Lists.js';
+
 /** Takes each transfer walk from where a bus has `arrived`, to make the rider `ready` at other poles by `limit`. */
 export function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, pole, limit) {
     const { walkStarts, walkPole, walkMeters } = network;
@@ -19,12 +21,16 @@ export function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, re
 
 // A walk is packed into one number, which sorts by its lead: 6 bits of lead, 5 of minutes and 21 of far pole.
 const pack = (lead, minutes, farPole) => (lead << 26) | (minutes << 21) | farPole;
-const leadOf = walk => walk >> 26;
 const minutesOf = walk => (walk >> 21) & 31;
 const farPoleOf = walk => walk & (2 ** 21 - 1);
 
 /** The lead of a walk to somewhere that the neighbour cannot walk to at all. */
 const ONLY_WAY = 31;
+
+function busiestCallAt({ poleCalls: { starts, items }, callPattern, patternTripStarts }, pole) {
+    const tripCount = pattern => patternTripStarts[pattern + 1] - patternTripStarts[pattern];
+    return minBy(items.subarray(starts[pole], starts[pole + 1]), call => -tripCount(callPattern[call]));
+}
 
 /**
  * Skips the walks from a pole that are sure to be beaten by a walk from the pole before or after it on the road.
@@ -58,20 +64,26 @@ class WalksBySide {
 
     #takeSide(ready, start, end, arrival, neighbourArrival, limit) {
         const { walks } = this;
-        const leadNeeded = Math.min(ONLY_WAY, arrival - neighbourArrival);
-        for (let at = start; at < end && leadOf(walks[at]) >= leadNeeded; at++) {
-            const time = arrival + minutesOf(walks[at]);
-            if (time < ready.best[farPoleOf(walks[at])] && time <= limit) {
-                ready.improve(farPoleOf(walks[at]), time);
+        const readyTimes = ready.best;
+        const leastWalk = pack(Math.max(-ONLY_WAY, Math.min(ONLY_WAY, arrival - neighbourArrival)), 0, 0);
+        for (let at = start; at < end; at++) {
+            const walk = walks[at];
+            if (walk < leastWalk) {
+                return;
+            }
+            const time = arrival + minutesOf(walk);
+            const farPole = farPoleOf(walk);
+            if (time < readyTimes[farPole] && time <= limit) {
+                ready.improve(farPole, time);
             }
         }
     }
 
     /** Lists a pole's walks by side, and returns where its second side starts. */
     #sort(pole) {
-        const { callPole, poleCalls, walkStarts } = this.network;
-        // Any two poles would give the right result. Those of a bus that calls here are the likeliest to beat it.
-        const call = poleCalls.items[poleCalls.starts[pole]];
+        const { callPole, walkStarts } = this.network;
+        // Any two poles would give the right result. Those of its busiest pattern are the likeliest to beat it.
+        const call = busiestCallAt(this.network, pole);
         this.poleBefore[pole] = callPole[call - 1] ?? pole;
         this.poleAfter[pole] = callPole[call + 1] ?? pole;
         const overBefore = this.#packWithLeads(pole, this.poleBefore[pole]);
