@@ -7,13 +7,16 @@ export class Rider {
         this.appUrl = appUrl;
     }
 
-    /** Launches the app. `choices` are the dev entry's query options, such as `rider`. */
+    /** Launches the app and shows its first tab. `choices` are the dev entry's query options, such as `rider`. */
     async open(choices = {}) {
         await this.page.goto(`${this.appUrl}/?${new URLSearchParams(choices)}`);
         await this.find('tab', '接近情報').waitFor();
         if (['premium', 'lapsed'].includes(choices.rider)) {
             await this.tab('その他');
             await this.find('button', choices.rider === 'premium' ? /まで有効/ : /終了しました/).waitFor();
+        }
+        // The app itself reopens on the tab that was last used.
+        if ((await this.find('tab', '接近情報').getAttribute('aria-selected')) !== 'true') {
             await this.tab('接近情報');
         }
     }
