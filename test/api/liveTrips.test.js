@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import bindings from 'gtfs-realtime-bindings';
 
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
+import { checksumOfText } from '../../functions/serving/live/feed/Checksums.js';
 import {
     ALONG,
     gps,
@@ -223,3 +224,12 @@ for (const liveCopy of [0, 1]) {
         assert.match(await api.bestRoute('A', 'C', '7:50'), /^A 8:34 R. 8:44 C$/);
     });
 }
+
+test('two trip_ids with one checksum are told apart', async t => {
+    const tripIds = { t1: '平日358524', t2: '平日788200' };
+    assert.equal(checksumOfText(tripIds.t1), checksumOfText(tripIds.t2));
+    const feed = tinyFeed(['R1: A 8:00, B 8:05', 'R1: A 8:30, B 8:35']);
+    [...feed.trips, ...feed.stop_times].forEach(row => (row.trip_id = tripIds[row.trip_id]));
+    const api = await withLive(t, { now: '7:50', feed, entities: [marked('CANCELED', { tripId: tripIds.t2 })] });
+    assert.equal(await api.at('A'), 'scheduled 8:00, cancelled 8:30');
+});

@@ -1,6 +1,7 @@
 import { ensure, groupBy, range } from '../../common/Lists.js';
 import { runKey } from '../../network/Network.js';
 import { FeedAlerts } from './alerts/FeedAlerts.js';
+import { checksumOfText, checksumOfTrip } from './feed/Checksums.js';
 import { EXTRA_BUSES_KEY, routeKey } from './feed/Message.js';
 import { ROW, TYPES } from './feed/Schema.js';
 import { isIdle } from './feed/Untracked.js';
@@ -63,14 +64,11 @@ export class FeedSnapshot {
     /** The reports on a pattern's timetabled runs: at least those that may be on the road within a day of `day`. */
     reportsOf(pattern, day) {
         const { patternTripStarts, tripService, calendar } = this.network;
-        const { edition, ids } = this.sourceOf(pattern);
+        const source = this.sourceOf(pattern);
         const days = range(day - 2, day + 2);
         for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
             const service = tripService[trip];
-            if (
-                days.some(each => calendar.isListedOn(service, each)) &&
-                this.#mayHaveNews(trip, ids.tripIds[trip - edition.tripStart])
-            ) {
+            if (days.some(each => calendar.isListedOn(service, each)) && this.#mayHaveNews(source, trip)) {
                 this.#matchTrip(trip);
             }
         }
@@ -81,7 +79,9 @@ export class FeedSnapshot {
     extraBusesOf(pattern) {
         const { network, sources } = this;
         this.#extraBuses ??= groupBy(
-            extraBusReports(network, sources, this.#entities(EXTRA_BUSES_KEY), tripId => this.#entities(tripId)),
+            extraBusReports(network, sources, this.#entities(EXTRA_BUSES_KEY), tripId =>
+                this.#entities(checksumOfText(tripId)).filter(entity => entity.tripId === tripId)
+            ),
             report => network.tripPattern[report.run.trip]
         );
         return this.#extraBuses.get(pattern) ?? NONE;
@@ -96,18 +96,21 @@ export class FeedSnapshot {
         return all;
     }
 
-    #mayHaveNews(trip, tripId) {
-        return this.#hasUnnamedTrips || this.#entities(tripId).some(entity => !isIdle(this.network, entity, trip));
+    #mayHaveNews(source, trip) {
+        return (
+            this.#hasUnnamedTrips ||
+            this.#entities(checksumOfTrip(source, trip)).some(entity => !isIdle(this.network, entity, trip))
+        );
     }
 
     #matchTrip(trip) {
         if (!this.#matchedTrips.has(trip)) {
             this.#matchedTrips.add(trip);
             const pattern = this.network.tripPattern[trip];
-            const { edition, ids } = this.sourceOf(pattern);
-            this.#matchKey(ids.tripIds[trip - edition.tripStart]);
+            const source = this.sourceOf(pattern);
+            this.#matchKey(checksumOfTrip(source, trip));
             if (this.#hasUnnamedTrips) {
-                this.#matchKey(routeKey(ids.routeIds[pattern - edition.patternStart]));
+                this.#matchKey(routeKey(source.ids.routeIds[pattern - source.edition.patternStart]));
             }
         }
     }

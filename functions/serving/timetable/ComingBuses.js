@@ -4,6 +4,7 @@ import { LIVE } from '../../common/Limits.js';
 import { sortBy, unique } from '../../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore, msOfMinute } from '../../common/Time.js';
 import { oncePerBus } from '../../network/Copies.js';
+import { runKey } from '../../network/Network.js';
 import { departuresWithin } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
@@ -31,9 +32,11 @@ function reportedDepartures(network, calls, view, isWanted) {
 
 /** `departuresWithin` as live data has it: with extra buses, and without those that are not to be shown. */
 export function liveDepartures(network, calls, span, view) {
-    const timetabled = departuresWithin(network, calls, span).filter(departure => !view.find(departure)?.isRemoved);
-    const extra = reportedDepartures(network, calls, view, run => run.extra).filter(
-        ({ minute }) => minute >= span.from && minute <= span.to
+    const reported = reportedDepartures(network, calls, view, run => run.extra || run.isRemoved);
+    const extra = reported.filter(each => each.extra && each.minute >= span.from && each.minute <= span.to);
+    const removed = new Set(reported.filter(each => !each.extra).map(({ trip, day }) => runKey(trip, day)));
+    const timetabled = departuresWithin(network, calls, span).filter(
+        ({ trip, day }) => !removed.has(runKey(trip, day))
     );
     return extra.length === 0 ? timetabled : sortBy([...timetabled, ...extra], departure => departure.minute);
 }

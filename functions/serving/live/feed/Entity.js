@@ -1,5 +1,6 @@
 import protobuf from 'protobufjs';
 
+import { readChecksum } from './Checksums.js';
 import { readOutline } from './Outline.js';
 import { decode, fieldNumbers, TRIP, TYPES } from './Schema.js';
 
@@ -13,9 +14,9 @@ const SKIPPED_BYTES = Buffer.from([0x28, 0x01]);
  * A city's feed holds thousands, and a request needs a few dozen.
  */
 export class Entity {
-    tripId = '';
     relationship = TRIP.SCHEDULED;
-    /** Stands for its start_date and start_time, to tell runs of one trip apart without decoding those. */
+    /** Checksums of its trip_id, 0 if it has none, and of its start_date and start_time. */
+    tripChecksum = 0;
     startChecksum = 0;
     /** The feed no longer lists it. */
     isDropped = false;
@@ -51,14 +52,11 @@ export class Entity {
         for (const end = reader.uint32() + reader.pos; reader.pos < end;) {
             const tag = reader.uint32();
             if (tag >>> 3 === TRIP_FIELDS.tripId) {
-                this.tripId = reader.string();
+                this.tripChecksum = readChecksum(reader);
             } else if (tag >>> 3 === TRIP_FIELDS.scheduleRelationship) {
                 this.relationship = reader.int32();
             } else if (tag >>> 3 === TRIP_FIELDS.startDate || tag >>> 3 === TRIP_FIELDS.startTime) {
-                const length = reader.uint32();
-                for (let at = reader.skip(length).pos - length; at < reader.pos; at++) {
-                    this.startChecksum = (this.startChecksum * 31 + reader.buf[at]) & 0xffffff;
-                }
+                this.startChecksum ^= readChecksum(reader);
             } else {
                 reader.skipType(tag & 7);
             }
@@ -67,6 +65,10 @@ export class Entity {
 
     get hasTrip() {
         return this.#tripAt >= 0;
+    }
+
+    get tripId() {
+        return this.trip.tripId;
     }
 
     get isCancellation() {

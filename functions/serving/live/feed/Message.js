@@ -20,9 +20,9 @@ export const EXTRA_BUSES_KEY = '\nextra';
 export const routeKey = routeId => `\nroute ${routeId}`;
 
 function keyOf(found) {
-    const { relationship, tripId } = found;
+    const { relationship, tripChecksum } = found;
     const isExtra = relationship === TRIP.ADDED || relationship === TRIP.NEW || relationship === TRIP.DUPLICATED;
-    return isExtra ? EXTRA_BUSES_KEY : tripId || routeKey(found.trip.routeId);
+    return isExtra ? EXTRA_BUSES_KEY : tripChecksum || routeKey(found.trip.routeId);
 }
 
 const decodeWhole = (type, reader) => decode(() => type.decodeDelimited(reader)) ?? type.create();
@@ -35,7 +35,7 @@ function addEntity(message, key, found) {
         // Most keys have one entity, and pushing onto an empty list would set aside room for 17.
         message.entities.set(key, [found]);
     }
-    message.hasUnnamedTrips ||= !found.tripId;
+    message.hasUnnamedTrips ||= !found.tripChecksum;
 }
 
 /** Adds one field of a FeedEntity, with the reader at its value. */
@@ -86,7 +86,7 @@ function findParts(reader) {
  *     feedMs      the time in its header; NaN if that is missing or in the future
  *     fetchedMs   when we fetched it
  *     checkedMs   the moment that it speaks for: `feedMs`, or else `fetchedMs`
- *     entities    a Map to lists of Entity, from a trip_id, a `routeKey` or EXTRA_BUSES_KEY
+ *     entities    a Map to lists of Entity, from a trip_id's checksum, a `routeKey` or EXTRA_BUSES_KEY
  *     hasUnnamedTrips   some entity has no trip_id
  *     alerts      as `readAlert` gives them
  *     detours     its TripModifications
@@ -117,7 +117,10 @@ export function readMessage(bytes, fetchedMs) {
     return message;
 }
 
-const isSameSubject = (a, b) => a.type === b.type && a.tripId === b.tripId && a.startChecksum === b.startChecksum;
+const isAmong = ({ type, tripChecksum, startChecksum }, entities) =>
+    entities.some(
+        each => each.type === type && each.startChecksum === startChecksum && each.tripChecksum === tripChecksum
+    );
 
 /** Whether many running buses vanish at once, which is a fault at the producer and withdraws nothing. */
 function isBlackout(before, message) {
@@ -133,13 +136,13 @@ export function latestMessage(before, message) {
     if (message.feedMs < before.feedMs || isBlackout(before, message)) {
         return before;
     }
-    for (const [key, entities] of before.entities) {
+    before.entities.forEach((entities, key) => {
+        const listed = message.entities.get(key);
         for (const old of entities) {
-            const isListed = message.entities.get(key)?.some(each => isSameSubject(each, old));
-            if (!isListed && message.checkedMs - old.checkedMs <= DROPPED_KEPT_MS) {
+            if (!(listed && isAmong(old, listed)) && message.checkedMs - old.checkedMs <= DROPPED_KEPT_MS) {
                 addEntity(message, key, old.drop());
             }
         }
-    }
+    });
     return message;
 }

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { LIVE } from '../../../common/Limits.js';
 import { MINUTE_MS, msOfMinute } from '../../../common/Time.js';
 import { hopPaths } from '../../timetable/TripPaths.js';
-import { TRIP } from '../feed/Schema.js';
+import { msOfField, TRIP } from '../feed/Schema.js';
 import { isIdle, isUntracked } from '../feed/Untracked.js';
 import { LATEST_MS } from './BelievedTimes.js';
 import { readChanges } from './Changes.js';
@@ -16,9 +16,11 @@ const FORESEEABLE_MS = 180 * MINUTE_MS;
 
 const PATHS_KEPT = 500;
 
-const pathsByPattern = () => new LRUCache({ max: PATHS_KEPT, memoMethod: (_pattern, _old, { context }) => context() });
-
-const isOnTime = (ms, scheduledMs) => !(Math.abs(ms - scheduledMs) >= MINUTE_MS);
+const pathsByPattern = network =>
+    new LRUCache({
+        max: PATHS_KEPT,
+        memoMethod: (pattern, _old, { context: shapes }) => hopPaths(network, pattern, shapes)
+    });
 
 function isWorthReading(network, { run, update, vehicle, detours }, nowMs) {
     const isOver = nowMs > msOfMinute(spanOf(network, run).to) + LATEST_MS;
@@ -37,11 +39,21 @@ function estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs }) 
 }
 
 /** Whether an untracked update shows that its bus is followed after all: it has a delay, or has lost the rows of the stops behind. */
-function showsProgress(calls, rows, { forecast }, nowMs) {
-    const isOff = (call, at) =>
-        !isOnTime(forecast.departures[at], call.departure) || !isOnTime(forecast.arrivals[at], call.arrival);
+function showsProgress(calls, rows, update, nowMs) {
+    const isOff = (event, scheduledMs) =>
+        Math.abs(msOfField(event?.time) - scheduledMs || event?.delay * 1000) >= MINUTE_MS;
+    const hasDelay = ([at, row]) => isOff(row.departure, calls[at].departure) || isOff(row.arrival, calls[at].arrival);
     const hasLostRows = rows.size > 0 && !rows.has(0) && calls[0].departure <= nowMs;
-    return hasLostRows || (calls[0].departure - nowMs <= FORESEEABLE_MS && calls.some(isOff));
+    const isForeseeable = calls[0].departure - nowMs <= FORESEEABLE_MS;
+    return hasLostRows || (isForeseeable && (isOff(update.fields) || [...rows].some(hasDelay)));
+}
+
+/** Returns `hopPaths()` for a run. The shapes of another copy's feed do not fit its pattern. */
+function hopPathsOf(network, run, { edition, shapes }) {
+    const pattern = network.tripPattern[run.trip];
+    return shapes && network.editionOfPattern(pattern) === edition
+        ? () => network.derive(pathsByPattern).memo(pattern, { context: shapes })
+        : () => hopPaths(network, pattern, null);
 }
 
 /**
@@ -58,16 +70,13 @@ export function readReport(network, run, report, { nowMs, wasFollowed }) {
     const byStopOnly = update?.relationship === TRIP.REPLACEMENT;
     const rows = report.rows ?? rowsByCall(calls, update?.fields.stopTimeUpdate ?? [], { byStopOnly });
 
-    const pattern = network.tripPattern[run.trip];
-    const shapes = network.editionOfPattern(pattern) === source.edition ? source.shapes : null;
-    const findPaths = () => hopPaths(network, pattern, shapes);
-    const paths = shapes ? () => network.derive(pathsByPattern).memo(pattern, { context: findPaths }) : findPaths;
-    const estimate = estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs });
     const isOnlyUntracked = !vehicle && update !== undefined && isUntracked(update);
-    const isFollowed = estimate && (!isOnlyUntracked || wasFollowed || showsProgress(calls, rows, estimate, nowMs));
+    const isFollowed = !isOnlyUntracked || wasFollowed || showsProgress(calls, rows, update, nowMs);
+    const estimate =
+        isFollowed && estimateFrom(calls, { update, vehicle, rows, hopPaths: hopPathsOf(network, run, source), nowMs });
     return {
         calls,
         changes: readChanges(network, calls, rows, report),
-        estimate: isFollowed ? Object.assign(estimate, { isUntracked: isOnlyUntracked }) : null
+        estimate: estimate ? Object.assign(estimate, { isUntracked: isOnlyUntracked }) : null
     };
 }
