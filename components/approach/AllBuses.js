@@ -61,7 +61,7 @@ export default function AllBuses({ result, from }) {
             actions={answer && <RouteFromHere stop={answer.stop} kind="plain" />}
             heading={t('approach.following')}
             footer={
-                <BoardFooter result={result} from={from} extent={extent}>
+                <BoardFooter result={result} extent={extent}>
                     {state !== 'setDownOnly' && (
                         <Button
                             kind="plain"

@@ -1,7 +1,6 @@
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { clockTime, dayAndTime } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import JustLeftButton from '../journey/JustLeftButton.js';
 import Label from '../ui/Label.js';
 import { Column, Gap } from '../ui/Layout.js';
 
@@ -18,7 +17,7 @@ export function Updated({ result }) {
 }
 
 /** The end of a board. `extent` says which buses it lists. */
-export default function BoardFooter({ result, from, to, extent, children }) {
+export default function BoardFooter({ result, extent, children }) {
     return (
         <Column>
             <Gap />
@@ -29,7 +28,6 @@ export default function BoardFooter({ result, from, to, extent, children }) {
             )}
             <Updated result={result} />
             {children}
-            {result.answer?.lines.length > 0 && <JustLeftButton stopId={from.id} toStopId={to?.id} />}
         </Column>
     );
 }

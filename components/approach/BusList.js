@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isCalledOff } from '../../functions/common/Buses.js';
 import { busFilters } from '../../includes/approach/BusFilters.js';
@@ -7,12 +8,13 @@ import { overtakenWarnings } from '../../includes/rides/RideWords.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { useBusSheet } from '../buses/useBusSheet.js';
+import JustLeftButton from '../journey/JustLeftButton.js';
 import Alerts from '../live/Alerts.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Chips } from '../ui/Choices.js';
 import { LongList } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
-import { Column, Rule } from '../ui/Layout.js';
+import { Column, Row, Rule } from '../ui/Layout.js';
 import { ResultError } from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import BusRow from './BusRow.js';
@@ -66,8 +68,17 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
                     to={to}
                 />
             )}
-            {actions}
-            {others.length > 0 && <Heading size="body" title={heading} />}
+            <Column>
+                {actions}
+                <Row wraps centred>
+                    {others.length > 0 && (
+                        <Column style={styles.heading}>
+                            <Heading size="body" title={heading} />
+                        </Column>
+                    )}
+                    {lines?.length > 0 && <JustLeftButton stopId={from.id} toStopId={to?.id} />}
+                </Row>
+            </Column>
         </Column>
     );
     return (
@@ -84,3 +95,7 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { flexGrow: 1, flexBasis: '40%' }
+});

@@ -23,7 +23,7 @@ export default function BusesToStop({ result, from, to }) {
             notice={state !== 'running' && <NoRides result={result} reason={state} hasRides={rides.length > 0} />}
             heading={t('approach.followingTo', to)}
             footer={
-                <BoardFooter result={result} from={from} to={to} extent={extent}>
+                <BoardFooter result={result} extent={extent}>
                     <Button
                         kind="plain"
                         icon="timetable"
