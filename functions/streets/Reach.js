@@ -3,6 +3,7 @@ import FlatQueue from 'flatqueue';
 import { metersApart } from '../common/Geo.js';
 import { WALK } from '../common/Limits.js';
 
+/** The two nodes of the street that a point is snapped to, each with its distance from the point along it. */
 const endsOf = (graph, { street, fraction }) => [
     { node: graph.streetFrom[street], meters: graph.streetMeters[street] * fraction },
     { node: graph.streetTo[street], meters: graph.streetMeters[street] * (1 - fraction) }

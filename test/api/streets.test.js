@@ -101,3 +101,14 @@ test('motorways and closed ways are left out, and one-way streets are not', () =
     ];
     assert.deepEqual([...open, ...closed].filter(isWalkable), open);
 });
+
+test('a search whose streets cannot be loaded still answers, with straight walks', async t => {
+    const api = await startBackend(t, [BANKS]);
+    await addStreets(api, DEMO_STREETS);
+    const { streets } = await api.currentNetwork();
+    const failing = t.mock.method(streets, 'reachFrom', () => Promise.reject(new Error('unavailable')));
+    assert.equal(await walkOf(api, [1000, 290], [1200, 290]), '200 straight');
+    assert.match(await api.bestRoute('A', 'Z', '8:00'), /walk 10/);
+    failing.mock.restore();
+    assert.match(await walkOf(api, [1000, 290], [1200, 290]), /streets$/);
+});

@@ -27,8 +27,8 @@ export const SOONEST = {
 /** What most riders would take: a change of bus has to save 8 minutes besides its fare, and a minute's walk two. */
 const SENSIBLE = { perMinute: 25, perBus: 200, perWalkMinute: 50, slackMinutes: 15, minutesPerBus: 16, slackYen: 375 };
 
-/** For a rider who would wait an hour to save ¥120. */
-const THRIFTY = { perMinute: 2, perBus: 50, perWalkMinute: 20, slackMinutes: 60, minutesPerBus: 12, slackYen: 0 };
+/** For a rider who would wait an hour to save ¥120. Each search sets its own slack. */
+const THRIFTY = { perMinute: 2, perBus: 50, perWalkMinute: 20, minutesPerBus: 12, slackYen: 0 };
 
 const LESS_WALKING = {
     sensible: { ...SENSIBLE, perWalkMinute: 200, slackMinutes: 25 },

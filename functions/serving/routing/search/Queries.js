@@ -10,11 +10,13 @@ export function createQuery(
     { network, view, fares, pace, goals, prunings, origin, destination },
     { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes, missedRun }
 ) {
+    // A RunTable covers three days. The one that ends with the horizon also holds the asked time.
+    const middleDay = dayOfMinute(untilMinute) - direction.sign;
     return {
         network,
         /** The live data, and the RunTable that follows from it. */
         view,
-        runs: new RunTable(network, dayOfMinute(untilMinute) - direction.sign, view, missedRun),
+        runs: new RunTable(network, middleDay, view, missedRun),
         fares,
         /** The rider's Pace, and their `{sensible, thrifty}` goals. */
         pace,

@@ -1,11 +1,11 @@
-import { ROUTE, WALK } from '../../../common/Limits.js';
+import { ROUTE } from '../../../common/Limits.js';
 import { range } from '../../../common/Lists.js';
 import { inOrder, NEVER } from '../model/Directions.js';
 import { distancesTo } from './LineDistances.js';
 import { PatternQueue } from './PatternQueue.js';
 import { PatternScanner } from './PatternScanner.js';
 import { PoleTimes } from './PoleTimes.js';
-import { takeAllWalks, walksBySide } from './Walks.js';
+import { walkOn } from './Walks.js';
 
 // Making arrays the size of the country would take longer than most searches, so they take turns with one set.
 const sharedArrays = network => ({
@@ -42,7 +42,7 @@ class Raptor {
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
         for (let buses = 1; buses <= maxBuses; buses++) {
             const limit = this.limitFor(endTimes, buses);
-            this.#walkOn(limit);
+            walkOn(this.query, this, limit);
             arrived.finishRound();
             this.queue.fill(ready, this.query);
             ready.finishRound();
@@ -56,20 +56,6 @@ class Raptor {
             }
         }
         arrived.finishRound();
-    }
-
-    #walkOn(limit) {
-        const { marked, markedCount } = this.arrived;
-        const { network, pace, maxTransferMeters, prunings } = this.query;
-        // Where walks are kept short, a neighbour's walk may be too long to stand in for a pole's own.
-        const bySide = prunings.neighbours && maxTransferMeters >= WALK.maxMeters && walksBySide(network, pace);
-        for (let at = 0; at < markedCount; at++) {
-            if (bySide) {
-                bySide.take(this, marked[at], limit);
-            } else {
-                takeAllWalks(this.query, this, marked[at], limit);
-            }
-        }
     }
 
     /** The queued patterns, by how many more buses they need at least. */

@@ -12,7 +12,7 @@ export const ALL_PRUNINGS = {
     deadline: true,
     /** RAPTOR passes over lines that are too many buses away from the far end (see LineDistances.js). */
     lineDistance: true,
-    /** RAPTOR passes over walks and buses that the next pole along the road has already offered (see Walks.js). */
+    /** RAPTOR passes over walks and buses that the next pole along the road has already offered. */
     neighbours: true,
     /** The cost search passes over poles that RAPTOR could not reach in time with the buses that are left. */
     reachable: true,
