@@ -12,7 +12,7 @@ const LAYERS = {
     'functions/nightly': 'list poles feeds link refresh',
     'functions/serving': 'entitlement fares stops timetable live routing highway journey http',
     includes:
-        'text api stores offline phone hooks map premium live buses reminders search approach route highway timetable journey rides clips',
+        'text api stores offline phone hooks premium live map buses reminders search approach route highway timetable journey rides clips',
     components:
         'ui live premium map phone reminders journey search buses other clips route timetable rides highway approach'
 };

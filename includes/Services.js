@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { createApi } from './api/Api.js';
 import { createClient } from './api/Client.js';
 import { createConnection, watchConnection } from './api/Connection.js';
-import { createOfflineCache } from './OfflineCache.js';
+import { createOfflineCache } from './offline/OfflineCache.js';
 import { clipCacheKeys } from './clips/CacheKeys.js';
 import { createClips } from './clips/Clips.js';
 import { createJourneyStore } from './journey/JourneyStore.js';

@@ -1,5 +1,5 @@
 import { useAnswers } from '../../includes/hooks/useAnswer.js';
-import { routeContent } from '../../includes/MapContent.js';
+import { routeContent } from '../../includes/map/MapContent.js';
 import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { t } from '../../includes/text/Text.js';
 import { useColors } from '../../includes/Theme.js';

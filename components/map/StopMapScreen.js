@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { stopRequest, useAnswer } from '../../includes/hooks/useAnswer.js';
 import { findPole, headingLabel, polesInOrder } from '../../includes/map/Poles.js';
-import { poleContent } from '../../includes/MapContent.js';
+import { poleContent } from '../../includes/map/MapContent.js';
 import { spoken } from '../../includes/text/Format.js';
 import { poleTitle } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';

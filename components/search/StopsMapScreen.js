@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { placeOfStop } from '../../functions/common/Places.js';
-import { stopsContent } from '../../includes/MapContent.js';
+import { stopsContent } from '../../includes/map/MapContent.js';
 import { useFirstView } from '../../includes/search/useFirstView.js';
 import { useKnownPosition } from '../../includes/search/useKnownPosition.js';
 import { useStopsInView } from '../../includes/search/useStopsInView.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isFresh } from '../../functions/common/Buses.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
-import { lineContent } from '../../includes/MapContent.js';
+import { lineContent } from '../../includes/map/MapContent.js';
 import { useIsOffline } from '../../includes/Services.js';
 import { clockTime, dotted } from '../../includes/text/Format.js';
 import { lineName, lineTag } from '../../includes/text/LineWords.js';

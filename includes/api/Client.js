@@ -2,13 +2,13 @@ import { create } from 'axios';
 
 const TIMEOUT_MS = 10_000;
 
-/** A slow sign-in must not hold up a bus time, so after this long a call goes without its token. */
+/** A slow sign-in must not hold up a bus time, so after this long a request goes without its token. */
 const TOKEN_WAIT_MS = 3000;
 
 /** `code` is the backend's error code, or `offline`, `timeout`, `server` or `bad_answer`. */
 class ApiError extends Error {
     constructor(code) {
-        super(`The call failed: ${code}`);
+        super(`The request failed: ${code}`);
         this.code = code;
     }
 }
@@ -31,7 +31,7 @@ function withinWait(promise) {
 }
 
 /**
- * Returns `call(schema, request)`. `onReach(reached)` hears whether each request got any answer from the backend.
+ * Returns `send(schema, request)`. `onReach(reached)` hears whether each request got any answer from the backend.
  * While `isPremium()`, requests say so, and a server that last saw the rider as free looks again.
  */
 export function createClient({ baseURL, session, onReach, isPremium = () => false, timeoutMs = TIMEOUT_MS }) {
@@ -56,7 +56,7 @@ export function createClient({ baseURL, session, onReach, isPremium = () => fals
         }
     }
 
-    return async function call(schema, request) {
+    return async function send(schema, request) {
         const spare = { refresh: 1, retry: 1 };
         let result = await attempt(schema, request, false);
         while (

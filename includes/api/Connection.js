@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 
 const PROBE_EVERY_MS = 10_000;
 
-/** `{isOffline}`: the phone has no connection, or the last call could not reach the backend. */
+/** `{isOffline}`: the phone has no connection, or the last request could not reach the backend. */
 export const createConnection = () => createStore(() => ({ isOffline: false }));
 
 /** Follows the phone's connection and the app's coming and going, refreshing what is shown. Returns how to stop. */

@@ -1,4 +1,4 @@
-// A call of the backend is `{schema, requestOf}`: its answer's schema, and axios's request for some parameters.
+// An endpoint of the backend is `{schema, requestOf}`: its answer's schema, and axios's request for some parameters.
 
 /**
  * A parameter that the path names, as in `/stops/:stopId`, goes there and the rest into the query. `lat` and `lon`

@@ -2,7 +2,7 @@ import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 
 import { LIVE } from '../../functions/common/Limits.js';
 import { isoAt, MINUTE_MS } from '../../functions/common/Time.js';
-import { isUsable } from '../OfflineCache.js';
+import { isUsable } from '../offline/OfflineCache.js';
 import { useServices } from '../Services.js';
 import { useWhileShown } from './useWhileShown.js';
 

@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import MapFrame from '../../components/map/MapFrame.js';
 import GoogleMap from '../../components/phone/GoogleMap.js';
-import { poleContent, routeContent } from '../../includes/MapContent.js';
+import { poleContent, routeContent } from '../../includes/map/MapContent.js';
 import { ServicesContext } from '../../includes/Services.js';
 import { THEMES } from '../../includes/Theme.js';
 import { LINE } from './Fixtures.js';

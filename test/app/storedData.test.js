@@ -4,7 +4,7 @@ import { range, sumOf } from '../../functions/common/Lists.js';
 import { WeekAnswer } from '../../functions/common/schemas/Timetables.js';
 import { ClipName, createClips } from '../../includes/clips/Clips.js';
 import { savedPairs, savedStops } from '../../includes/offline/SavedStops.js';
-import { CACHE_BYTES, createOfflineCache } from '../../includes/OfflineCache.js';
+import { CACHE_BYTES, createOfflineCache } from '../../includes/offline/OfflineCache.js';
 import { createEntitlement } from '../../includes/premium/Entitlement.js';
 import { ridesRequest } from '../../includes/rides/RideRequests.js';
 import { createPreferences } from '../../includes/stores/Preferences.js';

@@ -29,7 +29,7 @@ test('3. Live approach', async ({ rider, page, setClock }) => {
     await rider.open({ clock: 'device' });
     await rider.openStop('文化会館');
     const bus = rider.find('button', /^12 県立病院 行、.*8:56発/);
-    await expect(bus).toHaveAccessibleName(/あと9分、8:56発、5個前/);
+    await expect(bus).toHaveAccessibleName(/あと9分、8:56発・県立病院 方面のりば、5個前/);
     await setClock('2026-06-02T08:48:30+09:00');
     await page.clock.fastForward(30_000);
     await expect(bus).toHaveAccessibleName(/4個前/, { timeout: 15_000 });

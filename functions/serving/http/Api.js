@@ -3,23 +3,23 @@ import express from 'express';
 import { sendAnswer } from './Answers.js';
 import { createGuards } from './Guards.js';
 import { answerErrors, found, ready } from './Refusals.js';
-import { boardCalls } from './BoardCalls.js';
-import { highwayCalls } from './HighwayCalls.js';
-import { operatorCalls } from './OperatorCalls.js';
+import { boardEndpoints } from './endpoints/BoardEndpoints.js';
+import { highwayEndpoints } from './endpoints/HighwayEndpoints.js';
+import { operatorEndpoints } from './endpoints/OperatorEndpoints.js';
 import { routeCalls } from './RouteCalls.js';
-import { searchCalls } from './SearchCalls.js';
-import { timetableCalls } from './TimetableCalls.js';
-import { tripCalls } from './TripCalls.js';
+import { searchEndpoints } from './endpoints/SearchEndpoints.js';
+import { timetableEndpoints } from './endpoints/TimetableEndpoints.js';
+import { tripEndpoints } from './endpoints/TripEndpoints.js';
 
-// `/stops/:stopId` is among the timetable calls, which must follow the other paths under /stops.
-const NETWORK_CALLS = {
-    ...boardCalls,
-    ...highwayCalls,
-    ...operatorCalls,
+// `/stops/:stopId` is among the timetable endpoints, which must follow the other paths under /stops.
+const ENDPOINTS = {
+    ...boardEndpoints,
+    ...highwayEndpoints,
+    ...operatorEndpoints,
     ...routeCalls,
-    ...searchCalls,
-    ...timetableCalls,
-    ...tripCalls
+    ...searchEndpoints,
+    ...timetableEndpoints,
+    ...tripEndpoints
 };
 
 /** The app sends `lat` and `lon` in a header, because Cloud Run logs every URL. */
@@ -34,8 +34,8 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
     app.use(createGuards({ clock, log, ...guardParts }));
 
-    for (const [call, answer] of Object.entries(NETWORK_CALLS)) {
-        const [method, path] = call.split(' ');
+    for (const [endpoint, answer] of Object.entries(ENDPOINTS)) {
+        const [method, path] = endpoint.split(' ');
         app[method.toLowerCase()](path, async (request, response) => {
             const { body, rider } = request;
             const network = ready(await currentNetwork(), 'The network');
@@ -49,7 +49,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
 
     app.get('/entitlement', async ({ rider }, response) => sendAnswer(response, await rider.entitlement()));
 
-    app.use(() => found(undefined, 'call'));
+    app.use(() => found(undefined, 'endpoint'));
     app.use(answerErrors(log));
     return app;
 }

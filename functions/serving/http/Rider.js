@@ -37,7 +37,7 @@ export class Rider {
 
     async entitlement() {
         if (this.token === 'none') {
-            throw new Refusal('unauthenticated', 'This call needs a token');
+            throw new Refusal('unauthenticated', 'This endpoint needs a token');
         }
         const entitlement = this.uid && (await this.#entitlements.read(this.uid).catch(() => null));
         if (!entitlement) {

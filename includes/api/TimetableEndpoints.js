@@ -7,7 +7,7 @@ import {
 } from '../../functions/common/schemas/Timetables.js';
 import { get } from './Requests.js';
 
-export const timetableCalls = {
+export const timetableEndpoints = {
     stop: get(StopAnswer, '/stops/:stopId'),
     timetable: get(TimetableAnswer, '/timetable'),
     week: get(WeekAnswer, '/timetable/week'),

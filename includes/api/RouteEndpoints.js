@@ -1,6 +1,6 @@
 import { RouteAnswer } from '../../functions/common/schemas/Routes.js';
 import { post } from './Requests.js';
 
-export const routeCalls = {
+export const routeEndpoints = {
     route: post(RouteAnswer, '/route')
 };

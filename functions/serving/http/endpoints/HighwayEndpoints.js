@@ -1,14 +1,14 @@
-import { HIGHWAY_DAYS_AHEAD } from '../../common/Limits.js';
-import { AreasQuery, HighwayQuery } from '../../common/schemas/Highway.js';
-import { calendarDayAt, dayOfDate } from '../../common/Time.js';
-import { coachAreas } from '../highway/Areas.js';
-import { searchAreas } from '../highway/AreaSearch.js';
-import { searchCoaches } from '../highway/CoachSearch.js';
-import { checked, found, Refusal } from './Refusals.js';
+import { HIGHWAY_DAYS_AHEAD } from '../../../common/Limits.js';
+import { AreasQuery, HighwayQuery } from '../../../common/schemas/Highway.js';
+import { calendarDayAt, dayOfDate } from '../../../common/Time.js';
+import { coachAreas } from '../../highway/Areas.js';
+import { searchAreas } from '../../highway/AreaSearch.js';
+import { searchCoaches } from '../../highway/CoachSearch.js';
+import { checked, found, Refusal } from '../Refusals.js';
 
 const areaWithId = (network, id) => found(network.derive(coachAreas).byId.get(id), 'area');
 
-export const highwayCalls = {
+export const highwayEndpoints = {
     'GET /highway/areas'({ network, query }) {
         const { q, from } = checked(AreasQuery, query);
         return searchAreas(network, { q, from: from && areaWithId(network, from) });

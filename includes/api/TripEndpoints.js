@@ -2,7 +2,7 @@ import { DepartedAnswer, RidesAnswer, RunStopsAnswer } from '../../functions/com
 import { TripPathAnswer } from '../../functions/common/schemas/Trips.js';
 import { get, post } from './Requests.js';
 
-export const tripCalls = {
+export const tripEndpoints = {
     tripPath: get(TripPathAnswer, '/trips/:tripId/path'),
     rides: post(RidesAnswer, '/rides'),
     runStops: get(RunStopsAnswer, '/rides/stops'),

@@ -7,7 +7,7 @@ import {
 } from '../../functions/common/schemas/Boards.js';
 import { get } from './Requests.js';
 
-export const boardCalls = {
+export const boardEndpoints = {
     nearby: get(NearbyAnswer, '/stops/nearby'),
     approach: get(ApproachAnswer, '/approach'),
     stopToStop: get(StopToStopAnswer, '/stoptostop'),

@@ -1,19 +1,19 @@
-import { timetableDayAt } from '../../common/Days.js';
-import { directionsWithIds } from '../../common/DirectionIds.js';
-import { PLAN_LIMITS } from '../../common/Limits.js';
-import { sortBy } from '../../common/Lists.js';
-import { StopQuery } from '../../common/schemas/Stops.js';
-import { LineStopsQuery, OtherBusesQuery, TimetableQuery, WeekQuery } from '../../common/schemas/Timetables.js';
-import { minuteOfIso } from '../../common/Time.js';
-import { findTrip } from '../../network/TripIds.js';
-import { presentStopDetail } from '../stops/StopDetail.js';
-import { findListing, hasId } from '../stops/StopLines.js';
-import { lineStops } from '../timetable/LineStops.js';
-import { otherBuses } from '../timetable/OtherBuses.js';
-import { ServiceDays } from '../timetable/ServiceDays.js';
-import { presentDay, presentWeek } from '../timetable/Timetable.js';
-import { askedDay, stopWithId } from './Lookups.js';
-import { checked, found } from './Refusals.js';
+import { timetableDayAt } from '../../../common/Days.js';
+import { directionsWithIds } from '../../../common/DirectionIds.js';
+import { PLAN_LIMITS } from '../../../common/Limits.js';
+import { sortBy } from '../../../common/Lists.js';
+import { StopQuery } from '../../../common/schemas/Stops.js';
+import { LineStopsQuery, OtherBusesQuery, TimetableQuery, WeekQuery } from '../../../common/schemas/Timetables.js';
+import { minuteOfIso } from '../../../common/Time.js';
+import { findTrip } from '../../../network/TripIds.js';
+import { presentStopDetail } from '../../stops/StopDetail.js';
+import { findListing, hasId } from '../../stops/StopLines.js';
+import { lineStops } from '../../timetable/LineStops.js';
+import { otherBuses } from '../../timetable/OtherBuses.js';
+import { ServiceDays } from '../../timetable/ServiceDays.js';
+import { presentDay, presentWeek } from '../../timetable/Timetable.js';
+import { askedDay, stopWithId } from '../Lookups.js';
+import { checked, found } from '../Refusals.js';
 
 const listingWithId = (network, stop, lineId) => found(findListing(network, stop, lineId), 'line at this stop');
 
@@ -29,7 +29,7 @@ async function allowedDay({ network, rider, live }, when, calls) {
     return day;
 }
 
-export const timetableCalls = {
+export const timetableEndpoints = {
     'GET /stops/:stopId': ({ network, query }) =>
         presentStopDetail(network, stopWithId(network, checked(StopQuery, query).stopId)),
 

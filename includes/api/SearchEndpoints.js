@@ -1,7 +1,7 @@
 import { PlaceSearchAnswer, StopsAroundAnswer, StopSearchAnswer } from '../../functions/common/schemas/Stops.js';
 import { get } from './Requests.js';
 
-export const searchCalls = {
+export const searchEndpoints = {
     searchStops: get(StopSearchAnswer, '/stops/search'),
     stopsAround: get(StopsAroundAnswer, '/stops/around'),
     searchPlaces: get(PlaceSearchAnswer, '/places/search')

@@ -1,10 +1,10 @@
-import { PlaceSearchQuery, StopsAroundQuery, StopSearchQuery } from '../../common/schemas/Stops.js';
-import { stopsAround } from '../stops/StopsAround.js';
-import { searchStops } from '../stops/StopSearch.js';
-import { optionalPosition } from './Lookups.js';
-import { checked, ready } from './Refusals.js';
+import { PlaceSearchQuery, StopsAroundQuery, StopSearchQuery } from '../../../common/schemas/Stops.js';
+import { stopsAround } from '../../stops/StopsAround.js';
+import { searchStops } from '../../stops/StopSearch.js';
+import { optionalPosition } from '../Lookups.js';
+import { checked, ready } from '../Refusals.js';
 
-export const searchCalls = {
+export const searchEndpoints = {
     'GET /stops/search'({ network, query, loadPlaces }) {
         const { q, ...position } = checked(StopSearchQuery, query);
         // A place index that cannot be read costs only the landmarks.

@@ -1,13 +1,13 @@
-import { DepartedQuery, RidesRequest, RunKey } from '../../common/schemas/Journeys.js';
-import { TripPathQuery } from '../../common/schemas/Trips.js';
-import { toPath } from '../../containers/PackedPaths.js';
-import { departedBuses } from '../journey/DepartedBuses.js';
-import { followRides, stopsOfRun } from '../journey/FollowRides.js';
-import { patternPath } from '../timetable/TripPaths.js';
-import { stopWithId, tripWithId } from './Lookups.js';
-import { checked, found, Refusal } from './Refusals.js';
+import { DepartedQuery, RidesRequest, RunKey } from '../../../common/schemas/Journeys.js';
+import { TripPathQuery } from '../../../common/schemas/Trips.js';
+import { toPath } from '../../../containers/PackedPaths.js';
+import { departedBuses } from '../../journey/DepartedBuses.js';
+import { followRides, stopsOfRun } from '../../journey/FollowRides.js';
+import { patternPath } from '../../timetable/TripPaths.js';
+import { stopWithId, tripWithId } from '../Lookups.js';
+import { checked, found, Refusal } from '../Refusals.js';
 
-export const tripCalls = {
+export const tripEndpoints = {
     async 'GET /trips/:tripId/path'({ network, query }) {
         const { tripId, from, to } = checked(TripPathQuery, query);
         const pattern = network.tripPattern[tripWithId(network, tripId)];

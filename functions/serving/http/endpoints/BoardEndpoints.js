@@ -1,16 +1,16 @@
-import { timetableDayAt } from '../../common/Days.js';
-import { NEAREST_RIDES } from '../../common/Limits.js';
-import { NearbyQuery, PairQuery, StopToStopQuery } from '../../common/schemas/Boards.js';
-import { StopQuery } from '../../common/schemas/Stops.js';
-import { DAY_MS } from '../../common/Time.js';
-import { approachAt } from '../timetable/Approach.js';
-import { destinationsFrom } from '../timetable/Destinations.js';
-import { nearbyStops } from '../timetable/Nearby.js';
-import { rideWeek } from '../timetable/RideWeek.js';
-import { StopPair } from '../timetable/StopPair.js';
-import { stopToStop } from '../timetable/StopToStop.js';
-import { askedDay, stopWithId } from './Lookups.js';
-import { checked, Refusal } from './Refusals.js';
+import { timetableDayAt } from '../../../common/Days.js';
+import { NEAREST_RIDES } from '../../../common/Limits.js';
+import { NearbyQuery, PairQuery, StopToStopQuery } from '../../../common/schemas/Boards.js';
+import { StopQuery } from '../../../common/schemas/Stops.js';
+import { DAY_MS } from '../../../common/Time.js';
+import { approachAt } from '../../timetable/Approach.js';
+import { destinationsFrom } from '../../timetable/Destinations.js';
+import { nearbyStops } from '../../timetable/Nearby.js';
+import { rideWeek } from '../../timetable/RideWeek.js';
+import { StopPair } from '../../timetable/StopPair.js';
+import { stopToStop } from '../../timetable/StopToStop.js';
+import { askedDay, stopWithId } from '../Lookups.js';
+import { checked, Refusal } from '../Refusals.js';
 
 function pairWithIds(network, { fromStopId, toStopId }) {
     const [from, to] = [fromStopId, toStopId].map(id => stopWithId(network, id));
@@ -34,7 +34,7 @@ function isFree({ mode, day, timeMs, count }, nowMs) {
     return mode !== 'wholeDay' && count <= NEAREST_RIDES && isNear;
 }
 
-export const boardCalls = {
+export const boardEndpoints = {
     'GET /stops/nearby': ({ network, query, live }) => nearbyStops(network, checked(NearbyQuery, query), live),
 
     'GET /approach': ({ network, query, live }) =>

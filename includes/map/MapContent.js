@@ -1,9 +1,9 @@
-import { uniqueBy } from '../functions/common/Lists.js';
-import { lineColor } from './LineColors.js';
-import { statusOfDelay } from './live/BusStatus.js';
-import { dotted } from './text/Format.js';
-import { boundFor, lineWithId, poleTitle } from './text/LineWords.js';
-import { t } from './text/Text.js';
+import { uniqueBy } from '../../functions/common/Lists.js';
+import { lineColor } from '../LineColors.js';
+import { statusOfDelay } from '../live/BusStatus.js';
+import { dotted } from '../text/Format.js';
+import { boundFor, lineWithId, poleTitle } from '../text/LineWords.js';
+import { t } from '../text/Text.js';
 
 /** The blue that phones' own maps show a position in. */
 const RIDER_BLUE = '#1A73E8';

@@ -1,0 +1,5 @@
+import { listOperators } from '../../stops/Operators.js';
+
+export const operatorEndpoints = {
+    'GET /operators': ({ network }) => network.derive(listOperators)
+};
