@@ -61,7 +61,10 @@ export function createRoute(query, rides, walks) {
         /** Null if any fare is unknown. Routes are weighed by `comparedYen`, which never is. */
         fareYen: total('fareYen'),
         lowestFareYen: total('lowestFareYen'),
-        comparedYen: sumOf(rides, ride => fares.comparedYen(ride.boardCall, ride.alightCall))
+        comparedYen: sumOf(rides, ride => fares.comparedYen(ride.boardCall, ride.alightCall)),
+        /** A listed route's merits, and any quicker Route on the same bus. */
+        merits: [],
+        shortcut: null
     };
 }
 

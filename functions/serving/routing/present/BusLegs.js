@@ -1,7 +1,6 @@
 import { range } from '../../../common/Lists.js';
 import { isoOfMinute, minuteAt, minuteNotBefore } from '../../../common/Time.js';
 import { toPath } from '../../../containers/PackedPaths.js';
-import { isRunAssumed } from '../../../network/AssumedHolidays.js';
 import { stopIdOf } from '../../stops/StopLookup.js';
 import { presentBoarding, scheduledArrivalMinute } from '../../timetable/PresentBoarding.js';
 
@@ -38,7 +37,6 @@ export function presentBusLeg(network, ride, { fareYen, lowestFareYen }, view) {
         scheduledArriveAt: isoOfMinute(scheduledArrivalMinute(network, ride, view)),
         fareYen,
         lowestFareYen,
-        assumedHoliday: isRunAssumed(network, ride),
         calls: [boardCall - firstCall, alightCall - firstCall],
         path: toPath(calls.map(call => network.polePosition(network.callPole[call]))),
         passing: calls.slice(1, -1).map(call => ({

@@ -56,45 +56,46 @@ class LineGraph {
 
 const lineGraph = network => new LineGraph(network);
 
-/** By line: the fewest buses, its own included, that lead from it to the `first` lines. A breadth-first search. */
-function distancesFrom(graph, first) {
-    const distances = new Uint8Array(graph.network.lines.length).fill(TOO_FAR);
-    const queue = [];
-    function reach(lines, buses) {
-        for (let at = 0; at < lines.length; at++) {
-            if (distances[lines[at]] === TOO_FAR) {
-                distances[lines[at]] = buses;
-                queue.push(lines[at]);
-                reach(graph.throughLines(lines[at]), buses);
-            }
-        }
-    }
-    reach(first, 1);
-    for (let at = 0; at < queue.length && distances[queue[at]] < ROUTE.maxBuses; at++) {
-        reach(graph.neighbours(queue[at]), distances[queue[at]] + 1);
-    }
-    return distances;
-}
-
-/** How many buses it takes at least to get to some poles. */
+/** How many buses it takes at least to get to some poles: a breadth-first search, taken only as far as is asked. */
 class LineDistances {
+    #queue = [];
+    #next = 0;
+
     constructor(network, poles) {
-        const { patternLine } = network;
         this.graph = network.derive(lineGraph);
-        this.patternLine = patternLine;
+        this.patternLine = network.patternLine;
         this.patternsThere = patternsAt(network, poles);
-        this.byLine = distancesFrom(
-            this.graph,
-            Array.from(this.patternsThere, pattern => patternLine[pattern])
+        /** By line: the fewest buses, its own included. */
+        this.byLine = new Uint8Array(network.lines.length).fill(TOO_FAR);
+        this.#reach(
+            Array.from(this.patternsThere, pattern => network.patternLine[pattern]),
+            1
         );
     }
 
     /** The fewest buses that a rider of this pattern needs, that one included. */
     busesFrom(pattern) {
+        const { graph, byLine } = this;
         const line = this.patternLine[pattern];
+        while (byLine[line] === TOO_FAR && this.#next < this.#queue.length) {
+            const nearer = this.#queue[this.#next++];
+            this.#reach(graph.neighbours(nearer), byLine[nearer] + 1);
+        }
         const needsAnother =
-            this.byLine[line] === 1 && !this.patternsThere.has(pattern) && this.graph.throughLines(line).length === 0;
-        return needsAnother ? 2 : this.byLine[line];
+            byLine[line] === 1 && !this.patternsThere.has(pattern) && graph.throughLines(line).length === 0;
+        return needsAnother ? 2 : byLine[line];
+    }
+
+    #reach(lines, buses) {
+        for (const line of lines) {
+            if (this.byLine[line] === TOO_FAR) {
+                this.byLine[line] = buses;
+                if (buses < ROUTE.maxBuses) {
+                    this.#queue.push(line);
+                }
+                this.#reach(this.graph.throughLines(line), buses);
+            }
+        }
     }
 }
 
