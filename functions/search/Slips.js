@@ -7,7 +7,7 @@ import { soundOfKana } from '../common/matching/Sound.js';
 import { hasKanji } from '../common/matching/Spelling.js';
 import { QUALITY, termOf, termQuality } from '../common/matching/Terms.js';
 
-// A *slip* is one character dropped, added or wrong, or two the wrong way round.
+// A *slip* is one character dropped, added or wrong, two the wrong way round, or a word too many.
 
 /** A wrong character spoils the two pairs that it is in. */
 const GRAMS_LOST_TO_A_SLIP = 2;
@@ -15,6 +15,7 @@ const GRAMS_LOST_TO_A_SLIP = 2;
 /** How many characters a text needs before it says enough about a whole name, or the start of one. */
 const LEAST_LENGTH = { kanji: { whole: 3, start: 6 }, kana: { whole: 4, start: 6 }, sound: { whole: 7, start: 10 } };
 const LONGEST_TEXT = 50;
+const MOST_EXTRA_CHARACTERS = 5;
 
 const leastLengthsOf = text => LEAST_LENGTH[hasKanji(text) ? 'kanji' : /[A-Z]/.test(text) ? 'sound' : 'kana'];
 
@@ -43,14 +44,25 @@ function editPass(text) {
     };
 }
 
-function swapPass(text, at) {
-    const term = termOf(text.slice(0, at - 1) + text[at] + text[at - 1] + text.slice(at + 1));
+function wholeNamePass(name, quality) {
+    const term = termOf(name);
     return {
-        needles: [EDGE + term.text],
-        ceiling: QUALITY.nearlyExact,
-        qualityOf: keys => (isWholeName(termQuality(term, keys)) ? QUALITY.nearlyExact : 0)
+        needles: [EDGE + name],
+        ceiling: quality,
+        qualityOf: keys => (isWholeName(termQuality(term, keys)) ? quality : 0)
     };
 }
+
+const swapPass = (text, at) =>
+    wholeNamePass(text.slice(0, at - 1) + text[at] + text[at - 1] + text.slice(at + 1), QUALITY.nearlyExact);
+
+/** A name with a word too many before or after it: 京成押上駅, 運転免許センター. The less is dropped, the likelier it is. */
+const extraWordPasses = text =>
+    range(2, MOST_EXTRA_CHARACTERS + 1).flatMap(extra =>
+        [text.slice(extra), text.slice(0, -extra)]
+            .filter(name => hasKanji(name) && name.length >= Math.max(extra, LEAST_LENGTH.kanji.whole))
+            .map(name => wholeNamePass(name, (QUALITY.start * name.length) / text.length))
+    );
 
 /** The passes of a search for names within a slip of a query. Its sound also forgives long vowels: とうり for とおり. */
 export function slipPasses({ texts }) {
@@ -59,6 +71,7 @@ export function slipPasses({ texts }) {
         ...unique([...texts, ...texts.map(soundOfKana)])
             .filter(isLongEnough)
             .map(editPass),
-        ...texts.filter(isLongEnough).flatMap(text => range(1, text.length).map(at => swapPass(text, at)))
+        ...texts.filter(isLongEnough).flatMap(text => range(1, text.length).map(at => swapPass(text, at))),
+        ...texts.flatMap(extraWordPasses)
     ];
 }

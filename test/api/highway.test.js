@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { positionAt } from '../../dev/demo/TownMap.js';
 import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Highway.js';
+import { openPlaceIndex, packPlaceIndex } from '../../functions/places/PlaceIndex.js';
 import { coachFor, routeOfCoach, sortCoaches } from '../../includes/highway/Coaches.js';
 import { aboutCoach, coachAsText } from '../../includes/highway/CoachWords.js';
 import { itineraryOfRoute, spanOf } from '../../includes/journey/Itinerary.js';
@@ -52,6 +54,42 @@ test('areas go by the names that people use, and a destination must be reachable
         ['大阪 city']
     ]);
     assert.deepEqual(await names({ from: await idOf('大阪') }), ['みなと city']);
+});
+
+test('an area is found by its prefecture, and by a station that its coach stop is not named after', async t => {
+    const { areas } = await coachSearch(t);
+    assert.equal((await areas({ q: '静岡県' }))[0].name, 'みなと');
+    const tables = tinyFeed(['R1: A 8:00, Z 10:00']);
+    tables.stops[0].stop_name = 'バスタ青葉';
+    assert.equal((await (await tinySearch(t, tables))('青葉駅南口', 'Z')).rides.length, 1);
+});
+
+test("a coach arrives at the town's own station, or else at its last terminal", async t => {
+    const stops = { B: '北町駅', C: '山彦駅前', D: '南町バスターミナル', E: '南町車庫' };
+    const at = { A: [0, 0], B: [90_000, 0], C: [92_000, 0], D: [94_000, 0], E: [96_000, 0] };
+    const tables = tinyFeed(
+        ['R1: A 8:00, B 10:00, C 10:10, D 10:20, E 10:30', 'R2: A 9:00, B 11:00, D 11:20, E 11:30'],
+        { at }
+    );
+    tables.stops.forEach(stop => (stop.stop_name = stops[stop.stop_name] ?? stop.stop_name));
+    const hall = (meters, municipality) => ({
+        name: '市役所',
+        aliases: [],
+        category: 'townHall',
+        ...positionAt(meters, 0),
+        municipality
+    });
+    const places = await openPlaceIndex(
+        await packPlaceIndex({
+            municipalities: ['みなと市', '山彦市'].map(name => ({ prefecture: '静岡県', name, reading: '' })),
+            places: [hall(0, 0), hall(93_000, 1)]
+        })
+    );
+    const { coaches } = await (await tinySearch(t, tables, { places }))('みなと', '山彦');
+    assert.deepEqual(
+        coaches.map(coach => coach.to.name),
+        ['山彦駅前', '南町バスターミナル']
+    );
 });
 
 test('a date runs from 00:00 to 03:59 the next day, with one row for each coach', async t => {
@@ -112,8 +150,8 @@ test('coaches that miss the chosen stop come after the rest, and those that have
 });
 
 /** Without a place index each stop is an area, and so is an airport with all its terminals. */
-async function tinySearch(t, tables) {
-    const api = await startBackend(t, [tables]);
+async function tinySearch(t, tables, options) {
+    const api = await startBackend(t, [tables], options);
     const area = async q => (await api.ask(AreasAnswer, '/highway/areas', { q })).areas[0];
     return async (fromName, toName, date = TUESDAY) => {
         const [from, to] = [await area(fromName), await area(toName)];

@@ -47,6 +47,7 @@ const STOPS = [
     ['峠下', 11],
     ['森脇', 12],
     ['東みなと駅', 14],
+    ['青葉駅南口', 16],
     ['市役所前', 40, 'しやくしょまえ'],
     ['市役所', 400]
 ];
@@ -101,6 +102,22 @@ test('stop search', async t => {
         }
         assert.deepEqual([await names('東みなと駅前'), await names('toricho')], [['東みなと駅'], ['通町筋']]);
         assert.equal((await names('city hall'))[0], '市役所前');
+    });
+
+    await t.test('takes a name with what people type around it', async () => {
+        for (const typed of ['みなと駅まで', 'バス停 みなと駅', '海岸線みなと駅', 'メトロみなと駅']) {
+            assert.equal((await names(typed))[0], 'みなと駅前', typed);
+        }
+        const [{ name, match }] = await rows('駿河大学病院');
+        assert.deepEqual([name, match], ['大学病院前', 'similar']);
+    });
+
+    await t.test("gives the station for an exit that has no stop, and never another station's exit", async () => {
+        assert.deepEqual(await names('みなと駅南口'), ['みなと駅前', '東みなと駅']);
+    });
+
+    await t.test('knows a landmark by its short name', async () => {
+        assert.equal((await api.find('青大病院')).landmark.name, '青葉大学病院');
     });
 
     await t.test('takes the city before or after the name, with or without a space', async () => {

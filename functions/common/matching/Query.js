@@ -10,22 +10,35 @@ const WEIGHT = { asTyped: 1, trimmed: 0.9, words: 0.8, guessedWords: 0.6 };
 /** Whether a match of this quality is of the whole name, give or take a JR or a 前. */
 export const isWholeName = quality => quality > WEIGHT.words;
 
-const ENDING = /(?<=..)(前|まえ|MAE)?(ばす停|ばすてい|停留所|のりば|乗場|行|ゆき|方面|BUSTOP|BASUTEI)?$/;
+const BUS_STOP = 'ばす停|ばすてい|停留所|BUSTOP|BASUTEI';
+const RAILWAY = '.{0,2}めとろ|[都市]営|.{2,5}線';
+const OPENING = new RegExp(`^(${BUS_STOP})(?=..)|^(${RAILWAY})(?=..+駅)`);
+const ENDING = new RegExp(`(?<=..)(前|まえ|MAE)?(${BUS_STOP}|のりば|乗場|行|ゆき|方面)?(から|まで)?$`);
 
 /** A romaji keyboard shows くまもt until the vowel is typed. */
 const UNFINISHED_KANA = new RegExp(`(?<=[${KANA}])[bcdfghjkmnprstwyz]{1,2}$`);
 
-const trimmed = key => withoutPrefix(key).replace(UNFINISHED_KANA, '').replace(ENDING, '');
+const trimmed = key => withoutPrefix(key.replace(OPENING, '')).replace(UNFINISHED_KANA, '').replace(ENDING, '');
 
 const SCRIPT_RUN = new RegExp(`[${KANA}]+|[a-zA-Z]+|\\d+(?=[${KANA}A-Z])|[^${KANA}a-zA-Z]+`, 'g');
 const LONG_ENOUGH_FOR_A_WORD = new RegExp(`[^${KANA}a-zA-Z].|.[^${KANA}a-zA-Z]|[${KANA}]{3}|[A-Z]{5}`);
 const LONGEST_GUESSED_TEXT = 24;
 const MOST_WORDS = 8;
 
-/** Where the words of a text typed without spaces may part: 熊本|えき, 熊本|市役所. */
+const STATION_EXIT = /(駅|えき|EKI).+(?:口|ぐち|GUTI)$/;
+
+/**
+ * The words that a text typed without spaces may hold: 熊本|えき, 熊本|市役所. An exit stands for its station, since
+ * 品川|駅東口 would find the east exit of any station in 品川区.
+ */
 function guessWords(key) {
-    const halves = range(2, key.length - 1).map(at => [key.slice(0, at), key.slice(at)]);
-    return [key.match(SCRIPT_RUN), ...halves.filter(words => words.every(word => LONG_ENOUGH_FOR_A_WORD.test(word)))];
+    if (STATION_EXIT.test(key)) {
+        return [[key.replace(STATION_EXIT, '$1')]];
+    }
+    const halves = range(2, key.length - 1)
+        .map(at => [key.slice(0, at), key.slice(at)])
+        .filter(words => words.every(word => LONG_ENOUGH_FOR_A_WORD.test(word)));
+    return [key.match(SCRIPT_RUN), ...halves].filter(words => words.length > 1);
 }
 
 const phrasesOf = weighted =>
@@ -56,7 +69,6 @@ export function parseQuery(typed) {
             texts
                 .filter(text => text.length <= LONGEST_GUESSED_TEXT)
                 .flatMap(text => guessWords(trimmed(text)))
-                .filter(guessed => guessed.length > 1)
                 .map(guessed => [guessed, WEIGHT.guessedWords])
         )
     };

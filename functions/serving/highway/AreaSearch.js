@@ -34,23 +34,34 @@ function stopsSpelledOut(network, area, text) {
     return stops.length > 1 ? rankByName(stops, text, stop => [network.stopName(stop)]) : stops;
 }
 
-/**
- * Areas from north to south: all, or those that a coach reaches `from` one. `q` matches their names and then their
- * stops. An area that is found by its stops lists them, as 新宿 gives 東京 with バスタ新宿.
- */
-export function searchAreas(network, { q = '', from }) {
-    const { byId, byStop } = network.derive(coachAreas);
-    const areas = from ? areasReachedFrom(network, from) : [...byId.values()];
-    const northToSouth = area => PREFECTURES.indexOf(area.shown.prefecture);
-    areas.sort((a, b) => northToSouth(a) - northToSouth(b) || b.patterns.size - a.patterns.size);
-
-    const named = rankByName(areas, q, area => [...area.names]);
+/** The areas that a text names, then those that it names a stop in, then those in the prefecture that it names. */
+function areasMatching(network, areas, text) {
+    const { byStop } = network.derive(coachAreas);
+    const named = rankByName(areas, text, area => [...area.names]);
     const isNamed = new Set(named);
     const others = areas.filter(area => !isNamed.has(area));
-    const stops = [...named.flatMap(area => stopsSpelledOut(network, area, q)), ...stopsMatching(network, others, q)];
+    const stops = [
+        ...named.flatMap(area => stopsSpelledOut(network, area, text)),
+        ...stopsMatching(network, others, text)
+    ];
     const stopsByArea = groupBy(stops, stop => byStop.get(stop));
+    const inPrefecture = others.filter(area => area.shown.prefecture?.startsWith(text));
 
     const presentStop = stop => ({ id: stopIdOf(network, stop), name: network.stopName(stop) });
     const present = area => ({ ...area.shown, stops: (stopsByArea.get(area) ?? []).map(presentStop) });
-    return { areas: unique([...named, ...stopsByArea.keys()]).map(present) };
+    return unique([...named, ...stopsByArea.keys(), ...inPrefecture]).map(present);
+}
+
+/**
+ * Areas from north to south: all, or those that a coach reaches `from` one. An area that `q` finds by its stops lists
+ * them, as 新宿 gives 東京 with バスタ新宿. So does 新宿駅, since a coach terminal is often not named after its station.
+ */
+export function searchAreas(network, { q = '', from }) {
+    const areas = from ? areasReachedFrom(network, from) : [...network.derive(coachAreas).byId.values()];
+    const northToSouth = area => PREFECTURES.indexOf(area.shown.prefecture);
+    areas.sort((a, b) => northToSouth(a) - northToSouth(b) || b.patterns.size - a.patterns.size);
+
+    const matching = areasMatching(network, areas, q);
+    const town = q.replace(/(?<=.)駅.*/, '');
+    return { areas: matching.length > 0 || town === q ? matching : areasMatching(network, areas, town) };
 }

@@ -1,16 +1,15 @@
-import { minBy, sumOf, unique } from '../../common/Lists.js';
+import { unique } from '../../common/Lists.js';
 import { dayOfMinute, isoOfMinute } from '../../common/Time.js';
 import { isRunAssumed } from '../../network/AssumedHolidays.js';
 import { BOOK_TO_BOARD } from '../../network/CallFlags.js';
 import { noteOf } from '../../network/Notes.js';
 import { tripIdOf } from '../../network/TripIds.js';
 import { stopIdOf } from '../stops/StopLookup.js';
+import { mainAlighting } from './MainAlighting.js';
 
 /** A coach is a night coach if it is on the road at this time, and for this long. */
 const DEAD_OF_NIGHT = 2 * 60;
 const SHORTEST_NIGHT_MINUTES = 4 * 60;
-
-const STATION_METERS = 300;
 
 const isOvernight = (departure, arrival) =>
     arrival - departure >= SHORTEST_NIGHT_MINUTES &&
@@ -24,13 +23,6 @@ function fareRange(fares) {
               fareYen: Math.max(...fares.map(fare => fare.fareYen)),
               lowestFareYen: Math.min(...fares.map(fare => fare.lowestFareYen))
           };
-}
-
-/** How busy a place is. At a station, coaches often have a stop of their own beside that of the town's buses. */
-function callsAround(network, call) {
-    const { starts } = network.poleCalls;
-    const poles = network.poleIndex.within(network.polePosition(network.callPole[call]), STATION_METERS);
-    return sumOf(poles, ({ index }) => starts[index + 1] - starts[index]);
 }
 
 function presentCall(network, call, minute, fares) {
@@ -57,9 +49,7 @@ export function presentCoach(network, coach, fareOf) {
     const faresTo = at => fares.map(row => row[at]);
 
     const departure = network.departureMinute(coach, boardCalls[0]);
-    // A coach may run on from the station to its depot, so it arrives at the area's busiest stop.
-    const mainAlighting = minBy(alightCalls.toReversed(), call => -callsAround(network, call));
-    const arrival = network.arrivalMinute(coach, mainAlighting);
+    const arrival = network.arrivalMinute(coach, mainAlighting(network, alightCalls));
     return {
         tripId: tripIdOf(network, trip),
         lineId: line.id,
