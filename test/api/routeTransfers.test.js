@@ -59,6 +59,19 @@ transferCase(
     { at: { B: [0, 0], X: [100, 0] } }
 );
 
+transferCase(
+    'a slower bus is taken where the change from the quicker one is forbidden',
+    [ofType(3, { from_trip_id: 't1' })],
+    /^A 7:55 R3/,
+    [...CHANGES, 'R3: A 7:55, B 8:11']
+);
+transferCase(
+    'a rider lets a bus go if only the next one may be changed from',
+    [ofType(3, { from_stop_id: 'D', to_stop_id: 'D', from_trip_id: 't2' })],
+    /B 8:25 R2/,
+    ['R1: A 8:00, B 8:10', 'R2: B 8:15, D 8:20', 'R2: B 8:25, D 8:30', 'R3: D 8:40, C 8:50']
+);
+
 const LINKED = { from_stop_id: '', to_stop_id: '', from_trip_id: 't1', to_trip_id: 't2' };
 transferCase('a rider stays aboard for a linked trip', [ofType(4, LINKED)], /stay B 8:12 R2/);
 transferCase(
