@@ -18,7 +18,7 @@ export default function DestinationField({ to, onPress, onClear }) {
             <Tappable label={spoken(caption, to?.name)} onPress={onPress} style={[styles.box, styles.field]}>
                 <Icon name={to ? 'map-marker' : 'map-marker-outline'} tone={to ? 'primary' : 'muted'} />
                 <Row fills wraps>
-                    <Label size={to ? 'small' : 'body'} tone="muted">
+                    <Label size={to ? 'small' : 'body'} tone="muted" maxFontSizeMultiplier={1.3}>
                         {caption}
                     </Label>
                     {to && <Label bold>{to.name}</Label>}

@@ -87,7 +87,7 @@ export default function FirstBusCard({ bus, line, warnings, isFeedSilent, from, 
             onPress={onPress}
             below={
                 <View style={styles.action}>
-                    <RideButton bus={bus} fromStopId={from.id} toStopId={to?.id} />
+                    <RideButton bus={bus} line={line} from={from} to={to} />
                 </View>
             }
         >

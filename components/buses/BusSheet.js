@@ -76,7 +76,7 @@ export default function BusSheet({ stopId, stopName, bus, line, to, remark, aler
                 <BusStopsRow stopId={stopId} bus={bus} line={line} onClose={onClose} />
             </RowsCard>
             <ReminderChoices stopId={stopId} stopName={stopName} bus={bus} line={line} onDone={onClose} />
-            <RideButton bus={bus} fromStopId={stopId} toStopId={to?.id} onDone={onClose} />
+            <RideButton bus={bus} line={line} from={{ id: stopId, name: stopName }} to={to} onDone={onClose} />
         </Sheet>
     );
 }

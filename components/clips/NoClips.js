@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { useServices } from '../../includes/Services.js';
+import { useServices, useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import Banner from '../ui/Banner.js';
 import { Button } from '../ui/Buttons.js';
@@ -10,6 +10,7 @@ import NothingHere from '../ui/NothingHere.js';
 export default function NoClips() {
     const navigation = useNavigation();
     const { clips } = useServices();
+    const hasSavedRoutes = useStored('savedRoutes').length > 0;
     if (useStore(clips, state => state.isUnreadable)) {
         return (
             <Banner
@@ -19,9 +20,13 @@ export default function NoClips() {
             />
         );
     }
-    return (
+    const findPair = <Button label={t('clips.findPair')} onPress={() => navigation.push('StopToStop')} />;
+    // The full explanation would push a saved route off a small screen.
+    return hasSavedRoutes ? (
+        findPair
+    ) : (
         <NothingHere icon="bookmark-outline" title={t('clips.emptyTitle')} text={t('clips.emptyText')}>
-            <Button label={t('clips.findPair')} onPress={() => navigation.push('StopToStop')} />
+            {findPair}
             <Button
                 kind="plain"
                 label={t('clips.findTimetable')}

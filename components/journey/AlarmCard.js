@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useOpeners } from '../../includes/hooks/useOpeners.js';
-import { coachNoticeMinutes } from '../../includes/journey/Alarms.js';
+import { noticeMinutes } from '../../includes/journey/Alarms.js';
 import { rearmed } from '../../includes/journey/Changes.js';
 import { legsOf } from '../../includes/journey/Legs.js';
 import { useJourney } from '../../includes/journey/useJourney.js';
@@ -19,13 +19,10 @@ export default function AlarmCard({ itinerary, guidance }) {
     const { journeys } = useServices();
     const { openSettings } = useOpeners();
     const wantsAlarm = useJourney(({ journey }) => journey?.wantsAlarm);
-
     const mayNotify = useJourney(state => state.mayNotify);
     const leg = legsOf(itinerary)[guidance.legIndex];
-    const minutes = coachNoticeMinutes(leg);
-    const rangEarly = leg.isCoach
-        ? guidance.minutesLeft > minutes + 1
-        : guidance.stopsLeft > 1 && guidance.minutesLeft > 1;
+    const minutes = noticeMinutes(leg);
+    const rangEarly = minutes ? guidance.minutesLeft > minutes + 1 : guidance.stopsLeft > 1 && guidance.minutesLeft > 1;
 
     return (
         <>
@@ -40,7 +37,7 @@ export default function AlarmCard({ itinerary, guidance }) {
             <Card style={styles.card}>
                 <SwitchRow
                     icon="bell-ring-outline"
-                    label={leg.isCoach ? t('journey.coachAlarm', { minutes }) : t('journey.alarm')}
+                    label={minutes ? t('journey.timedAlarm', { minutes }) : t('journey.alarm')}
                     isOn={wantsAlarm}
                     onChange={isOn => journeys.change(journey => ({ ...journey, wantsAlarm: isOn }))}
                 />
@@ -49,7 +46,7 @@ export default function AlarmCard({ itinerary, guidance }) {
                         <Label size="small" tone="muted">
                             {t('journey.hasRung')}
                         </Label>
-                        {rangEarly && (
+                        {(rangEarly || !guidance.isRiding) && (
                             <Button
                                 kind="plain"
                                 label={t('journey.ringAgain')}

@@ -1,7 +1,5 @@
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
-import { alreadyAboard } from '../../includes/journey/Changes.js';
-import { useServices } from '../../includes/Services.js';
 import { clockTime } from '../../includes/text/Format.js';
 import { boundFor } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -15,12 +13,10 @@ import { useStartJourney } from './useStartJourney.js';
 /** Asks where to get off a `run` (a RunKey), with its stops in the order that it reaches them. */
 export default function AlightPickerScreen({ route: { params } }) {
     const { run, isAboard } = params;
-    const { clock } = useServices();
     const result = useAnswer('runStops', run);
     const { startRide, question } = useStartJourney();
-    const prepare = journey => (isAboard ? alreadyAboard(journey, clock.now()) : journey);
     const [isBusy, choose] = useBusy(({ stopId, stopCount }) =>
-        startRide({ ...run, toStopId: stopId, stopCount }, prepare)
+        startRide({ ...run, toStopId: stopId, stopCount }, { isAboard })
     );
     const subtitle = `${t('bus.departs', { time: clockTime(run.departAt) })} ${boundFor(run.headsign)}`;
     return (

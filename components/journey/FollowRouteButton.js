@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
-import { withDelaysOf } from '../../includes/journey/Changes.js';
+import { withDepartures } from '../../includes/journey/Changes.js';
 import { itineraryOfRoute } from '../../includes/journey/Itinerary.js';
+import { busLegsOf } from '../../includes/route/Routes.js';
 import FollowButton from './FollowButton.js';
 
 export default function FollowRouteButton({ route, lines, ...rest }) {
     const itinerary = useMemo(() => itineraryOfRoute(route, lines), [route, lines]);
-    const prepare = journey => withDelaysOf(journey, route);
+    const departures = busLegsOf(route).map(leg => leg.departAt);
+    const prepare = journey => withDepartures(journey, departures);
     return itinerary && <FollowButton itinerary={itinerary} span={route} prepare={prepare} {...rest} />;
 }

@@ -12,6 +12,9 @@ import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import Tappable from '../ui/Tappable.js';
 
+/** The bar takes its height from every screen, and the journey's own screen says the same in full size. */
+const MOST_SCALE = 1.3;
+
 /** The way back to the journey from any screen. */
 export default function JourneyBar({ onPress }) {
     const colors = useColors();
@@ -29,10 +32,10 @@ export default function JourneyBar({ onPress }) {
                 <Tappable label={spoken(title, summary, t('journey.open'))} onPress={onPress} style={styles.bar}>
                     <Icon name={icon} tone="onPrimary" />
                     <Row fills wraps>
-                        <Label bold tone="onPrimary">
+                        <Label bold tone="onPrimary" maxFontSizeMultiplier={MOST_SCALE}>
                             {title}
                         </Label>
-                        <Label tone="onPrimary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                        <Label tone="onPrimary" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE}>
                             {summary}
                         </Label>
                     </Row>

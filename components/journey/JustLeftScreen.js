@@ -2,10 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { useBusy } from '../../includes/hooks/useBusy.js';
-import { alreadyAboard } from '../../includes/journey/Changes.js';
 import { runKeyOf } from '../../includes/journey/Itinerary.js';
 import { signOf, statusOfDelay } from '../../includes/live/BusStatus.js';
-import { useServices } from '../../includes/Services.js';
 import { clockTime, dotted, minutesBetween, spoken } from '../../includes/text/Format.js';
 import { lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -37,13 +35,12 @@ function DepartedRow({ bus, line, ...rest }) {
 /** For a rider who is already aboard: the buses that have left their stop. */
 export default function JustLeftScreen({ navigation, route: { params } }) {
     const { stopId, toStopId } = params;
-    const { clock } = useServices();
     const result = useAnswer('departed', { stopId, toStopId }, { isLive: true });
     const { startRide, question } = useStartJourney();
     const [isBusy, choose] = useBusy(bus => {
         const run = runKeyOf(bus, stopId);
         return toStopId
-            ? startRide({ ...run, toStopId }, journey => alreadyAboard(journey, clock.now()))
+            ? startRide({ ...run, toStopId }, { isAboard: true })
             : navigation.push('AlightPicker', { run, isAboard: true });
     });
     return (

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 
-import { identityOf, itineraryOfRoute } from '../../includes/journey/Itinerary.js';
+import { identityOf } from '../../includes/journey/Itinerary.js';
 import { MOST_SAVED_ROUTES } from '../../includes/journey/SavedRoutes.js';
 import { useCheckedRoute } from '../../includes/journey/useCheckedRoute.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 
-export default function SaveRouteButton({ route, lines, ...rest }) {
+/** Nothing without an `itinerary`, as for a route that is all on foot. */
+export default function SaveRouteButton({ itinerary }) {
     const navigation = useNavigation();
     const { savedRoutes, notices } = useServices();
-    const itinerary = useMemo(() => itineraryOfRoute(route, lines), [route, lines]);
-    const id = itinerary && identityOf(itinerary);
-    const saved = useStored('savedRoutes').find(each => each.id === id);
+    const identity = itinerary && identityOf(itinerary);
+    const saved = useStored('savedRoutes').find(each => identityOf(each.itinerary) === identity);
     // The check also brings the readings and the shape, which following it offline needs.
     useCheckedRoute(saved);
     async function save() {
@@ -27,8 +26,7 @@ export default function SaveRouteButton({ route, lines, ...rest }) {
             <Button
                 icon={saved ? 'bookmark-check' : 'bookmark-plus-outline'}
                 label={t(saved ? 'savedRoutes.saved' : 'savedRoutes.save')}
-                onPress={saved ? () => navigation.push('SavedRoute', { id }) : save}
-                {...rest}
+                onPress={saved ? () => navigation.push('SavedRoute', { id: saved.id }) : save}
             />
         )
     );

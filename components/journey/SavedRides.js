@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 
 import { fareOf, ifMissedWords } from '../../includes/journey/JourneyWords.js';
+import { differsInTime } from '../../includes/journey/SavedRoutes.js';
 import { bookingStatus, busStatuses } from '../../includes/live/BusStatus.js';
 import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { clockTimeFrom, dotted } from '../../includes/text/Format.js';
@@ -43,7 +44,7 @@ function CallLine({ time, name, pole }) {
     );
 }
 
-function RideCard({ ride, report, day }) {
+function RideCard({ ride, savedSpan, report, day }) {
     const [from, to] = [ride.calls[0], ride.calls.at(-1)];
     const [bus] = useBusesNow(report ? [report.bus] : []);
     const timeOf = (key, iso) => t(key, { time: clockTimeFrom(day, iso) });
@@ -53,6 +54,14 @@ function RideCard({ ride, report, day }) {
             <Column gap="xs">
                 <CallLine time={timeOf('bus.departs', from.departAt)} name={from.name} pole={poleName(ride)} />
                 <CallLine time={timeOf('bus.arrives', to.arriveAt)} name={to.name} />
+                {savedSpan && differsInTime(ride, savedSpan) && (
+                    <Label size="small" bold tone="late">
+                        {t('savedRoutes.was', {
+                            departs: clockTimeFrom(day, savedSpan.departAt),
+                            arrives: clockTimeFrom(day, savedSpan.arriveAt)
+                        })}
+                    </Label>
+                )}
             </Column>
             <BusFacts
                 detail={dotted(ride.line.operatorName, fareOf([ride]))}
@@ -67,15 +76,16 @@ function RideCard({ ride, report, day }) {
     );
 }
 
-/** An itinerary from end to end, with times counted from `day`. `found` are the rides of a RidesAnswer, if there is one. */
-export default function SavedRides({ itinerary: { rides, to, lastWalkMinutes }, found, day }) {
+/** A saved route from end to end, with times counted from `day`. `found` are the rides of a RidesAnswer, if there is one. */
+export default function SavedRides({ saved: { itinerary, savedSpans }, found, day }) {
+    const { rides, to, lastWalkMinutes } = itinerary;
     return (
         <>
             {rides.map((ride, at) => (
                 <Fragment key={at}>
                     {walkStep(ride.calls[0].name, ride.walkMinutes)}
                     {ride.stayAboard && <Step icon="seat-passenger" text={t('route.stayAboard')} />}
-                    <RideCard ride={ride} report={found?.[at]?.report} day={day} />
+                    <RideCard ride={ride} savedSpan={savedSpans[at]} report={found?.[at]?.report} day={day} />
                 </Fragment>
             ))}
             {walkStep(placeName(to), lastWalkMinutes)}

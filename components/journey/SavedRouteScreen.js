@@ -41,7 +41,7 @@ function SavedRoute({ saved, navigation }) {
             <Scroller>
                 {revision && (
                     <Banner
-                        tone={revision === 'gone' ? 'alarm' : 'late'}
+                        tone={revision === 'changed' ? 'late' : 'alarm'}
                         icon="calendar-alert"
                         text={t(`savedRoutes.revisionText.${revision}`)}
                         action={{ label: t('savedRoutes.searchAgain'), onPress: searchAgain }}
@@ -52,7 +52,7 @@ function SavedRoute({ saved, navigation }) {
                     <TimeSpan span={span} day={day} />
                     <Label tone="muted">{dotted(dayLabel(day), outlineOf(itinerary))}</Label>
                 </Column>
-                <SavedRides itinerary={itinerary} found={answer?.rides} day={day} />
+                <SavedRides saved={saved} found={answer?.rides} day={day} />
                 <ResultError error={error} retry={retry} answer={saved} />
                 <Label size="small" tone="muted">
                     {checkedAt

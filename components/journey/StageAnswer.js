@@ -9,9 +9,10 @@ const LONGEST_LARGE_PHRASE = 6;
 
 function LargeWords({ answer }) {
     if (typeof answer === 'string') {
-        const size = answer.length > LONGEST_LARGE_PHRASE ? 'headline' : 'figure';
+        const type =
+            answer.length > LONGEST_LARGE_PHRASE ? { size: 'headline' } : { size: 'figure', maxFontSizeMultiplier: 1 };
         return (
-            <Label bold centred size={size} maxFontSizeMultiplier={1} style={styles.phrase}>
+            <Label bold centred {...type} style={styles.phrase}>
                 {answer}
             </Label>
         );

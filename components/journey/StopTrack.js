@@ -89,6 +89,13 @@ function StopRow({ leg: { calls, rides, rideStarts }, guidance, at, isTop }) {
 /** The stops from just behind the bus to the rider's. */
 export default function StopTrack({ leg, guidance }) {
     const [isUnfolded, setUnfolded] = useState(false);
+    if (leg.hasEndsOnly) {
+        return (
+            <Label size="small" centred tone="muted">
+                {t('journey.endsOnly')}
+            </Label>
+        );
+    }
     const { nextCall, stopsLeft } = guidance;
     const [first, last] = [Math.max(0, nextCall - 2), leg.calls.length - 1];
     const foldedCount = isUnfolded || stopsLeft <= MOST_UNFOLDED ? 0 : stopsLeft - 3;

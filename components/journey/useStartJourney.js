@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { withReports } from '../../includes/journey/Changes.js';
+import { alreadyAboard, notYetThere, withReports } from '../../includes/journey/Changes.js';
 import { identityOf, itineraryOfRide } from '../../includes/journey/Itinerary.js';
 import { journeyOf } from '../../includes/journey/Journey.js';
 import { useServices } from '../../includes/Services.js';
@@ -13,12 +13,13 @@ import { Dialog } from '../ui/Dialogs.js';
 const PICKERS = ['JustLeft', 'AlightPicker', 'Journey'];
 
 /**
- * `start(journey)` follows a journey and opens its screen. `startRide(key, prepare)` does so for the ride that a
- * RideKey names. Render `question`, which asks before another journey is ended. `onDone` hears when the screen is left.
+ * `start(journey)` follows a journey and opens its screen. `startRide(key, {isAboard, withoutSignal})` does so for the
+ * ride that a RideKey names, or for the journey `withoutSignal()` if the backend cannot be asked. Render `question`,
+ * which asks before another journey is ended. `onDone` hears when the screen is left.
  */
 export function useStartJourney(onDone) {
     const navigation = useNavigation();
-    const { api, journeys, notices } = useServices();
+    const { api, clock, journeys, notices } = useServices();
     const [waiting, setWaiting] = useState(null);
 
     function open() {
@@ -44,13 +45,16 @@ export function useStartJourney(onDone) {
         return isSame ? open() : setWaiting({ journey, name: placeName(current.itinerary.to) });
     }
 
-    async function startRide(key, prepare = journey => journey) {
+    async function startRide(key, { isAboard = false, withoutSignal } = {}) {
         const { rides, code = 'not_found' } = await api.rides({ rides: [key], withPaths: true }).catch(error => error);
-        if (!rides?.[0]) {
+        const journey = rides?.[0]
+            ? withReports(journeyOf(itineraryOfRide(rides[0].ride)), rides)
+            : !rides && withoutSignal?.();
+        if (!journey) {
             onDone?.();
             return notices.toast(t(`error.${code}`, { defaultValue: t('error.other') }));
         }
-        return start(prepare(withReports(journeyOf(itineraryOfRide(rides[0].ride)), rides)));
+        return start((isAboard ? alreadyAboard : notYetThere)(journey, clock.now()));
     }
 
     const question = waiting && (

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import { isStillToCome } from '../../functions/common/Buses.js';
+import { itineraryOfRoute } from '../../includes/journey/Itinerary.js';
 import { useServices } from '../../includes/Services.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -14,6 +16,7 @@ import ReturnButton from './ReturnButton.js';
 export default function RouteActions({ route, buses, lines, request }) {
     const navigation = useNavigation();
     const { clock } = useServices();
+    const itinerary = useMemo(() => itineraryOfRoute(route, lines), [route, lines]);
     const nextBus = buses.find(bus => !bus.stayAboard && isStillToCome(bus, clock.now()));
     return (
         <Column gap="s">
@@ -26,7 +29,7 @@ export default function RouteActions({ route, buses, lines, request }) {
                 />
                 <ReturnButton fills request={request} route={route} />
             </Row>
-            {buses.length > 0 && <SaveRouteButton route={route} lines={lines} />}
+            <SaveRouteButton itinerary={itinerary} />
             {nextBus && (
                 <DepartureReminder
                     stopId={nextBus.from.stopId}

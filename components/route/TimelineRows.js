@@ -9,7 +9,11 @@ import { Column } from '../ui/Layout.js';
 
 // A timeline is stops and the stretches between them, in three columns: times, a rail, and words.
 
-const useTimeColumn = () => ({ minWidth: 58 * Math.min(1.5, useTextScale()) });
+/** The style of the times' column. Null for large text, which needs the width, so the times go above the words. */
+function useTimeColumn() {
+    const scale = useTextScale();
+    return scale > 1.3 ? null : { minWidth: 58 * scale };
+}
 
 export const StopMenuButton = ({ name, onPress }) => (
     <IconButton icon="dots-vertical" label={t('route.stopMenu', { name })} onPress={onPress} />
@@ -17,19 +21,20 @@ export const StopMenuButton = ({ name, onPress }) => (
 
 export function TimelineStop({ times, name, details = [], onMenu }) {
     const colors = useColors();
+    const timeColumn = useTimeColumn();
+    const timeLabels = times.map((time, at) => (
+        <Label key={at} bold={at === times.length - 1}>
+            {time}
+        </Label>
+    ));
     return (
         <View style={styles.stop}>
-            <View style={useTimeColumn()}>
-                {times.map((time, at) => (
-                    <Label key={at} bold={at === times.length - 1} maxFontSizeMultiplier={1.5}>
-                        {time}
-                    </Label>
-                ))}
-            </View>
+            {timeColumn && <View style={timeColumn}>{timeLabels}</View>}
             <View style={styles.rail}>
                 <View style={[styles.ring, { borderColor: colors.text }]} />
             </View>
             <Column fills accessible>
+                {!timeColumn && timeLabels}
                 <Label size="title" bold>
                     {name}
                 </Label>

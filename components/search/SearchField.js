@@ -14,6 +14,9 @@ import Tappable from '../ui/Tappable.js';
 
 const PAUSE_MS = 150;
 
+/** The button stays above the list, so its hint keeps to one line. */
+const MOST_HINT_SCALE = 1.2;
+
 /** A search box. It keeps its own text, so a keystroke redraws only the box, and tells `onSearch` when typing pauses. */
 export default function SearchField({ hint, autoFocus = false, onSearch }) {
     const colors = useColors();
@@ -64,7 +67,9 @@ export function SearchButton({ onPress }) {
             style={[styles.box, { backgroundColor: colors.variant }]}
         >
             <Icon name="magnify" tone="muted" />
-            <Label tone="muted">{t('search.stopHint')}</Label>
+            <Label tone="muted" maxFontSizeMultiplier={MOST_HINT_SCALE}>
+                {t('search.stopHint')}
+            </Label>
         </Tappable>
     );
 }

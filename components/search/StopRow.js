@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { metersApart } from '../../functions/common/Geo.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { distanceLabel, neighboursLabel, readingLabel } from '../../includes/search/StopWords.js';
 import { useServices } from '../../includes/Services.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
@@ -11,9 +12,13 @@ import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import Tappable from '../ui/Tappable.js';
 
+/** With less room for the name than this, the distance goes below it. */
+const LEAST_NAME_WIDTH = 90;
+
 /** A Stop to pick, with its distance from its landmark or else from `position`. Picking it makes it a recent one. */
 export default function StopRow({ stop, position, leadsOn = false, onPick }) {
     const { recentStops } = useServices();
+    const nameWidth = LEAST_NAME_WIDTH * useTextScale();
     const meters = stop.landmarkMeters ?? (position && metersApart(position, stop));
     const distance = meters >= 0 && distanceLabel(meters);
     const [reading, neighbours] = [readingLabel(stop), neighboursLabel(stop)];
@@ -39,8 +44,8 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
         >
             <Icon name="bus-stop" tone="primary" />
             <Column fills>
-                <Row style={styles.baseline}>
-                    <Row wraps fills style={styles.baseline}>
+                <Row wraps style={styles.baseline}>
+                    <Row wraps style={[styles.baseline, { flexGrow: 1, flexBasis: nameWidth }]}>
                         <Label bold>{stop.name}</Label>
                         {reading && (
                             <Label size="tiny" tone="muted">

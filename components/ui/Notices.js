@@ -4,6 +4,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { MOST_TEXT_SCALE } from '../../includes/hooks/useTextScale.js';
 import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Dialog } from './Dialogs.js';
@@ -32,6 +33,7 @@ export default function Notices() {
                     key={toast.text}
                     visible
                     duration={4000}
+                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
                     onDismiss={() => notices.toast(null)}
                     wrapperStyle={styles.aboveButtons}
                     pointerEvents="none"

@@ -3,28 +3,28 @@ import { browserLocalPersistence } from 'firebase/auth';
 import BrowserDatePicker from './BrowserDatePicker.js';
 import SketchMap from './SketchMap.js';
 
-/** Lets the screen be drawn before the alert stops the page. */
-const LEAST_WAIT_MS = 1000;
+const CHECK_EVERY_MS = 1000;
 
-/** A longer timeout overflows and fires at once. */
-const LONGEST_TIMEOUT_MS = 2 ** 31 - 1;
+/** A demo ride has a clock of its own, which runs fast and can stand still. */
+const nowMs = () => window.demoRide?.ms ?? Date.now();
 
 /** Rings with the browser's own alert while the page is open. Tests read `window.scheduledNotifications`. */
-function createBrowserNotifications(isAllowed, speed) {
+function createBrowserNotifications(isAllowed) {
     const scheduled = (window.scheduledNotifications = {});
     async function cancel(id) {
-        clearTimeout(scheduled[id]?.timer);
+        clearInterval(scheduled[id]?.timer);
         delete scheduled[id];
     }
     async function schedule({ id, title, body, afterMs }) {
-        await cancel(id);
-        const ring = () => isAllowed && window.alert(`${title}\n${body}`);
-        scheduled[id] = {
-            title,
-            body,
-            afterMs,
-            timer: setTimeout(ring, Math.min(LONGEST_TIMEOUT_MS, Math.max(LEAST_WAIT_MS, afterMs / speed)))
-        };
+        const dueMs = nowMs() + afterMs;
+        const timer = setInterval(() => {
+            if (isAllowed && nowMs() >= dueMs) {
+                clearInterval(timer);
+                window.alert(`${title}\n${body}`);
+            }
+        }, CHECK_EVERY_MS);
+        clearInterval(scheduled[id]?.timer);
+        scheduled[id] = { title, body, afterMs, timer };
     }
     return { requestPermission: async () => isAllowed, hasPermission: async () => isAllowed, schedule, cancel };
 }
@@ -42,9 +42,9 @@ export function hideScreensBehind() {
     document.adoptedStyleSheets.push(sheet);
 }
 
-export const createBrowserParts = ({ notifications, ride = 1 }) => ({
+export const createBrowserParts = ({ notifications }) => ({
     persistence: browserLocalPersistence,
-    notifications: createBrowserNotifications(notifications !== 'denied', Number(ride)),
+    notifications: createBrowserNotifications(notifications !== 'denied'),
     // Tests read the count.
     vibrate() {
         window.vibrations = (window.vibrations ?? 0) + 1;

@@ -1,5 +1,5 @@
+import { NOT_LIVE } from '../../functions/common/Buses.js';
 import { uniqueBy } from '../../functions/common/Lists.js';
-import { placeOfStop } from '../../functions/common/Places.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 
 // An answer's ride lists every call that a coach makes in two areas. A *coach* here is that ride between two of them:
@@ -31,29 +31,14 @@ export function coachFor(ride, { from, to }) {
     };
 }
 
-/** A coach as a route of one leg, with as much as saving it needs. */
-export function routeOfCoach({ ride, from, to, departAt, arriveAt, fareYen, lowestFareYen }) {
-    const endAt = call => ({ ...placeOfStop({ ...call, id: call.stopId }), pole: call.pole });
-    const leg = {
-        type: 'bus',
-        lineId: ride.lineId,
-        headsign: ride.headsign,
-        via: null,
-        pole: from.pole,
-        needsBooking: ride.needsBooking,
-        from: endAt(from),
-        to: endAt(to),
-        departAt,
-        arriveAt,
-        scheduledTime: departAt,
-        scheduledArriveAt: arriveAt,
-        fareYen,
-        lowestFareYen,
-        stayAboard: false,
-        passing: [],
-        path: [from, to].map(({ lat, lon }) => [lat, lon])
-    };
-    return { legs: [leg], departAt, arriveAt };
+const stopOf = ({ stopId, name }) => ({ id: stopId, name });
+
+/** A coach as following it, saving it and a reminder take it: its `bus`, and the Stops `from` and `to`. */
+export function rideOfCoach({ ride, from, to, departAt, ...arrivalAndFare }) {
+    const { lineId, headsign, needsBooking } = ride;
+    const sign = { headsign, via: null, pole: from.pole, needsBooking };
+    const bus = { ...NOT_LIVE, lineId, ...sign, scheduledTime: departAt, ...arrivalAndFare };
+    return { bus, from: stopOf(from), to: stopOf(to) };
 }
 
 /** The Stops among the rides' `boardings` or `alightings`. */
@@ -61,7 +46,7 @@ export const stopsAmong = (rides, side) =>
     uniqueBy(
         rides.flatMap(ride => ride[side]),
         call => call.stopId
-    ).map(({ stopId, name }) => ({ id: stopId, name }));
+    ).map(stopOf);
 
 export const hasLeft = (call, nowMs) => Date.parse(call.time) < nowMs;
 

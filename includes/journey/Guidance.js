@@ -45,18 +45,18 @@ function beforeBoarding(journey, legIndex, { departMs, nowMs }) {
     };
 }
 
-function onBoard({ calls }, { passed, hasArrived }, times, nowMs) {
+function onBoard({ calls, hasEndsOnly }, { passed, hasArrived }, times, nowMs) {
     const last = calls.length - 1;
     const estimated =
         { position: passed, live: times.passed }[times.basis] ?? times.departures.findLastIndex(ms => ms <= nowMs);
     const shown = Math.min(last - 1, Math.max(0, passed, estimated));
     const isOverdue = times.basis !== 'position' && !times.isLocated && nowMs >= times.arrivals[last];
-    const stages = { arrive: hasArrived, due: isOverdue, alight: passed === last - 1, ride: true };
+    const stages = { arrive: hasArrived, due: isOverdue, alight: passed === last - 1 && !hasEndsOnly, ride: true };
     return {
         stage: Object.keys(stages).find(stage => stages[stage]),
         nextCall: shown + 1,
-        stopsLeft: last - shown,
-        isEstimate: shown > passed || times.basis === 'timetable'
+        stopsLeft: hasEndsOnly ? null : last - shown,
+        isEstimate: hasEndsOnly || shown > passed || times.basis === 'timetable'
     };
 }
 
@@ -77,6 +77,7 @@ function endMs({ itinerary, progress, reports }, nowMs) {
  *   only the clock says that the ride is over, and `arrive`.
  * - `basis`: what the progress and the times come from. `minutes` are the expected times of the leg's calls.
  * - `passed` is the last call known to be behind. `nextCall` and `stopsLeft` may be ahead of it: then `isEstimate`.
+ *   `stopsLeft` is null while the calls between the ride's ends are unknown.
  */
 export function guidanceOf(journey, nowMs) {
     const legIndex = currentLegIndex(journey);

@@ -3,16 +3,26 @@ import { z } from 'zod';
 import { sumOf } from '../../functions/common/Lists.js';
 import { PlannedRide } from '../../functions/common/schemas/Journeys.js';
 import { Place } from '../../functions/common/schemas/Stops.js';
+import { parseStopId } from '../../functions/common/StopIds.js';
 import { isoOfMinute, minuteOfIso } from '../../functions/common/Time.js';
 
 /**
  * A route as the phone keeps it, to follow or for a later day. It holds the timetable's times and no trip ids. A ride
- * has the `walkMinutes` to its pole, and `stayAboard` if it goes on in the same vehicle as the ride before.
+ * has the `walkMinutes` to its pole, and `stayAboard` if it goes on in the same vehicle as the ride before. One
+ * that was started with no signal `hasEndsOnly` until the backend gives the calls between them.
  */
 export const Itinerary = z.object({
     from: Place,
     to: Place,
-    rides: z.array(PlannedRide.extend({ walkMinutes: z.int(), stayAboard: z.boolean() })).min(1),
+    rides: z
+        .array(
+            PlannedRide.extend({
+                walkMinutes: z.int(),
+                stayAboard: z.boolean(),
+                hasEndsOnly: z.boolean().default(false)
+            })
+        )
+        .min(1),
     lastWalkMinutes: z.int()
 });
 
@@ -22,24 +32,26 @@ const shifted = (iso, minutes) => isoOfMinute(minuteOfIso(iso) + minutes);
 
 export const minutesOnFoot = leg => (leg?.type === 'walk' ? minuteOfIso(leg.arriveAt) - minuteOfIso(leg.departAt) : 0);
 
-/** A route's leg has no readings and no shape, but enough to be followed until the backend has been asked. */
+/** A call with no reading and no shape, which is enough to be followed until the backend has been asked. */
+const bareCall = ({ stopId, name, pole = null, lat, lon, time }) => ({
+    stopId,
+    name,
+    pole,
+    reading: null,
+    lat,
+    lon,
+    arriveAt: time,
+    departAt: time,
+    connections: 1,
+    path: null
+});
+
 function callsOfLeg(leg) {
     const delayMinutes = minuteOfIso(leg.departAt) - minuteOfIso(leg.scheduledTime);
     const ofEnd = ({ stopId, label, pole }, time) => ({ stopId, name: label, pole, time });
     const between = leg.passing.map(call => ({ ...call, time: shifted(call.time, -delayMinutes) }));
-    return [ofEnd(leg.from, leg.scheduledTime), ...between, ofEnd(leg.to, leg.scheduledArriveAt)].map(
-        ({ stopId, name, pole = null, time }, at) => ({
-            stopId,
-            name,
-            pole,
-            reading: null,
-            lat: leg.path[at][0],
-            lon: leg.path[at][1],
-            arriveAt: time,
-            departAt: time,
-            connections: 1,
-            path: null
-        })
+    return [ofEnd(leg.from, leg.scheduledTime), ...between, ofEnd(leg.to, leg.scheduledArriveAt)].map((call, at) =>
+        bareCall({ ...call, lat: leg.path[at][0], lon: leg.path[at][1] })
     );
 }
 
@@ -71,6 +83,13 @@ export const itineraryOfRide = ride => ({
     lastWalkMinutes: 0
 });
 
+/** An itinerary from what a list of rides or coaches says of one, between the Stops `from` and `to`, each `{id, name}`. */
+export function itineraryOfEnds({ bus, line, from, to }) {
+    const callAt = ({ id, name }, time) => bareCall({ stopId: id, name, time, ...parseStopId(id) });
+    const calls = [callAt(from, bus.scheduledTime), callAt(to, bus.arriveAt)];
+    return Itinerary.parse(itineraryOfRide({ ...bus, line, calls, beyond: [], next: null, hasEndsOnly: true }));
+}
+
 /** The RunKey of a departure, a ride or a bus leg at a Stop. */
 export const runKeyOf = ({ lineId, headsign, scheduledTime }, fromStopId) => ({
     lineId,
@@ -89,7 +108,7 @@ export const rideKeysOf = ({ rides }) =>
 /** The itinerary with the rides of a RidesAnswer. One that the backend no longer finds stays as it was. */
 export const withFoundRides = (itinerary, found) => ({
     ...itinerary,
-    rides: itinerary.rides.map((ride, at) => ({ ...ride, ...found[at]?.ride }))
+    rides: itinerary.rides.map((ride, at) => (found[at] ? { ...ride, ...found[at].ride, hasEndsOnly: false } : ride))
 });
 
 /** `{departAt, arriveAt}` from door to door. */

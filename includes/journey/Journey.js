@@ -6,7 +6,7 @@ import { alarmTime, withAlarm } from './Alarms.js';
 import { Itinerary } from './Itinerary.js';
 import { legsOf } from './Legs.js';
 import { isUsable } from './Matching.js';
-import { afterFix, afterForecast, Progress } from './Progress.js';
+import { afterFix, afterForecast, GOT_OFF, Progress } from './Progress.js';
 import { expectedTimes, followedForecast, isRecent } from './Times.js';
 import { isBusLost } from './Trouble.js';
 
@@ -51,7 +51,7 @@ function observeFix(journey, seen) {
         const forecast = followedForecast(leg, progress[at], reports, seen.nowMs);
         progress[at] = afterFix(progress[at], leg, { ...seen, forecast });
         if (progress[at].seenMs === seen.nowMs) {
-            return progress.map((each, index) => (index < at ? { ...each, hasArrived: true } : each));
+            return progress.map((each, index) => (index < at && !each.hasArrived ? { ...each, ...GOT_OFF } : each));
         }
         const isOnItsRoad = progress[at].matches?.at(-1).ms === seen.nowMs;
         if (at > current) {

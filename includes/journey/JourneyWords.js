@@ -3,6 +3,7 @@ import { signOf } from '../live/BusStatus.js';
 import { clockTime, clockTimeFrom, dotted, duration, fareLabel } from '../text/Format.js';
 import { placeName } from '../text/PlaceWords.js';
 import { t } from '../text/Text.js';
+import { isStopNext } from './Alarms.js';
 import { fareOfRides } from './Itinerary.js';
 import { legsOf } from './Legs.js';
 
@@ -22,13 +23,12 @@ export function outlineOf(itinerary) {
 
 /** A notification's `{title, body}`. It says "the next stop" only if the one before is known to be behind. */
 export function alarmWords({ itinerary, progress }, legIndex) {
-    const { calls, rides, isCoach } = legsOf(itinerary)[legIndex];
-    const { name } = calls.at(-1);
-    const isNext = progress[legIndex].passed >= calls.length - 2 && !isCoach;
-
+    const leg = legsOf(itinerary)[legIndex];
+    const { name } = leg.calls.at(-1);
+    const isNext = isStopNext(leg, progress[legIndex]);
     return {
         title: t(isNext ? 'journey.alight' : 'journey.alarmTitle', { name }),
-        body: t(isNext ? 'journey.alightBody' : 'journey.alarmBody', { name }) + fareAside(rides)
+        body: t(isNext ? 'journey.alightBody' : 'journey.alarmBody', { name }) + fareAside(leg.rides)
     };
 }
 

@@ -34,7 +34,8 @@ function joinRides(rides, firstRide) {
         const times = isLast ? { arriveMs, departMs: arriveMs } : { arriveMs: Math.min(arriveMs, departMs), departMs };
         return { ...call, ...times, meters: callMeters[at] };
     });
-    return { rides, firstRide, rideStarts, calls: timed, road: points, isCoach: rides.at(-1).line.kind !== 'local' };
+    const { line, hasEndsOnly } = rides.at(-1);
+    return { rides, firstRide, rideStarts, calls: timed, road: points, isCoach: line.kind !== 'local', hasEndsOnly };
 }
 
 const built = new WeakMap();

@@ -8,14 +8,14 @@ import { minBy } from '../../functions/common/Lists.js';
 const WIDEST_FIX_METERS = 100;
 
 /** A position counts once this many fixes in a row bear it out, so that a stray one moves nothing. */
-const FIXES_TO_AGREE = 3;
+export const FIXES_TO_AGREE = 3;
 
 const KEPT_MATCHES = 45;
 const LONGEST_GAP_MS = 20_000;
 const METERS_PER_MS = { walking: 0.0017, fastestBus: 0.033 };
 
 /** A phone's clock or a bus can be this far ahead. */
-const EARLY_MS = 2 * 60_000;
+export const EARLY_MS = 2 * 60_000;
 
 export const isUsable = fix => fix?.accuracyMeters <= WIDEST_FIX_METERS;
 

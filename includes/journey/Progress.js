@@ -3,7 +3,16 @@ import { z } from 'zod';
 import { metersApart } from '../../functions/common/Geo.js';
 import { WALK } from '../../functions/common/Limits.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
-import { agreedMeters, farthestAgreed, isRiding, passesOf, reachOf, withMatch } from './Matching.js';
+import {
+    agreedMeters,
+    EARLY_MS,
+    farthestAgreed,
+    FIXES_TO_AGREE,
+    isRiding,
+    passesOf,
+    reachOf,
+    withMatch
+} from './Matching.js';
 import { delayAt } from './Times.js';
 
 const optionalNumber = z.number().nullable().default(null);
@@ -26,6 +35,9 @@ export const Progress = z.object({
     alarmMs: optionalNumber,
     hasRung: z.boolean().default(false)
 });
+
+/** The progress of a leg that the rider has left, which needs its alarm no more. */
+export const GOT_OFF = { hasArrived: true, hasRung: true, alarmMs: null };
 
 /** A bus stops some way from where the feed puts its pole. */
 const PAST_POLE_METERS = 20;
@@ -57,26 +69,40 @@ function whileAboard(progress, leg, matches, nowMs) {
     };
 }
 
-function beforeBoarding(progress, { calls: [pole], road }, { fix, nowMs, forecast }) {
-    const isLongDue = nowMs - (forecast?.departures[0] ?? pole.departMs + progress.delayMs) >= GONE_MS;
-    const isSeenGone = isLongDue && forecast?.isLocated && forecast.reached > 0;
-    if (isAtPole(fix, pole)) {
-        return {
-            ...progress,
-            // A loop may come by here again, but this rider is at its start.
-            matches: progress.matches?.map(match => ({ ...match, most: match.least, farthest: match.least })),
-            isLeftBehind: progress.isLeftBehind || Boolean(isSeenGone),
-            // The bus is at least as late as the rider has waited.
-            delayMs: Math.max(progress.delayMs, nowMs - pole.departMs),
-            learntMs: nowMs,
-            seenMs: nowMs,
-            reachedPoleMs: progress.reachedPoleMs ?? nowMs
-        };
+/** Whether a fix shows the rider still on the street after their bus has gone. */
+function looksLeftBehind({ delayMs, reachedPoleMs }, { calls, road }, { fix, nowMs, forecast }) {
+    const [pole] = calls;
+    if (nowMs - (forecast?.departures[0] ?? pole.departMs + delayMs) < GONE_MS) {
+        return false;
     }
-    // A fix on the road, or far away on a diversion, may be from aboard.
-    const isOnFoot = metersApart(fix, pole) <= WALK.maxMeters && passesOf(road, fix).length === 0;
-    const cameTooLate = isLongDue && !forecast && progress.reachedPoleMs === null;
-    return isOnFoot && (isSeenGone || cameTooLate) ? { ...progress, isLeftBehind: true } : progress;
+    const isSeenGone = forecast?.isLocated && forecast.reached > 0;
+    if (isAtPole(fix, pole)) {
+        return isSeenGone;
+    }
+    // A fix on the road, or far away on a diversion, may be from aboard. One nearer the ride's end may be from after it.
+    const isNearPole = metersApart(fix, pole) <= Math.min(WALK.maxMeters, metersApart(fix, calls.at(-1)));
+    const cameTooLate = !forecast && reachedPoleMs === null;
+    return isNearPole && (isSeenGone || cameTooLate) && passesOf(road, fix).length === 0;
+}
+
+/** A loop may come by the pole again, but a rider who waits there is at its start. */
+const atFirstPass = match =>
+    match.farthest === match.least ? match : { ...match, most: match.least, farthest: match.least };
+
+function beforeBoarding(progress, leg, seen) {
+    const { fix, nowMs } = seen;
+    const [pole] = leg.calls;
+    const fixesLeftBehind = looksLeftBehind(progress, leg, seen) ? (progress.fixesLeftBehind ?? 0) + 1 : 0;
+    const atPole = isAtPole(fix, pole) && {
+        matches: progress.matches?.map(atFirstPass),
+        // The bus is at least as late as the rider has waited.
+        delayMs: Math.max(progress.delayMs, nowMs - pole.departMs),
+        learntMs: nowMs,
+        seenMs: nowMs,
+        reachedPoleMs: progress.reachedPoleMs ?? nowMs
+    };
+    const isLeftBehind = progress.isLeftBehind || fixesLeftBehind >= FIXES_TO_AGREE;
+    return { ...progress, ...atPole, fixesLeftBehind, isLeftBehind };
 }
 
 /** In a jam a bus is no faster than a walk, and a short ride is over before its speed shows. Then the distance tells. */
@@ -85,12 +111,20 @@ function hasLeftPole({ reachedPoleMs, matches }, { calls }) {
     return reachedPoleMs !== null && agreedMeters(matches) >= needed;
 }
 
-/** A leg's progress after a fix. It carries the recent `matches`, which are never stored. */
+/** The phone may have been in a pocket all the way, and come out at the rider's stop. */
+function isAtEnd({ matches }, { calls }, { fix, nowMs }) {
+    const [end, meters] = [calls.at(-1), agreedMeters(matches)];
+    const isDueThere = nowMs >= end.arriveMs - EARLY_MS;
+    return isDueThere && meters !== null && end.meters - meters <= reachOf(fix) && !isAtPole(fix, calls[0]);
+}
+
+/** A leg's progress after a fix. It carries the recent `matches` and a count of `fixesLeftBehind`, which are never stored. */
 export function afterFix(progress, leg, seen) {
     const matches = withMatch(progress.matches ?? [], leg, { ...seen, from: progress.meters });
     const next = matches ? { ...progress, matches } : progress;
-
-    if (!progress.isAboard && !(matches && (isRiding(matches) || hasLeftPole(next, leg)))) {
+    const hasBoarded =
+        progress.isAboard || (matches && (isRiding(matches) || hasLeftPole(next, leg) || isAtEnd(next, leg, seen)));
+    if (!hasBoarded) {
         return beforeBoarding(next, leg, seen);
     }
     return matches && agreedMeters(matches) !== null ? whileAboard(next, leg, matches, seen.nowMs) : next;

@@ -68,8 +68,12 @@ function onBoard(legs, guidance, { today }) {
     const { stage, minutesLeft, stopsLeft, isEstimate } = guidance;
     const { calls, rides } = legs[guidance.legIndex];
     const left = minutesLeft > 0 && stage !== 'arrive' ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : '';
+    const time = timeOn(today, guidance.minutes.at(-1));
     const answers = {
-        ride: [(isEstimate ? t('journey.about') : '') + t('bus.in'), stopsLeft, t('journey.stopsUnit')],
+        ride:
+            stopsLeft === null
+                ? ['', time, t('bus.arrivesMark')]
+                : [(isEstimate ? t('journey.about') : '') + t('bus.in'), stopsLeft, t('journey.stopsUnit')],
         alight: t('journey.alight'),
         due: t('journey.due'),
         arrive: t('journey.arrived')
@@ -78,7 +82,7 @@ function onBoard(legs, guidance, { today }) {
         place: calls.at(-1),
         verb: stage === 'ride' || stage === 'due' ? t('journey.alightsAt') : '',
         answer: answers[stage],
-        facts: dotted(t('bus.arrives', { time: timeOn(today, guidance.minutes.at(-1)) }) + left, fareOf(rides)),
+        facts: dotted(t('bus.arrives', { time }) + left, fareOf(rides)),
         warning: stage === 'alight' && minutesLeft <= PRESS_WITHIN_MINUTES && t('journey.pressButton')
     };
 }

@@ -1,5 +1,6 @@
 import { minBy, sortBy } from '../../functions/common/Lists.js';
 import { isoOfMinute, minuteNotBefore, minuteOfIso } from '../../functions/common/Time.js';
+import { busLegsOf } from '../route/Routes.js';
 import { itineraryOfRoute, minutesOnFoot, placeOfCall } from './Itinerary.js';
 import { journeyOf } from './Journey.js';
 import { legsOf } from './Legs.js';
@@ -40,8 +41,6 @@ export function exitsOf(itinerary, guidance, nowMs) {
 
 /** An exit at the destination needs no search. */
 export const noFurtherRoute = ({ time }) => ({ legs: [], departAt: time, arriveAt: time, walkMinutes: 0 });
-
-const busLegsOf = route => route.legs.filter(leg => leg.type === 'bus');
 
 function isTight(exit, route) {
     const [bus] = busLegsOf(route);

@@ -10,7 +10,7 @@ export function useCheckedRoute(saved) {
     const id = saved?.id;
     const result = useAnswer(
         'rides',
-        { rides: saved && rideKeysOf(saved.itinerary), withPaths: true },
+        { rides: saved && rideKeysOf(saved.itinerary), withPaths: true, orRetimed: true },
         { enabled: Boolean(saved) }
     );
     const found = result.answer?.rides;

@@ -13,7 +13,8 @@ const RECENT_FIX = { maxAge: 60_000, requiredAccuracy: 100 };
 /** With precise location turned off, a phone gives fixes that are kilometres wide. So does a cell tower alone. */
 const WIDEST_EXACT_METERS = 200;
 
-const WATCH = { everyMs: 2000, oldestMs: 20_000 };
+/** Android's fixes come a little sooner or later than asked. */
+const WATCH = { everyMs: 2000, leastGapMs: 1500, oldestMs: 20_000 };
 
 function currentFix(isDeliberate) {
     return new Promise((resolve, reject) => {
@@ -68,7 +69,7 @@ export const deviceLocator = {
         let lastMs = -Infinity;
         function onLocation({ coords: { latitude, longitude, accuracy }, timestamp }) {
             // iOS ignores `timeInterval`, starts with its last fix however old, and gives a bad one an accuracy below 0.
-            if (timestamp - lastMs >= WATCH.everyMs && Date.now() - timestamp <= WATCH.oldestMs && accuracy >= 0) {
+            if (timestamp - lastMs >= WATCH.leastGapMs && Date.now() - timestamp <= WATCH.oldestMs && accuracy >= 0) {
                 lastMs = timestamp;
                 onFix({ lat: latitude, lon: longitude, accuracyMeters: accuracy });
             }

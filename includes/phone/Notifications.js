@@ -48,7 +48,8 @@ export function createDeviceNotifications() {
             }
             await Notifications.scheduleNotificationAsync({
                 identifier: id,
-                content: { title, body, sound: true },
+                // An iPhone's Focus, such as Sleep on a night coach, silences any other level.
+                content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
                 trigger: isDue
                     ? { channelId }
                     : { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId }

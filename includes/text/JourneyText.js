@@ -44,6 +44,7 @@ export const journey = {
         live: '接近情報をもとに案内しています',
         timetable: '時刻表をもとに案内しています'
     },
+    endsOnly: '途中のバス停は、通信できるようになると表示します',
     withDelay: '遅れを含む予定',
     map: 'のりばの地図',
     checkAboard: '。車内の案内も確かめてください',
@@ -62,7 +63,7 @@ export const journey = {
 
     channel: '降りる前のお知らせ',
     alarm: '1つ前のバス停でお知らせ',
-    coachAlarm: '到着の%{minutes}分前にお知らせ',
+    timedAlarm: '到着の%{minutes}分前にお知らせ',
     alarmNote: '画面を消している間は予想時刻で知らせるため、早めに鳴ることがあります。',
     hasRung: 'お知らせ済みです',
     ringAgain: 'もう一度知らせる',
@@ -123,11 +124,18 @@ export const savedRoutes = {
     remove: '保存したルートを削除',
     removeTitle: 'このルートを削除しますか？',
     removed: 'このルートは保存されていません',
-    revision: { changed: 'ダイヤ改正で変更あり', gone: '時刻表にない便があります' },
+    revision: {
+        changed: 'ダイヤ改正で変更あり',
+        broken: 'ダイヤ改正で乗り換えできません',
+        gone: '時刻表にない便があります'
+    },
     revisionText: {
-        changed: '保存したあとのダイヤ改正で、到着時刻かのりばが変わりました。新しい内容を表示しています。',
+        changed:
+            '保存したあとのダイヤ改正で、時刻、のりば、運賃のいずれかが変わりました。いまの時刻表でいちばん近い便を表示しています。',
+        broken: '保存したあとのダイヤ改正で時刻が変わり、乗換に間に合わなくなりました。',
         gone: 'このルートには、いまの時刻表に見つからない便があります。ダイヤ改正で変わった可能性があります。'
     },
+    was: '保存したときは %{departs}発 → %{arrives}着',
     searchAgain: '検索し直す',
     checkedAt: '%{time} に時刻表と照合しました',
     unchecked: '保存したときの時刻表です'

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { AreasAnswer, HighwayAnswer } from '../../functions/common/schemas/Highway.js';
 import { openPlaceIndex, packPlaceIndex } from '../../functions/places/PlaceIndex.js';
-import { coachFor, routeOfCoach, sortCoaches } from '../../includes/highway/Coaches.js';
+import { coachFor, rideOfCoach, sortCoaches } from '../../includes/highway/Coaches.js';
 import { aboutCoach, coachAsText } from '../../includes/highway/CoachWords.js';
-import { itineraryOfRoute, spanOf } from '../../includes/journey/Itinerary.js';
+import { itineraryOfEnds, spanOf } from '../../includes/journey/Itinerary.js';
 import { startDemoTown } from '../support/DemoTown.js';
 import { iso, msAt, startBackend, TUESDAY } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
@@ -191,7 +191,7 @@ test("a coach shows its trip's name, the booking that the name asks for, and the
 
 test('a coach can be saved as a route', async t => {
     const { coaches, lines } = await (await tinySearch(t, tinyFeed(['R1: A 8:00, M 9:00, Z 10:00'])))('A', 'Z');
-    const itinerary = itineraryOfRoute(routeOfCoach(coaches[0]), lines);
+    const itinerary = itineraryOfEnds({ ...rideOfCoach(coaches[0]), line: lines[0] });
     assert.deepEqual(spanOf(itinerary), { departAt: iso('8:00'), arriveAt: iso('10:00') });
 });
 

@@ -21,8 +21,8 @@ async function itineraryOn(api, ...question) {
     return itineraryOfRoute(routes[0], lines);
 }
 
-const findRides = async (api, rides) =>
-    (await api.ask(RidesAnswer, '/rides', {}, { ...FREE, body: { rides, withPaths: true } })).rides;
+const findRides = async (api, rides, orRetimed) =>
+    (await api.ask(RidesAnswer, '/rides', {}, { ...FREE, body: { rides, withPaths: true, orRetimed } })).rides;
 
 const describeRide = ({ calls }) => calls.map(call => `${call.name} ${hhmm(call.departAt)}`).join(', ');
 
@@ -207,29 +207,35 @@ test('a skipped stop and a missed bus each have their way on', async t => {
     assert.deepEqual(await brokenBy(t, ['R6: A 8:30, Z 9:40'], [], missed), ['missed', 'A 8:30, Z 9:40']);
 });
 
-test('a saved route says when a revision has changed it or dropped its bus', async t => {
-    const tables = tinyFeed(['R1: A 8:00, B 8:10']);
+/** Saves the route from A to B on a feed of `trips`. Gives how to revise the feed, check the route and describe it. */
+async function savedOn(t, ...trips) {
+    const tables = tinyFeed(trips);
     const api = await startBackend(t, [tables]);
     const saved = createSavedRoutes({ storage: memoryStorage(), clock: api.clock });
+    const route = () => saved.getState().items[0];
     await saved.add(await itineraryOn(api, 'A', 'B', '2026-06-20 7:50'));
-    async function revisedTo(trip) {
-        Object.assign(tables, tinyFeed([trip]));
+    return async (...revised) => {
+        Object.assign(tables, tinyFeed(revised));
         api.clock.ms += 86_400_000;
         await api.refresh();
-        const [{ id, itinerary }] = saved.getState().items;
-        await saved.check(id, await findRides(api, rideKeysOf(itinerary)));
-        const [
-            {
-                revision,
-                itinerary: { rides }
-            }
-        ] = saved.getState().items;
-        return [revision, describeRide(rides[0])];
-    }
+        await saved.check(route().id, await findRides(api, rideKeysOf(route().itinerary), true));
+        return [route().revision, ...route().itinerary.rides.map(describeRide)];
+    };
+}
+
+test('a saved route says when a revision has retimed or dropped its bus', async t => {
+    const revisedTo = await savedOn(t, 'R1: A 8:00, B 8:10');
     assert.deepEqual(await revisedTo('R1: A 8:00, C 8:05, B 8:10'), [null, 'A 8:00, C 8:05, B 8:10']);
-    assert.deepEqual(await revisedTo('R1: A 8:00, B 8:14'), ['changed', 'A 8:00, B 8:14']);
-    assert.deepEqual(await revisedTo('R1: A 8:00, B 8:14'), ['changed', 'A 8:00, B 8:14']);
-    assert.deepEqual(await revisedTo('R1: A 7:55, B 8:10'), ['gone', 'A 8:00, B 8:14']);
+    assert.deepEqual(await revisedTo('R1: A 7:55, B 8:10', 'R1: A 8:20, B 8:30'), ['changed', 'A 7:55, B 8:10']);
+    assert.deepEqual(await revisedTo('R1: A 7:55, B 8:10'), ['changed', 'A 7:55, B 8:10']);
+    assert.deepEqual(await revisedTo('R1: A 9:00, B 9:10'), ['gone', 'A 7:55, B 8:10']);
+});
+
+test('a saved route says when a revision has broken its transfer', async t => {
+    const onward = 'R2: M 8:15, B 8:30';
+    const revisedTo = await savedOn(t, 'R1: A 8:00, M 8:10', onward);
+    assert.equal((await revisedTo('R1: A 8:00, M 8:16', onward))[0], 'broken');
+    assert.equal((await revisedTo('R1: A 8:00, M 8:12', onward))[0], 'changed');
 });
 
 test('ten routes are kept in order of departure, each until the end of the day on which it arrives', async t => {

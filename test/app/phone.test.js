@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import SystemDatePicker from '../../components/phone/SystemDatePicker.js';
+import { calendarDayAt } from '../../functions/common/Time.js';
 import { THEMES } from '../../includes/Theme.js';
 import { at } from './Fixtures.js';
 
@@ -39,4 +40,19 @@ test("a date and a time are picked on Japan's clock: in two dialogs on Android, 
         fireEvent.press(screen.getByRole('button', { name: '決定' }));
     }
     expect(onPick.mock.calls).toEqual([[at('05 18:30')]]);
+});
+
+test('a picker offers whole days of Japan, and cancelling it picks nothing', async () => {
+    const [onPick, onClose] = [jest.fn(), jest.fn()];
+    const day = calendarDayAt(at('02 08:47'));
+    const props = { valueMs: at('02 08:47'), firstDay: day, lastDay: day + 7, onPick, onClose };
+    await show(<SystemDatePicker mode="date" {...props} />);
+    const [picker] = Platform.OS === 'android' ? DateTimePickerAndroid.open.mock.lastCall : propsOf(DateTimePicker);
+    expect(picker).toMatchObject({ minimumDate: new Date(at('02 00:00')), maximumDate: new Date(at('09 23:59')) });
+    if (Platform.OS === 'android') {
+        picker.onDismiss();
+    } else {
+        fireEvent.press(screen.getByText('キャンセル'));
+    }
+    expect([onPick.mock.calls.length, onClose.mock.calls.length]).toEqual([0, 1]);
 });

@@ -92,6 +92,7 @@ describe('notifications', () => {
             Platform.OS === 'android' ? [['departures', { enableVibrate: true }]] : []
         );
         expect(phone.pending.get('r').trigger).toEqual({ type: 'timeInterval', seconds: 90, channelId: 'departures' });
+        expect(phone.pending.get('r').content.interruptionLevel).toBe('timeSensitive');
         const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
         expect(await handleNotification()).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
     });
@@ -146,7 +147,7 @@ describe('the position', () => {
             [-1, 0],
             [10, 0],
             [11, 1000],
-            [12, 2500]
+            [12, 1990]
         ];
         sent.forEach(([accuracy, afterMs]) =>
             watcher(locationAt({ lat: 34, lon: 138 }, accuracy, Date.now() + afterMs))

@@ -19,10 +19,19 @@ export function seededRandom(seed) {
 
 const normal = random => Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
 
-/** A position moved at random, with a standard deviation of `meters` both northward and eastward. */
-function blurred({ lat, lon }, meters, random) {
-    const degrees = () => (normal(random) * meters) / METERS_PER_DEGREE;
-    return { lat: lat + degrees(), lon: lon + degrees() / longitudeScale(lat) };
+/**
+ * Gives `blur(position, meters)`, which moves a position at random, with that standard deviation both northward and
+ * eastward. With `driftMs` an error lasts about that long, as it does between tall buildings.
+ */
+function createBlur(driftMs, random) {
+    const kept = Math.exp(-FIX_EVERY_MS / driftMs);
+    const drifted = error => kept * error + Math.sqrt(1 - kept ** 2) * normal(random);
+    let [north, east] = [normal(random), normal(random)];
+    return ({ lat, lon }, meters) => {
+        [north, east] = [drifted(north), drifted(east)];
+        const degrees = meters / METERS_PER_DEGREE;
+        return { lat: lat + north * degrees, lon: lon + (east * degrees) / longitudeScale(lat) };
+    };
 }
 
 /** When a bus really comes to and leaves each call: up to 10 minutes late, at an uneven pace, and never early. */
@@ -53,13 +62,13 @@ function metersOnHop(from, to, nowMs) {
 
 /**
  * Rides an itinerary's first leg, from a minute before its time until the bus comes to the rider's stop. Fixes have
- * `noiseMeters`. A share `strayShare` of them is 500 m off without saying so, and each has the chance `tunnelShare` of
- * starting a silence of up to 90 s. Gives each step's `{nowMs, journey, reallyPassed}`.
+ * `noiseMeters` and `driftMs`. A share `strayShare` of them is 500 m off without saying so, and each has the chance
+ * `tunnelShare` of starting a silence of up to 90 s. Yields each step's `{nowMs, journey, reallyPassed}`.
  */
-export function simulateRide(itinerary, { noiseMeters, strayShare = 0, tunnelShare = 0 }, random) {
+export function* simulateRide(itinerary, { noiseMeters, driftMs = 0, strayShare = 0, tunnelShare = 0 }, random) {
+    const blur = createBlur(driftMs, random);
     const [leg] = legsOf(itinerary);
     const visits = drive(leg, random);
-    const steps = [];
     let journey = journeyOf(itinerary);
     let silentUntilMs = 0;
     for (let nowMs = leg.calls[0].departMs - 60_000; nowMs < visits.at(-1).comesMs; nowMs += FIX_EVERY_MS) {
@@ -70,11 +79,10 @@ export function simulateRide(itinerary, { noiseMeters, strayShare = 0, tunnelSha
             silentUntilMs = nowMs + random() * 90_000;
         }
         const fix = {
-            ...blurred(position, random() < strayShare ? 500 : noiseMeters, random),
+            ...blur(position, random() < strayShare ? 500 : noiseMeters),
             accuracyMeters: noiseMeters
         };
         journey = advance(journey, { nowMs, fix: nowMs < silentUntilMs ? undefined : fix });
-        steps.push({ nowMs, journey, reallyPassed });
+        yield { nowMs, journey, reallyPassed };
     }
-    return steps;
 }

@@ -86,3 +86,20 @@ test('a bus from the stop board asks where to get off', async ({ rider }) => {
     await rider.back();
     await expect(rider.find('button', 'もう乗っている')).toBeAttached();
 });
+
+test('a ride can be started with no signal, and gets its stops when the signal is back', async ({ rider, page }) => {
+    await rider.open({ location: 'denied' });
+    await rider.openStop('みなと駅前');
+    await rider.tap('降りるバス停で絞り込む');
+    await rider.search('県立病院');
+    await expect(rider.text('へ行く このあとのバス')).toBeVisible();
+    await loseSignal(page);
+    await rider.tap('このバスに乗る');
+    await expect(rider.text('到着の3分前にお知らせ')).toBeVisible();
+    expect(await alarmTitles(page)).toEqual(['まもなく県立病院です']);
+
+    await page.unrouteAll();
+    await page.reload();
+    await rider.tap(/^案内中、/);
+    await expect(rider.text('1つ前のバス停でお知らせ')).toBeVisible();
+});

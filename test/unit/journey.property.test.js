@@ -38,6 +38,7 @@ const noiseMeters = fc.integer({ min: 5, max: 40 });
 
 const poorPhones = fc.record({
     noiseMeters,
+    driftMs: fc.constantFrom(0, 30_000),
     strayShare: fc.constantFrom(0, 0.02),
     tunnelShare: fc.constantFrom(0, 0.005, 0.02)
 });
@@ -45,7 +46,7 @@ const poorPhones = fc.record({
 function checkRides(phones, check) {
     const property = fc.property(rides, phones, fc.nat(), (text, phone, seed) => {
         const itinerary = itineraryOf(text);
-        const steps = simulateRide(itinerary, phone, seededRandom(seed));
+        const steps = [...simulateRide(itinerary, phone, seededRandom(seed))];
         check(
             steps.map(step => ({ ...step, ...step.journey.progress[0] })),
             itinerary.rides[0].calls.length - 1

@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { makeStopId } from '../../functions/common/StopIds.js';
 import { isoAt } from '../../functions/common/Time.js';
 import {
     alighted,
     alreadyAboard,
     missed,
+    notYetThere,
     rearmed,
     withoutForecasts,
     withReports,
     withTimetable
 } from '../../includes/journey/Changes.js';
 import { guidanceOf } from '../../includes/journey/Guidance.js';
+import { itineraryOfEnds } from '../../includes/journey/Itinerary.js';
 import { advance, Journey, journeyOf } from '../../includes/journey/Journey.js';
 import { alarmWords } from '../../includes/journey/JourneyWords.js';
 import { stageWords } from '../../includes/journey/StageWords.js';
@@ -226,4 +229,44 @@ test('a run that a refresh has dropped is a revision before it leaves, and is st
     const dropped = journey => withTimetable(journey, [null]);
     assertHas(follow(STRAIGHT).at('7:00', dropped), { trouble: { kind: 'revised', legIndex: 0 } });
     assertHas(follow(STRAIGHT).at('8:03', dropped), { trouble: null, stage: 'ride', stopsLeft: 3 });
+});
+
+test('a bus is not missed on one stray fix, nor by a rider who is walking on from its last stop', () => {
+    const stray = advance(journeyOf(itineraryOf(STRAIGHT)), { nowMs: msOf('8:02'), fix: fixAt(500, 200) });
+    assertHas(guidanceOf(stray, msOf('8:02')), { trouble: null, stage: 'ride' });
+    assertHas(follow('R1: A 8:00 0,0; B 8:02 600,0').stands('8:05', 600, 200), { trouble: null });
+});
+
+test('a phone that was in a pocket for the whole ride leads on from the rider’s stop, but not before the bus is due', () => {
+    assertHas(follow(STRAIGHT, ONWARD).stands('8:09', 2400, 0), { stage: 'walk', legIndex: 1, trouble: null });
+    assertHas(follow(STRAIGHT, ONWARD).stands('8:02', 2400, 0), { legIndex: 0, passed: -1 });
+});
+
+test('an alarm that is turned on after a change of bus does not ring for the bus before', () => {
+    const rider = follow(STRAIGHT, ONWARD);
+    rider.at('7:59', journey => ({ ...journey, wantsAlarm: false }));
+    rider.drives('8:04', [0, 0], [2400, 0]);
+    rider.at('8:10', journey => ({ ...journey, wantsAlarm: true }));
+    assert.deepEqual(rider.alarms(), [null, '08:20:00']);
+});
+
+test('picking a bus that is later than its ride is long does not use up the alarm', () => {
+    const rider = follow(STRAIGHT);
+    assertHas(rider.at('8:15', notYetThere), { hasRung: false });
+    assertHas(rider.stands('8:15:06', 0, 0), { stage: 'wait', hasRung: false });
+});
+
+test('a ride that is started with no signal goes by time, and by its stops once they are known', () => {
+    const [ride] = itineraryOf(STRAIGHT).rides;
+    const [first, last] = [ride.calls[0], ride.calls.at(-1)];
+    const [from, to] = [first, last].map(call => ({ id: makeStopId(call.name, call), name: call.name }));
+    const bus = { ...ride, scheduledTime: first.departAt, arriveAt: last.arriveAt };
+    const rider = follow(STRAIGHT);
+    rider.at('7:59', () => journeyOf(itineraryOfEnds({ bus, line: ride.line, from, to })));
+    assert.deepEqual(rider.alarms(), ['08:05:00']);
+    const guidance = rider.drives('8:01', [0, 0], [700, 0]);
+    assertHas(guidance, { stage: 'ride', basis: 'position', stopsLeft: null, hasRung: false });
+    assertHas(stageWords(rider.journey.itinerary, guidance, { today: 20606 }), { answer: ['', '8:08', '着'] });
+    rider.at('8:02:12', journey => withTimetable(journey, [foundRide(ride, '8:02:12')]));
+    assertHas(rider.drives('8:02:14', [700, 0], [800, 0]), { stopsLeft: 3, hasRung: false });
 });

@@ -16,7 +16,9 @@ const RideKey = RunKey.extend({ toStopId: Id, stopCount: z.int().positive().defa
 
 export const RidesRequest = z.object({
     rides: z.array(RideKey).min(1).max(MOST_RIDES),
-    withPaths: z.boolean().default(false)
+    withPaths: z.boolean().default(false),
+    /** A coming run that has left the timetable is replaced by the nearest one to its time. */
+    orRetimed: z.boolean().default(false)
 });
 
 export const DepartedQuery = z.object({ stopId: Id, toStopId: Id.optional() });

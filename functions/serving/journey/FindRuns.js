@@ -1,8 +1,11 @@
 import { minBy, range, sortBy } from '../../common/Lists.js';
-import { minuteOfIso } from '../../common/Time.js';
+import { isoOfMinute, minuteNotBefore, minuteOfIso } from '../../common/Time.js';
 import { ALIGHT, BOARD } from '../../network/CallFlags.js';
 import { findStop } from '../stops/StopLookup.js';
 import { liveDepartures } from '../timetable/ComingBuses.js';
+
+/** A bus that leaves farther than this from the old time is another plan, which the rider must choose. */
+const RETIMED_WITHIN_MINUTES = 30;
 
 export const callsAfter = (network, call) => range(call + 1, network.patternCallStarts[network.callPattern[call] + 1]);
 
@@ -41,4 +44,13 @@ export function findRide(network, key, view) {
         }
     }
     return undefined;
+}
+
+/** The ride that a revision has most likely made of one that is still to come, or undefined. */
+export function findRetimedRide(network, key, view) {
+    const [minute, now] = [minuteOfIso(key.departAt), minuteNotBefore(view.nowMs)];
+    const span = { from: Math.max(now, minute - RETIMED_WITHIN_MINUTES), to: minute + RETIMED_WITHIN_MINUTES };
+    const departures = minute < now ? [] : liveDepartures(network, callsOfKey(network, key), span, view);
+    const rides = departures.map(each => findRide(network, { ...key, departAt: isoOfMinute(each.minute) }, view));
+    return minBy(rides.filter(Boolean), ride => Math.abs(ride.minute - minute));
 }

@@ -2,7 +2,7 @@ import { ALIGHT } from '../../network/CallFlags.js';
 import { loadFares } from '../fares/RideFares.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
 import { stopIdOf, stopReadingOf } from '../stops/StopLookup.js';
-import { callsAfter, callsOfKey, departuresOfKey, findRide } from './FindRuns.js';
+import { callsAfter, callsOfKey, departuresOfKey, findRetimedRide, findRide } from './FindRuns.js';
 import { presentPlannedRide } from './PlannedRides.js';
 import { presentRideReport } from './RideReports.js';
 
@@ -12,9 +12,9 @@ function viewOfKeys(network, keys, { liveFeeds }) {
 }
 
 /** The timetable and the live state of the rides that some RideKeys name. */
-export async function followRides(network, { rides: keys, withPaths }, live) {
+export async function followRides(network, { rides: keys, withPaths, orRetimed }, live) {
     const view = await viewOfKeys(network, keys, live);
-    const found = keys.map(key => findRide(network, key, view));
+    const found = keys.map(key => findRide(network, key, view) ?? (orRetimed && findRetimedRide(network, key, view)));
     const fareOf = await loadFares(network, found.filter(Boolean));
     const present = async ride => ({
         ride: { ...(await presentPlannedRide(network, ride, view, withPaths)), ...fareOf(ride) },
