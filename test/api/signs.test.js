@@ -33,6 +33,15 @@ test('a timetable gives the destination, the via and the note apart', async t =>
     assert.deepEqual({ headsign, via, note }, { headsign: '車庫', via: '公園前', note: '急行・学休日運休' });
 });
 
+test("a late bus that its feed lists as a line of its own is in its line's timetable, with a note", async t => {
+    const api = await startBackend(t, [tinyFeed(['港31: A 22:00, B 22:10', '港31深夜: A 23:30, B 23:40'])]);
+    assert.equal((await api.detail('A')).lines.length, 1);
+    assert.deepEqual(
+        (await api.timetable('A')).departures.map(bus => bus.note),
+        [null, '深夜']
+    );
+});
+
 test('a loop signed with its own first stop, with nothing or with each next stop goes by its far end, then by its last stop', async () => {
     for (const signs of [['A行き'], [''], ['', 'BDCA']]) {
         assert.deepEqual(await shown(LOOP, ...signs), ['D 方面', 'D 方面', 'A', 'A']);

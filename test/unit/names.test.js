@@ -3,14 +3,21 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
+import { fold } from '../../functions/common/Folding.js';
 import { splitHeadsign } from '../../functions/nightly/feeds/names/Headsigns.js';
 import { plainName } from '../../functions/nightly/feeds/names/PlainText.js';
 import { descriptionLabel, platformLabel, splitPoleName } from '../../functions/nightly/feeds/names/PoleNames.js';
+import { StopNames } from '../../functions/nightly/feeds/names/StopNames.js';
 import { readPhone } from '../../functions/gtfs/Values.js';
 import { assertEach } from '../support/AssertEach.js';
 import { SEED } from '../support/Fuzzing.js';
 
-const split = text => Object.values(splitHeadsign(text)).join('|');
+function splitAlong(...names) {
+    const stops = new StopNames(names.map(name => ({ name, key: fold(name) })));
+    return text => Object.values(splitHeadsign(text, stops)).join('|');
+}
+
+const split = splitAlong();
 
 test('platform wording moves from the name to the label, and nothing else does', () => {
     assertEach(
@@ -74,6 +81,9 @@ test('a via is taken out of a sign wherever it stands', () => {
             '本町（旧道）経由港': '港|本町（旧道）|',
             '(本町・病院）港': '港|本町・病院|',
             '本町→病院→港': '港|本町・病院|',
+            '本町～病院～港': '港|本町・病院|',
+            '港（本町経由 経由）': '港|本町|',
+            '港(本町方面)': '港|本町|',
             '本町･病院経由': '|本町・病院|'
         },
         split
@@ -83,6 +93,11 @@ test('a via is taken out of a sign wherever it stands', () => {
 test('codes, platforms, line names and padding are no part of a destination', () => {
     const signs = [
         'T1;車庫',
+        'K3T1;車庫',
+        'な1;車庫',
+        '11・27　車庫',
+        '㉜ 車庫',
+        '50　51　車庫',
         '車庫 【５番のりば】',
         '車庫２番のりば',
         '車 庫',
@@ -108,6 +123,11 @@ test('the rest of a sign is its note', () => {
             '（要予約）温泉（本町 経由）': '温泉|本町|要予約',
             '墓地ゆき（お盆のみの臨時便 経由）': '墓地||お盆のみの臨時便',
             '港(本町経由せず)': '港||本町経由せず',
+            '港(本町経由(深夜バス))': '港|本町|深夜バス',
+            '港((急行）本町経由)': '港|本町|急行',
+            '港(【急行】)': '港||急行',
+            '左回り港行き(帰り)': '港||左回り',
+            '0(0)': '||',
             空港直行: '空港||直行',
             本町経由急行: '|本町|急行',
             '循環バス 東廻り': '||東廻り・循環バス'
@@ -126,14 +146,32 @@ test('a place that only looks like a code, a via or a note stays whole', () => {
         '東2線',
         '循環器病センター',
         '普通寺',
+        'ゆ～とぴあ',
         '港 方面',
         'ザ モール 港',
         '港 フェリーのりば'
     ];
     assertEach(Object.fromEntries(places.map(place => [place, `${place}||`])), split);
-    assert.equal(
-        splitHeadsign('21 世紀の森行き', name => (name === '21 世紀の森' ? name : undefined)).headsign,
-        '21 世紀の森'
+    assert.equal(splitAlong('21 世紀の森')('21 世紀の森行き'), '21 世紀の森||');
+});
+
+test('a bracket without 経由 is a via if it names stops on the way, and else part of the destination', () => {
+    assertEach(
+        {
+            '港(本町)': '港|本町|',
+            '港（東口）(病院・嵐山（橋北詰）)': '港（東口）|病院・嵐山（橋北詰）|',
+            '港(【トンネル経由】本町・病院前)': '港|トンネル・本町・病院前|',
+            '【本町経由】港(本町・病院前)': '港|本町・病院前|',
+            '（本町　病院前 ）港': '港|本町・病院前|',
+            '港(本町（団地には、まいりません）)': '港|本町|団地には、まいりません',
+            '港（寺東【新道】 経由）': '港|寺東【新道】|',
+            '1本町': '本町||',
+            '港（東口）': '港（東口）||',
+            '港（山手）': '港（山手）||',
+            '寺（本町）・港': '寺（本町）・港||',
+            '本町・団地（嵐山）': '本町・団地（嵐山）||'
+        },
+        splitAlong('本町', '病院前', '嵐山', '団地（嵐山）', '寺東【新道】', '山手一丁目', '港東口')
     );
 });
 

@@ -5,6 +5,7 @@ import { ensure, groupBy, minBy, range } from '../../../common/Lists.js';
 import { lowerBound } from '../../../containers/Columns.js';
 import { ALIGHT } from '../../../network/CallFlags.js';
 import { splitHeadsign } from './Headsigns.js';
+import { StopNames } from './StopNames.js';
 
 /** Signs shorten a stop's name, as 市役所 for 市役所前（東）. */
 const shortName = key => key.replace(/前?\([^()]*\)$|前$/, '');
@@ -20,17 +21,20 @@ export class Course {
 
     constructor(calls) {
         this.calls = calls;
-        this.names = new Map(calls.map(({ pole }) => [pole.key, pole.name]));
         this.callsByName = groupBy(calls.keys(), at => calls[at].pole.key);
         this.callsByShortName = groupBy(calls.keys(), at => shortName(calls[at].pole.key));
         this.terminus = (calls.findLast(call => call.flags & ALIGHT) ?? calls.at(-1)).pole;
+        this.stopNames = new StopNames(
+            calls.map(call => call.pole),
+            this.terminus
+        );
         const metersOut = pole => metersApart(calls[0].pole, pole);
         const gap = metersOut(this.terminus);
         this.isRound = gap <= WALK.maxMeters && calls.some(call => metersOut(call.pole) > gap * ROUND_TRIP_RATIO);
     }
 
     read(text) {
-        return ensure(this.#signs, text, () => splitHeadsign(text, name => this.names.get(fold(name))));
+        return ensure(this.#signs, text, () => splitHeadsign(text, this.stopNames));
     }
 
     /** A list of places such as `本町・駅`, without those that the bus has left behind for good before a call. */

@@ -1,5 +1,5 @@
 import { fold } from '../../../common/Folding.js';
-import { FIRST_RULES, RULES } from './LineNameRules.js';
+import { FIRST_RULES, RULES, serviceBesideNumber } from './LineNameRules.js';
 
 const SHORT_WORD = /^[^\s\d]{0,2}[^\s\d線]$/;
 
@@ -43,6 +43,7 @@ const isOnlyNumber = text => RULES.onlyNumber.test(RULES.tidy(text));
 /**
  * What riders call a GTFS route: its `number` and its `name`, either of which may be empty. `nameKey` is the same
  * for all its directions and variants, and `isProper` is false for a name that had to be made from an itinerary.
+ * Its `remark`, such as 深夜, is for the notes of its buses.
  */
 export function readLineName({ shortName, longName, parentName }) {
     // Some feeds repeat the number as the long name, or give it there alone.
@@ -51,7 +52,8 @@ export function readLineName({ shortName, longName, parentName }) {
         longName: isOnlyNumber(longName) ? '' : longName,
         parentName: isOnlyNumber(parentName) ? '' : parentName
     };
-    return readByRules(texts, RULES);
+    const read = readByRules(texts, RULES);
+    return { ...read, name: read.name === read.number ? '' : read.name, remark: serviceBesideNumber(texts.shortName) };
 }
 
 /** The same as release 0.2.0 read it, which gives the ids that are in riders' clips. */

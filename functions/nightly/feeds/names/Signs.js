@@ -30,16 +30,18 @@ export function signsOf(trip, calls) {
         return loop && destinationAt(loop.from) === destination ? loop : null;
     }
 
-    /** Where the line has no number for its badge, the one on the sign is how a rider knows the bus. */
-    function numberAt(at) {
+    function noteAt(at) {
+        const [{ note }, { remark }] = [signs[at], trip.route];
+        // Where the line has no number for its badge, the one on the sign is how a rider knows the bus.
         const number = !trip.route.number && signNumber(calls[at].headsign || trip.headsign);
-        return number && `行先番号 ${number}`;
+        return [number && `行先番号 ${number}`, !note.includes(remark) && remark, note].filter(Boolean).join('・');
     }
 
-    return signs.map(({ via, note }, at) => {
+    return signs.map(({ via }, at) => {
         const destination = destinationAt(at);
         const loop = destination ? loopTo(destination, at) : course.lapAt(at);
         const headsign = (loop && course.farEndAhead(loop, at)) || destination || course.terminus.name;
-        return { headsign, via: course.stillAhead(via, at), note: [numberAt(at), note].filter(Boolean).join('・') };
+        const viaAhead = course.stillAhead(via, at);
+        return { headsign, via: viaAhead === headsign.replace(/ 方面$/, '') ? '' : viaAhead, note: noteAt(at) };
     });
 }
