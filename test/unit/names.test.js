@@ -96,7 +96,6 @@ test('codes, platforms, line names and padding are no part of a destination', ()
         'K3T1;車庫',
         'な1;車庫',
         '11・27　車庫',
-        '㉜ 車庫',
         '50　51　車庫',
         '車庫 【５番のりば】',
         '車庫２番のりば',

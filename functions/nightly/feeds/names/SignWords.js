@@ -8,7 +8,7 @@ const CODE = '(?:(?!第)\\p{sc=Han}{0,2}|[A-ZＡ-Ｚ]{1,3}-?)\\p{Nd}{1,4}[A-ZＡ
 
 export const ONLY_CODE = new RegExp(`^${CODE}$`, 'u');
 export const LEADING_CODE = new RegExp(
-    `^(?:[①-⑳㉑-㉟㊱-㊿] |${CODE}(?:・\\p{Nd}+)*(?: |(?=${CLASS}))|(?:${CODE}|[A-Z]{1,3}) ?[;；:：] ?|[^ ;；]{0,6}\\p{Nd}[;；] ?|[A-Z]?\\d+$)`,
+    `^(?:${CODE}(?:・\\p{Nd}+)*(?: |(?=${CLASS}))|(?:${CODE}|[A-Z]{1,3}) ?[;；:：] ?|[^ ;；]{0,6}\\p{Nd}[;；] ?|[A-Z]?\\d+$)`,
     'u'
 );
 export const LEADING_LINE = new RegExp(`^\\S{2,}(?:${LINE_WORD}|循環) (?!経由|方面)`);
