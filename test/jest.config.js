@@ -12,12 +12,16 @@ const UNTRANSPILED = [
     'geolib'
 ];
 
+/** These take no part of a platform, so one preset is enough for them. */
+const SAME_ON_BOTH = ['billing', 'client', 'storedData'].map(name => `/${name}.test.js$`);
+
 const onPlatform = platform => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: `${import.meta.dirname}/..`,
     roots: ['<rootDir>/test/app'],
     testMatch: ['<rootDir>/test/app/*.test.js'],
+    testPathIgnorePatterns: platform === 'ios' ? [] : SAME_ON_BOTH,
     setupFilesAfterEnv: ['<rootDir>/test/app/NativeModules.js'],
     transform: {
         '\\.m?[jt]sx?$': [

@@ -17,7 +17,7 @@ export default {
         screenshot: 'only-on-failure'
     },
     webServer: {
-        command: `npm run dev -- --port ${PORTS.app} --now ${MORNING}`,
+        command: `npm run dev -- --release --port ${PORTS.app} --now ${MORNING}`,
         cwd: '..',
         wait: { stdout: /is ready/ },
         timeout: 420_000,

@@ -45,14 +45,11 @@ export const TOURS = {
 export function takeTour(tour, rider, visit, sights = DEMO_SIGHTS) {
     /** A state names its `sign`, the words or the element that prove that it is showing. */
     async function look(name, sign) {
-        const shown = () =>
-            sign
-                ? (typeof sign === 'string' ? rider.text(sign) : sign.first()).scrollIntoViewIfNeeded()
-                : rider.settled();
-        await shown();
+        const element = typeof sign === 'string' ? rider.text(sign) : sign?.first();
+        await (element?.waitFor() ?? rider.settled());
         // Dialogs fade in, and lists measure themselves.
         await rider.page.waitForTimeout(450);
-        await shown();
+        await (element?.scrollIntoViewIfNeeded() ?? rider.settled());
         await visit(name);
     }
     return tour(rider, look, sights);

@@ -8,8 +8,9 @@ import { startTool } from './Processes.js';
 
 export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-export function startExpo({ port, lan }, progress) {
-    return startTool('Expo', process.execPath, [EXPO_CLI, 'start', '--port', port, lan ? '--lan' : '--localhost'], {
+export function startExpo({ port, lan, release }, progress) {
+    const options = ['--port', port, lan ? '--lan' : '--localhost', ...(release ? ['--no-dev'] : [])];
+    return startTool('Expo', process.execPath, [EXPO_CLI, 'start', ...options], {
         cwd: join(import.meta.dirname, '..'),
         env: { EXPO_UNSTABLE_HEADLESS: '1', NODE_OPTIONS: '--dns-result-order=ipv4first' },
         readyLine: /Waiting on http/,

@@ -9,6 +9,7 @@ const text = { type: 'string' };
 const OPTIONS = {
     'api-only': { type: 'boolean' },
     lan: { type: 'boolean' },
+    release: { type: 'boolean' },
     data: text,
     prefecture: text,
     places: text,
@@ -20,7 +21,7 @@ const OPTIONS = {
 
 const untilInterrupted = () => new Promise(() => {});
 
-async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } }, watch) {
+async function start({ values: { 'api-only': apiOnly, lan, release, port, ...choices } }, watch) {
     if (choices.data && choices.prefecture) {
         throw new Error('Give --data or --prefecture, not both.');
     }
@@ -44,7 +45,7 @@ async function start({ values: { 'api-only': apiOnly, lan, port, ...choices } },
     }
 
     progress('Starting the app. Its first bundle takes a minute or so…');
-    await watch(startExpo({ port, lan }, progress)).ready;
+    await watch(startExpo({ port, lan, release }, progress)).ready;
     await warmBundle(`http://127.0.0.1:${port}`);
     console.log(`\nそろバス is ready: http://127.0.0.1:${port}`);
     console.log(

@@ -9,13 +9,11 @@ import { damaged, SEED } from '../support/Fuzzing.js';
 import { iso, msAt, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
-const UNLIMITED = { rate: { perRider: Infinity, perAddress: Infinity } };
-
-test('no call answers 500, whatever its input', async t => {
-    const api = await startDemoTown(t, { now: '8:47', limits: UNLIMITED });
+test('no endpoint answers 500, whatever its input', async t => {
+    const api = await startDemoTown(t, { now: '8:47' });
     const { stop, lines } = await api.detail('みなと駅前');
     const [from, to] = await Promise.all(['みなと駅前', '県立病院'].map(api.place));
-    const { tripId } = (await api.approach('みなと駅前')).buses[0];
+    const { tripId, lineId, direction, headsign, scheduledTime } = (await api.approach('みなと駅前')).buses[0];
     const areaIds = (await api.send('/highway/areas')).body.areas.map(area => area.id);
 
     const odd = fc.oneof(
@@ -53,9 +51,32 @@ test('no call answers 500, whatever its input', async t => {
             dayType: mostly('holiday'),
             time: mostly(iso('8:47')),
             mode: mostly('arrival'),
-            kind: mostly('address')
+            kind: mostly('address'),
+            meters: mostly(500, 20_000),
+            limit: mostly(3),
+            count: mostly(12),
+            directions: mostly(`${lineId}.${direction}`),
+            headsign: mostly(headsign),
+            departAt: mostly(scheduledTime)
         },
-        { requiredKeys: ['q', 'lat', 'lon', 'stopId', 'fromStopId', 'toStopId', 'lineId', 'lineIds', 'from', 'to'] }
+        {
+            requiredKeys: [
+                'q',
+                'lat',
+                'lon',
+                'stopId',
+                'fromStopId',
+                'toStopId',
+                'lineId',
+                'lineIds',
+                'from',
+                'to',
+                'meters',
+                'directions',
+                'headsign',
+                'departAt'
+            ]
+        }
     );
     const withId = (id, toPath) => id.map(text => toPath(encodeURIComponent(text)));
     const fixedPaths = [
@@ -65,6 +86,12 @@ test('no call answers 500, whatever its input', async t => {
         '/timetable/week',
         '/approach',
         '/stoptostop',
+        '/stops/around',
+        '/timetable/others',
+        '/stoptostop/week',
+        '/stoptostop/destinations',
+        '/rides/stops',
+        '/departed',
         '/places/search',
         '/highway/areas',
         '/highway',
@@ -90,12 +117,27 @@ test('no call answers 500, whatever its input', async t => {
             from: place,
             to: place,
             time: mostly(iso('8:47')),
-            mode: mostly('departure', 'arrival', 'first', 'last')
+            mode: mostly('departure', 'arrival', 'first', 'last'),
+            preferences: fc.record({ pace: mostly('slow', 'fast'), transferMinutes: mostly(3, 15) }),
+            namesLast: fc.boolean(),
+            afterBus: fc.boolean()
         })
+    });
+    const ride = fc.record({
+        lineId: ids.line,
+        headsign: mostly(headsign),
+        fromStopId: ids.stop,
+        departAt: mostly(scheduledTime),
+        toStopId: ids.stop,
+        stopCount: mostly(1, 9)
     });
     const request = fc.oneof(
         { weight: 3, arbitrary: fc.record({ path, query }) },
-        fc.record({ path: fc.constant('/route'), body })
+        fc.record({ path: fc.constant('/route'), body }),
+        fc.record({
+            path: fc.constant('/rides'),
+            body: fc.record({ rides: fc.array(ride, { maxLength: 2 }), withPaths: fc.boolean() })
+        })
     );
 
     await fc.assert(
@@ -113,7 +155,7 @@ test('no call answers 500, whatever its input', async t => {
 test('whatever a live feed holds, approach and routes are still answered', async t => {
     let bytes;
     const tables = tinyFeed(['R1 block=b: A 8:00, B 8:05, C 8:10, B 8:15, D 8:20', 'R2 block=b: D 8:22, E 8:30']);
-    const api = await startBackend(t, [{ tables, live: () => bytes }], { limits: UNLIMITED });
+    const api = await startBackend(t, [{ tables, live: () => bytes }]);
     const some = model => fc.record(model, { requiredKeys: [] });
     const time = fc.oneof(
         fc.integer({ min: -900, max: 900 }).map(offset => msAt('8:02') / 1000 + offset),

@@ -54,7 +54,7 @@ test('the production entry exports for iOS and Android with no dev file in it', 
 test('the native projects get their map keys, and ask only for what the app uses', async () => {
     const { stdout } = await node([EXPO_CLI, 'config', '--type', 'introspect', '--json'], { env: SETTINGS });
     const { ios, android } = JSON.parse(stdout)._internal.modResults;
-    expect(ios.entitlements).toEqual({});
+    expect(ios.entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
     expect(ios.infoPlist).toMatchObject({ GMSApiKey: SETTINGS.GOOGLE_MAPS_IOS_KEY, CFBundleLocalizations: ['ja'] });
     // expo-location always links the motion API, and the App Store refuses that without a description.
     expect(
