@@ -42,7 +42,7 @@ function NearbyStops({ result, selected, onOpen }) {
                     onPress={() => onOpen(stop)}
                 />
             ))}
-            <Updated result={result} />
+            <Updated result={result} buses={buses} />
         </>
     );
 }

@@ -1,16 +1,18 @@
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
-import { clockTime, dayAndTime } from '../../includes/text/Format.js';
+import { liveAsOf } from '../../includes/live/BusStatus.js';
+import { clockTime, dayAndTime, dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import Label from '../ui/Label.js';
 import { Column, Gap } from '../ui/Layout.js';
 
-/** When a result was fetched, with the day if that was not just now. */
-export function Updated({ result }) {
-    const format = useIsRecent(result) ? clockTime : dayAndTime;
+/** When a result was fetched, with the day if that was not just now, and how old the live data on its `buses` is. */
+export function Updated({ result, buses = [] }) {
+    const isRecent = useIsRecent(result);
+    const format = isRecent ? clockTime : dayAndTime;
     return (
         result.answer && (
             <Label size="small" tone="muted" centred>
-                {t('approach.updated', { time: format(result.fetchedAt) })}
+                {dotted(t('approach.updated', { time: format(result.fetchedAt) }), isRecent && liveAsOf(buses))}
             </Label>
         )
     );
@@ -26,7 +28,7 @@ export default function BoardFooter({ result, extent, children }) {
                     {extent}
                 </Label>
             )}
-            <Updated result={result} />
+            <Updated result={result} buses={result.answer?.buses ?? result.answer?.rides} />
             {children}
         </Column>
     );

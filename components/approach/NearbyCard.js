@@ -48,7 +48,7 @@ function describeWay({ bus, reachable, afterGap }, lines) {
             bus,
             line,
             detail: dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap),
-            statuses: briefStatuses(bus)
+            statuses: briefStatuses(bus, { showsNotice: false })
         },
         hint: reachable && t('approach.reachable', { time: expectedTime(reachable) }) + otherSign
     };

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { arrivesLabel } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, timetabledLabel } from '../../includes/buses/BusWords.js';
 import { useDeparted } from '../../includes/buses/useDeparted.js';
-import { alertsOfBus } from '../../includes/live/Alerts.js';
-import { busStatuses } from '../../includes/live/BusStatus.js';
-import { clockTime, dayAndTime, dotted, fareLabel, spoken } from '../../includes/text/Format.js';
+import { busStatuses, departsLabel } from '../../includes/live/BusStatus.js';
+import { expectedArrival } from '../../includes/rides/ComingRides.js';
+import { dayAndTime, dotted, fareLabel, spoken } from '../../includes/text/Format.js';
 import { aboutLine, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import RideButton from '../journey/RideButton.js';
-import Alerts from '../live/Alerts.js';
+import BusNews from '../live/BusNews.js';
 import ReminderChoices from '../reminders/ReminderChoices.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { RowsCard } from '../ui/Card.js';
@@ -43,10 +43,10 @@ function BusStopsRow({ stopId, bus, line, onClose }) {
  */
 export default function BusSheet({ stopId, stopName, bus, line, to, remark, alerts = [], fetchedAt, onClose }) {
     const navigation = useNavigation();
-    const boarding = dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus));
-    const statuses = busStatuses(useDeparted(bus), { showsForecast: true });
+    const boarding = dotted(departsLabel(bus), timetabledLabel(bus), poleName(bus));
+    const statuses = busStatuses(useDeparted(bus), { showsNotice: false });
     return (
-        <Sheet title={t('bus.departs', { time: dayAndTime(bus.scheduledTime) })} onClose={onClose}>
+        <Sheet title={t('bus.departs', { time: dayAndTime(bus.realtimeTime ?? bus.scheduledTime) })} onClose={onClose}>
             <Column gap="xs">
                 <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
                 <Label size="small" tone="muted">
@@ -56,7 +56,7 @@ export default function BusSheet({ stopId, stopName, bus, line, to, remark, aler
                 <HolidayNotice small of={[bus]} />
             </Column>
             <Pills statuses={statuses} />
-            <Alerts alerts={alertsOfBus(alerts, bus)} lines={[line]} fetchedAt={fetchedAt} />
+            <BusNews bus={bus} line={line} alerts={alerts} fetchedAt={fetchedAt} />
             <RowsCard>
                 <ListRow
                     icon="circle-outline"
@@ -70,7 +70,11 @@ export default function BusSheet({ stopId, stopName, bus, line, to, remark, aler
                     <ListRow
                         icon="map-marker"
                         title={to.name}
-                        detail={dotted(arrivesLabel(bus), bus.arrivalPole, fareLabel(bus.fareYen, bus.lowestFareYen))}
+                        detail={dotted(
+                            arrivesLabel(bus, expectedArrival(bus)),
+                            bus.arrivalPole,
+                            fareLabel(bus.fareYen, bus.lowestFareYen)
+                        )}
                     />
                 )}
                 <BusStopsRow stopId={stopId} bus={bus} line={line} onClose={onClose} />

@@ -1,5 +1,6 @@
 import { calledOffStatus } from '../../includes/buses/BusWords.js';
-import { spoken } from '../../includes/text/Format.js';
+import { liveAsOf } from '../../includes/live/BusStatus.js';
+import { dotted, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import BusCard from '../buses/BusCard.js';
 import Alerts from '../live/Alerts.js';
@@ -30,7 +31,8 @@ export default function ClipCard({ name, head, about, calledOff, next, later, no
     const hasFailed = Boolean(result.error) && result.error.code !== 'offline';
     const isLoading = !next && sentences.length === 0 && !hasFailed;
 
-    const before = spoken(name, about, status?.label, isLoading && t('common.loading'));
+    const smallPrint = dotted(about, next && liveAsOf([next.bus]));
+    const before = spoken(name, smallPrint, status?.label, isLoading && t('common.loading'));
     const nextAt = next && spokenNextBus(next);
     const after = spoken(later?.words, ...sentences.map(note => note.text));
     const below = (
@@ -49,7 +51,7 @@ export default function ClipCard({ name, head, about, calledOff, next, later, no
             <Column>
                 {!head && <ClipName name={name} />}
                 <Label size="small" tone="muted">
-                    {about}
+                    {smallPrint}
                 </Label>
             </Column>
             {status && <Pills statuses={[status]} />}

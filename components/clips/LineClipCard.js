@@ -10,7 +10,7 @@ import { holidayNote, noBusTitle } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { useOtherBuses } from '../../includes/timetable/useOtherBuses.js';
 import { useWeeks } from '../../includes/timetable/useWeeks.js';
-import { lineOfBus } from '../../includes/timetable/Weeks.js';
+import { haveLiveFeed, lineOfBus } from '../../includes/timetable/Weeks.js';
 import ClipCard from './ClipCard.js';
 
 /** The buses after the first, or why today has none. */
@@ -35,7 +35,7 @@ export default function LineClipCard({ clip }) {
     const alerts = useStopAlerts(
         stopId,
         weeks?.flatMap(week => [week.line, ...week.lines].map(line => line.id)),
-        Boolean(weeks?.some(week => week.line.hasRealtime))
+        haveLiveFeed(weeks)
     );
     const bus = coming?.buses[0] ?? coming?.laterBus;
     const line = bus && lineOfBus(weeks, bus);

@@ -1,23 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-import { arrivesLabel, briefStatuses } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, briefStatuses, timetabledLabel } from '../../includes/buses/BusWords.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { countdownLabel, expectedTime, signOf, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { delayMinutesOf } from '../../includes/live/LiveBuses.js';
 import { expectedArrival } from '../../includes/rides/ComingRides.js';
-import { laterDayLabel, spoken } from '../../includes/text/Format.js';
+import { dotted, laterDayLabel, spoken } from '../../includes/text/Format.js';
 import { poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
+import BusFacts from '../ui/BusFacts.js';
 import Label, { Figure, FigureLine } from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import Pill, { Pills } from '../ui/Pill.js';
+import Pill from '../ui/Pill.js';
 
-const afterTime = bus =>
-    t(delayMinutesOf(bus) === 0 ? 'bus.departsMark' : 'clips.forecastMark') +
-    (bus.arriveAt ? ` → ${arrivesLabel(bus, expectedArrival(bus))}` : '');
+const afterTime = bus => t('bus.departsMark') + (bus.arriveAt ? ` → ${arrivesLabel(bus, expectedArrival(bus))}` : '');
 
-const statusesOf = ({ bus, warnings = [] }) => [...briefStatuses(bus), ...warnings];
+const statusesOf = ({ bus, warnings = [] }) => [...briefStatuses(bus, { showsNotice: false }), ...warnings];
 
 /** あと25分, or 明日の始発 for a bus that `isOnLaterDay`. */
 const waitLabel = ({ bus, isOnLaterDay }, nowMs) =>
@@ -29,7 +27,7 @@ const waitLabel = ({ bus, isOnLaterDay }, nowMs) =>
 export function spokenNextBus(next) {
     const { bus, line } = next;
     const time = expectedTime(bus) + afterTime(bus);
-    const about = spoken(signOf(bus, line), poleName(bus), spokenStatuses(statusesOf(next)));
+    const about = spoken(signOf(bus, line), timetabledLabel(bus), poleName(bus), spokenStatuses(statusesOf(next)));
     return nowMs => spoken(time, waitLabel(next, nowMs), about);
 }
 
@@ -60,18 +58,13 @@ export default function NextBus(next) {
                 </Row>
                 <Wait {...next} />
             </Row>
-            <Row wraps>
+            <BusFacts detail={dotted(timetabledLabel(bus), poleName(bus))} statuses={statusesOf(next)}>
                 <BusTitle line={line} headsign={bus.headsign} via={bus.via} />
-                <Label size="small" tone="muted" style={styles.pole}>
-                    {poleName(bus)}
-                </Label>
-                <Pills statuses={statusesOf(next)} />
-            </Row>
+            </BusFacts>
         </Column>
     );
 }
 
 const styles = StyleSheet.create({
-    onBaseline: { alignItems: 'baseline', rowGap: 0 },
-    pole: { flexGrow: 1 }
+    onBaseline: { alignItems: 'baseline', rowGap: 0 }
 });

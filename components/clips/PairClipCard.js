@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { dateOfDay } from '../../functions/common/Time.js';
-import { arrivesLabel, briefStatuses, timetabledLabel, unnumberedName } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
 import { expectedTime, spokenStatuses } from '../../includes/live/BusStatus.js';
@@ -18,23 +19,19 @@ import { dotted, spoken } from '../../includes/text/Format.js';
 import { holidayNote, lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
+import BusFacts from '../ui/BusFacts.js';
 import { Button } from '../ui/Buttons.js';
 import Label from '../ui/Label.js';
 import { Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
-import { Pills } from '../ui/Pill.js';
 import ClipCard, { ClipName } from './ClipCard.js';
 
 function LaterRide({ time, line, detail, statuses }) {
     return (
-        <Row wraps>
+        <BusFacts detail={detail} statuses={statuses}>
             <Label bold>{time}</Label>
             <LineBadge line={line} />
-            <Label size="small" tone="muted" style={styles.detail}>
-                {detail}
-            </Label>
-            <Pills statuses={statuses} />
-        </Row>
+        </BusFacts>
     );
 }
 
@@ -44,12 +41,11 @@ function laterRides(rides, lines, showsArrival) {
         time: expectedTime(ride),
         line: lineWithId(lines, ride.lineId),
         detail: dotted(
-            timetabledLabel(ride),
             showsArrival && arrivesLabel(ride, expectedArrival(ride)),
             poleName(ride),
             unnumberedName(lineWithId(lines, ride.lineId))
         ),
-        statuses: briefStatuses(ride)
+        statuses: briefStatuses(ride, { showsNotice: false })
     }));
     return {
         view: rows.map((row, at) => <LaterRide key={at} {...row} />),
@@ -82,7 +78,7 @@ export default function PairClipCard({ clip }) {
     };
     const turn = t(isReversed ? 'clips.wayThere' : 'clips.wayBack');
     const head = (
-        <Row apart style={styles.head}>
+        <Row apart wraps={useTextScale() > 1.3} style={styles.head}>
             <ClipName name={name} />
             <Row isRigid>
                 <Button
@@ -126,6 +122,5 @@ export default function PairClipCard({ clip }) {
 }
 
 const styles = StyleSheet.create({
-    detail: { flexGrow: 1, flexBasis: '30%' },
     head: { paddingHorizontal: SPACE.s, paddingTop: SPACE.xs }
 });

@@ -1,4 +1,4 @@
-import { hasLeft, rideOfCoach } from '../../includes/highway/Coaches.js';
+import { canBoard, rideOfCoach } from '../../includes/highway/Coaches.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { itineraryOfEnds } from '../../includes/journey/Itinerary.js';
 import RideButton from '../journey/RideButton.js';
@@ -9,11 +9,11 @@ import { Column } from '../ui/Layout.js';
 /** Riding a coach, and before it leaves, saving it and being reminded of it. */
 export default function CoachActions({ coach, line }) {
     const { bus, from, to } = rideOfCoach(coach);
-    const isGone = useTicking(nowMs => hasLeft(coach.from, nowMs));
+    const isToCome = useTicking(nowMs => canBoard(coach, nowMs));
     return (
         <Column gap="s">
             <RideButton bus={bus} line={line} from={from} to={to} />
-            {!isGone && (
+            {isToCome && (
                 <>
                     <SaveRouteButton itinerary={itineraryOfEnds({ bus, line, from, to })} />
                     <DepartureReminder stopId={from.id} stopName={from.name} bus={bus} line={line} />

@@ -1,8 +1,10 @@
-import { hasLeft } from '../../includes/highway/Coaches.js';
+import { briefStatuses } from '../../includes/buses/BusWords.js';
+import { useDeparted } from '../../includes/buses/useDeparted.js';
+import { otherBoarding, rideOfCoach } from '../../includes/highway/Coaches.js';
 import { aboutCoach, chosenStopsName } from '../../includes/highway/CoachWords.js';
-import { useTicking } from '../../includes/hooks/useTicking.js';
-import { bookingStatus, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { spokenStatuses } from '../../includes/live/BusStatus.js';
 import { lengthOf, spanTimes } from '../../includes/route/RouteWords.js';
+import { useServices } from '../../includes/Services.js';
 import { clockTimeFrom, fareLabel, spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import Card from '../ui/Card.js';
@@ -22,16 +24,15 @@ function TimedStop({ time, mark, name }) {
     );
 }
 
-function useMarks({ ride, from, missedAreas = [] }, day) {
-    const boardingsGone = useTicking(nowMs => ride.boardings.filter(call => hasLeft(call, nowMs)).length);
-    const isGone = ride.boardings.indexOf(from) < boardingsGone;
-    const next = isGone && ride.boardings[boardingsGone];
+function useMarks(coach, day) {
+    const { ride, missedAreas = [] } = coach;
+    const bus = useDeparted({ ...rideOfCoach(coach).bus, needsBooking: ride.needsBooking });
+    const next = otherBoarding(coach, useServices().clock.now());
     return [
-        isGone && { tone: 'alarm', label: t('bus.passed') },
+        ...briefStatuses(bus, { isQuiet: true, showsForecast: true }),
         next && { label: t('highway.laterBoarding', { name: next.name, time: clockTimeFrom(day, next.time) }) },
         ...missedAreas.map(area => ({ tone: 'late', label: t('highway.misses', { name: chosenStopsName(area) }) })),
-        ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') },
-        ride.needsBooking && bookingStatus()
+        ride.overnight && { tone: 'primary', icon: 'weather-night', label: t('highway.overnight') }
     ].filter(Boolean);
 }
 

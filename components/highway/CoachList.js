@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { COACH_ORDERS, coachFor, sortCoaches, stopsAmong } from '../../includes/highway/Coaches.js';
+import { useCoachRides } from '../../includes/highway/useCoachRides.js';
 import { useServices } from '../../includes/Services.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
+import Alerts from '../live/Alerts.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import Banner from '../ui/Banner.js';
 import { Segments } from '../ui/Choices.js';
@@ -16,15 +18,16 @@ import StopChooser from './StopChooser.js';
 const SIDES = { from: 'boardings', to: 'alightings' };
 
 /** The coaches that answer a `search` of `{from, to, day}`. */
-export default function CoachList({ answer, search, order, onOrder }) {
+export default function CoachList({ result: { answer, fetchedAt }, search, order, onOrder }) {
     const navigation = useNavigation();
     const { clock } = useServices();
-    const { rides, lines, published } = answer;
+    const { lines, alerts, published } = answer;
+    const rides = useCoachRides(answer.rides);
     const coaches = rides.map(ride => coachFor(ride, search));
 
     function card({ item: coach }) {
         const props = { coach, line: lineWithId(lines, coach.ride.lineId), day: search.day };
-        return <CoachCard {...props} onPress={() => navigation.push('CoachDetail', props)} />;
+        return <CoachCard {...props} onPress={() => navigation.push('CoachDetail', { ...props, alerts, fetchedAt })} />;
     }
 
     const controls = (
@@ -46,6 +49,7 @@ export default function CoachList({ answer, search, order, onOrder }) {
                     value={order}
                     onChange={onOrder}
                 />
+                <Alerts alerts={alerts} lines={lines} fetchedAt={fetchedAt} />
                 {!published && <Banner tone="late" text={t('timetable.partlyUnpublished')} />}
                 <HolidayNotice of={rides} />
             </Column>

@@ -19,7 +19,7 @@ export default function HighwayResultsScreen({ navigation, route }) {
     const { from, to, day } = route.params;
     const today = useTicking(calendarDayAt);
     const [order, setOrder] = useState('byTime');
-    const result = useAnswer('highway', { from: from.id, to: to.id, date: dateOfDay(day) });
+    const result = useAnswer('highway', { from: from.id, to: to.id, date: dateOfDay(day) }, { isLive: day === today });
 
     return (
         <Page title={t('route.results')} fetchedAt={result.fetchedAt}>
@@ -45,7 +45,7 @@ export default function HighwayResultsScreen({ navigation, route }) {
                     />
                 </Row>
                 <Loaded result={result}>
-                    {answer => <CoachList answer={answer} search={route.params} order={order} onOrder={setOrder} />}
+                    {() => <CoachList result={result} search={route.params} order={order} onOrder={setOrder} />}
                 </Loaded>
             </Fixed>
         </Page>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { isStillToCome } from '../../functions/common/Buses.js';
-import { useTicking } from '../../includes/hooks/useTicking.js';
+import { useDeparted } from '../../includes/buses/useDeparted.js';
 import { lineColor } from '../../includes/LineColors.js';
 import { busStatuses } from '../../includes/live/BusStatus.js';
 import { lengthOf, spanLabel } from '../../includes/route/RouteWords.js';
@@ -16,13 +15,11 @@ import { BusTitle } from '../ui/LineBadge.js';
 import { Pills } from '../ui/Pill.js';
 import { StopMenuButton, TimelineStretch } from './TimelineRows.js';
 
-/** A bus leg in the timeline. Its children are the leg's alerts. */
+/** A bus leg in the timeline. Its children are the news on its bus. */
 export default function BusStretch({ leg, line, onMenu, children }) {
     const addClip = useAddClip();
     const [isUnfolded, setUnfolded] = useState(false);
-    const status = useTicking(nowMs =>
-        leg.status === 'scheduled' && !isStillToCome(leg, nowMs) ? 'passed' : leg.status
-    );
+    const statuses = busStatuses(useDeparted(leg), { isQuiet: true, showsNotice: false });
     const summary = dotted(t('bus.stopCount', { stops: leg.passing.length + 1 }), lengthOf(leg));
     const timetabled = spanLabel({ departAt: leg.scheduledTime, arriveAt: leg.scheduledArriveAt });
     const pair = {
@@ -42,7 +39,7 @@ export default function BusStretch({ leg, line, onMenu, children }) {
                     {t('route.timetabled', { span: timetabled })}
                 </Label>
             )}
-            <Pills statuses={busStatuses({ ...leg, status }, { isQuiet: true })} />
+            <Pills statuses={statuses} />
             {leg.note && <Label size="small">{leg.note}</Label>}
             {line.kind !== 'local' && !leg.needsBooking && <Label size="small">{t('route.mayNeedBooking')}</Label>}
             {children}

@@ -2,7 +2,6 @@ import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { unique } from '../../functions/common/Lists.js';
-import { alertsOfBus } from '../../includes/live/Alerts.js';
 import { transferStatus } from '../../includes/route/CardFacts.js';
 import { transfersOf } from '../../includes/route/Routes.js';
 import { walkLabel } from '../../includes/route/RouteWords.js';
@@ -11,7 +10,7 @@ import { lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { placeName } from '../../includes/text/PlaceWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
-import Alerts from '../live/Alerts.js';
+import BusNews from '../live/BusNews.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
@@ -61,6 +60,7 @@ export default function Timeline({ route, lines, day, alerts, fetchedAt }) {
 
     function rowsOf(leg, at) {
         const [before, after] = [legs[at - 1], legs[at + 1]];
+        const line = lineWithId(lines, leg.lineId);
         return leg.type === 'walk' ? (
             <Fragment key={at}>
                 {!before && stop(leg.from, [leg.departAt])}
@@ -73,8 +73,8 @@ export default function Timeline({ route, lines, day, alerts, fetchedAt }) {
                 {leg.stayAboard
                     ? stop(leg.from, [before.arriveAt, leg.departAt], leg, t('route.stayAboard'))
                     : stop(leg.from, [leg.departAt], leg)}
-                <BusStretch leg={leg} line={lineWithId(lines, leg.lineId)} onMenu={place => openMenu(place, leg)}>
-                    <Alerts isCompact alerts={alertsOfBus(alerts, leg)} lines={lines} fetchedAt={fetchedAt} />
+                <BusStretch leg={leg} line={line} onMenu={place => openMenu(place, leg)}>
+                    <BusNews isCompact bus={leg} line={line} alerts={alerts} fetchedAt={fetchedAt} />
                 </BusStretch>
                 {!after?.stayAboard && stop(leg.to, [leg.arriveAt], leg)}
             </Fragment>

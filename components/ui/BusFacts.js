@@ -4,18 +4,19 @@ import Label from './Label.js';
 import { Row } from './Layout.js';
 import { Pills } from './Pill.js';
 
-/** The last line of a bus's row: small print, and its statuses beside it. */
-export default function BusFacts({ detail, statuses }) {
+/** The last line of a bus's row: any children, small print, and its statuses at the end. */
+export default function BusFacts({ detail, statuses, children }) {
     return (
-        <Row wraps apart>
-            <Label size="small" tone="muted" style={styles.detail}>
+        <Row wraps>
+            {children}
+            <Label size="small" tone="muted">
                 {detail}
             </Label>
-            <Pills statuses={statuses} />
+            <Pills statuses={statuses} style={styles.atEnd} />
         </Row>
     );
 }
 
 const styles = StyleSheet.create({
-    detail: { flexGrow: 1, flexBasis: '55%' }
+    atEnd: { marginLeft: 'auto', justifyContent: 'flex-end' }
 });

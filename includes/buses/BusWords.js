@@ -8,9 +8,7 @@ import { t } from '../text/Text.js';
 /** A line without a number has only an icon for a badge, so a row names it in its small print. */
 export const unnumberedName = line => !line.shortName && line.longName;
 
-/** `busStatuses` for a row or a small card, where a live bus with no word of a delay is plainly on time. */
-export const briefStatuses = (bus, options) =>
-    busStatuses(bus, options).filter(({ label }) => label !== t('bus.onTime'));
+export const briefStatuses = (bus, options) => busStatuses(bus, { ...options, isBrief: true });
 
 /** 予定8:33, to stand beside a forecast so that nobody adds the delay to it again. False for a bus on time. */
 export const timetabledLabel = bus =>

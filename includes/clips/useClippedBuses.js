@@ -3,7 +3,7 @@ import { useTicking, useToday } from '../hooks/useTicking.js';
 import { withLive } from '../live/LiveBuses.js';
 import { useLiveBuses } from '../live/useLiveBuses.js';
 import { useServices } from '../Services.js';
-import { comingBuses, dayOfWeeks } from '../timetable/Weeks.js';
+import { comingBuses, dayOfWeeks, haveLiveFeed } from '../timetable/Weeks.js';
 
 /**
  * `comingBuses` of a line's clip, kept up with the clock, with those that are `calledOff` among its next three.
@@ -12,7 +12,7 @@ import { comingBuses, dayOfWeeks } from '../timetable/Weeks.js';
 export function useClippedBuses({ stopId, directions }, weeks) {
     const { clock } = useServices();
     const today = useToday();
-    const liveBuses = useLiveBuses(stopId, Boolean(weeks?.some(week => week.line.hasRealtime)));
+    const liveBuses = useLiveBuses(stopId, haveLiveFeed(weeks));
     const day = weeks && dayOfWeeks(weeks, directions, today);
     const ahead = withLive(day?.departures ?? [], liveBuses).filter(bus => isStillToCome(bus, clock.now()));
     // Drawn again when a bus's time passes, and not with every minute.

@@ -1,4 +1,4 @@
-import { NOT_LIVE } from '../../functions/common/Buses.js';
+import { isCalledOff, isStillToCome, NOT_LIVE } from '../../functions/common/Buses.js';
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 
@@ -34,11 +34,9 @@ export function coachFor(ride, { from, to }) {
 const stopOf = ({ stopId, name }) => ({ id: stopId, name });
 
 /** A coach as following it, saving it and a reminder take it: its `bus`, and the Stops `from` and `to`. */
-export function rideOfCoach({ ride, from, to, departAt, ...arrivalAndFare }) {
-    const { lineId, headsign, needsBooking } = ride;
-    const sign = { headsign, via: null, pole: from.pole, needsBooking };
-    const bus = { ...NOT_LIVE, lineId, ...sign, scheduledTime: departAt, ...arrivalAndFare };
-    return { bus, from: stopOf(from), to: stopOf(to) };
+export function rideOfCoach({ from, to, arriveAt, fareYen, lowestFareYen }) {
+    const skipped = to.isSkipped && !isCalledOff(from.bus) && { ...NOT_LIVE, status: 'skipped' };
+    return { bus: { ...from.bus, ...skipped, arriveAt, fareYen, lowestFareYen }, from: stopOf(from), to: stopOf(to) };
 }
 
 /** The Stops among the rides' `boardings` or `alightings`. */
@@ -48,17 +46,26 @@ export const stopsAmong = (rides, side) =>
         call => call.stopId
     ).map(stopOf);
 
-export const hasLeft = (call, nowMs) => Date.parse(call.time) < nowMs;
+export function canBoard(coach, nowMs) {
+    const { bus } = rideOfCoach(coach);
+    return isStillToCome(bus, nowMs) && !isCalledOff(bus);
+}
+
+/** The first boarding at which a coach can still be caught, if that is not possible at its own. */
+export function otherBoarding(coach, nowMs) {
+    const isOpen = from => canBoard({ ...coach, from }, nowMs);
+    return isOpen(coach.from) ? undefined : coach.ride.boardings.find(isOpen);
+}
 
 export const COACH_ORDERS = {
     byTime: coach => Date.parse(coach.departAt),
     byPrice: coach => coach.lowestFareYen ?? Number.MAX_SAFE_INTEGER
 };
 
-/** Coaches that miss a chosen stop come after the rest, and those that have left come last. */
+/** Coaches that miss a chosen stop come after the rest, and those that have left or are called off come last. */
 export function sortCoaches(coaches, order, nowMs) {
     const keys = [
-        coach => Number(hasLeft(coach.from, nowMs)),
+        coach => Number(!canBoard(coach, nowMs)),
         coach => coach.missedAreas.length,
         COACH_ORDERS[order],
         COACH_ORDERS.byTime

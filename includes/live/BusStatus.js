@@ -1,6 +1,6 @@
 import { ARRIVING_STOPS, expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
 import { calendarDayAt, countdownMinutes, minuteOfIso } from '../../functions/common/Time.js';
-import { clockTime, clockTimeFrom, duration, laterDayLabel, spoken } from '../text/Format.js';
+import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
 import { boundFor, signWords } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 import { delayMinutesOf } from './LiveBuses.js';
@@ -73,22 +73,49 @@ function newsStatuses({ newHeadsign, newPole, crowding, isAccessible }) {
 
 export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label: t('bus.needsBooking') });
 
+/** A delay below this is not worth a word in a row, whose time already allows for it. */
+const NOTABLE_DELAY_MINUTES = 2;
+
+/** Where a bus is and any notable delay, in one status. */
+function briefStatus(bus) {
+    const [where, minutes] = [datedStatus(bus), delayMinutesOf(bus)];
+    const isNotable = minutes < 0 || minutes >= NOTABLE_DELAY_MINUTES;
+    return isNotable ? { ...where, tone: 'late', label: dotted(where.label, statusOfDelay(minutes).label) } : where;
+}
+
+function forecastStatus(bus) {
+    const arrives = bus.realtimeArrival && t('bus.arrives', { time: clockTime(bus.realtimeArrival) });
+    const times = [departsLabel(bus), arrives].filter(Boolean).join(' → ');
+    return { tone: 'late', label: t('bus.forecast', { times }) };
+}
+
 /**
- * Where a bus is, how late, and what else its rider must know. Where 予定 goes without saying, it `isQuiet`.
- * Beside a timetable's time it `showsForecast`, to spare the rider the sum.
+ * Where a bus is, how late, and what else its rider must know. The options are:
+ *
+ *     isBrief         for a row or a small card: where it is and how late share one status
+ *     isQuiet         where 予定 goes without saying
+ *     showsForecast   beside a timetable's time, to spare the rider the sum
+ *     showsNotice     false where the bus's own alert stands beside it
  */
-export const busStatuses = (bus, { isQuiet = false, showsWhere = true, showsForecast = false } = {}) =>
-    [
-        showsWhere && !(isQuiet && bus.status === 'scheduled') && datedStatus(bus),
-        delayStatus(bus),
-        showsForecast &&
-            delayMinutesOf(bus) !== 0 && { tone: 'late', label: t('bus.forecast', { time: expectedTime(bus) }) },
+export function busStatuses(bus, { isBrief, isQuiet, showsForecast, showsNotice = true } = {}) {
+    const hasWhere = !(isQuiet && bus.status === 'scheduled');
+    return [
+        ...(isBrief && hasWhere ? [briefStatus(bus)] : [hasWhere && datedStatus(bus), delayStatus(bus)]),
+        showsForecast && delayMinutesOf(bus) !== 0 && forecastStatus(bus),
+        bus.mayNotStop && !isCalledOff(bus) && { tone: 'alarm', label: t('bus.mayNotStop') },
         mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
         bus.isExtra && { tone: 'primary', label: t('bus.extra') },
         ...newsStatuses(bus),
-        bus.notice && { tone: 'late', icon: 'alert-outline', label: t('bus.hasNotice') },
+        showsNotice && bus.notice && { tone: 'late', icon: 'alert-outline', label: t('bus.hasNotice') },
         bus.needsBooking && bookingStatus()
     ].filter(Boolean);
+}
+
+/** How old the live data on some buses is, by its own clock and not by when we fetched it. Undefined if none is live. */
+export function liveAsOf(buses) {
+    const [oldest] = buses.flatMap(bus => bus.approach?.updatedAt ?? []).sort();
+    return oldest && t('bus.liveAsOf', { time: clockTime(oldest) });
+}
 
 export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));
 
@@ -101,8 +128,11 @@ export const departsLabel = bus => t('bus.departs', { time: expectedTime(bus) })
 
 const stopsToGo = ({ approach }) => approach.stopsAway ?? approach.previousStops.length;
 
-/** Null when there is nothing to count to: the bus is called off, gone, or overdue with no live data. */
+/** Null when there is nothing to count to: the bus is called off, may not stop, has gone, or is overdue with no live data. */
 function minutesLeft(bus, nowMs) {
+    if (bus.mayNotStop) {
+        return null;
+    }
     if (!isLive(bus)) {
         return bus.status === 'scheduled' && expectedMs(bus) >= nowMs ? countdownMinutes(expectedMs(bus), nowMs) : null;
     }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { Stop } from '../../functions/common/schemas/Stops.js';
+import { WeekAnswer } from '../../functions/common/schemas/Timetables.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
 
 // These list what the offline cache holds, so that whatever was viewed can be found again without a connection.
@@ -11,6 +12,7 @@ const STOP_KINDS = ['approach', 'stop', 'week'];
 const PAIR_KINDS = ['rides', 'rideWeek'];
 
 const AboutStop = z.object({ stop: Stop });
+const AboutLine = WeekAnswer.pick({ line: true });
 const AboutPair = z.object({ from: Stop, to: Stop });
 
 /** The latest saved answer about each subject, as `{ids, answer}`, where `idCount` ids of its key name the subject. */
@@ -47,4 +49,13 @@ export function savedStops(cache) {
         id: ids[0]
     }));
     return uniqueBy([...alone, ...savedPairs(cache).flatMap(({ from, to }) => [from, to])], stop => stop.id);
+}
+
+/** The lines whose timetables at a Stop were viewed in the last 7 days, latest first. */
+export function savedLines(cache, stopId) {
+    const prefix = `week.${stopId}.`;
+    return cache.keys().flatMap(key => {
+        const saved = key.startsWith(prefix) && cache.read(key, AboutLine);
+        return saved ? { ...saved.answer.line, id: key.slice(prefix.length) } : [];
+    });
 }

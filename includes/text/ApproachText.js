@@ -39,7 +39,7 @@ export const approach = {
     spokenTrack: '%{names} の順に進み、今は%{reached}まで来ています',
     all: 'すべて',
     following: 'このあとのバス',
-    followingTo: '%{name}へ行く このあとのバス',
+    followingTo: '%{name}へ行く\nこのあとのバス',
     seeRides: '区間時刻表を見る',
     seeTimetable: '時刻表を見る',
     seeMap: 'のりばの地図'

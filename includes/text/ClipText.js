@@ -13,7 +13,6 @@ export const clips = {
     unreadable: 'My時刻表を読み込めませんでした。保存した内容は消えていません。',
     edit: '編集',
     editTitle: 'My時刻表の編集',
-    forecastMark: '発の見込み',
     second: '次発 %{time}',
     third: '次々発 %{time}',
     last: '最終 %{time}',

@@ -15,7 +15,9 @@ export const bus = {
     dueToLeave: 'まもなく発車予定',
     late: '約%{minutes}分遅れ',
     early: '約%{minutes}分早め',
-    forecast: '%{time}発の見込み',
+    forecast: '%{times}の見込み',
+    liveAsOf: '接近情報は%{time}時点',
+    liveUnread: '接近情報を取得できません',
     onTime: '遅れなし',
     scheduled: '予定',
     scheduledAt: '予定%{time}',
@@ -39,7 +41,8 @@ export const bus = {
         closed: '乗車できません'
     },
     passed: '発車済み',
-    mayBeLate: '遅れている可能性があります',
+    mayBeLate: '遅れの可能性あり',
+    mayNotStop: '停車しない可能性あり',
     needsBooking: '要予約',
     stopCount: '%{stops}停留所'
 };

@@ -22,6 +22,7 @@ function unpack(week, day) {
             ...NOT_LIVE,
             assumedHoliday,
             minute,
+            rideMinutes: table.rideMinutes?.[at],
             scheduledTime: isoOfMinute(day * DAY_MINUTES + minute)
         })),
         published: table.published,

@@ -10,6 +10,9 @@ export const weekCacheKey = (stopId, lineId) => `week.${stopId}.${lineId}`;
 /** Whether a revision has ended every chosen direction of a line. */
 export const isGone = ({ line }, choice) => chosenDirections([line], choice).length === 0;
 
+/** Whether a live feed speaks of any of these lines. One that has only alerts can still call a bus off. */
+export const haveLiveFeed = (weeks = []) => weeks.some(week => week.line.hasRealtime || week.hasAlerts);
+
 /** The line on a bus's front, which for a through bus or a partner's is not the one that was chosen. */
 export const lineOfBus = (weeks, { lineId }) =>
     weeks.flatMap(week => [...week.lines, week.line]).find(line => line.id === lineId);

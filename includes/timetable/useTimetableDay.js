@@ -7,7 +7,7 @@ import { useLiveBuses } from '../live/useLiveBuses.js';
 import { useIsPremium } from '../premium/useIsPremium.js';
 import { useServices } from '../Services.js';
 import { useWeeks } from './useWeeks.js';
-import { dayOfWeeks } from './Weeks.js';
+import { dayOfWeeks, haveLiveFeed } from './Weeks.js';
 
 /** The saved weeks hold most days, and any other is fetched. A day that cannot be had says why it is `missing`. */
 function useDay({ stopId, directions }, savedWeeks, day, isAllowed) {
@@ -43,7 +43,7 @@ export function useTimetableDay(timetable, savedWeeks, day) {
     const isToday = day === today;
     const { timetableMinutes, daysAhead } = limitsFor(useIsPremium());
     const { weeks, result } = useDay(timetable, savedWeeks, day, day <= today + daysAhead);
-    const liveBuses = useLiveBuses(timetable.stopId, isToday && savedWeeks.some(week => week.line.hasRealtime));
+    const liveBuses = useLiveBuses(timetable.stopId, isToday && haveLiveFeed(savedWeeks));
     const nowMinute = useTicking(minuteNotBefore) - today * DAY_MINUTES;
 
     const timetabled = result.answer?.departures ?? [];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { spokenCountdown } from '../../includes/live/BusStatus.js';
 import { seconds, withLive } from '../support/LiveLine.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
@@ -81,12 +82,33 @@ test("the stop's own alert comes first whatever its effect, and a general notice
         alert('general', { agencyId: 'a' }),
         alert('detour', { routeId: 'R1' }, { effect: 'DETOUR' }),
         alert('line', { routeId: 'R1' }, { effect: 'NO_SERVICE' }),
-        alert('stop', { stopId: 'B' }, { effect: 'DETOUR' })
+        alert('stop', { stopId: 'B' }, { effect: 'STOP_MOVED' })
     ]);
     assert.deepEqual(
         (await api.approach('B')).alerts.map(each => `${each.title} ${each.level}`),
         ['stop warning', 'line severe', 'detour warning', 'general info']
     );
+});
+
+test('a stop that only a detour or words say is closed keeps its buses, without a countdown', async t => {
+    const api = await withAlerts(t, []);
+    const cases = [
+        [true, alert('お知らせ', { stopId: 'B' }, { effect: 'DETOUR' })],
+        [true, alert('お知らせ', { stopId: 'B' }, { descriptionText: text('工事のため休止しています。') })],
+        [true, alert('祭りの間は停車いたしません', { routeId: 'R1', stopId: 'B' })],
+        [false, alert('休止していたバス停を再開しました', { stopId: 'B' })],
+        [false, alert('バス停を20m移設します', { stopId: 'B' }, { effect: 'STOP_MOVED' })],
+        [false, alert('一部のバス停を休止します', { routeId: 'R1' }, { effect: 'DETOUR' })]
+    ];
+    for (const [at, [isInDoubt, entity]] of cases.entries()) {
+        api.later(`7:5${at + 1}`, [entity]);
+        const { buses, alerts } = await api.approach('B');
+        const [toB, toC] = [await api.between('A', 'B'), await api.between('A', 'C')].map(({ rides }) => rides[0]);
+        assert.deepEqual(
+            [spokenCountdown(buses[0], api.clock.now()), alerts[0].level, toB.mayNotStop, toC.mayNotStop],
+            isInDoubt ? ['', 'severe', true, undefined] : [`あと${14 - at}分`, 'warning', undefined, undefined]
+        );
+    }
 });
 
 test('one notice on many trips is shown once, on those buses', async t => {

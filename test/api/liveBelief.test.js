@@ -140,3 +140,9 @@ test('an update that only repeats the timetable is not live until a vehicle show
     api.later('8:03', [update(rows), vehicle({ position: gps(1200) })]);
     assert.equal(await api.at('C'), 'running 8:10 2');
 });
+
+liveCase('a bus that is seen short of a stop does not leave it in the past', {
+    now: '8:11:20',
+    entities: [update([late(1, 0)]), vehicle({ currentStopSequence: 3, currentStatus: 'IN_TRANSIT_TO' })],
+    expected: { C: 'running 8:11 1', D: 'running 8:15 2' }
+});

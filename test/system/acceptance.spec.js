@@ -134,7 +134,7 @@ test('10. Home origin', async ({ rider }) => {
     await rider.pickEnd('自宅', '本町一丁目', { typed: 'みなと市本町1-2-3' });
     await rider.back();
     await rider.tap('自宅、本町一丁目');
-    await expect(rider.find('button', '出発地、自宅')).toBeVisible();
+    await expect(rider.find('button', '出発地、自宅（本町一丁目）')).toBeVisible();
 });
 
 test('11. Offline timetable', async ({ rider, context }) => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { NOT_LIVE } from '../../functions/common/Buses.js';
 import { brightened } from '../../includes/LineColors.js';
-import { busStatuses, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { busStatuses, liveAsOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { towardLabel } from '../../includes/text/LineWords.js';
 import { iso, msAt } from '../support/TestBackend.js';
 
@@ -26,6 +26,27 @@ test('a scheduled bus counts down from its day and time to its last minute', () 
 test("a late bus gives its forecast beside the timetable's time", () => {
     const late = { ...BUS, status: 'running', realtimeTime: iso('9:18'), approach: { stopsAway: 6 } };
     assert.equal(spokenStatuses(busStatuses(late, { showsForecast: true })), '6個前、約18分遅れ、9:18発の見込み');
+    const ride = { ...late, realtimeArrival: iso('9:35') };
+    assert.equal(busStatuses(ride, { showsForecast: true }).at(-1).label, '9:18発 → 9:35着の見込み');
+});
+
+test('a row has one status for where a bus is and any notable delay', () => {
+    const labelsAt = time =>
+        busStatuses(
+            { ...BUS, status: 'running', realtimeTime: iso(time), approach: { stopsAway: 2 } },
+            { isBrief: true }
+        ).map(status => status.label);
+    assert.deepEqual(['8:59', '9:00', '9:01', '9:02'].map(labelsAt), [
+        ['2個前・約1分早め'],
+        ['2個前'],
+        ['2個前'],
+        ['2個前・約2分遅れ']
+    ]);
+});
+
+test("live data is dated by its oldest bus's own time", () => {
+    const buses = ['8:41:30', '8:40:10'].map(time => ({ approach: { updatedAt: iso(time) } }));
+    assert.deepEqual([liveAsOf([BUS, ...buses]), liveAsOf([BUS])], ['接近情報は8:40時点', undefined]);
 });
 
 test('a deep line colour is brightened for a dark map, and a light one is left alone', () => {

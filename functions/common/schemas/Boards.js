@@ -6,7 +6,7 @@ import { Alert, boarding, Departure, liveNews } from './Buses.js';
 import { Direction, lines, sign } from './Lines.js';
 import { askedPosition, numeric, Time, whichDay } from './Requests.js';
 import { Stop } from './Stops.js';
-import { serviceDay, tables } from './Timetables.js';
+import { DayTable, serviceDay } from './Timetables.js';
 
 /** The most rides that a premium rider gets around a time. */
 export const MOST_RIDES = 30;
@@ -84,8 +84,8 @@ export const StopToStopAnswer = z.object({
 /** A pair's coming days, packed small enough to keep offline. */
 export const RideWeekAnswer = z.object({
     ...pair,
-    signs: z.array(z.object({ lineId: Id, ...sign, ...course, rideMinutes: z.int() })),
-    tables,
+    signs: z.array(z.object({ lineId: Id, ...sign, ...course })),
+    tables: z.array(DayTable.extend({ rideMinutes: z.array(z.int()) })),
     lines
 });
 

@@ -52,7 +52,9 @@ export const boarding = {
     isExtra: z.boolean().optional(),
     /** Every alert that concerns it, and the words of one that is about this very bus. */
     alertIds: z.array(z.string()).optional(),
-    notice: z.string().optional()
+    notice: z.string().optional(),
+    /** An alert suggests that the stop where it is boarded or left is closed. */
+    mayNotStop: z.boolean().optional()
 };
 
 export const Departure = z.object({ ...boarding, stopId: Id, dayType: DayType });

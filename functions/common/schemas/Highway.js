@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { SEARCH_TEXT_LENGTH } from '../Limits.js';
 import { CalendarDate, fare, Id, Moment, optionalText, position, span, WebLink } from './Basics.js';
+import { Alert, boarding } from './Buses.js';
 import { lines } from './Lines.js';
 import { Day } from './Requests.js';
 
@@ -36,8 +37,10 @@ const CoachRide = z.object({
     phone: optionalText,
     fareUrl: WebLink.nullable(),
     siteUrl: WebLink.nullable(),
-    boardings: z.array(CoachCall).min(1),
-    alightings: z.array(CoachCall).min(1)
+    /** Each has the coach as a `bus` at that pole, with its live state. */
+    boardings: z.array(CoachCall.extend({ bus: z.object(boarding) })).min(1),
+    /** One `isSkipped` if live data says that nobody can get off there. */
+    alightings: z.array(CoachCall.extend({ isSkipped: z.boolean().optional() })).min(1)
 });
 
 export const AreasQuery = z.object({ q: z.string().trim().max(SEARCH_TEXT_LENGTH).optional(), from: Id.optional() });
@@ -53,5 +56,6 @@ export const HighwayAnswer = z.object({
     /** With no rides, the next date that has one. */
     nextDate: CalendarDate.nullable(),
     rides: z.array(CoachRide),
+    alerts: z.array(Alert),
     lines
 });

@@ -72,17 +72,15 @@ export const TimetableAnswer = z.object({
     lines
 });
 
-/** Days packed small. A table holds for the dates `validOn`: each bus is a minute from midnight and an index of a sign. */
-export const tables = z.array(
-    z.object({
-        validOn: z.array(CalendarDate),
-        specialOn: z.array(CalendarDate),
-        assumedOn: z.array(CalendarDate).default([]),
-        published: z.boolean(),
-        minutes: z.array(z.int()),
-        signs: z.array(z.int())
-    })
-);
+/** Like days packed small. It holds for the dates `validOn`: each bus is a minute from midnight and an index of a sign. */
+export const DayTable = z.object({
+    validOn: z.array(CalendarDate),
+    specialOn: z.array(CalendarDate),
+    assumedOn: z.array(CalendarDate).default([]),
+    published: z.boolean(),
+    minutes: z.array(z.int()),
+    signs: z.array(z.int())
+});
 
 /** The optional fields are missing from weeks that release 0.2.0 saved. */
 const WeekSign = z.object({
@@ -105,7 +103,7 @@ export const WeekAnswer = z.object({
     hasAlerts: z.boolean().default(false),
     hasOtherLines: z.boolean().default(true),
     signs: z.array(WeekSign),
-    tables
+    tables: z.array(DayTable)
 });
 
 export const OtherBusesAnswer = z.object({

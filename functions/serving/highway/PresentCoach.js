@@ -1,10 +1,8 @@
 import { unique } from '../../common/Lists.js';
-import { dayOfMinute, isoOfMinute } from '../../common/Time.js';
-import { isRunAssumed } from '../../network/AssumedHolidays.js';
-import { BOOK_TO_BOARD } from '../../network/CallFlags.js';
-import { noteOf } from '../../network/Notes.js';
-import { tripIdOf } from '../../network/TripIds.js';
+import { dayOfMinute, isoOfMinute, minuteOfIso } from '../../common/Time.js';
+import { ALIGHT } from '../../network/CallFlags.js';
 import { stopIdOf } from '../stops/StopLookup.js';
+import { presentBoarding, scheduledArrivalMinute } from '../timetable/PresentBoarding.js';
 import { mainAlighting } from './MainAlighting.js';
 
 /** A coach is a night coach if it is on the road at this time, and for this long. */
@@ -38,41 +36,46 @@ function presentCall(network, call, minute, fares) {
 }
 
 /** A run with the `boardCalls` and `alightCalls` that it makes in two areas, as a CoachRide. */
-export function presentCoach(network, coach, fareOf) {
+export function presentCoach(network, coach, { fareOf, view }) {
     const { trip, boardCalls, alightCalls } = coach;
     const pattern = network.tripPattern[trip];
     const line = network.lineOfCall(boardCalls[0]);
     const operator = network.operators[line.operator];
     const booking = network.bookings[network.patternBooking[pattern]];
-    const note = noteOf(network, { trip, boardCall: boardCalls[0] });
     const fares = boardCalls.map(boardCall => alightCalls.map(alightCall => fareOf({ boardCall, alightCall })));
     const faresTo = at => fares.map(row => row[at]);
 
-    const departure = network.departureMinute(coach, boardCalls[0]);
-    const arrival = network.arrivalMinute(coach, mainAlighting(network, alightCalls));
+    const buses = boardCalls.map(boardCall => presentBoarding(network, { ...coach, boardCall }, view));
+    const departures = buses.map(bus => minuteOfIso(bus.scheduledTime));
+    const arrivalAt = alightCall => scheduledArrivalMinute(network, { ...coach, alightCall }, view);
+    const [departure, arrival] = [departures[0], arrivalAt(mainAlighting(network, alightCalls))];
+    const run = view.find(coach);
+    const isSkipped = call => (run && !(run.flags[call - run.firstCall] & ALIGHT)) || undefined;
     return {
-        tripId: tripIdOf(network, trip),
+        tripId: buses[0].tripId,
         lineId: line.id,
         operatorId: operator.id,
         name: network.text(network.tripShortName[trip]),
-        headsign: network.text(network.callHeadsign[boardCalls[0]]),
+        headsign: buses[0].headsign,
         departAt: isoOfMinute(departure),
         arriveAt: isoOfMinute(arrival),
         ...fareRange(fares.flat()),
         fares,
         overnight: isOvernight(departure, arrival),
-        assumedHoliday: isRunAssumed(network, coach),
-        needsBooking: boardCalls.some(call => network.callFlags[call] & BOOK_TO_BOARD),
-        notes: unique([note, network.text(network.patternNote[pattern]), booking?.message]).filter(Boolean),
+        assumedHoliday: buses[0].assumedHoliday,
+        needsBooking: buses.some(bus => bus.needsBooking),
+        notes: unique([buses[0].note, network.text(network.patternNote[pattern]), booking?.message]).filter(Boolean),
         bookingUrl: booking?.url ?? null,
         phone: booking?.phone ?? operator.phone,
         fareUrl: operator.fareUrl,
         siteUrl: booking?.infoUrl ?? line.url ?? operator.url,
-        boardings: boardCalls.map((call, at) =>
-            presentCall(network, call, network.departureMinute(coach, call), fares[at])
-        ),
-        alightings: alightCalls.map((call, at) =>
-            presentCall(network, call, network.arrivalMinute(coach, call), faresTo(at))
-        )
+        boardings: boardCalls.map((call, at) => ({
+            ...presentCall(network, call, departures[at], fares[at]),
+            bus: buses[at]
+        })),
+        alightings: alightCalls.map((call, at) => ({
+            ...presentCall(network, call, arrivalAt(call), faresTo(at)),
+            isSkipped: isSkipped(call)
+        }))
     };
 }

@@ -9,14 +9,15 @@ export const comingDays = today => daysFrom(today, PLAN_LIMITS.free.daysAhead + 
 /**
  * Days of departures packed small: each bus is a minute and the number of its sign, and like days share one table.
  * `days` is a ServiceDays. `describe(departure)` gives a sign, which is whatever is to be said of a bus besides its
- * time. It is asked once for all the departures of a call that have the same `keyOf(departure)`.
+ * time. It is asked once for all the departures of a call that have the same `keyOf(departure)`. With
+ * `rideMinutesOf(departure)`, a table also lists how long each ride takes, which differs too often to be in a sign.
  */
 export class DayTables {
     #signs = new Map();
     #signNumbers = new Map();
 
-    constructor(days, { describe, keyOf = departure => departure.trip }) {
-        Object.assign(this, { days, describe, keyOf });
+    constructor(days, { describe, keyOf = departure => departure.trip, rideMinutesOf }) {
+        Object.assign(this, { days, describe, keyOf, rideMinutesOf });
     }
 
     #signNumber(departure) {
@@ -32,12 +33,17 @@ export class DayTables {
     #tableOn(day) {
         const rows = this.days
             .departuresOn(day)
-            .map(departure => ({ minute: departure.minute - day * DAY_MINUTES, sign: this.#signNumber(departure) }))
+            .map(departure => ({
+                departure,
+                minute: departure.minute - day * DAY_MINUTES,
+                sign: this.#signNumber(departure)
+            }))
             .sort((a, b) => a.minute - b.minute || a.sign - b.sign);
         return {
             published: this.days.isPublished(day),
             minutes: rows.map(row => row.minute),
-            signs: rows.map(row => row.sign)
+            signs: rows.map(row => row.sign),
+            rideMinutes: this.rideMinutesOf && rows.map(row => this.rideMinutesOf(row.departure))
         };
     }
 

@@ -29,7 +29,8 @@ function presentAlertsOn(network, boarding, minute, view) {
     return (
         matches.length > 0 && {
             alertIds: unique(matches.map(match => match.alert.id)),
-            notice: own && (own.text || own.title)
+            notice: own && (own.text || own.title),
+            mayNotStop: matches.some(match => match.isLikelyClosure) || undefined
         }
     );
 }

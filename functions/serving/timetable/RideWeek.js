@@ -3,9 +3,6 @@ import { linesOfBuses } from './Approach.js';
 import { comingDays, DayTables } from './DayTables.js';
 import { presentSign } from './PresentSign.js';
 
-/** More minutes than any ride takes, so that a note and a ride's length fit in one number. */
-const LENGTH_SPAN = 2 ** 16;
-
 /** A StopPair's coming week, and its next day with a bus after that. */
 export async function rideWeek(pair, nowMs) {
     const { network, calls, days } = pair;
@@ -14,12 +11,12 @@ export async function rideWeek(pair, nowMs) {
     const describe = ride => ({
         lineId: network.lineOfCall(ride.boardCall).id,
         ...presentSign(network, ride),
-        ...describeCourse(ride),
-        rideMinutes: lengthOf(ride)
+        ...describeCourse(ride)
     });
     const tables = new DayTables(days, {
         describe: departure => describe(pair.toRide(departure)),
-        keyOf: departure => network.tripNote[departure.trip] * LENGTH_SPAN + lengthOf(pair.toRide(departure))
+        keyOf: departure => network.tripNote[departure.trip],
+        rideMinutesOf: departure => lengthOf(pair.toRide(departure))
     });
     const today = timetableDayAt(nowMs);
     const week = tables.packWeek(today, [days.nextAfter(comingDays(today).at(-1)) ?? today]);

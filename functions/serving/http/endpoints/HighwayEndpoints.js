@@ -21,6 +21,10 @@ export const highwayEndpoints = {
         if (day < today || day > lastDay) {
             throw new Refusal('bad_request', `date: must be from today to ${HIGHWAY_DAYS_AHEAD} days ahead`);
         }
-        return searchCoaches(network, { from: areaWithId(network, from), to: areaWithId(network, to), day, lastDay });
+        return searchCoaches(
+            network,
+            { from: areaWithId(network, from), to: areaWithId(network, to), day, lastDay },
+            live
+        );
     }
 };

@@ -8,9 +8,16 @@ const NONE = [];
 /** Bus and trolleybus, and the extended types for coaches and buses. Every line of ours is one of these. */
 const isBusType = type => [3, 11, 800].includes(type) || [2, 7].includes(Math.floor(type / 100));
 
+// Operators often close a stop in words alone. That is too unsure to drop its buses, and too likely to count down to them.
+const matchOf = (alert, selector) => ({
+    alert,
+    selector,
+    isLikelyClosure: alert.suggestsClosure && Boolean(selector.stopId)
+});
+
 /**
- * One feed's alerts, found by what they select. A *match* is `{alert, selector}`. A selector applies only where
- * everything that it names fits.
+ * One feed's alerts, found by what they select. A *match* is `{alert, selector, isLikelyClosure}`. A selector applies
+ * only where everything that it names fits.
  */
 export class FeedAlerts {
     #byPattern = new Map();
@@ -20,7 +27,7 @@ export class FeedAlerts {
         Object.assign(this, { network, sourceOf });
         this.matches = alerts
             .filter(alert => alert.title || alert.text)
-            .flatMap(alert => alert.selectors.map(selector => ({ alert, selector })));
+            .flatMap(alert => alert.selectors.map(selector => matchOf(alert, selector)));
         this.hasClosures = this.matches.some(isClosure);
     }
 

@@ -11,13 +11,14 @@ function rank({ scope, level }) {
 export function presentAlerts(matches) {
     const alerts = [...groupBy(matches, match => match.alert.id).values()].map(same => {
         const { alert, selector } = minBy(same, match => ALERT_SCOPES.indexOf(match.selector.scope));
+        const usualLevel = selector.scope === 'operator' ? 'info' : 'warning';
         return {
             id: alert.id,
             title: alert.title,
             text: alert.text,
             url: alert.url,
             scope: selector.scope,
-            level: alert.level ?? (selector.scope === 'operator' ? 'info' : 'warning'),
+            level: same.some(match => match.isLikelyClosure) ? 'severe' : (alert.level ?? usualLevel),
             lineIds: unique(same.map(match => match.lineId)),
             busTimes:
                 selector.scope === 'bus'

@@ -7,7 +7,7 @@ export const LIVE_FEED_LIMITS = {
     longestPauseMs: 60_000,
     /** How long a request waits for a healthy host to begin its answer. */
     waitMs: 1500,
-    /** How long it waits for alerts once the times are in, and for a failing host that is being tried again. */
+    /** How long it waits for alerts when it has no recent ones, and for a host that last answered with an error. */
     briefWaitMs: 200,
     /** How long it waits for a large or slow feed that does answer, when nothing recent is at hand. */
     longWaitMs: 5000,
@@ -19,10 +19,10 @@ export const LIVE_FEED_LIMITS = {
 /** A message fetched this recently is good enough to answer from while a slow fetch goes on. */
 const RECENT_MS = 60_000;
 
-/**
- * One address of a live feed, with its last good `message`. An idle instance gets no CPU, so nothing is fetched in
- * the background: requests start the fetches, and give even a failing host a moment, or it could never recover.
- */
+/** An idle instance gets no CPU to finish a fetch, so one in this many retries of a hanging host is waited for briefly. */
+const RETRIES_PER_WAIT = 8;
+
+/** One address of a live feed, with its last good `message`. Requests start the fetches; no timer does. */
 export class LiveUrl {
     message = null;
     /** Some fetch has ended, well or badly. */
@@ -31,7 +31,7 @@ export class LiveUrl {
     /** The latest fetch: `{startedMs, isOpen, isArriving, isOverdue, done, waiting}`. The last two are promises. */
     #fetch = { startedMs: -Infinity, isOpen: false };
     #failures = 0;
-    /** `healthy`, `slow` (it answers, but later than requests wait), `failing`, or `stalling` (in mid-answer). */
+    /** `healthy`, `slow` (it answers after requests stop waiting), `failing` (at once), `hanging` or `stalling` (in mid-answer). */
     #health = 'healthy';
 
     constructor(url, { clock, download, limits, warn }) {
@@ -54,9 +54,9 @@ export class LiveUrl {
         return (this.#fetch.waiting ??= this.#waitForTimes(this.#fetch));
     }
 
-    /** Alerts get a moment while their host is quick. After that they have only the time that other work takes. */
+    /** Alerts are waited for only when we have no recent ones and their host has not failed. */
     async waitForAlerts() {
-        if (this.#health === 'healthy' || (this.#health === 'slow' && !this.#hasRecentMessage())) {
+        if (['healthy', 'slow'].includes(this.#health) && !this.#hasRecentMessage()) {
             await (this.#fetch.waiting ??= this.#wait(this.#fetch, this.limits.briefWaitMs));
         }
     }
@@ -64,6 +64,9 @@ export class LiveUrl {
     async #waitForTimes(fetch) {
         const { waitMs, briefWaitMs, longWaitMs } = this.limits;
         const health = this.#health;
+        if (health === 'hanging' && (this.#failures + 1) % RETRIES_PER_WAIT !== 0) {
+            return;
+        }
         await this.#wait(fetch, health === 'healthy' ? waitMs : briefWaitMs);
         const willAnswer = health === 'slow' || (fetch.isArriving && health !== 'stalling');
         if (fetch.isOpen && willAnswer && !this.#hasRecentMessage()) {
@@ -76,7 +79,7 @@ export class LiveUrl {
         await Promise.race([fetch.done, new Promise(resolve => setTimeout(resolve, ms).unref())]);
         if (fetch.isOpen) {
             fetch.isOverdue = true;
-            this.#health = this.#health === 'healthy' ? 'failing' : this.#health;
+            this.#health = ['healthy', 'failing'].includes(this.#health) ? 'hanging' : this.#health;
         }
     }
 
@@ -100,7 +103,7 @@ export class LiveUrl {
             this.#health = fetch.isOverdue ? 'slow' : 'healthy';
         } catch (error) {
             this.#failures++;
-            this.#health = this.#health === 'stalling' ? 'stalling' : 'failing';
+            this.#health = ['hanging', 'stalling'].includes(this.#health) ? this.#health : 'failing';
             this.warn(error);
         }
         fetch.isOpen = false;

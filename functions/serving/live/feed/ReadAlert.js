@@ -13,6 +13,11 @@ const EFFECT_TITLES = {
     [EFFECT.STOP_MOVED]: 'バス停移設のお知らせ'
 };
 
+/** Words that say a stop cannot be used, and words that say this is over. */
+const CLOSED =
+    /休止|閉鎖|廃止|(?:停車|経由)(?:いた|致)?しません|[止停]まりません|(?:利用|使用|乗降)(?:になれ|でき|いただけ)ません/;
+const REOPENED = /(?:再開|解除)(?:(?:いた|致)?しました|のお知らせ|について)/;
+
 function inJapanese(text) {
     const translations = text?.translation ?? [];
     const chosen =
@@ -52,6 +57,7 @@ function readSelector({ agencyId, routeId, routeType = null, directionId, stopId
  *     id                 the same for all alerts with the same words, so that a rider reads them once
  *     title, text, url   plain text, and a web link or null
  *     stopsService       its effect is NO_SERVICE
+ *     suggestsClosure    it is a detour or speaks of a closure, so a stop that it selects may not be served
  *     level              `severe`, `warning` or `info` if it says which; else null, and its scope decides
  *     shownDuring        `[{fromMs, toMs}]`, the end not included; null for as long as the feed lists it
  *     appliesDuring      likewise, for the buses that it affects
@@ -76,6 +82,7 @@ export function readAlert(alert) {
         text,
         url: readLink(inJapanese(alert.url) || firstLink?.[2]),
         stopsService: effect === EFFECT.NO_SERVICE,
+        suggestsClosure: (effect === EFFECT.DETOUR || CLOSED.test(title + text)) && !REOPENED.test(title + text),
         level: Object.keys(levels).find(level => levels[level]) ?? null,
         shownDuring:
             readPeriods(alert.communicationPeriod) ??

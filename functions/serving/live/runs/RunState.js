@@ -9,11 +9,17 @@ const QUICKEST_HOP_MS = 15_000;
 
 const NO_FORECAST = { arrivals: [], departures: [] };
 
+/** The earliest that a bus can be at a call ahead of it, by where it was at `updatedMs`. */
+function earliestByPosition(at, { reached, updatedMs }, nowMs) {
+    const stopsAway = at - reached;
+    return stopsAway > ARRIVING_STOPS ? nowMs + (stopsAway - 1) * QUICKEST_HOP_MS : Math.min(updatedMs, nowMs);
+}
+
 /**
  * Times to plan by, which never go back: the forecast, and the timetable where there is none. A bus that is too
  * late to keep to the timetable there takes its timetabled time for each hop.
  */
-function timesToPlanBy(calls, forecast, { reached, nowMs }) {
+function timesToPlanBy(calls, forecast, state, nowMs) {
     const first = forecast.departures.findIndex(Boolean);
     const headStartMs = Math.min(0, forecast.arrivals[first] - calls[first]?.arrival) || 0;
     const times = { arrivals: [], departures: [] };
@@ -21,8 +27,7 @@ function timesToPlanBy(calls, forecast, { reached, nowMs }) {
         const hopMs = at > 0 ? call.arrival - calls[at - 1].departure : 0;
         const leftMs = at > 0 ? times.departures[at - 1] : -Infinity;
         if (forecast.departures[at]) {
-            const stopsAway = at - reached;
-            const byPositionMs = stopsAway > ARRIVING_STOPS ? nowMs + (stopsAway - 1) * QUICKEST_HOP_MS : -Infinity;
+            const byPositionMs = state.hasPassed(at) ? -Infinity : earliestByPosition(at, state, nowMs);
             const soonestMs = Math.max(leftMs + Math.min(hopMs, QUICKEST_HOP_MS), byPositionMs);
             times.arrivals.push(Math.max(soonestMs, forecast.arrivals[at]));
             times.departures.push(Math.max(soonestMs, forecast.departures[at]));
@@ -80,7 +85,7 @@ export class RunState {
         this.isStanding = Boolean(known?.isStanding) && this.reached === known.reached;
 
         const forecast = this.isLive ? known.forecast : NO_FORECAST;
-        const times = timesToPlanBy(calls, forecast, { reached: this.reached, nowMs });
+        const times = timesToPlanBy(calls, forecast, this, nowMs);
         this.hasForecast = calls.map((_, at) => Boolean(forecast.departures[at]));
         this.scheduledArrivals = calls.map(call => call.arrival);
         this.scheduledDepartures = calls.map(call => call.departure);
