@@ -2,9 +2,9 @@ import { metersApart } from '../../functions/common/Geo.js';
 import { WALK, walkMinutes } from '../../functions/common/Limits.js';
 import { range } from '../../functions/common/Lists.js';
 import { countdownMinutes, MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
+import { isAtPole } from './Fixes.js';
 import { currentLegIndex } from './Journey.js';
 import { legsOf } from './Legs.js';
-import { isAtPole } from './Progress.js';
 import { arrivalMinuteAt, expectedTimes, isRecent } from './Times.js';
 import { isBusLost, transferTo, troubleOf } from './Trouble.js';
 
@@ -27,8 +27,10 @@ function minutesToPole({ lastFix, itinerary }, legIndex, nowMs) {
 
 function beforeBoarding(journey, legIndex, { departMs, nowMs }) {
     const legs = legsOf(journey.itinerary);
-    const seenMinutes = minutesToPole(journey, legIndex, nowMs);
     const wasAtPole = journey.progress[legIndex].reachedPoleMs !== null;
+    // A rider who moves off from the pole once the bus is due is most likely on it, and is not told to walk back.
+    const mayBeAboard = wasAtPole && nowMs >= legs[legIndex].calls[0].departMs;
+    const seenMinutes = mayBeAboard ? 0 : minutesToPole(journey, legIndex, nowMs);
     const minutes = seenMinutes ?? (wasAtPole ? 0 : legs[legIndex].rides[0].walkMinutes);
     const setOutMs =
         legIndex === 0

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { RideReport } from '../../functions/common/schemas/Journeys.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { alarmTime, withAlarm } from './Alarms.js';
+import { afterFix } from './Fixes.js';
 import { Itinerary } from './Itinerary.js';
 import { legsOf } from './Legs.js';
 import { isUsable } from './Matching.js';
-import { afterFix, afterForecast, GOT_OFF, Progress } from './Progress.js';
+import { afterForecast, GOT_OFF, Progress } from './Progress.js';
 import { expectedTimes, followedForecast, isRecent } from './Times.js';
 import { isBusLost } from './Trouble.js';
 
@@ -41,23 +42,22 @@ export function currentLegIndex({ progress }) {
 
 /** The rider may have changed buses with the phone in a pocket, so a fix is also tried on the legs to come. */
 function observeFix(journey, seen) {
-    const { itinerary, reports } = journey;
+    const { nowMs } = seen;
+    const legs = legsOf(journey.itinerary);
     const current = currentLegIndex(journey);
     const progress = [...journey.progress];
-    for (const [at, leg] of legsOf(itinerary).entries()) {
-        if (progress[at].hasArrived) {
-            continue;
+    let isOnEarlierRoad = false;
+    for (let at = current; at < legs.length && !progress[at].hasArrived; at++) {
+        const forecast = followedForecast(legs[at], progress[at], journey.reports, nowMs);
+        const after = afterFix(progress[at], legs[at], { ...seen, forecast });
+        // A late bus may be passing the next one's pole, so on its road only riding the next one shows the change.
+        if (after.seenMs === nowMs && (after.isAboard || !isOnEarlierRoad)) {
+            progress[at] = after;
+            return progress.map((each, index) => (index >= current && index < at ? { ...each, ...GOT_OFF } : each));
         }
-        const forecast = followedForecast(leg, progress[at], reports, seen.nowMs);
-        progress[at] = afterFix(progress[at], leg, { ...seen, forecast });
-        if (progress[at].seenMs === seen.nowMs) {
-            return progress.map((each, index) => (index < at && !each.hasArrived ? { ...each, ...GOT_OFF } : each));
-        }
-        const isOnItsRoad = progress[at].matches?.at(-1).ms === seen.nowMs;
-        if (at > current) {
-            progress[at] = { ...progress[at], isLeftBehind: false };
-        }
-        if (isOnItsRoad || seen.nowMs < leg.calls.at(-1).arriveMs) {
+        progress[at] = at === current ? after : { ...progress[at], matches: after.matches };
+        isOnEarlierRoad ||= after.matches?.at(-1).ms === nowMs;
+        if (nowMs < legs[at].calls.at(-1).arriveMs) {
             break;
         }
     }

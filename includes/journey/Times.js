@@ -26,7 +26,8 @@ export function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {
 /** The timetable with a delay from the call after `passed` on. Time that the bus was to stand at a stop makes up for it. */
 function delayedTimes({ calls }, { passed, delayMs }) {
     const times = { arrivals: [], departures: [] };
-    let delay = delayMs;
+    // A timetable gives whole minutes, so a bus that is still within its minute is on time.
+    let delay = delayMs > 0 && delayMs < MINUTE_MS ? 0 : delayMs;
     calls.forEach(({ arriveMs, departMs }, at) => {
         times.arrivals.push(arriveMs + delay);
         if (at > Math.max(0, passed) && departMs > arriveMs) {

@@ -270,3 +270,33 @@ test('a ride that is started with no signal goes by time, and by its stops once 
     rider.at('8:02:12', journey => withTimetable(journey, [foundRide(ride, '8:02:12')]));
     assertHas(rider.drives('8:02:14', [700, 0], [800, 0]), { stopsLeft: 3, hasRung: false });
 });
+
+test('a bus that creeps away within its minute breaks no transfer, and its rider is not sent back to the pole', () => {
+    const rider = follow(STRAIGHT, 'R2 walk=3: F 8:11 2400,200; G 8:20 2400,1400');
+    assertHas(rider.stands('8:00:45', 0, 0), { stage: 'wait', trouble: null });
+    assertHas(rider.stands('8:01:10', 80, 0), { stage: 'wait', isTooFar: false });
+});
+
+test('a second bus that goes back along the first one’s road is caught up with, but passing its pole is no change', () => {
+    const back = 'R2 walk=3: F 8:12 2200,20; G 8:16 1000,20; H 8:20 1000,1200';
+    assertHas(follow(STRAIGHT, back).drives('8:14', [1700, 20], [1400, 20]), { stage: 'ride', legIndex: 1 });
+    assertHas(follow(STRAIGHT, back).stands('8:09', 2200, 0), { legIndex: 0 });
+});
+
+test('a ride arrives although its shape ends short of the pole', () => {
+    const rider = follow(STRAIGHT);
+    const itinerary = itineraryOf(STRAIGHT);
+    Object.assign(itinerary.rides[0].calls.at(-1), fixAt(2400, 120));
+    rider.at('7:59', () => journeyOf(itinerary));
+    assertHas(rider.drives('8:04', [0, 0], [2400, 0]), { stage: 'arrive' });
+});
+
+test('a rider who walks back along the road to their next pole is not taken for a late bus', () => {
+    const rider = follow(STRAIGHT, 'R2 walk=4: F 8:12 2100,20; G 8:20 2100,1400');
+    rider.drives('8:00', [0, 0], [200, 0]);
+    assertHas(rider.stands('8:10', 2200, 0), { stage: 'due', trouble: null });
+    assertHas(rider.drives('8:10:02', [2120, 0], [2400, 0]), {
+        legIndex: 1,
+        trouble: { kind: 'transfer', legIndex: 1 }
+    });
+});
