@@ -89,6 +89,30 @@ export function matchingCall(network, call, trip) {
     return position < 0 ? undefined : starts[other] + position;
 }
 
+/** By pattern: one trip of each other pattern that publishes some of its buses. */
+function indexPatternCopies({ copyTrip, copyOriginal, tripPattern }) {
+    const others = new Map();
+    const note = (trip, other) => ensure(others, tripPattern[trip], () => new Map()).set(tripPattern[other], other);
+    copyTrip.forEach((copy, at) => {
+        note(copy, copyOriginal[at]);
+        note(copyOriginal[at], copy);
+    });
+    return others;
+}
+
+export const patternsSharingBuses = (network, pattern) => [
+    ...(network.derive(indexPatternCopies).get(pattern)?.keys() ?? [])
+];
+
+/** A ride's `{boardCall, alightCall}` as the other copies of its buses have them. */
+export function ridesOfCopies(network, { boardCall, alightCall }) {
+    const trips = network.derive(indexPatternCopies).get(network.callPattern[boardCall])?.values() ?? [];
+    return Array.from(trips, trip => ({
+        boardCall: matchingCall(network, boardCall, trip),
+        alightCall: matchingCall(network, alightCall, trip)
+    })).filter(ride => ride.boardCall < ride.alightCall);
+}
+
 /** The departures `{trip, day, boardCall}` with each bus once: its kept copy if that is among them, or else the first. */
 export function oncePerBus(network, departures) {
     const { trips } = network.derive(indexCopies);

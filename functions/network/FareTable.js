@@ -60,13 +60,18 @@ function findPassingRule(table, scope, origin, destination, ride) {
     return most > 0 ? { lowest: Math.min(...prices), highest: Math.max(...prices), isPair: false } : null;
 }
 
-const findInScope = (table, scope, origin, destination, ride) =>
-    findPassingRule(table, scope, origin, destination, ride) ?? findRule(table, scope, origin, destination);
+/** Rules with contains_id describe the whole ride even if they name neither end, so they rank with those that name both. */
+const findForWholeRide = (table, scope, origin, destination, ride) =>
+    findPassingRule(table, scope, origin, destination, ride) ??
+    (origin !== ANY && destination !== ANY ? findRule(table, scope, origin, destination) : null) ??
+    findPassingRule(table, scope, origin, ANY, ride) ??
+    findPassingRule(table, scope, ANY, destination, ride) ??
+    findPassingRule(table, scope, ANY, ANY, ride);
 
-const findBetween = (table, origin, destination, ride) =>
-    findInScope(table, routeScope(ride.route), origin, destination, ride) ??
-    findInScope(table, agencyScope(ride.agency), origin, destination, ride) ??
-    findInScope(table, WHOLE_FEED, origin, destination, ride);
+const inNarrowestScope = (find, table, origin, destination, ride) =>
+    find(table, routeScope(ride.route), origin, destination, ride) ??
+    find(table, agencyScope(ride.agency), origin, destination, ride) ??
+    find(table, WHOLE_FEED, origin, destination, ride);
 
 /**
  * The prices of the most specific rule that covers a ride, or null. The ride is `{route, agency, callZone, from, to}`,
@@ -76,9 +81,9 @@ export function findPrices(table, ride) {
     const origin = ride.callZone[ride.from];
     const destination = ride.callZone[ride.to];
     return (
-        (origin !== ANY && destination !== ANY && findBetween(table, origin, destination, ride)) ||
-        (origin !== ANY && findBetween(table, origin, ANY, ride)) ||
-        (destination !== ANY && findBetween(table, ANY, destination, ride)) ||
-        findBetween(table, ANY, ANY, ride)
+        inNarrowestScope(findForWholeRide, table, origin, destination, ride) ||
+        (origin !== ANY && inNarrowestScope(findRule, table, origin, ANY, ride)) ||
+        (destination !== ANY && inNarrowestScope(findRule, table, ANY, destination, ride)) ||
+        inNarrowestScope(findRule, table, ANY, ANY, ride)
     );
 }

@@ -11,7 +11,7 @@ import { departuresWithin } from '../../functions/serving/timetable/Departures.j
 import { SEED } from '../support/Fuzzing.js';
 import { linkFeeds, timesAt } from '../support/LinkedFeeds.js';
 import { describeRoute, hhmm, iso, startBackend, TUESDAY } from '../support/TestBackend.js';
-import { tinyFeed } from '../support/TinyFeed.js';
+import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
 const BUS = 'A 8:00, B 8:10, C 8:20';
 
@@ -79,6 +79,20 @@ for (const [name, reporting] of [
         );
     });
 }
+
+test('a bus has the fare of whichever copy has one, and its own where both do', async t => {
+    const kept = tinyFeed([`R1: ${BUS}`, 'R3: A 9:00, B 9:10, C 9:20'], fareTables('R1 A>B 150'));
+    const api = await startBackend(t, [kept, tinyFeed([`R2: ${BUS}`], fareTables('R2 A>B 160', 'R2 A>C 300'))]);
+    const faresTo = async stop => (await api.between('A', stop)).rides.map(ride => ride.fareYen);
+    assert.deepEqual(
+        [await faresTo('B'), await faresTo('C')],
+        [
+            [150, null],
+            [300, null]
+        ]
+    );
+    assert.equal((await api.plan('A', 'C', '7:50')).routes[0].totalFareYen, 300);
+});
 
 test('a trip that one feed repeats is one bus', async () => {
     assert.equal(await times('A', [`R1: ${BUS}`, `R1: ${BUS}`, `R1 service=weekday: ${BUS}`]), '8:00');

@@ -118,3 +118,16 @@ test('between two zones, contains_id prices each way of getting there', async t 
     const rules = passing(['A>D 200', 'B'], ['A>D 300', 'C'], ['A>D 400', 'BC'], ['A>D 150']);
     assert.deepEqual(await (await faresOn(t, tinyFeed(trips, rules)))('A', 'D'), [200, 300, 400, 150]);
 });
+
+test("on a loop, the route's price for the zones passed beats the feed's price for the pair, but not the route's own", async t => {
+    const trips = ['R1: A 8:00, B 8:05, C 8:10, D 8:15', 'R1: A 9:00, D 9:05, C 9:10', 'R2: A 10:00, D 10:05'];
+    const rules = passing(['A>D 250'], ['R1 520', 'ABCD'], ['R1 240', 'AD'], ['R1 400', 'ABC'], ['R1 A>C 380']);
+    const fares = await faresOn(t, tinyFeed(trips, rules));
+    assert.deepEqual(
+        [await fares('A', 'D'), await fares('A', 'C')],
+        [
+            [520, 240, 250],
+            [380, 380]
+        ]
+    );
+});

@@ -85,6 +85,17 @@ test('a through bus is in each of its lines, and once on a card that has them al
     assert.equal(await api.times('T'), '8:00 8:10 9:10 16:00 16:25');
 });
 
+test("a Stop's lines, asked for in order a few at a time, count a through bus once even if the last is asked for alone", async t => {
+    const trips = ['A1: T 7:00, B 7:05', 'H1: T 8:00, B 8:05', 'W1: T 9:00, B 9:05', 'H1/W1: T 10:00, B 10:05'];
+    const api = await startBackend(t, [tinyFeed(trips)]);
+    const { stop, lines } = await api.detail('T');
+    async function timesOf(some) {
+        const query = { stopId: stop.id, lineIds: some.map(line => line.id) };
+        return (await api.send('/timetable', { query })).body.departures.map(bus => hhmm(bus.scheduledTime)).join(' ');
+    }
+    assert.deepEqual([await timesOf(lines.slice(0, 2)), await timesOf(lines.slice(2))], ['7:00 8:00', '9:00 10:00']);
+});
+
 test('a line that two operators share is one timetable for a free rider, by either id', async t => {
     for (const names of [
         ['1|町バス 赤ルート', '|町バス 赤ルート（外回り）'],
@@ -134,6 +145,19 @@ test("a same-numbered line in another area changes no line's id, and an id that 
     const [[north], [south]] = [(await api.detail('A')).lines, (await api.detail('X')).lines];
     assert.deepEqual([north.id, north.longName, south.longName], [before.id, '北線', '南線']);
     assert.equal(await timesOfClip(api, 'X', { [digest(`${south.operatorId} #1`, '南')]: [toward('Y')] }), '9:00');
+});
+
+test("a route that rides one number in two areas gives neither bus the other's name", async t => {
+    const trips = ['R1: A 8:00, B 8:10', 'R3: B 8:20, X 8:50', 'R2: X 9:00, Y 9:10'];
+    const api = await startBackend(t, [named(tinyFeed(trips), { R1: '1|北線', R2: '1|南線', R3: '3|峠線' })]);
+    const namesTo = async stop => (await api.plan('A', stop, '7:50')).lines.map(line => line.shortName + line.longName);
+    assert.deepEqual(
+        [await namesTo('X'), await namesTo('Y')],
+        [
+            ['1北線', '3峠線'],
+            ['1', '3峠線']
+        ]
+    );
 });
 
 test('a line whose name is read better now keeps the id that release 0.2.0 gave it', async t => {

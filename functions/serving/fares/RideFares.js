@@ -1,4 +1,5 @@
 import { unique } from '../../common/Lists.js';
+import { patternsSharingBuses, ridesOfCopies } from '../../network/Copies.js';
 import { findPrices, findRule, routeScope } from '../../network/FareTable.js';
 
 const exactly = yen => ({ fareYen: yen, lowestFareYen: yen });
@@ -29,8 +30,7 @@ function pricesAtOtherPoles({ rules, callStop, stopZoneStarts, stopZones }, { ro
     return lowest <= highest ? { lowest, highest, isPair: false } : null;
 }
 
-/** `{fareYen, lowestFareYen}` for a ride `{boardCall, alightCall}`, from its edition's `fares` part. */
-export function priceRide(network, fares, ride) {
+function priceInFeed(network, fares, ride) {
     const pattern = network.callPattern[ride.boardCall];
     const edition = network.editionOfPattern(pattern);
     const inFeed = {
@@ -53,15 +53,27 @@ export function priceRide(network, fares, ride) {
 }
 
 /**
+ * `{fareYen, lowestFareYen}` for a ride `{boardCall, alightCall}`, where `tableOf(edition)` gives an edition's `fares`
+ * part if it is at hand. A bus that is published twice has the fare of whichever copy has one.
+ */
+export function priceRide(network, tableOf, ride) {
+    function priceOf(each) {
+        const fares = tableOf(network.editionOfPattern(network.callPattern[each.boardCall]));
+        return fares ? priceInFeed(network, fares, each) : exactly(null);
+    }
+    const isKnown = price => price.fareYen !== null;
+    const own = priceOf(ride);
+    return isKnown(own) ? own : (ridesOfCopies(network, ride).map(priceOf).find(isKnown) ?? own);
+}
+
+/**
  * Loads the fares of the feeds that these rides use, and returns `fareOf({boardCall, alightCall})`.
  * A fare that is unknown, or whose table cannot be loaded just now, is null.
  */
 export async function loadFares(network, rides) {
-    const editionOf = ride => network.editionOfPattern(network.callPattern[ride.boardCall]);
-    const editions = unique(rides.map(editionOf));
+    const patterns = unique(rides.map(ride => network.callPattern[ride.boardCall]));
+    const withCopies = [...patterns, ...patterns.flatMap(pattern => patternsSharingBuses(network, pattern))];
+    const editions = unique(withCopies.map(pattern => network.editionOfPattern(pattern)));
     const tables = await Promise.allSettled(editions.map(edition => network.loadPart(edition, 'fares')));
-    return ride => {
-        const fares = tables[editions.indexOf(editionOf(ride))].value;
-        return fares ? priceRide(network, fares, ride) : exactly(null);
-    };
+    return ride => priceRide(network, edition => tables[editions.indexOf(edition)]?.value, ride);
 }

@@ -1,4 +1,4 @@
-import { unique } from '../../common/Lists.js';
+import { groupBy, unique } from '../../common/Lists.js';
 import { hasLiveBuses } from '../../network/Feeds.js';
 
 export const hasRealtime = (network, line) => hasLiveBuses(network.editionsOf(line)[0].feed);
@@ -20,4 +20,8 @@ export function presentLine(network, line) {
     };
 }
 
-export const presentLinesOf = (network, calls) => linesOfCalls(network, calls).map(line => presentLine(network, line));
+/** One number in two areas has one id. Where an answer has both, neither's name is true of all its buses. */
+export const presentLinesOf = (network, calls) =>
+    Array.from(groupBy(linesOfCalls(network, calls), line => line.id).values(), ([line, namesake]) =>
+        presentLine(network, namesake ? { ...line, longName: '' } : line)
+    );

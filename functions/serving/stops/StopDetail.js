@@ -1,22 +1,16 @@
 import { ensure, unique } from '../../common/Lists.js';
 import { busiestFirst } from './Busiest.js';
 import { alightingCallsAfter } from './Courses.js';
+import { compareNames } from './NameOrder.js';
 import { poleOfCall, polesAt, presentPole } from './Poles.js';
 import { presentListing } from './PresentListing.js';
 import { presentStop } from './PresentStop.js';
 import { linesAt } from './StopLines.js';
 import { stopReadingOf } from './StopLookup.js';
 
-const { compare } = new Intl.Collator('ja', { numeric: true });
-
-const byLabel = (a, b) => !a.label - !b.label || compare(a.label, b.label);
-
-const byNumberThenName = ({ line: a }, { line: b }) =>
-    !a.shortName - !b.shortName || compare(a.shortName, b.shortName) || compare(a.longName, b.longName);
-
 /** A Stop with its poles and the lines that leave it, both in the order of their numbers, and the Stops that they go on to. */
 export function presentStopDetail(network, stop) {
-    const poles = polesAt(network, stop).toSorted(byLabel);
+    const poles = polesAt(network, stop).toSorted((a, b) => compareNames(a.label, b.label));
     const laterStops = new Map();
 
     function whereItGoes({ calls }) {
@@ -30,13 +24,11 @@ export function presentStopDetail(network, stop) {
         };
     }
 
-    const lines = linesAt(network, stop)
-        .listings.toSorted(byNumberThenName)
-        .map(listing => {
-            const line = presentListing(network, listing);
-            line.directions.forEach((direction, at) => Object.assign(direction, whereItGoes(listing.directions[at])));
-            return line;
-        });
+    const lines = linesAt(network, stop).listings.map(listing => {
+        const line = presentListing(network, listing);
+        line.directions.forEach((direction, at) => Object.assign(direction, whereItGoes(listing.directions[at])));
+        return line;
+    });
     return {
         stop: { ...presentStop(network, stop), poles: poles.map(presentPole) },
         lines,

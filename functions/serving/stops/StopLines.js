@@ -1,12 +1,16 @@
-import { groupBy, sortBy, unique } from '../../common/Lists.js';
+import { groupBy, unique } from '../../common/Lists.js';
 import { departureCallsAt, nextStopOf } from './Courses.js';
 import { exitsOf } from './Exits.js';
 import { groupDirections } from './GroupDirections.js';
+import { compareNames } from './NameOrder.js';
 import { perStop } from './PerStop.js';
 import { isSameLine, runsAs } from './SharedLines.js';
 
 // A listing is a line as riders know it at one Stop: `{line, members, calls, directions}`. Its `members` are the stored
 // lines whose buses it shows, and `line` is the one of them that names it. A through bus can be in several listings.
+
+const byNumberThenName = ({ line: a }, { line: b }) =>
+    compareNames(a.shortName, b.shortName) || compareNames(a.longName, b.longName);
 
 function listOwnLines(network, lines, callsByLine) {
     const listings = [];
@@ -20,15 +24,12 @@ function listOwnLines(network, lines, callsByLine) {
             listings.push({ line, members: [line], calls: [...callsByLine.get(line)] });
         }
     }
-    return listings;
+    return listings.sort(byNumberThenName);
 }
 
-/** `[call, listings]` for each call of a line: the listings that it runs as from here, in the order of its numbers. */
+/** `[call, listings]` for each call of a line: the listings that it runs as from here. */
 function findHosts(network, line, calls, listings) {
-    const hosts = sortBy(
-        listings.filter(({ members }) => members.some(member => runsAs(network, line, member))),
-        host => line.shortName.indexOf(host.line.shortName)
-    );
+    const hosts = listings.filter(({ members }) => members.some(member => runsAs(network, line, member)));
     return calls.map(call => {
         const next = nextStopOf(network, call);
         const onSameRoad = hosts.filter(host => host.calls.some(other => nextStopOf(network, other) === next));
@@ -36,7 +37,10 @@ function findHosts(network, line, calls, listings) {
     });
 }
 
-/** A Stop's `listings`, the `exits` of its calls, and by call its `homes`: the first `{listing, direction}` it is in. */
+/**
+ * A Stop's `listings` in the order of their numbers, the `exits` of its calls, and by call its `homes`: the last
+ * `{listing, direction}` that it is in.
+ */
 export const linesAt = perStop((network, stop) => {
     const calls = departureCallsAt(network, stop);
     const callsByLine = groupBy(calls, call => network.lineOfCall(call));
@@ -46,7 +50,7 @@ export const linesAt = perStop((network, stop) => {
     const ownLines = lines.filter(line => !guests.includes(line));
 
     const listings = listOwnLines(network, ownLines, callsByLine);
-    const hostsByCall = new Map(guests.flatMap(line => findHosts(network, line, callsByLine.get(line), listings)));
+    const hostsByCall = guests.flatMap(line => findHosts(network, line, callsByLine.get(line), listings));
     for (const [call, hosts] of hostsByCall) {
         for (const host of hosts) {
             host.calls.push(call);
@@ -59,9 +63,7 @@ export const linesAt = perStop((network, stop) => {
     for (const listing of listings) {
         listing.directions = groupDirections(network, listing.calls, exits);
         for (const direction of listing.directions) {
-            direction.calls
-                .filter(call => (hostsByCall.get(call)?.[0] ?? listing) === listing)
-                .forEach(call => homes.set(call, { listing, direction }));
+            direction.calls.forEach(call => homes.set(call, { listing, direction }));
         }
     }
     return { listings, exits, homes };

@@ -37,8 +37,8 @@ function tablesOf(days, directions) {
 }
 
 /**
- * One listing has all its buses. Of several, each has only those that it is the first to list, so that a Stop's lines
- * can be asked for a few at a time and added up without counting a through bus twice.
+ * One listing has all its buses. Of several, each has only those that it is the last to list, so that a Stop's lines
+ * can be asked for in order, a few at a time, and added up without counting a through bus twice.
  */
 function callsOf(network, stop, listings) {
     const calls = unique(listings.flatMap(listing => listing.calls));

@@ -11,8 +11,6 @@ export const LEAST_COMPARED_YEN = 100;
 /** An unknown fare is compared as a usual one for its distance, so that it never looks free. Riders never see this. */
 const USUAL_FARE = { baseYen: 170, yenPerMeter: 0.04 };
 
-const WITHOUT_TABLE = { fareYen: null, lowestFareYen: null };
-
 const TABLES_KEPT = 100;
 const recentTables = () => new LRUCache({ max: TABLES_KEPT });
 
@@ -34,6 +32,8 @@ export class Fares {
     missing = new Set();
     /** By edition: its fare table, or null if that is not at hand. */
     #tables = new Map();
+    /** How often a table was not at hand. A fare worked out without one must not be remembered. */
+    #timesLacked = 0;
 
     constructor(network) {
         this.network = network;
@@ -56,8 +56,7 @@ export class Fares {
 
     /** The `{fareYen, lowestFareYen}` of a ride. */
     fareOf(ride) {
-        const table = this.#tableOf(this.network.editionOfPattern(this.network.callPattern[ride.boardCall]));
-        return table ? priceRide(this.network, table, ride) : WITHOUT_TABLE;
+        return priceRide(this.network, edition => this.#tableOf(edition), ride);
     }
 
     /** The fare of a ride as routes are compared by. */
@@ -68,9 +67,10 @@ export class Fares {
         if (slot !== null && yen[slot] > 0) {
             return yen[slot];
         }
+        const lackedBefore = this.#timesLacked;
         const fare = this.fareOf({ boardCall, alightCall });
         const compared = Math.max(LEAST_COMPARED_YEN, fare.fareYen ?? this.#usualYen(boardCall, alightCall));
-        if (slot !== null && fare !== WITHOUT_TABLE) {
+        if (slot !== null && this.#timesLacked === lackedBefore) {
             yen[slot] = compared;
         }
         return compared;
@@ -83,7 +83,9 @@ export class Fares {
                 this.missing.add(edition);
             }
         }
-        return this.#tables.get(edition);
+        const table = this.#tables.get(edition);
+        this.#timesLacked += Number(!table);
+        return table;
     }
 
     #usualYen(boardCall, alightCall) {
