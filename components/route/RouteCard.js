@@ -27,10 +27,11 @@ function Merit({ merit }) {
 }
 
 /** `title` is 始発便 or 最終便 on the route that is. `askedDay` is the day that goes without saying. */
-export default function RouteCard({ route, lines, alerts, askedDay, title, merits, ...rest }) {
+export default function RouteCard({ route, lines, alerts, askedDay, title, merits: earned, ...rest }) {
     const live = useLiveRoute(route);
     const warnings = warningsOf(live, { askedDay, alerts });
     const leaving = useTicking(nowMs => leavingState(live, nowMs));
+    const merits = leaving === 'left' ? [] : earned;
     const status = leavingStatus(leaving, live);
     const minutesLeft = !status && leaving;
     const details = [wayOf(route), shortcutOf(route)].filter(Boolean);

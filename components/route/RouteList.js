@@ -1,7 +1,10 @@
 import { ROUTE_ORDERS, sortRoutes } from '../../functions/common/RouteChoices.js';
 import { busLegsOf, firstToLeave, lastToLeave } from '../../includes/route/Routes.js';
 import { askedDayOf } from '../../includes/route/SearchWords.js';
+import { wholeWalk } from '../../includes/route/WholeWalk.js';
+import { distanceLabel } from '../../includes/search/StopWords.js';
 import { t } from '../../includes/text/Text.js';
+import Banner from '../ui/Banner.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Chips } from '../ui/Choices.js';
 import ListNotices from './ListNotices.js';
@@ -14,6 +17,7 @@ export default function RouteList({ request, answer, order, openId, onOrder, onO
     const { routes, lines, alerts, reason } = answer;
     const { mode } = request;
     const titled = TITLED_ROUTE[mode]?.(routes);
+    const walk = wholeWalk(request, answer);
     return (
         <>
             {routes.length > 1 && (
@@ -24,6 +28,9 @@ export default function RouteList({ request, answer, order, openId, onOrder, onO
                 />
             )}
             <ListNotices request={request} answer={answer} onSearch={onSearch} />
+            {walk && (
+                <Banner icon="walk" text={t('route.wholeWalk', { ...walk, distance: distanceLabel(walk.meters) })} />
+            )}
             <HolidayNotice of={[answer, ...routes.flatMap(busLegsOf)]} />
             {reason && <NoRoutes request={request} reason={reason} onSearch={onSearch} />}
             {sortRoutes(routes, order, mode).map(route => (

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { metersApart } from '../../functions/common/Geo.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
-import { distanceLabel, neighboursLabel, readingLabel } from '../../includes/search/StopWords.js';
+import { distanceLabel, neighboursLabel, operatorsLabel, readingLabel } from '../../includes/search/StopWords.js';
 import { useServices } from '../../includes/Services.js';
-import { dotted, spoken } from '../../includes/text/Format.js';
+import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';
@@ -22,7 +22,7 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
     const meters = stop.landmarkMeters ?? (position && metersApart(position, stop));
     const distance = meters >= 0 && distanceLabel(meters);
     const [reading, neighbours] = [readingLabel(stop), neighboursLabel(stop)];
-    const about = [stop.municipality, dotted(...stop.operatorNames)].filter(Boolean);
+    const about = [stop.municipality, operatorsLabel(stop)].filter(Boolean);
 
     function pick() {
         onPick(stop);

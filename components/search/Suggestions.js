@@ -53,13 +53,11 @@ function Recents({ most, position, onPickStop, onPickPlace }) {
     );
 }
 
+const HowToSearch = () => <NothingHere icon="bus-stop" title={t('search.startTitle')} text={t('search.startText')} />;
+
 /** Every recent Stop, or a word on searching while there is none. */
 export function RecentStops({ onPick }) {
-    return useStored('recentStops').length > 0 ? (
-        <Recents onPickStop={onPick} />
-    ) : (
-        <NothingHere icon="bus-stop" title={t('search.startTitle')} text={t('search.startText')} />
-    );
+    return useStored('recentStops').length > 0 ? <Recents onPickStop={onPick} /> : <HowToSearch />;
 }
 
 /** Recents and nearby Stops. Offline, the other Stops that are saved on the phone follow. */
@@ -75,6 +73,7 @@ export default function Suggestions({ position, onPickStop, onPickPlace }) {
             <Recents most={RECENTS_IN_A_PICKER} position={position} onPickStop={onPickStop} onPickPlace={onPickPlace} />
             <Group title={t('search.nearbyStops')} rows={stopRows(nearby, rowProps)} />
             <Group title={t('search.savedStops')} rows={stopRows(saved, rowProps)} />
+            {!position && recent.length === 0 && <HowToSearch />}
         </>
     );
 }

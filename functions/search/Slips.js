@@ -34,7 +34,8 @@ function editPass(text) {
     const [head, tail] = [EDGE + text.slice(0, text.length >> 1), text.slice(text.length >> 1)];
     return {
         needles: [EDGE + text],
-        missable: GRAMS_LOST_TO_A_SLIP,
+        // A text such as ああああ has too few different pairs to lose two.
+        missable: Math.min(GRAMS_LOST_TO_A_SLIP, new Set(text).size - 1),
         ceiling: QUALITY.exact,
         // A slip leaves one half of the text as it should be, which is far quicker to test.
         qualityOf: keys =>

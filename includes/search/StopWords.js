@@ -16,3 +16,7 @@ export const readingLabel = ({ name, reading }) => (reading === fold(name) ? nul
 
 export const neighboursLabel = ({ neighbours = [] }) =>
     neighbours.length > 0 ? t('search.neighbours', { names: dotted(...neighbours) }) : null;
+
+/** A Stop in a city centre may have six operators, whose names would fill several lines. */
+export const operatorsLabel = ({ operatorNames: [name, ...others] }) =>
+    others.length > 1 ? t('search.manyOperators', { name, others: others.length }) : dotted(name, ...others);

@@ -13,6 +13,7 @@ export const search = {
     fromLandmark: '%{name}（%{area}）からの直線距離',
     moreStops: 'バス停をもっと見る',
     neighbours: '%{names} のとなり',
+    manyOperators: '%{name}ほか%{others}社',
     meters: '%{meters}m',
     kilometers: '%{km}km',
     fromHere: 'ここから',

@@ -59,6 +59,29 @@ test('nobody walks farther to a bus than the whole way, even for the first one',
     assert.deepEqual(await routesOf('5:00'), ['walk 8', 'A 6:18 R2 6:22 B']);
 });
 
+test('a ride that saves no walking does not lead, however long the wait for a better one', async t => {
+    const at = { A: [0, 0], X: [600, 600], Y: [800, 600], B: [1400, 0] };
+    const cards = await cardsOf(t, tinyFeed(['R1: X 8:15, Y 8:16', 'R2: A 10:00, B 10:05'], { at }), 'A', 'B', '8:00');
+    assert.deepEqual(cards, ['10:00-10:05 null easiest', '8:04-8:27 null']);
+});
+
+test('where a missed transfer costs hours, an earlier bus to the same connection leads', async t => {
+    const feeders = ['R1: A 8:00, B 8:20', 'R1: A 8:10, B 8:30'];
+    const leaving = async (onward, ...when) =>
+        (await cardsOf(t, tinyFeed([...feeders, 'R2: B 8:33, C 9:00', onward]), 'A', 'C', ...when)).map(each =>
+            each.slice(0, 4)
+        );
+    for (const when of [['7:55'], ['9:00', { mode: 'arrival' }]]) {
+        assert.deepEqual(await leaving('R2: B 11:33, C 12:00', ...when), ['8:00', '8:10']);
+        assert.deepEqual(await leaving('R2: B 8:43, C 9:10', ...when), ['8:10']);
+    }
+});
+
+test('a second fare to chase a bus that could have been boarded gets no card', async t => {
+    const feed = tinyFeed(['R1: A 8:00, M 8:25, B 8:50', 'R2: A 8:12, M 8:18'], fareTables('R1 400', 'R2 200'));
+    assert.deepEqual(await cardsOf(t, feed, 'A', 'B', '7:55'), ['8:00-8:50 400 earliest,cheapest,easiest']);
+});
+
 test('the first direct bus is listed however many sooner routes there are', async t => {
     const withTransfer = range(0, 6).flatMap(tens => [
         `R1: A 8:${tens}0, B 8:${tens}2`,

@@ -49,7 +49,9 @@ function wayOf({ legs, departAt, arriveAt, walkMinutes, totalFareYen }) {
     };
 }
 
-function assertList(routes, ways, { arriveBy }) {
+function assertList(routes, town, question) {
+    const { arriveBy } = question;
+    const ways = searchExhaustively(town, question);
     const listed = routes.map(wayOf);
     const timeOf = way => (arriveBy ? -way.departure : way.arrival);
     const rankOf = way => way && timeOf(way) * 10 + Math.max(1, way.buses);
@@ -58,9 +60,14 @@ function assertList(routes, ways, { arriveBy }) {
     assert.equal(rankOf(minBy(atTheirQuickest, rankOf)), rankOf(best), 'the soonest, with the fewest transfers');
 
     const figures = way => [way.departure, way.arrival, way.buses, way.walkMinutes, way.yen].join();
+    function isBestAmong(rivals, result) {
+        const asGood = rivals.filter(way => isAsGood(way, result) && way.buses > 0 === result.buses > 0);
+        return unique(asGood.map(figures)).join() === figures(result);
+    }
+    const isSaferLead = result =>
+        result === listed[0] && isBestAmong(searchExhaustively(town, { ...question, spareMinutes: 3 }), result);
     for (const result of listed) {
-        const asGood = ways.filter(way => isAsGood(way, result) && way.buses > 0 === result.buses > 0);
-        assert.deepEqual(unique(asGood.map(figures)), [figures(result)], 'a result exists, and nothing betters it');
+        assert(isBestAmong(ways, result) || isSaferLead(result), `${figures(result)} exists, and nothing betters it`);
     }
 
     const dayOf = way => Math.floor((way.departure - 240) / 1440);
@@ -96,7 +103,7 @@ test('on random networks whole lists agree with exhaustive search, and no prunin
             const api = await startBackend(t, [feed], { now: '2026-06-01 23:59' });
             for (const question of questions) {
                 const answer = await plan(api, question, ALL_PRUNINGS);
-                assertList(answer.routes, searchExhaustively(town, question), question);
+                assertList(answer.routes, town, question);
                 for (const prunings of FEWER_PRUNINGS) {
                     assert.deepEqual(await plan(api, question, prunings), answer, JSON.stringify(prunings));
                 }

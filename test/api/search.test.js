@@ -24,7 +24,7 @@ test('search goes exact, prefix, substring, nearer first, in any script or width
     ]);
     const names = async q => (await api.search(q, positionAt(0, 0))).map(stop => stop.name);
     assert.deepEqual(await names('本町'), ['本町', '本町一丁目', '本町二丁目', '東本町']);
-    for (const typed of ['ほんまち', 'ﾎﾝﾏﾁ', ' ほ ']) {
+    for (const typed of ['ほんまち', 'ﾎﾝﾏﾁ', ' ほ ', 'ほん\u200bまち\u0001']) {
         assert.deepEqual(await names(typed), ['本町']);
     }
     assert.deepEqual(

@@ -9,6 +9,7 @@ import { withReports } from '../../includes/route/Reports.js';
 import { busLegsOf } from '../../includes/route/Routes.js';
 import { returnSearch, stepEarlier, stepLater } from '../../includes/route/Searches.js';
 import { whenLabel } from '../../includes/route/SearchWords.js';
+import { wholeWalk } from '../../includes/route/WholeWalk.js';
 import { minutesBetween } from '../../includes/text/Format.js';
 import { hhmm, iso, msAt, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
@@ -107,4 +108,17 @@ test("whatever its buses' delays, an open route's walks keep their length, and a
         assert.equal(warnings(moved).includes('遅れのため乗り継げない見込みです'), delays[0] - delays[1] > 12);
     }
     fc.assert(fc.property(fc.nat(30), fc.nat(30), holds), { seed: 16 });
+});
+
+test('the whole way on foot is named once the last bus has gone, unless it is far', async t => {
+    const at = { A: [0, 0], B: [1500, 0], C: [5000, 0] };
+    const api = await startBackend(t, [tinyFeed(['R1: A 22:00, B 22:05, C 22:20'], { at })]);
+    async function minutesTo(name, time) {
+        const request = { from: await api.place('A'), to: await api.place(name), preferences: { pace: 'normal' } };
+        return wholeWalk(request, await api.plan('A', name, time))?.minutes;
+    }
+    assert.deepEqual(
+        [await minutesTo('B', '21:00'), await minutesTo('B', '23:00'), await minutesTo('C', '23:00')],
+        [undefined, 19, undefined]
+    );
 });

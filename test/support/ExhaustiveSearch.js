@@ -34,7 +34,7 @@ function ruleMinutes(rules, [fromRun, fromPole], [toRun, toPole]) {
 
 /** Every way that no other is as good as in all respects, found by trying each run at each call. */
 export function searchExhaustively({ runs, rules }, question) {
-    const { origin, destination, minute, arriveBy, transferMinutes } = question;
+    const { origin, destination, minute, arriveBy, transferMinutes, spareMinutes = 0 } = question;
     const [earliest, latest] = arriveBy ? [minute - 1440, minute] : [minute, minute + 1440];
     const boardings = runs.flatMap(run => run.calls.flatMap((call, at) => (call.canBoard ? { run, call, at } : [])));
     const waysOff = new Map(runs.flatMap(run => run.calls.map(call => [call, []])));
@@ -64,7 +64,7 @@ export function searchExhaustively({ runs, rules }, question) {
             const { meters, minutes } = walkBetween(way.pole, call.pole, question);
             const gap = call.minute - way.arrival;
             if (
-                gap >= Math.max(transferMinutes, minutes) &&
+                gap >= Math.max(transferMinutes, minutes) + spareMinutes &&
                 gap >= ruleMinutes(rules, [way.run, way.pole], [run, call.pole])
             ) {
                 const walks = {

@@ -77,3 +77,9 @@ test('a reading with one slip anywhere is found as a similar one', () => {
         SEEDED
     );
 });
+
+test('a key that is held down finds no similar name', () => {
+    for (const typed of ['ぬぬぬぬ', '山山山', '11111', 'abababab']) {
+        assert.deepEqual(searchOf(['ほんごう']).findSimilar(parseQuery(typed), { limit: 5 }), []);
+    }
+});

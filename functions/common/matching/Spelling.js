@@ -37,9 +37,9 @@ const SYNONYMS = [
 /** The particle or okurigana that a name is written with or without: 緑が丘, 虎ノ門, 四ツ谷, 堀之内, 入り口. */
 const OPTIONAL_KANA = new RegExp(`(?<=[${KANJI}\\d])(?:[${KANA}之乃](?=[${KANJI}\\d(])|[${KANA}]$)`, 'g');
 
-/** Punctuation, long-vowel marks, accents and glyph selectors. A dash between digits is part of a number. */
+/** Punctuation, long-vowel marks, accents and invisible characters. A dash between digits is part of a number. */
 const MARKS =
-    /[\u0300-\u036f\ufe00-\ufe0f]|\udb40[\udd00-\uddef]|[!-'*-,./:-@[-`{-~、。「」『』・ー‐-‟]|(?<!\d)-|-(?!\d)/g;
+    /[^ -\uffff]|[\u200b-\u200f]|[\u0300-\u036f\ufe00-\ufe0f]|\udb40[\udd00-\uddef]|[!-'*-,./:-@[-`{-~、。「」『』・ー‐-‟]|(?<!\d)-|-(?!\d)/g;
 
 const DIGITS = '一二三四五六七八九';
 export const KANJI_NUMBER = `[${DIGITS.slice(1)}]?十[${DIGITS}]?|[${DIGITS}]`;

@@ -12,20 +12,26 @@ const isNoWorse = (a, b) =>
 /** This much more walking is not worth so few minutes or yen. */
 const LONG_WALK = { extraMinutes: 6, gainMinutes: 5, savingYen: 100 };
 
-const walksForLittle = (a, b, direction) =>
+export const walksForLittle = (a, b, direction) =>
     b.walkMinutes - a.walkMinutes >= LONG_WALK.extraMinutes &&
     a.buses <= b.buses &&
     startTimeOf(a, direction) >= startTimeOf(b, direction) &&
     endTimeOf(a, direction) - endTimeOf(b, direction) <= LONG_WALK.gainMinutes &&
     (a.fareYen ?? 0) - priceOf(b) <= LONG_WALK.savingYen;
 
-/** One more bus and its fare are not worth setting out this few minutes later, or walking this few less. */
+/** One more bus and its fare are not worth this few minutes gained at either end, or this few less on foot. */
 const FEW_MINUTES = 5;
 
-const changesForLittle = (a, b, direction) =>
+/** Nor are they worth this many, where the extra bus only chases one that the rider could have boarded. */
+const CHASE_MINUTES = 20;
+
+const ridesAllRunsOf = (b, a) =>
+    a.rides.every(ride => b.rides.some(({ trip, day }) => trip === ride.trip && day === ride.day));
+
+const changesForLittle = (a, b) =>
     a.buses < b.buses &&
-    startTimeOf(b, direction) - startTimeOf(a, direction) <= FEW_MINUTES &&
-    endTimeOf(a, direction) <= endTimeOf(b, direction) &&
+    b.departure - a.departure <= (ridesAllRunsOf(b, a) ? CHASE_MINUTES : FEW_MINUTES) &&
+    a.arrival - b.arrival <= FEW_MINUTES &&
     a.walkMinutes - b.walkMinutes <= FEW_MINUTES &&
     a.comparedYen <= b.comparedYen;
 

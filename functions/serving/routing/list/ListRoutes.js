@@ -1,9 +1,10 @@
 import { timetableDayAt } from '../../../common/Days.js';
 import { searchesBackwards } from '../../../common/RouteChoices.js';
 import { calendarDayAt, minuteAt, minuteNotBefore } from '../../../common/Time.js';
-import { metersOnFoot } from '../model/Ends.js';
-import { createQuery } from '../search/Queries.js';
 import { BACKWARDS, FORWARDS } from '../model/Directions.js';
+import { metersOnFoot } from '../model/Ends.js';
+import { isWorthRiding } from '../model/Routes.js';
+import { createQuery } from '../search/Queries.js';
 import { findCandidates, walkingRoutes } from './Candidates.js';
 import { firstOfDay, lastOfDay } from './DayEdges.js';
 import { selectRoutes } from './Selection.js';
@@ -23,7 +24,7 @@ function atTime(context, { mode, timeMs }) {
 function atDayEdge(context, { mode }, day) {
     const { query, routes, firstDirect } = (mode === 'first' ? firstOfDay : lastOfDay)(context, day);
     const wholeMeters = metersOnFoot(context);
-    const worthTaking = routes.filter(route => route.walkMeters < wholeMeters && !route.hasOvernightWait);
+    const worthTaking = routes.filter(route => isWorthRiding(route, wholeMeters));
     const { sensible } = context.goals;
     return {
         query,
@@ -41,5 +42,6 @@ export function listRoutes(context, request) {
     const day = mode === 'first' ? calendarDayAt(timeMs) : timetableDayAt(timeMs);
     const { goal, ...candidates } = (mode === 'first' || mode === 'last' ? atDayEdge : atTime)(context, request, day);
     const leftBefore = searchesBackwards(mode) ? minuteAt(nowMs) : -Infinity;
-    return { routes: selectRoutes(candidates, { goal, leftBefore }), day, query: candidates.query };
+    const ranking = { goal, leftBefore, wholeMeters: metersOnFoot(context) };
+    return { routes: selectRoutes(candidates, ranking), day, query: candidates.query };
 }

@@ -1,23 +1,32 @@
 import { minBy, sortBy, unique } from '../../../common/Lists.js';
-import { endTimeOf, priceOf, transferCountOf } from '../model/Routes.js';
+import { endTimeOf, isWorthRiding, priceOf, savesNoWalking, transferCountOf } from '../model/Routes.js';
 import { costOf } from '../search/Goals.js';
 
-// A *ranking* is `{goal, leftBefore}`: the goal whose cost counts, and the minute before which a route has left.
+// A *ranking* is what a list's routes are judged by:
+//
+//   goal         the goal whose cost counts
+//   leftBefore   the minute before which a route has left
+//   wholeMeters  how far it is to walk the whole way
 
-/** What a route is marked down for besides its cost, in yen. The last two put it behind all others. */
-const MARKS = { perMinuteUnderWay: 5, perTransferWithNoSpare: 100, overnightWait: 1e6, hasLeft: 2e6 };
+/** What a route is marked down for besides its cost, in yen. Each of the last three puts it behind all others. */
+const PENALTY = {
+    perMinuteUnderWay: 5,
+    perTransferWithNoSpare: 100,
+    savesNoWalking: 1e6,
+    overnightWait: 2e6,
+    hasLeft: 4e6
+};
 
-/** Routes from the one that a sensible rider is likeliest to take. */
-export const rankRoutes = (routes, query, { goal, leftBefore }) =>
-    sortBy(
-        routes,
-        route =>
-            costOf(route, goal, query) +
-            MARKS.perMinuteUnderWay * (route.arrival - route.departure) +
-            MARKS.perTransferWithNoSpare * route.transfers.filter(transfer => transfer?.spare === 0).length +
-            (route.hasOvernightWait ? MARKS.overnightWait : 0) +
-            (route.departure < leftBefore ? MARKS.hasLeft : 0)
-    );
+/** The lower a route's score, the likelier a sensible rider is to take it. */
+export const scoreOf = (route, query, { goal, leftBefore, wholeMeters }) =>
+    costOf(route, goal, query) +
+    PENALTY.perMinuteUnderWay * (route.arrival - route.departure) +
+    PENALTY.perTransferWithNoSpare * route.transfers.filter(transfer => transfer?.spare === 0).length +
+    (savesNoWalking(route, wholeMeters) ? PENALTY.savesNoWalking : 0) +
+    (route.hasOvernightWait ? PENALTY.overnightWait : 0) +
+    (route.departure < leftBefore ? PENALTY.hasLeft : 0);
+
+export const rankRoutes = (routes, query, ranking) => sortBy(routes, route => scoreOf(route, query, ranking));
 
 export const inTimeOrder = (routes, direction) =>
     routes.toSorted(
@@ -38,16 +47,15 @@ function standsOut(routes, valueOf) {
           );
 }
 
-/** The merits of each route of a list. One that has left competes only if all have, and a night at a stop earns none. */
-export function meritsOf(routes, direction, { leftBefore }) {
+/** The merits of each route of a list. None goes to one that has left, or is not worth riding. */
+export function meritsOf(routes, direction, { leftBefore, wholeMeters }) {
     const toCome = routes.filter(route => route.departure >= leftBefore);
-    const rivals = toCome.length > 0 ? toCome : routes;
     const winners = {
-        earliest: inTimeOrder(rivals, direction)[0],
-        cheapest: standsOut(rivals, priceOf),
-        easiest: standsOut(rivals, effortOf)
+        earliest: inTimeOrder(toCome, direction)[0],
+        cheapest: standsOut(toCome, priceOf),
+        easiest: standsOut(toCome, effortOf)
     };
     return routes.map(route =>
-        Object.keys(winners).filter(merit => winners[merit] === route && !route.hasOvernightWait)
+        Object.keys(winners).filter(merit => winners[merit] === route && isWorthRiding(route, wholeMeters))
     );
 }

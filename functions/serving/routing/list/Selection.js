@@ -1,11 +1,11 @@
 import { timetableDayOfMinute } from '../../../common/Days.js';
 import { ROUTE } from '../../../common/Limits.js';
-import { minBy, unique, uniqueBy } from '../../../common/Lists.js';
+import { minBy, sortBy, unique, uniqueBy } from '../../../common/Lists.js';
 import { FORWARDS } from '../model/Directions.js';
-import { metersOnFoot } from '../model/Ends.js';
-import { endTimeOf, priceOf } from '../model/Routes.js';
+import { endTimeOf, isWorthRiding, priceOf } from '../model/Routes.js';
 import { outdoes } from './Comparisons.js';
 import { effortOf, inTimeOrder, meritsOf, rankRoutes } from './Ranking.js';
+import { saferLead } from './SaferLead.js';
 
 /** An easier or cheaper route goes before sooner ones only if it ends within this long of the recommended one. */
 const MOST_MINUTES_BEHIND = 2 * 60;
@@ -25,12 +25,10 @@ const isShortcutOf = (route, direct, direction) =>
     minutesBehind(direct, route, direction) <= MOST_SHORTCUT_MINUTES;
 
 /** Of routes from best to worst, those that are worth a card. The `pinned` ones always are. */
-function worthListing(ranked, pinned, query) {
+function worthListing(ranked, pinned, query, { wholeMeters }) {
     const [best] = ranked;
-    const wholeMeters = metersOnFoot(query);
     const isBearable = route =>
-        route.walkMeters < wholeMeters &&
-        !route.hasOvernightWait &&
+        isWorthRiding(route, wholeMeters) &&
         (route.longestWait <= ROUTE.maxWaitMinutes || route === best) &&
         (query.direction === FORWARDS || timetableDayOfMinute(route.arrival) >= dayOf(best));
     const distinct = uniqueBy(
@@ -50,22 +48,24 @@ function worthListing(ranked, pinned, query) {
 
 /**
  * The results among some candidates, each with its `merits` and any `shortcut`: the recommended route, then the
- * others in time order. `ranking` is described in Ranking.js.
+ * others in time order, then any that is listed only for being the soonest. `ranking` is described in Ranking.js.
  */
 export function selectRoutes({ query, routes, firstDirect }, ranking) {
     if (routes.length === 0) {
         return [];
     }
     const { direction } = query;
-    const ranked = rankRoutes(routes, query, ranking);
+    const byScore = rankRoutes(routes, query, ranking);
+    const safer = saferLead(byScore, query, ranking);
+    const ranked = safer ? [safer, ...byScore] : byScore;
     const [soonest] = inTimeOrder(ranked, direction);
     const direct = ranked.find(
         route => firstDirect.includes(route) && [soonest, ranked[0]].map(dayOf).includes(dayOf(route))
     );
     const sharesCard = direct && isShortcutOf(soonest, direct, direction);
-    const pinned = sharesCard ? [direct] : uniqueBy([soonest, direct ?? soonest], route => route.runsKey);
+    const pinned = uniqueBy([!sharesCard && soonest, direct, safer].filter(Boolean), route => route.runsKey);
 
-    const listable = worthListing(ranked, pinned, query);
+    const listable = worthListing(ranked, pinned, query, ranking);
     const [lead] = listable;
     const timely = listable.filter(route => minutesBehind(route, lead, direction) <= MOST_MINUTES_BEHIND);
     const picks = [
@@ -75,7 +75,8 @@ export function selectRoutes({ query, routes, firstDirect }, ranking) {
         minBy(timely, effortOf),
         ...inTimeOrder(listable, direction)
     ];
-    const chosen = [lead, ...inTimeOrder(unique(picks).slice(1, ROUTE.results), direction)];
+    const others = inTimeOrder(unique(picks).slice(1, ROUTE.results), direction);
+    const chosen = [lead, ...sortBy(others, route => Number(!isWorthRiding(route, ranking.wholeMeters)))];
 
     const merits = meritsOf(chosen, direction, ranking);
     const shortcut = sharesCard && minutesBehind(direct, soonest, direction) > 0 ? soonest : null;

@@ -5,10 +5,10 @@ import { createQuery } from '../search/Queries.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
 
 /** A transfer with no more than this in hand can be lost to one red light. */
-const LITTLE_SPARE_MINUTES = 2;
+export const LITTLE_SPARE_MINUTES = 2;
 
 /** A miss that delays a rider by more than this is worth a warning, and a search for another way. */
-const COSTLY_MISS_MINUTES = 30;
+export const COSTLY_MISS_MINUTES = 30;
 
 const NO_WAY = { departure: NEVER, arrival: NEVER };
 

@@ -10,3 +10,9 @@ export const paceFor = ({ pace, transferMinutes }) =>
         const walkMinutes = new Uint8Array(WALK.maxMeters + 1).map((_, meters) => Math.ceil(meters / PACES[pace]));
         return { walkMinutes, transferMinutes: walkMinutes.map(minutes => Math.max(minutes, transferMinutes)) };
     });
+
+/** A Pace that keeps this many more minutes in hand at each transfer. */
+export const withSpareMinutes = ({ walkMinutes, transferMinutes }, spare) => ({
+    walkMinutes,
+    transferMinutes: transferMinutes.map(minutes => minutes + spare)
+});

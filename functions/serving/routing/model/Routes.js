@@ -76,3 +76,8 @@ export const transferCountOf = route => Math.max(0, route.buses - 1);
 
 /** An unknown fare is never the lower one. */
 export const priceOf = route => route.fareYen ?? Infinity;
+
+/** Whether a route takes a bus and still walks as far as the whole way on foot. */
+export const savesNoWalking = (route, wholeMeters) => route.buses > 0 && route.walkMeters >= wholeMeters;
+
+export const isWorthRiding = (route, wholeMeters) => !savesNoWalking(route, wholeMeters) && !route.hasOvernightWait;
