@@ -118,6 +118,10 @@ test('the current timetable resumes, with its fares, after a revision for 13 to 
     const days = ['2026-08-12', '2026-08-13', '2026-08-16', '2026-08-17'];
     assert.deepEqual(await api.timesOn(...days), ['8:00', '9:00', '9:00', '8:00']);
     assert.equal((await api.between('A', 'B', { date: days[3] })).rides[0].fareYen, 200);
+    // A new zip of the ordinary timetable does not cut the special one short.
+    revisions.current = zipAt('8:00', fareTables('R1 210'));
+    await api.refreshOn(days[1]);
+    assert.deepEqual(await api.timesOn(...days.slice(1)), ['9:00', '9:00', '8:00']);
     Object.assign(revisions, { current: revisions.next, next: 404 });
     await api.refreshOn(days[1]);
     await api.refreshOn(days[3]);
@@ -138,7 +142,7 @@ test('a timetable that was replaced months ago does not come back when its succe
     assert.equal(await statusOf(api, '2026-10-02'), 'expired: no later timetable is published');
     assert.deepEqual(
         api.loggedAt('error').map(line => line.split('. ').at(-1)),
-        ['Riders have lost the timetables of 1: feed0']
+        ['Riders have lost all or much of the timetables of 1: feed0']
     );
 });
 
@@ -178,9 +182,20 @@ test('a real large cut gets in after three days, or on its first day if it was a
         counts.push(await busCount(api, date));
     }
     assert.deepEqual(counts, [10, 10, 1]);
+    await api.refreshOn('2026-06-07');
+    assert.equal(api.loggedAt('error').length, 1);
 
     const announced = await withRevisions(t, '2026-03-31', { current: zipFeed(TEN_BUSES), next: APRIL });
     assert.equal(await busCount(announced, '2026-04-01'), 1);
+});
+
+test('the days that an expired zip was up do not count towards confirming a cut', async t => {
+    const api = await hosted(t, { first: serves(zipFeed(TEN_BUSES)) });
+    api.host.respond = serves(HELD_FOR_GOOD['an expired zip'][0]);
+    await api.refreshOn('2026-06-03');
+    api.host.respond = serves(zipAt('9:00'));
+    await api.refreshOn('2026-06-10');
+    assert.equal(await busCount(api, '2026-06-10'), 10);
 });
 
 test('a valid zip that is older than the one in service has to stay up for three days', async t => {

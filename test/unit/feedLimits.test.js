@@ -7,10 +7,12 @@ import { calendarRow, gtfsTime, toCsv, zipFeed } from '../../dev/GtfsZip.js';
 import { metersApart } from '../../functions/common/Geo.js';
 import { range } from '../../functions/common/Lists.js';
 import { DisjointSets } from '../../functions/containers/DisjointSets.js';
+import { MEGABYTE } from '../../functions/download/Sizes.js';
 import { compileFeed } from '../../functions/nightly/feeds/CompileFeed.js';
 import { FEED_LIMITS } from '../../functions/nightly/feeds/FeedLimits.js';
 import { polesWithWalks } from '../../functions/nightly/poles/Crowding.js';
 import { groupStops, numberStops } from '../../functions/nightly/poles/GroupStops.js';
+import { checkRoom } from '../../functions/nightly/refresh/NetworkRoom.js';
 import { SEED } from '../support/Fuzzing.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
@@ -141,4 +143,17 @@ test('the grid finds the same Stops as measuring every pair of namesakes', () =>
         ),
         { seed: SEED, numRuns: 300 }
     );
+});
+
+test('however many feeds swell, the network keeps to its size and a small feed can still grow', () => {
+    const editionsOf = megabytes => [{ firstDay: 0, lastDay: 9, linkedBytes: megabytes * MEGABYTE }];
+    const states = new Map(range(0, 20).map(id => [id, { editions: editionsOf(1) }]));
+    function grow(id, megabytes) {
+        checkRoom({ id }, editionsOf(megabytes), { states, limits: { networkBytes: 400 * MEGABYTE }, today: 0 });
+        states.set(id, { editions: editionsOf(megabytes) });
+    }
+    range(0, 4).forEach(id => grow(id, 70));
+    assert.throws(() => grow(4, 70), /it needs 70 MB, over half of the room/);
+    grow(5, 8);
+    grow(0, 70);
 });

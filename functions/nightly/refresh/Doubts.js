@@ -2,9 +2,6 @@ import { daysFrom } from '../../common/Days.js';
 import { sumOf } from '../../common/Lists.js';
 import { dateOfDay } from '../../common/Time.js';
 
-/** A publisher that keeps a doubtful zip up for this many days means it. */
-const DAYS_TO_CONFIRM = 3;
-
 const DAYS_COMPARED = 28;
 const LARGE_CUT = 0.5;
 const DAMAGING_LOSS = 0.1;
@@ -20,25 +17,23 @@ function shareLost({ edition, level }, held, today) {
 }
 
 /**
- * Why an edition should not replace the held one, as `{cause, days}`, or null. It is held back until it has been
- * served for that many days, or the held one ends. Both are `{edition, level}`, with their service levels.
+ * Why an edition should not replace the held one, as `{cause, isFinal}`, or null. A doubt that is not final may be a
+ * real change. Both are `{edition, level}`, with their service levels.
  */
 export function doubtAbout(offered, held, today) {
     const { edition } = offered;
     if (edition.lastDay < today) {
-        return { cause: `it ended on ${dateOfDay(edition.lastDay)}`, days: Infinity };
+        return { cause: `it ended on ${dateOfDay(edition.lastDay)}`, isFinal: true };
     }
     const lost = shareLost(offered, held, today);
     const cut = `it has ${Math.round(lost * 100)}% less service`;
     const newlyLostRows = edition.lostRows - held.edition.lostRows;
     if (lost > DAMAGING_LOSS && newlyLostRows > (edition.trips * lost) / 2) {
-        return { cause: `${cut}, and ${edition.lostRows} rows of trips or times are unusable`, days: Infinity };
+        return { cause: `${cut}, and ${edition.lostRows} rows of trips or times are unusable`, isFinal: true };
     }
     const isAnnounced = edition.firstDay > today;
     if (lost > LARGE_CUT && !isAnnounced) {
-        return { cause: cut, days: DAYS_TO_CONFIRM };
+        return { cause: cut, isFinal: false };
     }
-    return isOlder(edition, held.edition)
-        ? { cause: 'it is older than the one in service', days: DAYS_TO_CONFIRM }
-        : null;
+    return isOlder(edition, held.edition) ? { cause: 'it is older than the one in service', isFinal: false } : null;
 }

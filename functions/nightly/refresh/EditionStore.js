@@ -25,7 +25,7 @@ export function createEditionStore({ documents, clock, log, limits }) {
     const inTurn = pLimit(limits.compilesAtOnce);
 
     async function compile(feed, bytes, beforeStart) {
-        const { packedParts, omissions, firstDay, lastDay, publisher, trips } = await inTurn(() => {
+        const { packedParts, omissions, firstDay, lastDay, publisher, trips, linkedBytes } = await inTurn(() => {
             beforeStart?.();
             return compileCapped(bytes, feed, limits);
         });
@@ -44,6 +44,7 @@ export function createEditionStore({ documents, clock, log, limits }) {
             publisher,
             trips,
             lostRows,
+            linkedBytes,
             builtAt: clock.now()
         };
     }

@@ -26,10 +26,17 @@ export function spansInService(editions, today) {
     return spans.filter((span, at) => span.lastDay >= today - DAYS_KEPT || at === spans.length - 1);
 }
 
-/** Adds an edition as the strongest. A coming revision that starts after it still takes over on its own first day. */
+/**
+ * Adds an edition as the strongest. A coming revision that starts after it still takes over on its own first day, and
+ * a special timetable that has begun runs to its end.
+ */
 export function withEdition(editions, added) {
     const others = editions.filter(edition => edition.key !== added.key);
-    const follows = edition => edition.isComing && edition.firstDay > Math.max(added.firstDay, added.takenOn);
+    const isSpecial = ({ firstDay, lastDay }) => lastDay < added.lastDay && lastDay - firstDay < LONGEST_SPECIAL_DAYS;
+    const follows = edition =>
+        edition.isComing &&
+        edition.firstDay > added.firstDay &&
+        (edition.firstDay > added.takenOn || isSpecial(edition));
     return [...others.filter(edition => !follows(edition)), added, ...others.filter(follows)];
 }
 

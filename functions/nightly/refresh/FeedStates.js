@@ -11,14 +11,16 @@ import { digest } from '../../storage/Digest.js';
 //   firstDay, lastDay, publisher
 //   trips       how many it has
 //   lostRows    how many rows of trips.txt and stop_times.txt were left out
+//   linkedBytes what it adds to the network's size
 //   builtAt     when its blobs were written
 //
 // A source is what one URL last served: `{url, validators, edition, doubt}`. A doubt, `{cause, sinceDay}`, says why
-// that edition is held back.
+// that edition is held back. `sinceDay` is null if no length of time will let it in.
 //
 // A state is `{feedId, editions, current, next, checkedAt, isPostponed, error}`. `current` and `next` are the sources
 // of the main URL and the coming revision's. `editions` are those taken into service, the strongest last. Each of
-// them also has `takenOn`, a day, and `isComing` if it came from the coming revision's URL.
+// them also has `takenOn`, a day, `isComing` if it came from the coming revision's URL, and `wasDoubted` if it got in
+// only by staying up.
 
 export const statePath = feed => `feeds/${digest(feed.id)}`;
 
@@ -27,7 +29,15 @@ const newState = feed => ({ feedId: feed.id, editions: [], current: null, next: 
 /** Format 1 kept `earlier` editions and took `current` and `next` as they came. */
 function upgradeState({ earlier, current, next, ...state }) {
     const takenOn = calendarDayAt(state.checkedAt);
-    const upgraded = edition => ({ ...edition, format: 1, zip: null, trips: 0, lostRows: 0, builtAt: 0 });
+    const upgraded = edition => ({
+        ...edition,
+        format: 1,
+        zip: null,
+        trips: 0,
+        lostRows: 0,
+        linkedBytes: 0,
+        builtAt: 0
+    });
     const sourceOf = old => old && { url: old.url, validators: null, edition: upgraded(old.edition), doubt: null };
     const editions = [...earlier, ...(current ? [current.edition] : [])].map(edition => ({
         ...upgraded(edition),

@@ -24,10 +24,14 @@ export function troubledFeeds(feeds, states, today) {
         .sort((a, b) => a.lastDate.localeCompare(b.lastDate));
 }
 
-/** Whether a feed had a timetable for today, or for the day of its last check, and has none for today now. */
+/**
+ * Whether a feed had a timetable for today, or for the day of its last check, and has none for today now, or only a
+ * much smaller or older one.
+ */
 function hasLostTimetable(before, after, today) {
-    const wasServed = [calendarDayAt(before.checkedAt), today].some(day => editionOn(before.editions, day));
-    return wasServed && !editionOn(after.editions, today);
+    const [served] = [today, calendarDayAt(before.checkedAt)].flatMap(day => editionOn(before.editions, day) ?? []);
+    const serving = editionOn(after.editions, today);
+    return served && (!serving || (serving.wasDoubted && serving.key !== served.key));
 }
 
 /** Logs a run's one summary: an error if riders have lost a timetable, or if the run itself met a `failure`. */
@@ -44,7 +48,7 @@ export function logSummary({ feeds, before, states, checked, published, failure 
               ? 'Published a new network'
               : 'The network is unchanged',
         `Checked ${checked} of ${feeds.length} feeds: ${STATUSES.map((status, at) => `${counts[at]} ${status}`).join(', ')}`,
-        lost.length > 0 && `Riders have lost the timetables of ${lost.length}: ${lostNames.join(', ')}`
+        lost.length > 0 && `Riders have lost all or much of the timetables of ${lost.length}: ${lostNames.join(', ')}`
     ];
     const level = failure || lost.length > 0 ? 'error' : troubled.length > 0 ? 'warn' : 'info';
     log[level](sentences.filter(Boolean).join('. '));

@@ -24,7 +24,7 @@ async function allFinished(promises) {
 async function work(run, parts) {
     const { documents, lease, limits, hosts } = parts;
     const { feeds, skipped, states } = run;
-    const context = { ...parts, wholeBlobs: await listWholeBlobs(documents) };
+    const context = { ...parts, states, wholeBlobs: await listWholeBlobs(documents) };
     async function update(feed, change) {
         const state = await change(feed, states.get(feed.id), context);
         if (state !== states.get(feed.id)) {

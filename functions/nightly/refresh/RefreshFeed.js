@@ -7,10 +7,14 @@ import { doubtAbout } from './Doubts.js';
 import { editionOn, withEdition, withoutSpent } from './Editions.js';
 import { editionKey, zipBlobName, zipDigestOf } from './EditionStore.js';
 import { Postponed } from './Hosts.js';
+import { checkRoom } from './NetworkRoom.js';
 import { realFirstDay, serviceLevelOf } from './ServiceLevel.js';
 
 /** Hosts answer these when no revision is coming, which includes the day that one becomes current. */
 const NOTHING_COMING = [400, 404];
+
+/** A publisher that keeps a doubtful zip up for this many days means it. */
+const DAYS_TO_CONFIRM = 3;
 
 const LONGEST_CAUSE = 500;
 
@@ -47,10 +51,10 @@ async function admit(source, editions, { isComing, documents, today }) {
         edition.firstDay = held.lastDay + 1;
     }
     const doubt = doubtAbout({ edition, level }, { edition: held, level: heldLevel }, today);
-    const sinceDay = source.doubt?.sinceDay ?? today;
-    return doubt && today < sinceDay + doubt.days
+    const sinceDay = doubt?.isFinal ? null : (source.doubt?.sinceDay ?? today);
+    return doubt && (doubt.isFinal || today < sinceDay + DAYS_TO_CONFIRM)
         ? { editions, doubt: { cause: doubt.cause, sinceDay } }
-        : { editions: withEdition(editions, edition), doubt: null };
+        : { editions: withEdition(editions, { ...edition, wasDoubted: Boolean(doubt) }), doubt: null };
 }
 
 /** A feed's state after checking its URLs. Whatever they serve or fail to, the editions that we hold stay. */
@@ -71,6 +75,7 @@ export async function refreshFeed(feed, before, context) {
             today,
             isComing: name === 'next'
         });
+        checkRoom(feed, editions, { ...context, today });
         Object.assign(state, { editions, [name]: { ...source, doubt } });
         if (doubt) {
             log.warn(`${feed.name}: a new zip is held back: ${doubt.cause}`);

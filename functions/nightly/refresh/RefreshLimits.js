@@ -13,6 +13,8 @@ export const REFRESH_LIMITS = {
     compilesAtOnce: 2,
     compileBytes: 1280 * MEGABYTE,
     compileMs: 120_000,
+    /** For all editions together. Toei's takes 4 MB, and an API instance must hold two networks during a switch. */
+    networkBytes: 400 * MEGABYTE,
     /** A run starts no download or compile after this long, which leaves a third of its 30 minutes for linking. */
     runMs: 20 * 60_000
 };

@@ -1,4 +1,5 @@
 // The process in which feeds are compiled, one at a time. Compiler.js starts it with its memory cap as the argument.
+import { serialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 
 import { EDITION_PARTS } from '../../../network/Format.js';
@@ -13,8 +14,15 @@ async function compile({ bytes, feed, limits }) {
     const { parts, ...facts } = await compileFeed(bytes, feed, limits);
     const packed = await Promise.all(EDITION_PARTS.map(async name => [name, await pack(parts[name])]));
     // A feed that cannot be linked must fail here, where it costs no other feed anything.
-    await linkNetwork([{ ...facts, feed, key: 'trial', schedule: parts.schedule }], { streets: createStreets([]) });
-    return { ...facts, trips: parts.schedule.tripStart.length, packedParts: Object.fromEntries(packed) };
+    const linked = await linkNetwork([{ ...facts, feed, key: 'trial', schedule: parts.schedule }], {
+        streets: createStreets([])
+    });
+    return {
+        ...facts,
+        trips: parts.schedule.tripStart.length,
+        linkedBytes: serialize(linked).length,
+        packedParts: Object.fromEntries(packed)
+    };
 }
 
 process.on('message', async job => {

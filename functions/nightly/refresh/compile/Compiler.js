@@ -57,7 +57,7 @@ function outcomeOf(child, job) {
 
 /**
  * Compiles a zip in another process, which is ended if it passes `limits.compileMs` or `limits.compileBytes`. Gives
- * `{firstDay, lastDay, publisher, omissions, trips, packedParts}`, or throws why the feed is refused.
+ * `{firstDay, lastDay, publisher, omissions, trips, linkedBytes, packedParts}`, or throws why the feed is refused.
  */
 export async function compileCapped(bytes, feed, limits) {
     const worker = takeWorker(limits.compileBytes);
