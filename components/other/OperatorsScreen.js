@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { filterByName } from '../../functions/common/matching/Matcher.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import SearchField from '../search/SearchField.js';
 import { LongList, Fixed } from '../ui/Content.js';
+import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import ListRow from '../ui/ListRow.js';
@@ -23,6 +25,7 @@ export default function OperatorsScreen() {
     const result = useAnswer('operators', {}, { cacheKey: 'operators' });
     const [filter, setFilter] = useState('');
     const [opened, setOpened] = useState(null);
+    const isTextLarge = useTextScale() > 1.3;
     const operators = filterByName(result.answer?.operators ?? [], filter, namesOf);
 
     function row({ item: operator, index }) {
@@ -44,7 +47,14 @@ export default function OperatorsScreen() {
                     title={operator.name}
                     detail={t('operators.shortCredit', operator)}
                     label={spoken(operator.name, t('operators.shortCredit', operator), live && t('search.hasRealtime'))}
-                    mark={live && <Pill tone="live" icon="access-point" label={live} />}
+                    mark={
+                        live &&
+                        (isTextLarge ? (
+                            <Icon name="access-point" tone="live" />
+                        ) : (
+                            <Pill tone="live" icon="access-point" label={live} />
+                        ))
+                    }
                     onPress={() => setOpened(operator)}
                 />
             </Column>

@@ -11,7 +11,7 @@ import {
     reachOf,
     withMatch
 } from './Matching.js';
-import { delayAt, isRecent } from './Times.js';
+import { delayByPosition, isRecent } from './Times.js';
 
 // What the phone's fixes say of a leg's progress.
 
@@ -29,9 +29,19 @@ const GONE_MS = 1.5 * MINUTE_MS;
 
 export const isAtPole = (fix, call) => metersApart(fix, call) <= reachOf(fix);
 
-function whileAboard(progress, leg, matches, nowMs) {
+/** In doubt the bus is taken to be farther on, so that the alarm is early and not late. */
+function seenDelay({ matches, delayMs }, leg, nowMs) {
+    const { most, accuracyMeters, ms } = farthestAgreed(matches);
+    return {
+        delayMs: delayByPosition(leg, { meters: most, accuracyMeters, ms }, delayMs),
+        learntMs: nowMs,
+        seenMs: nowMs
+    };
+}
+
+function whileAboard(progress, leg, nowMs) {
+    const { matches } = progress;
     const match = matches.at(-1);
-    const ahead = farthestAgreed(matches);
     const end = leg.calls.at(-1);
     const meters = Math.max(progress.meters, agreedMeters(matches));
     const passed = leg.calls.findLastIndex(call => call.meters + PAST_POLE_METERS + match.accuracyMeters <= meters);
@@ -42,10 +52,7 @@ function whileAboard(progress, leg, matches, nowMs) {
         passed: Math.max(0, progress.passed, passed),
         // At a terminal, a shape can end 100 m short of its pole.
         hasArrived: end.meters - meters <= reachOf(match) && isAtPole(match, leg.road.at(-1)),
-        // In doubt the bus is taken to be farther on, so that the alarm is early and not late.
-        delayMs: delayAt(leg, { meters: ahead.most, toleranceMeters: ahead.accuracyMeters }, ahead.ms),
-        learntMs: nowMs,
-        seenMs: nowMs
+        ...seenDelay(progress, leg, nowMs)
     };
 }
 
@@ -91,6 +98,13 @@ function hasLeftPole({ reachedPoleMs, matches }, { calls }) {
     return reachedPoleMs !== null && agreedMeters(matches) >= needed;
 }
 
+/** The rider may be strolling, or on a bus in a jam. Either way the bus has come no farther. */
+const isJustPastPole = (progress, leg, fix) =>
+    progress.reachedPoleMs !== null &&
+    agreedMeters(progress.matches) > 0 &&
+    !isAtPole(fix, leg.calls[0]) &&
+    !hasLeftPole(progress, leg);
+
 /** The phone may have been in a pocket all the way, and come out at the rider's stop. */
 function isAtEnd({ matches }, { calls }, { fix, nowMs }) {
     const end = calls.at(-1);
@@ -123,7 +137,14 @@ export function afterFix(progress, leg, seen) {
     const matches = withMatch(progress.matches ?? [], leg, { ...seen, from: progress.meters });
     const next = matches ? { ...progress, matches } : progress;
     if (matches && isSeenAboard(next, leg, seen)) {
-        return whileAboard(next, leg, matches, seen.nowMs);
+        return whileAboard(next, leg, seen.nowMs);
     }
-    return progress.isAboard ? next : beforeBoarding(next, leg, seen);
+    if (progress.isAboard) {
+        return next;
+    }
+    if (matches && isJustPastPole(next, leg, seen.fix)) {
+        const delay = seenDelay(next, leg, seen.nowMs);
+        return { ...next, ...delay, delayMs: Math.max(progress.delayMs, delay.delayMs) };
+    }
+    return beforeBoarding(next, leg, seen);
 }

@@ -38,7 +38,8 @@ function beforeBoarding(legs, guidance, { today, bus }) {
     const time = timeOn(today, guidance.minutes[0] - (isOverdue ? delayMinutes : 0));
     const isChanging = stage === 'walk' && legIndex > 0;
     const stopsAway = bus.approach?.stopsAway;
-    const isCountedDown = stage === 'leave' || (stage === 'wait' && !Number.isInteger(stopsAway));
+    const isCountedDown =
+        stage === 'leave' || (stage === 'wait' && !Number.isInteger(stopsAway) && minutesLeft <= LONGEST_COUNT);
     const leaveTime = timeOn(today, guidance.leaveMinute);
     const answers = {
         leave:

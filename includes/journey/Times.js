@@ -4,13 +4,16 @@ import { MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
 /** After this long without a fix on the road, as in a tunnel, the position no longer says where the bus is. */
 const POSITION_HOLDS_MS = 30_000;
 
+/** A coach rests on the way, so it can be on time yet off an even pace by this share of the way to its next stop. */
+const UNEVEN_PACE = 0.4;
+
 export const isRecent = (ms, nowMs) => ms !== null && nowMs - ms <= POSITION_HOLDS_MS;
 
 /** A departure is rounded down, so that it is not missed. That would flatter an arrival, so it takes the nearest minute. */
 export const arrivalMinuteAt = ms => minuteAt(ms + MINUTE_MS / 2);
 
 /** How late the bus is at `meters` along the road. A bus that waits at a stop for its time is not early. */
-export function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {
+function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {
     function scheduledMs(along) {
         const next = calls.findIndex(call => call.meters > along);
         if (next <= 0) {
@@ -21,6 +24,14 @@ export function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {
     }
     const [earliest, latest] = [meters - toleranceMeters, meters + toleranceMeters].map(scheduledMs);
     return Math.round(nowMs - Math.min(latest, Math.max(earliest, nowMs)));
+}
+
+/** The delay of a bus seen `meters` along the road at `ms`. Where that leaves a range, it is the nearest to `lastDelayMs`. */
+export function delayByPosition(leg, { meters, accuracyMeters, ms }, lastDelayMs) {
+    const next = leg.isCoach && leg.calls.find(call => call.meters > meters);
+    const tolerances = [accuracyMeters, accuracyMeters + (next ? (next.meters - meters) * UNEVEN_PACE : 0)];
+    const delays = tolerances.map(toleranceMeters => delayAt(leg, { meters, toleranceMeters }, ms));
+    return Math.min(Math.max(...delays), Math.max(Math.min(...delays), lastDelayMs));
 }
 
 /** The timetable with a delay from the call after `passed` on. Time that the bus was to stand at a stop makes up for it. */

@@ -275,6 +275,7 @@ test('a bus that creeps away within its minute breaks no transfer, and its rider
     const rider = follow(STRAIGHT, 'R2 walk=3: F 8:11 2400,200; G 8:20 2400,1400');
     assertHas(rider.stands('8:00:45', 0, 0), { stage: 'wait', trouble: null });
     assertHas(rider.stands('8:01:10', 80, 0), { stage: 'wait', isTooFar: false });
+    assertHas(rider.stands('8:05', 150, 0), { stage: 'wait', trouble: { kind: 'transfer', legIndex: 1 } });
 });
 
 test('a second bus that goes back along the first one’s road is caught up with, but passing its pole is no change', () => {
@@ -299,4 +300,14 @@ test('a rider who walks back along the road to their next pole is not taken for 
         legIndex: 1,
         trouble: { kind: 'transfer', legIndex: 1 }
     });
+});
+
+test('a night coach that rests early or late on a long hop keeps its time, and one far behind does not', () => {
+    const delayAt = (time, meters) => {
+        const rider = follow('N kind=highway: A 0:00 0,0; B 8:00 400000,0');
+        rider.at('0:01', alreadyAboard);
+        return rider.stands(time, meters, 0).delayMinutes;
+    };
+    assert.deepEqual([delayAt('3:00', 230_000), delayAt('7:00', 320_000)], [0, 0]);
+    assert(delayAt('8:00', 360_000) > 20);
 });
