@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { Agent } from 'node:https';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -67,4 +68,17 @@ test("when firebase-admin cannot fetch Google's keys, free calls go on and it is
         [200, 503, 503]
     );
     assert.match(api.loggedAt('error').join('\n'), /^Tokens cannot be checked.*no route.*$/);
+});
+
+test("once Google's keys have failed to come, no request waits for them, and they count as soon as they are there", async t => {
+    const rider = { uid: 'premium' };
+    const checks = [
+        () => Promise.reject(new Error('no route')),
+        () => sleep(1000, rider, { ref: false }),
+        async () => rider
+    ];
+    const api = await startBackend(t, [FEED], { verifyToken: () => checks.shift()(), imports: false });
+    for (const status of [503, 503, 200]) {
+        assert.equal(await statusOf(api, 'premium', ['/entitlement']), status);
+    }
 });

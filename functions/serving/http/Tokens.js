@@ -2,7 +2,10 @@ import pTimeout from 'p-timeout';
 
 /** Checking a token is quick, unless Google's keys have to be fetched and do not come. */
 const VERIFY_MS = 2000;
-const LOG_EVERY_MS = 60_000;
+
+/** For this long after a failure it is not logged again, and no request waits for the keys. */
+const OUTAGE_MS = 60_000;
+const VERIFY_IN_OUTAGE_MS = 100;
 
 const BAD_TOKEN_CODES = [
     'auth/invalid-id-token',
@@ -26,20 +29,22 @@ const isBadToken = ({ code, message }) =>
  * it could not be checked. Only a good one has a uid.
  */
 export function createTokenCheck({ verifyToken, log }) {
-    let loggedAt = -Infinity;
+    let failedAt = -Infinity;
+    const isOutage = () => performance.now() - failedAt < OUTAGE_MS;
     return async function checkToken(header) {
         const bearer = /^Bearer (\S+)$/i.exec(header)?.[1];
         if (!bearer) {
             return { token: header ? 'bad' : 'none' };
         }
         try {
-            return { token: 'good', uid: (await pTimeout(verifyToken(bearer), { milliseconds: VERIFY_MS })).uid };
+            const milliseconds = isOutage() ? VERIFY_IN_OUTAGE_MS : VERIFY_MS;
+            return { token: 'good', uid: (await pTimeout(verifyToken(bearer), { milliseconds })).uid };
         } catch (error) {
             if (isBadToken(error)) {
                 return { token: 'bad' };
             }
-            if (performance.now() - loggedAt >= LOG_EVERY_MS) {
-                loggedAt = performance.now();
+            if (!isOutage()) {
+                failedAt = performance.now();
                 log.error(`Tokens cannot be checked, so riders get only what is free: ${error.message}`);
             }
             return { token: 'unchecked' };
