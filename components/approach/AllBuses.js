@@ -19,10 +19,10 @@ import NothingHere from '../ui/NothingHere.js';
 import BoardFooter from './BoardFooter.js';
 import BusList from './BusList.js';
 
-function BoardNotice({ result, state, buses }) {
+function BoardNotice({ result, from, state, buses }) {
     const { clock } = useServices();
     if (state === 'runOut') {
-        return <RunOut result={result} />;
+        return <RunOut result={result} stop={from} />;
     }
     // After midnight, 本日 would be read as the day of the morning's buses.
     const isSmallHours =
@@ -57,7 +57,7 @@ export default function AllBuses({ result, from }) {
             result={result}
             coming={buses}
             from={from}
-            notice={state !== 'running' && <BoardNotice result={result} state={state} buses={buses} />}
+            notice={state !== 'running' && <BoardNotice result={result} from={from} state={state} buses={buses} />}
             actions={answer && <RouteFromHere stop={answer.stop} kind="plain" />}
             heading={t('approach.following')}
             footer={

@@ -12,9 +12,9 @@ import JustLeftButton from '../journey/JustLeftButton.js';
 import Alerts from '../live/Alerts.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Chips } from '../ui/Choices.js';
-import { LongList } from '../ui/Content.js';
+import { HeadedList } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
-import { Column, Row, Rule } from '../ui/Layout.js';
+import { Column, Row } from '../ui/Layout.js';
 import { ResultError } from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import BusRow from './BusRow.js';
@@ -41,12 +41,7 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
     const others = buses.filter(bus => bus !== first);
     const warningsOf = overtakenWarnings(to ? coming : []);
     const isAmongLive = lines?.some(line => line.hasRealtime);
-    const propsOf = bus => ({
-        bus,
-        line: lineWithId(lines, bus.lineId),
-        warnings: warningsOf(bus),
-        onPress: () => open(bus)
-    });
+    const propsOf = bus => ({ bus, line: lineWithId(lines, bus.lineId), warnings: warningsOf(bus) });
 
     const head = (
         <Column gap="m">
@@ -66,6 +61,7 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
                     isFeedSilent={isRecent && silentLineIds.includes(first.lineId)}
                     from={from}
                     to={to}
+                    onPress={() => open(propsOf(first))}
                 />
             )}
             <Column>
@@ -76,18 +72,17 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
                             <Heading size="body" title={heading} />
                         </Column>
                     )}
-                    {lines?.length > 0 && <JustLeftButton stopId={from.id} toStopId={to?.id} />}
+                    {isRecent && lines?.length > 0 && <JustLeftButton stopId={from.id} toStopId={to?.id} />}
                 </Row>
             </Column>
         </Column>
     );
     return (
         <>
-            <LongList
-                data={others}
-                renderItem={({ item }) => <BusRow {...propsOf(item)} isAmongLive={isAmongLive} />}
-                ItemSeparatorComponent={Rule}
-                ListHeaderComponent={head}
+            <HeadedList
+                head={head}
+                rows={others}
+                renderRow={bus => <BusRow {...propsOf(bus)} isAmongLive={isAmongLive} onOpen={open} />}
                 ListFooterComponent={footer}
                 onRefresh={result.retry}
             />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
@@ -16,7 +17,7 @@ import Tappable from '../ui/Tappable.js';
  * A bus on a board, with its arrival if it is a ride. `warnings` are further statuses. `isAmongLive` is for a stop
  * where other lines have live data, so that a line without it has to say so.
  */
-export default function BusRow({ bus, line, warnings, isAmongLive, onPress }) {
+export default memo(function BusRow({ bus, line, warnings, isAmongLive, onOpen }) {
     const times = bus.arriveAt
         ? `${departsLabel(bus)} → ${arrivesLabel(bus, expectedArrival(bus))}`
         : departsLabel(bus);
@@ -30,7 +31,12 @@ export default function BusRow({ bus, line, warnings, isAmongLive, onPress }) {
     const wordsAt = spokenSummary(summary);
     const noLive = isAmongLive && !line.hasRealtime && t('approach.noLive');
     return (
-        <Ticking as={Tappable} labelAt={nowMs => spoken(wordsAt(nowMs), noLive)} onPress={onPress} style={styles.row}>
+        <Ticking
+            as={Tappable}
+            labelAt={nowMs => spoken(wordsAt(nowMs), noLive)}
+            onPress={() => onOpen({ bus, line })}
+            style={styles.row}
+        >
             <BusSummary {...summary} />
             {noLive && (
                 <Label size="tiny" tone="muted">
@@ -39,7 +45,7 @@ export default function BusRow({ bus, line, warnings, isAmongLive, onPress }) {
             )}
         </Ticking>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { gap: SPACE.xs, padding: SPACE.s, paddingBottom: SPACE.m, borderRadius: RADIUS.control }

@@ -14,9 +14,9 @@ import { useBusSheet } from '../buses/useBusSheet.js';
 import Alerts from '../live/Alerts.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Button } from '../ui/Buttons.js';
-import { LongList } from '../ui/Content.js';
+import { HeadedList } from '../ui/Content.js';
 import Heading from '../ui/Heading.js';
-import { Column, Gap, Rule } from '../ui/Layout.js';
+import { Column, Gap } from '../ui/Layout.js';
 import { ResultError } from '../ui/Loaded.js';
 import LockRow, { useLock } from '../ui/Lock.js';
 import NoRides from './NoRides.js';
@@ -34,15 +34,11 @@ export default function RideList({ result, pair, search, form, onShowAll }) {
     const { open, sheet } = useBusSheet([...earlier, ...rides, nextDayRide].filter(Boolean), result, pair);
 
     const best = rides.find(ride => isStillToCome(ride, clock.now()) && !isCalledOff(ride));
-    const rowOf = ride => (
-        <RideRow
-            ride={ride}
-            line={lineWithId(answer.lines, ride.lineId)}
-            warnings={warningsOf(ride)}
-            isBest={ride === best}
-            onPress={() => open(ride)}
-        />
-    );
+    function rowOf(ride) {
+        const line = lineWithId(answer.lines, ride.lineId);
+        const onPress = () => open({ bus: ride, line });
+        return <RideRow ride={ride} line={line} warnings={warningsOf(ride)} isBest={ride === best} onPress={onPress} />;
+    }
     const head = (
         <Column gap="s" style={styles.head}>
             {form}
@@ -87,13 +83,12 @@ export default function RideList({ result, pair, search, form, onShowAll }) {
     );
     return (
         <>
-            <LongList
+            <HeadedList
                 // A new mode starts at the top, also when the button at the foot chose it.
                 key={search.mode}
-                data={isUnfolded ? [...earlier, ...rides] : rides}
-                renderItem={({ item }) => rowOf(item)}
-                ItemSeparatorComponent={Rule}
-                ListHeaderComponent={head}
+                head={head}
+                rows={isUnfolded ? [...earlier, ...rides] : rides}
+                renderRow={rowOf}
                 ListFooterComponent={foot}
                 onRefresh={result.retry}
             />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { limitsFor } from '../../functions/common/Limits.js';
 import { unique } from '../../functions/common/Lists.js';
@@ -69,8 +69,11 @@ export default function LinePicker({ answer, given, doneLabel, onDone }) {
     const chosenLines = lines.filter(line => choice[line.id]);
 
     // With room for only one line, ticking another swaps it.
-    const toggle = ({ line, direction }) =>
-        setChoice(toggleDirection(most === 1 && !choice[line.id] ? {} : choice, line.id, direction.id));
+    const toggle = useCallback(
+        (lineId, directionId) =>
+            setChoice(last => toggleDirection(most === 1 && !last[lineId] ? {} : last, lineId, directionId)),
+        [most]
+    );
     const renderItem = ({ item: { pole, ...row } }) =>
         row.line ? (
             <LineRow
@@ -78,7 +81,7 @@ export default function LinePicker({ answer, given, doneLabel, onDone }) {
                 namesOperator={stop.operatorNames.length > 1}
                 isChecked={Boolean(choice[row.line.id]?.includes(row.direction.id))}
                 disabled={most > 1 && chosenLines.length >= most && !choice[row.line.id]}
-                onPress={() => toggle(row)}
+                onToggle={toggle}
             />
         ) : (
             <PoleHeading pole={pole} />

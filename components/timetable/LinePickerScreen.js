@@ -3,11 +3,10 @@ import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { headingOf } from '../../includes/timetable/LineChoice.js';
 import { useAddClip } from '../clips/useAddClip.js';
-import { Fitted } from '../ui/Content.js';
-import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import Page from '../ui/Page.js';
 import LinePicker from './LinePicker.js';
+import StopResult from './StopResult.js';
 
 /** Leads to the chosen timetable. With a `clipId` the choice also replaces that clip's, and `isClipping` only clips it. */
 export default function LinePickerScreen({ navigation, route }) {
@@ -30,22 +29,20 @@ export default function LinePickerScreen({ navigation, route }) {
 
     return (
         <Page title={stopName} subtitle={t('timetable.chooseLines')} fetchedAt={result.fetchedAt}>
-            <Fitted>
-                <Loaded result={result}>
-                    {answer =>
-                        answer.lines.length > 0 ? (
-                            <LinePicker
-                                answer={answer}
-                                given={given}
-                                doneLabel={t(isClipping ? 'clips.add' : 'timetable.show')}
-                                onDone={show}
-                            />
-                        ) : (
-                            <NothingHere icon="bus-stop" title={t('timetable.setDownOnly')} />
-                        )
-                    }
-                </Loaded>
-            </Fitted>
+            <StopResult result={result} stopId={stopId} stopName={stopName}>
+                {answer =>
+                    answer.lines.length > 0 ? (
+                        <LinePicker
+                            answer={answer}
+                            given={given}
+                            doneLabel={t(isClipping ? 'clips.add' : 'timetable.show')}
+                            onDone={show}
+                        />
+                    ) : (
+                        <NothingHere icon="bus-stop" title={t('timetable.setDownOnly')} />
+                    )
+                }
+            </StopResult>
         </Page>
     );
 }

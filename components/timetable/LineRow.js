@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { dotted, spoken } from '../../includes/text/Format.js';
@@ -31,7 +32,16 @@ export function PoleHeading({ pole: { label, toward } }) {
 }
 
 /** The checkbox of one line going one way. `callsAt` is the Stop that the rider filtered by. */
-export default function LineRow({ line, direction, callsAt, opensGroup, namesOperator, isChecked, ...rest }) {
+export default memo(function LineRow({
+    line,
+    direction,
+    callsAt,
+    opensGroup,
+    namesOperator,
+    isChecked,
+    disabled,
+    onToggle
+}) {
     const toward = towardLabel(destinationsOf(direction));
     const about = dotted(
         callsAt && !toward.includes(callsAt) && t('timetable.callsAt', { name: callsAt }),
@@ -48,7 +58,8 @@ export default function LineRow({ line, direction, callsAt, opensGroup, namesOpe
                 aria-checked={isChecked}
                 label={spoken(`${lineTag(line)} ${toward}`, about)}
                 style={styles.row}
-                {...rest}
+                disabled={disabled}
+                onPress={() => onToggle(line.id, direction.id)}
             >
                 <Icon
                     name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -69,7 +80,7 @@ export default function LineRow({ line, direction, callsAt, opensGroup, namesOpe
             </Tappable>
         </Column>
     );
-}
+});
 
 const styles = StyleSheet.create({
     heading: { marginTop: SPACE.s, padding: SPACE.s, borderRadius: RADIUS.badge },

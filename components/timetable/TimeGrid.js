@@ -1,4 +1,4 @@
-import { useReducer, useState } from 'react';
+import { useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { busKey } from '../../includes/live/LiveBuses.js';
@@ -15,12 +15,6 @@ import LockRow from '../ui/Lock.js';
 import { EmptyDayNotice } from './DayNotice.js';
 import HourRow, { useGridWidths } from './HourRow.js';
 import Legend from './Legend.js';
-
-/**
- * How far beyond the screen rows are drawn, in px. Drawing far ahead would triple the time to open the grid, so that
- * waits for the first drag. With no distance at all FlashList leaves a gap after its `initialScrollIndex`.
- */
-const DRAW_DISTANCE = { opening: 20, scrolling: 250 };
 
 /** The list's last item. As a ListFooterComponent a long legend would be drawn before it is scrolled to. */
 const FOOT = 'foot';
@@ -48,7 +42,6 @@ export default function TimeGrid({ timetable, table, alerts }) {
     const { day, weeks, departures, shown, next, hasGone, nowMinute } = table;
     const widths = useGridWidths();
     const [openKey, open] = useReducer((_, bus) => bus && busKey(bus), null);
-    const [hasScrolled, setScrolled] = useState(false);
 
     const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
     const marks = markDepartures(departures, tagOf);
@@ -74,8 +67,6 @@ export default function TimeGrid({ timetable, table, alerts }) {
                 getItemType={item => (item === FOOT ? FOOT : 'hour')}
                 renderItem={renderItem}
                 initialScrollIndex={presentRow > 2 ? presentRow : undefined}
-                drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
-                onScrollBeginDrag={() => setScrolled(true)}
                 contentContainerStyle={styles.rows}
             />
             {openBus && (

@@ -1,6 +1,7 @@
 import { unique } from '../../functions/common/Lists.js';
 import { dateOfDay, dayOfDate } from '../../functions/common/Time.js';
 import { findClip } from '../../includes/clips/Clips.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { useStored } from '../../includes/Services.js';
 import { dotted } from '../../includes/text/Format.js';
@@ -10,25 +11,28 @@ import { useWeeks } from '../../includes/timetable/useWeeks.js';
 import ClipButton from '../clips/ClipButton.js';
 import Banner from '../ui/Banner.js';
 import { Button, IconButton } from '../ui/Buttons.js';
-import { Fitted } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
-import Loaded from '../ui/Loaded.js';
 import { useLock } from '../ui/Lock.js';
 import Page from '../ui/Page.js';
+import StopResult from './StopResult.js';
 import TimetableBody from './TimetableBody.js';
+
+/** Buttons that would leave the heading less room than this drop below it. */
+const LEAST_HEADING_WIDTH = 140;
 
 function ChosenLines({ lines, directions, onTurn, onChange }) {
     const [line] = lines;
+    const flexBasis = LEAST_HEADING_WIDTH * useTextScale();
     const isOne = lines.length === 1;
     const poles = unique(chosenDirections(lines, directions).flatMap(direction => direction.poles));
     const about = isOne
         ? [line.operatorName, !line.shortName && line.longName]
         : [t('timetable.lineCount', { lines: lines.length })];
     return (
-        <Row gap="xs" isRigid>
-            <Column fills>
+        <Row gap="xs" isRigid wraps>
+            <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
                 <Row>
                     {isOne && <LineBadge line={line} />}
                     <Label size={isOne ? 'title' : 'body'} bold>
@@ -81,36 +85,39 @@ export default function TimetableScreen({ navigation, route }) {
             onPress: () => navigation.push('StopMap', { stopId, stopName })
         }
     ];
-    const body = () =>
-        lines.length > 0 && (
-            <>
-                <ChosenLines
-                    lines={lines}
-                    directions={directions}
-                    onTurn={turned => navigation.setParams({ directions: turned })}
-                    onChange={changeLines}
-                />
-                <TimetableBody
-                    timetable={timetable}
-                    weeks={weeks}
-                    day={date ? Math.max(today, dayOfDate(date)) : today}
-                    onChangeDay={day => navigation.setParams({ date: dateOfDay(day) })}
-                />
-                <ClipButton target={{ ...timetable, headsign: headingOf(lines, directions) }} />
-            </>
-        );
+    const body = () => (
+        <>
+            <ChosenLines
+                lines={lines}
+                directions={directions}
+                onTurn={turned => navigation.setParams({ directions: turned })}
+                onChange={changeLines}
+            />
+            <TimetableBody
+                timetable={timetable}
+                weeks={weeks}
+                day={date ? Math.max(today, dayOfDate(date)) : today}
+                onChangeDay={day => navigation.setParams({ date: dateOfDay(day) })}
+            />
+            <ClipButton target={{ ...timetable, headsign: headingOf(lines, directions) }} />
+        </>
+    );
     return (
         <Page title={stopName} actions={actions} fetchedAt={result.fetchedAt}>
-            <Fitted>
-                {hasGoneLines && (
-                    <Banner
-                        tone="late"
-                        text={t(weeks?.length === 0 ? 'timetable.gone' : 'timetable.partlyGone')}
-                        action={{ label: t('timetable.chooseAgain'), onPress: () => changeLines(clip?.id) }}
-                    />
+            <StopResult result={{ ...result, answer: weeks }} stopId={stopId} stopName={stopName}>
+                {() => (
+                    <>
+                        {hasGoneLines && (
+                            <Banner
+                                tone="late"
+                                text={t(lines.length === 0 ? 'timetable.gone' : 'timetable.partlyGone')}
+                                action={{ label: t('timetable.chooseAgain'), onPress: () => changeLines(clip?.id) }}
+                            />
+                        )}
+                        {lines.length > 0 && body()}
+                    </>
                 )}
-                <Loaded result={{ ...result, answer: weeks }}>{body}</Loaded>
-            </Fitted>
+            </StopResult>
         </Page>
     );
 }

@@ -47,7 +47,7 @@ export function Button({
             ) : (
                 icon && <Icon name={icon} size={18} tone={tone} />
             )}
-            <Label size={isSmall ? 'small' : 'body'} bold={!isSmall} centred tone={tone}>
+            <Label size={isSmall ? 'small' : 'body'} bold={!isSmall} centred tone={tone} maxFontSizeMultiplier={1.5}>
                 {label}
             </Label>
         </Tappable>

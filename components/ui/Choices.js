@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spoken } from '../../includes/text/Format.js';
@@ -9,7 +9,7 @@ import Label from './Label.js';
 import { Row } from './Layout.js';
 import Tappable from './Tappable.js';
 
-// Both take `options` of `{value, label, isLocked}`.
+// Segments and Chips take `options` of `{value, label, isLocked}`.
 
 const spokenOption = option => (option.isLocked ? t('lock.spoken', option) : spoken(option.label, option.detail));
 
@@ -34,7 +34,7 @@ export function Segments({ options, value, onChange }) {
                 >
                     <Row gap="xs" wraps centred>
                         {option.isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
-                        <Label centred bold={option.value === value} tone={option.tone}>
+                        <Label centred bold={option.value === value} tone={option.tone} maxFontSizeMultiplier={1.5}>
                             {option.label}
                         </Label>
                     </Row>
@@ -49,9 +49,31 @@ export function Segments({ options, value, onChange }) {
     );
 }
 
-/** Any number of options, which scroll sideways. An arrow says so, as the edge may fall between two of them. */
-export function Chips({ options, value, onChange }) {
+const Chip = memo(function Chip({ value, label, isLocked, isChosen, onChange }) {
     const colors = useColors();
+    const outline = isChosen
+        ? { backgroundColor: colors.container, borderColor: colors.container }
+        : { borderColor: colors.border };
+    return (
+        <Tappable
+            role="tab"
+            label={spokenOption({ label, isLocked })}
+            aria-selected={isChosen}
+            onPress={() => onChange(value)}
+            style={styles.target}
+        >
+            <View style={[styles.chip, outline]}>
+                {isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
+                <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
+                    {label}
+                </Label>
+            </View>
+        </Tappable>
+    );
+});
+
+/** Tabs that scroll sideways. An arrow says so, as the edge may fall between two of them. */
+function Strip({ children }) {
     const [room, setRoom] = useState(Infinity);
     const [length, setLength] = useState(0);
     return (
@@ -65,36 +87,28 @@ export function Chips({ options, value, onChange }) {
                 style={styles.strip}
                 contentContainerStyle={styles.chips}
             >
-                {options.map(option => {
-                    const isChosen = option.value === value;
-                    return (
-                        <Tappable
-                            key={option.value}
-                            role="tab"
-                            label={spokenOption(option)}
-                            aria-selected={isChosen}
-                            onPress={() => onChange(option.value)}
-                            style={styles.target}
-                        >
-                            <View
-                                style={[
-                                    styles.chip,
-                                    isChosen
-                                        ? { backgroundColor: colors.container, borderColor: colors.container }
-                                        : { borderColor: colors.border }
-                                ]}
-                            >
-                                {option.isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
-                                <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
-                                    {option.label}
-                                </Label>
-                            </View>
-                        </Tappable>
-                    );
-                })}
+                {children}
             </ScrollView>
             {length > room && <Icon name="chevron-right" size={20} tone="muted" />}
         </Row>
+    );
+}
+
+/** Any number of options in a strip. */
+export function Chips({ options, value: chosen, onChange }) {
+    return (
+        <Strip>
+            {options.map(({ value, label, isLocked }) => (
+                <Chip
+                    key={value}
+                    value={value}
+                    label={label}
+                    isLocked={isLocked}
+                    isChosen={value === chosen}
+                    onChange={onChange}
+                />
+            ))}
+        </Strip>
     );
 }
 

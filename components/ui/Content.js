@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBusy } from '../../includes/hooks/useBusy.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { SPACE, useColors, WIDTH } from '../../includes/Theme.js';
+import { Rule } from './Layout.js';
 
 const KEYBOARD = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' };
 
@@ -63,19 +65,48 @@ export function Fitted({ children }) {
     );
 }
 
-/** In pixels past the fold. FlashList's own default draws more hidden rows than shown ones when a list opens. */
-const DRAWN_AHEAD = 100;
+/**
+ * How far beyond the screen rows are drawn, in px. Drawing far ahead would double the time to open a list, so that
+ * waits for the first drag. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
+ */
+const DRAW_DISTANCE = { opening: 20, scrolling: 250 };
+
+/** By default FlashList fills its first screen two rows at a time, and lays the screen out again after each two. */
+const FILL_AT_ONCE = { initialDrawBatchSize: 20 };
 
 /** A long list. Filtering it must show its top, so it does not hold its place when rows change. */
 export function LongList({ onRefresh, ...rest }) {
+    const [hasScrolled, setScrolled] = useState(false);
     return (
         <FlashList
             {...KEYBOARD}
             nestedScrollEnabled
-            drawDistance={DRAWN_AHEAD}
+            overrideProps={FILL_AT_ONCE}
+            drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
+            onScrollBeginDrag={() => setScrolled(true)}
             refreshControl={usePullToRefresh(onRefresh)}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.scrolled}
+            {...rest}
+        />
+    );
+}
+
+const HEAD = 'head';
+
+const RuleAfterRow = ({ leadingItem }) => leadingItem !== HEAD && <Rule />;
+
+/**
+ * A long list of ruled rows under a tall `head`. The head is the list's first item, because under a
+ * ListHeaderComponent FlashList draws a whole screen of rows, however few of them show.
+ */
+export function HeadedList({ head, rows, renderRow, ...rest }) {
+    return (
+        <LongList
+            data={[HEAD, ...rows]}
+            getItemType={item => (item === HEAD ? HEAD : 'row')}
+            renderItem={({ item }) => (item === HEAD ? head : renderRow(item))}
+            ItemSeparatorComponent={RuleAfterRow}
             {...rest}
         />
     );

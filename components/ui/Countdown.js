@@ -12,13 +12,9 @@ const LONGEST_FIGURE_WORDS = 6;
 
 function HeroCountdown({ lead, figure, unit }) {
     if (!figure) {
+        const isLong = lead.length > LONGEST_FIGURE_WORDS;
         return (
-            <Label
-                bold
-                centred
-                size={lead.length > LONGEST_FIGURE_WORDS ? 'headline' : 'figure'}
-                maxFontSizeMultiplier={1}
-            >
+            <Label bold centred size={isLong ? 'headline' : 'figure'} maxFontSizeMultiplier={isLong ? 1.6 : 1}>
                 {lead}
             </Label>
         );

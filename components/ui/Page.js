@@ -23,6 +23,9 @@ function ClearArea({ children }) {
     );
 }
 
+/** A pushed screen starts to slide in before its body is drawn, and a tab that is drawn ahead holds nothing up. */
+const Body = ({ isUrgent, children }) => useDeferredValue(true, isUrgent) && children;
+
 function Action({ icon, ...action }) {
     return icon ? <IconButton icon={icon} {...action} /> : <Button kind="plain" {...action} />;
 }
@@ -35,8 +38,6 @@ export default function Page({ title, subtitle, backIcon = 'arrow-left', actions
     const navigation = useNavigation();
     const { key } = useRoute();
     const isFirst = useNavigationState(state => state.routes[0].key === key);
-    // A pushed screen starts to slide in before its content is drawn, and a tab drawn ahead holds nothing up.
-    const hasContent = useDeferredValue(true, isFirst && navigation.isFocused());
     const sideWidth = Math.max(1, actions.length) * TOUCH;
     return (
         <ClearArea>
@@ -69,7 +70,7 @@ export default function Page({ title, subtitle, backIcon = 'arrow-left', actions
                 </View>
             </View>
             <OfflinePill fetchedAt={fetchedAt} />
-            {hasContent && children}
+            <Body isUrgent={isFirst && navigation.isFocused()}>{children}</Body>
         </ClearArea>
     );
 }
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
     // It grows to balance the actions and centre the title, unless a long title needs the room.
     back: { width: TOUCH, flexGrow: 1000 },
     title: { flexGrow: 1, flexShrink: 1 },
-    actions: { flexDirection: 'row' }
+    actions: { flexDirection: 'row', alignItems: 'center' }
 });

@@ -1,5 +1,7 @@
 import { portsFrom } from '../cli/Ports.js';
 
+const MOST_SCROLLS = 20;
+
 /** Drives the app in a Playwright page as a rider would: by what is written on the screen. */
 export class Rider {
     constructor(page, appUrl) {
@@ -31,9 +33,18 @@ export class Rider {
     text = text => this.page.getByText(text).filter({ visible: true }).first();
     tap = name => this.find('button', name).first().click();
     tab = name => this.find('tab', name).last().click();
-    tick = name => this.find('checkbox', name).first().click();
     back = () => this.tap('戻る');
     openStopSearch = () => this.tap('バス停・駅・施設の名前');
+
+    /** Scrolls down to the checkbox first, since a long list draws only the rows that show. */
+    async tick(name) {
+        const box = this.find('checkbox', name).first();
+        await this.find('checkbox').first().waitFor();
+        for (let step = 0; step < MOST_SCROLLS && (await box.count()) === 0; step++) {
+            await this.find('checkbox').last().scrollIntoViewIfNeeded();
+        }
+        await box.click();
+    }
 
     /** Types into the search box and taps the result that starts with `name`. */
     async search(name, typed = name) {

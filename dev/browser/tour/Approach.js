@@ -14,7 +14,7 @@ export async function approachScreens(rider, look, { stop }) {
     await rider.search(stop);
     await rider.find('button', 'このバスに乗る').waitFor();
     await look('stop-approach');
-    await rider.find('button', / 行、/).nth(4).click();
+    await rider.find('button', / 行、/).last().click();
     await look('bus-sheet');
     await rider.tap('閉じる');
     await rider.tap('のりばの地図');
