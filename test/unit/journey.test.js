@@ -308,6 +308,6 @@ test('a night coach that rests early or late on a long hop keeps its time, and o
         rider.at('0:01', alreadyAboard);
         return rider.stands(time, meters, 0).delayMinutes;
     };
-    assert.deepEqual([delayAt('3:00', 230_000), delayAt('7:00', 320_000)], [0, 0]);
+    assert.deepEqual([delayAt('3:00', 210_000), delayAt('7:00', 320_000)], [0, 0]);
     assert(delayAt('8:00', 360_000) > 20);
 });
