@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { walkMinutes } from '../../functions/common/Limits.js';
 import { reasonForNoBus } from '../../includes/approach/Board.js';
 import { nearbyWays } from '../../includes/approach/NearbyWays.js';
-import { briefStatuses, calledOffStatus, unnumberedName } from '../../includes/buses/BusWords.js';
+import { cardStatuses, calledOffStatus, unnumberedName } from '../../includes/buses/BusWords.js';
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
@@ -35,22 +35,20 @@ function useWays(stop, minutes) {
     return nearbyWays(lists, minutes, clock.now());
 }
 
-/** A way as the card shows it: the `summary` of its soonest bus, and a `hint` if the rider cannot walk there in time. */
+/** A way as the card shows it: the `summary` of its soonest bus, and the phrases of a `hint` if the rider cannot walk there in time. */
 function describeWay({ bus, reachable, afterGap }, lines) {
     const line = lineWithId(lines, bus.lineId);
     const gap = afterGap && t('approach.afterGap', { time: expectedTime(afterGap) });
     const otherSign =
-        reachable && reachable.headsign !== bus.headsign
-            ? t('common.aside', { text: boundFor(reachable.headsign) })
-            : '';
+        reachable && reachable.headsign !== bus.headsign && t('common.aside', { text: boundFor(reachable.headsign) });
     return {
         summary: {
             bus,
             line,
             detail: dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap),
-            statuses: briefStatuses(bus, { showsNotice: false })
+            statuses: cardStatuses(bus)
         },
-        hint: reachable && t('approach.reachable', { time: expectedTime(reachable) }) + otherSign
+        hint: reachable && [t('approach.reachable', { time: expectedTime(reachable) }), otherSign].filter(Boolean)
     };
 }
 
@@ -61,9 +59,13 @@ function Way({ summary, hint }) {
             {hint && (
                 <Row gap="xs">
                     <Icon name="walk" size={18} tone="primary" />
-                    <Label size="small" bold tone="primary">
-                        {hint}
-                    </Label>
+                    <Row wraps gap="none">
+                        {hint.map(phrase => (
+                            <Label key={phrase} size="small" bold tone="primary">
+                                {phrase}
+                            </Label>
+                        ))}
+                    </Row>
                 </Row>
             )}
         </Column>
@@ -91,7 +93,7 @@ export default function NearbyCard({ stop, result, ...card }) {
             stop.name,
             walk,
             calledOff?.label,
-            ...shown.flatMap((way, at) => [voices[at](nowMs), way.hint]),
+            ...shown.flatMap((way, at) => [voices[at](nowMs), way.hint?.join('')]),
             message
         );
     return (

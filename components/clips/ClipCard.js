@@ -5,15 +5,20 @@ import { t } from '../../includes/text/Text.js';
 import BusCard from '../buses/BusCard.js';
 import Alerts from '../live/Alerts.js';
 import Label from '../ui/Label.js';
-import { Column, Rule } from '../ui/Layout.js';
+import { Column, Row, Rule } from '../ui/Layout.js';
 import { ResultError, SkeletonLine } from '../ui/Loaded.js';
 import { Pills } from '../ui/Pill.js';
 import NextBus, { spokenNextBus } from './NextBus.js';
 
+/** A long name breaks at the arrow between its Stops rather than inside one. */
 export const ClipName = ({ name }) => (
-    <Label size="title" bold>
-        {name}
-    </Label>
+    <Row wraps gap="xs">
+        {name.split(/ (?=→ )/).map((part, at) => (
+            <Label key={at} size="title" bold>
+                {part}
+            </Label>
+        ))}
+    </Row>
 );
 
 /**

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { arrivesLabel, briefStatuses, timetabledLabel } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, cardStatuses, timetabledLabel } from '../../includes/buses/BusWords.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { countdownLabel, expectedTime, signOf, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { expectedArrival } from '../../includes/rides/ComingRides.js';
@@ -15,7 +15,7 @@ import Pill from '../ui/Pill.js';
 
 const afterTime = bus => t('bus.departsMark') + (bus.arriveAt ? ` → ${arrivesLabel(bus, expectedArrival(bus))}` : '');
 
-const statusesOf = ({ bus, warnings = [] }) => [...briefStatuses(bus, { showsNotice: false }), ...warnings];
+const statusesOf = ({ bus, warnings = [] }) => [...cardStatuses(bus), ...warnings];
 
 /** あと25分, or 明日の始発 for a bus that `isOnLaterDay`. */
 const waitLabel = ({ bus, isOnLaterDay }, nowMs) =>

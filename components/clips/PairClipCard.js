@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { dateOfDay } from '../../functions/common/Time.js';
-import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
+import { arrivesLabel, cardStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
@@ -35,17 +35,24 @@ function LaterRide({ time, line, detail, statuses }) {
     );
 }
 
+/** A pole without a number has a long name, which is not worth repeating. */
+function laterPoleName(ride, rides) {
+    const isShared = rides.every(other => poleName(other) === poleName(ride));
+    return isShared && !ride.pole && ride.poleToward ? t('clips.samePole') : poleName(ride);
+}
+
 /** The rides after the first, as ClipCard takes them. They give their arrivals when one may beat the first. */
 function laterRides(rides, lines, showsArrival) {
-    const rows = rides.map(ride => ({
+    const [first, ...later] = rides;
+    const rows = later.map(ride => ({
         time: expectedTime(ride),
         line: lineWithId(lines, ride.lineId),
         detail: dotted(
             showsArrival && arrivesLabel(ride, expectedArrival(ride)),
-            poleName(ride),
-            unnumberedName(lineWithId(lines, ride.lineId))
+            laterPoleName(ride, rides),
+            ride.lineId !== first.lineId && unnumberedName(lineWithId(lines, ride.lineId))
         ),
-        statuses: briefStatuses(ride, { showsNotice: false })
+        statuses: cardStatuses(ride)
     }));
     return {
         view: rows.map((row, at) => <LaterRide key={at} {...row} />),
@@ -108,7 +115,7 @@ export default function PairClipCard({ clip }) {
                     isOnLaterDay: coming.state !== 'running'
                 }
             }
-            later={later.length > 0 ? laterRides(later, answer.lines, warnings.length > 0) : undefined}
+            later={later.length > 0 ? laterRides(rides, answer.lines, warnings.length > 0) : undefined}
             notes={[{ text: endings[ending]?.() }, { text: first && holidayNote([answer, first]), tone: 'late' }]}
             alerts={{
                 alerts: alertsBeside(answer?.alerts ?? [], [...rides, ...calledOff]),

@@ -63,8 +63,8 @@ export default function CoachCard({ coach, line, day, onPress }) {
                 {about}
             </Label>
             <Pills statuses={marks} />
-            <Row apart>
-                <Row wraps fills>
+            <Row apart wraps>
+                <Row wraps>
                     <Label bold>{lengthOf(coach)}</Label>
                     {choice && (
                         <Label size="small" tone="muted">

@@ -34,8 +34,11 @@ export function Disc({ marker, size = 0 }) {
 /** A marker's caption. Its edge on the marker's side belongs on the marker's position. */
 export function Caption({ marker }) {
     const { background } = useColors();
-    const { text, side } = marker.caption;
-    const offset = { [side === 'right' ? 'paddingLeft' : 'paddingRight']: lookOf(marker).radius + LABEL.gap };
+    const { text, side, drop } = marker.caption;
+    const offset = {
+        [side === 'right' ? 'paddingLeft' : 'paddingRight']: lookOf(marker).radius + LABEL.gap,
+        [drop > 0 ? 'paddingTop' : 'paddingBottom']: 2 * Math.abs(drop)
+    };
     return (
         <View collapsable={false} style={offset}>
             <View style={[styles.caption, { backgroundColor: background }]}>

@@ -39,7 +39,7 @@ export default function GoogleMarker({ marker, onPress }) {
             </PicturedMarker>
             {caption && (
                 <PicturedMarker
-                    key={`caption ${kind} ${caption.side} ${caption.text}`}
+                    key={`caption ${kind} ${caption.side} ${caption.drop} ${caption.text}`}
                     {...shared}
                     anchor={ANCHORS[caption.side]}
                     zIndex={2 * layer}

@@ -8,7 +8,10 @@ import { t } from '../text/Text.js';
 /** A line without a number has only an icon for a badge, so a row names it in its small print. */
 export const unnumberedName = line => !line.shortName && line.longName;
 
-export const briefStatuses = (bus, options) => busStatuses(bus, { ...options, isBrief: true });
+export const briefStatuses = (bus, options) => busStatuses(bus, { ...options, size: 'row' });
+
+/** A card shows its buses' alerts in full, so it needs no status for them. */
+export const cardStatuses = bus => busStatuses(bus, { size: 'card', showsNotice: false });
 
 /** 予定8:33, to stand beside a forecast so that nobody adds the delay to it again. False for a bus on time. */
 export const timetabledLabel = bus =>

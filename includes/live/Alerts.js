@@ -32,13 +32,22 @@ export const isOwnAlert = alert => alert.scope === 'stop' || alert.scope === 'bu
 /** A general notice, which changes nothing about the rider's bus as far as its feed says. */
 export const isGeneralAlert = alert => alert.level === 'info' && !isOwnAlert(alert);
 
-/** Which of the `lines` on a screen an alert is about, if that is only a few of them, and which of their buses. */
-export function subjectOf(alert, lines) {
+/** Which of the `lines` on a screen an alert is about. Empty if it is about them all. */
+function linesNamed(alert, lines) {
     const own = lines.filter(line => alert.lineIds.includes(line.id));
-    const isFew = alert.scope !== 'operator' && own.length < lines.length && own.length <= MOST_LINES_NAMED;
+    if (alert.scope === 'operator' || own.length === lines.length) {
+        return '';
+    }
+    const tags = [...new Set(own.map(lineTag))];
+    const isFew = tags.length > 0 && tags.length <= MOST_LINES_NAMED;
+    return isFew ? dotted(...tags) : alert.scope === 'line' ? t('alert.someLines') : '';
+}
+
+/** The lines and buses that an alert is about, as far as that needs saying among the `lines` on a screen. */
+export function subjectOf(alert, lines) {
     const [first, second] = alert.busTimes;
     const buses = first && t(second ? 'alert.severalBuses' : 'alert.oneBus', { time: clockTime(first) });
-    return [isFew && dotted(...new Set(own.map(lineTag))), buses].filter(Boolean).join(' ');
+    return [linesNamed(alert, lines), buses].filter(Boolean).join(' ');
 }
 
 /** An alert in one sentence. One about this stop or bus goes on with its text, and a title of just お知らせ gives way to it. */

@@ -76,12 +76,20 @@ export const bookingStatus = () => ({ tone: 'late', icon: 'phone-outline', label
 /** A delay below this is not worth a word in a row, whose time already allows for it. */
 const NOTABLE_DELAY_MINUTES = 2;
 
-/** Where a bus is and any notable delay, in one status. */
-function briefStatus(bus) {
-    const [where, minutes] = [datedStatus(bus), delayMinutesOf(bus)];
-    const isNotable = minutes < 0 || minutes >= NOTABLE_DELAY_MINUTES;
-    return isNotable ? { ...where, tone: 'late', label: dotted(where.label, statusOfDelay(minutes).label) } : where;
+function notableDelay(bus) {
+    const minutes = delayMinutesOf(bus);
+    return minutes < 0 || minutes >= NOTABLE_DELAY_MINUTES ? statusOfDelay(minutes) : null;
 }
+
+/** Where a bus is and how late, by the room that there is to say it. */
+const PROGRESS_STATUSES = {
+    full: bus => [datedStatus(bus), delayStatus(bus)],
+    row(bus) {
+        const [where, delay] = [datedStatus(bus), notableDelay(bus)];
+        return [{ ...where, ...delay, label: dotted(where.label, delay?.label) }];
+    },
+    card: bus => [notableDelay(bus) ?? datedStatus(bus)]
+};
 
 function forecastStatus(bus) {
     const arrives = bus.realtimeArrival && t('bus.arrives', { time: clockTime(bus.realtimeArrival) });
@@ -92,15 +100,14 @@ function forecastStatus(bus) {
 /**
  * Where a bus is, how late, and what else its rider must know. The options are:
  *
- *     isBrief         for a row or a small card: where it is and how late share one status
+ *     size            `full`, `row` or `card`
  *     isQuiet         where 予定 goes without saying
  *     showsForecast   beside a timetable's time, to spare the rider the sum
  *     showsNotice     false where the bus's own alert stands beside it
  */
-export function busStatuses(bus, { isBrief, isQuiet, showsForecast, showsNotice = true } = {}) {
-    const hasWhere = !(isQuiet && bus.status === 'scheduled');
+export function busStatuses(bus, { size = 'full', isQuiet, showsForecast, showsNotice = true } = {}) {
     return [
-        ...(isBrief && hasWhere ? [briefStatus(bus)] : [hasWhere && datedStatus(bus), delayStatus(bus)]),
+        ...(isQuiet && bus.status === 'scheduled' ? [] : PROGRESS_STATUSES[size](bus)),
         showsForecast && delayMinutesOf(bus) !== 0 && forecastStatus(bus),
         bus.mayNotStop && !isCalledOff(bus) && { tone: 'alarm', label: t('bus.mayNotStop') },
         mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
@@ -128,11 +135,8 @@ export const departsLabel = bus => t('bus.departs', { time: expectedTime(bus) })
 
 const stopsToGo = ({ approach }) => approach.stopsAway ?? approach.previousStops.length;
 
-/** Null when there is nothing to count to: the bus is called off, may not stop, has gone, or is overdue with no live data. */
+/** Null when there is nothing to count to: the bus is called off, has gone, or is overdue with no live data. */
 function minutesLeft(bus, nowMs) {
-    if (bus.mayNotStop) {
-        return null;
-    }
     if (!isLive(bus)) {
         return bus.status === 'scheduled' && expectedMs(bus) >= nowMs ? countdownMinutes(expectedMs(bus), nowMs) : null;
     }
@@ -148,8 +152,9 @@ function lastMinuteLabel(bus) {
     return t(stopsToGo(bus) === 0 ? 'bus.leaving' : 'bus.arriving');
 }
 
+/** A bus that may not stop gets no countdown, which would read as a promise. */
 export function countdownLabel(bus, nowMs) {
-    const minutes = minutesLeft(bus, nowMs);
+    const minutes = bus.mayNotStop ? null : minutesLeft(bus, nowMs);
     return minutes === 0 ? lastMinuteLabel(bus) : minutes && t('bus.inTime', { time: duration(minutes) });
 }
 
@@ -161,7 +166,7 @@ export function countdownParts(bus, nowMs) {
     if (minutes > LONGEST_COUNT) {
         return [laterDayLabel(bus.scheduledTime, nowMs), expectedTime(bus)];
     }
-    return minutes ? [t('bus.in'), minutes, t('time.minuteUnit')] : [countdownLabel(bus, nowMs)];
+    return minutes && !bus.mayNotStop ? [t('bus.in'), minutes, t('time.minuteUnit')] : [countdownLabel(bus, nowMs)];
 }
 
 export const spokenCountdown = (bus, nowMs) => countdownParts(bus, nowMs).join('');

@@ -26,44 +26,45 @@ const shortened = label =>
         ? `${label.slice(0, LABEL.longest / 2)}…${label.slice(-LABEL.longest / 2)}`
         : label;
 
-const overlap = (a, b) => a.left < b.right && b.left < a.right && Math.abs(a.y - b.y) < LABEL.height;
+// A *box* is `{left, right, y, height}` in pixels, with `y` at its middle.
+const overlap = (a, b) => a.left < b.right && b.left < a.right && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+
+/** The boxes that a disc's caption could take, best first. Its `drop` is how far below the disc's middle it stands. */
+function boxesAround({ y, left, right }, text) {
+    const width = text.length * LABEL.fontSize + 2 * LABEL.padding + LABEL.gap;
+    return [0, -LABEL.height, LABEL.height].flatMap(drop =>
+        [
+            { side: 'right', left: right, right: right + width },
+            { side: 'left', left: left - width, right: left }
+        ].map(({ side, ...edges }) => ({ caption: { text, side, drop }, ...edges, y: y + drop, height: LABEL.height }))
+    );
+}
 
 /**
- * Gives a `caption` of `{text, side}` to as many markers as have room to their right or left, the higher layers first.
- * A `place` is what the map is about, so its caption may cover other markers.
+ * Gives a `caption` of `{text, side, drop}` to as many markers as have room around them, the higher layers first.
+ * A `place` is what the map is about, so it has its caption even where other markers are in the way.
  */
 export function withCaptions(markers, region, size) {
     const { project } = projectionOf(region, size);
-    const spots = markers.map(marker => {
+    const discs = markers.map(marker => {
         const { x, y } = project(marker.lat, marker.lon);
         const { radius, layer } = lookOf(marker);
-        return { marker, layer, y, left: x - radius, right: x + radius };
+        return { marker, layer, y, left: x - radius, right: x + radius, height: 2 * radius };
     });
-    const majorSpots = spots.filter(({ marker }) => marker.kind !== 'minor');
+    const majorDiscs = discs.filter(({ marker }) => marker.kind !== 'minor');
+    const isInFrame = box => box.left >= 0 && box.right <= size.width && box.y >= 0 && box.y <= size.height;
+    const isClearOf = others => box => !others.some(other => overlap(box, other));
     const boxes = new Map();
-    for (const { marker, y, left, right } of sortBy(spots, spot => -spot.layer)) {
-        const text = shortened(marker.label);
-        const width = text.length * LABEL.fontSize + 2 * LABEL.padding + LABEL.gap;
-        const free = [
-            { text, side: 'right', y, left: right, right: right + width },
-            { text, side: 'left', y, left: left - width, right: left }
-        ].filter(
-            box =>
-                box.left >= 0 &&
-                box.right <= size.width &&
-                y >= 0 &&
-                y <= size.height &&
-                ![...boxes.values()].some(other => overlap(box, other))
-        );
-        const discs = marker.kind === 'minor' ? spots : majorSpots;
-        const clear = free.find(box => !discs.some(disc => overlap(box, disc)));
-        const box = clear ?? (marker.kind === 'place' && free[0]);
+    for (const disc of sortBy(discs, ({ layer }) => -layer)) {
+        const { marker } = disc;
+        const free = boxesAround(disc, shortened(marker.label))
+            .filter(isInFrame)
+            .filter(isClearOf([...boxes.values()]));
+        const box =
+            free.find(isClearOf(marker.kind === 'minor' ? discs : majorDiscs)) ?? (marker.kind === 'place' && free[0]);
         if (box && marker.kind !== 'rider') {
             boxes.set(marker, box);
         }
     }
-    return markers.map(marker => {
-        const { text, side } = boxes.get(marker) ?? {};
-        return text ? { ...marker, caption: { text, side } } : marker;
-    });
+    return markers.map(marker => (boxes.has(marker) ? { ...marker, caption: boxes.get(marker).caption } : marker));
 }

@@ -18,6 +18,7 @@ export const clips = {
     last: '最終 %{time}',
     firstOn: '%{day}の始発',
     anyLine: '直通するすべての系統',
+    samePole: '同じのりば',
     wayBack: '帰り',
     wayThere: '行き',
     reverseNamed: '%{name}の向きを切り替える',

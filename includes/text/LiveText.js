@@ -52,6 +52,7 @@ export const alert = {
     more: 'ほか%{others}件',
     details: '詳しく見る',
     about: '%{subject}：%{headline}',
+    someLines: '一部の系統',
     oneBus: '%{time}発',
     severalBuses: '%{time}発ほか'
 };

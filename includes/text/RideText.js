@@ -12,7 +12,7 @@ export const between = {
     reasons: {
         noDirect: '直通のバスはありません',
         unpublished: 'この日の時刻表はまだ公開されていません',
-        ended: '直通バスの本日の運行は終了しました',
+        ended: '直通バスは、最終便の時刻を過ぎました',
         calledOff: '本日の残りの直通バスは、運休または停車しません',
         noService: '直通バスは、本日は運行していません',
         noServiceThatDay: '直通バスは、この日は運行していません',

@@ -50,12 +50,12 @@ test('cards are saved again after the cache is cleared, and tell a failing serve
     await refetched;
     await rider.tab('My時刻表');
     await page.route('**/api/**', route => route.abort());
-    await rider.open();
+    await rider.page.reload();
     await expect(card).toBeVisible();
 
     await page.route('**/api/**', route => route.fulfill({ status: 500, json: { error: { code: 'internal' } } }));
     await clearCache();
-    await rider.open();
+    await rider.page.reload();
     await rider.tab('My時刻表');
     await expect(rider.text('情報を取得できませんでした')).toBeVisible();
     await expect(rider.text('保存されていません')).toBeHidden();

@@ -23,7 +23,7 @@ const cardFor = (rider, from, to) => rider.find('button', new RegExp(`${from} �
 
 test('a board narrows to a destination, whose card then shows at launch and turns round', async ({ rider }) => {
     await clipCommute(rider);
-    await rider.open();
+    await rider.page.reload();
     await expect(cardFor(rider, TERMINAL, DESTINATION)).toHaveAccessibleName(
         /8:48発 → .*、2番のりば、1個前(.*のりば){2}/
     );
@@ -70,6 +70,18 @@ test('a stop that is reopened hours later waits for a new answer, and never says
     await expect(rider.text(/運行予定はありません|バスがありません/)).toBeHidden();
 });
 
+test('offline, a board that was never opened leads to the timetables that are saved of its stop', async ({
+    rider,
+    page
+}) => {
+    await rider.open();
+    await rider.openTimetable(TERMINAL, /^12 /);
+    await page.route(API, route => route.abort());
+    await rider.openStop(TERMINAL);
+    await rider.tap(/^12 県立病院/);
+    await expect(rider.text('のダイヤ')).toBeVisible();
+});
+
 test('at 23:50, 7:00 means the coming morning, and the pair can be opened again offline', async ({
     rider,
     page,
@@ -83,7 +95,7 @@ test('at 23:50, 7:00 means the coming morning, and the pair can be opened again 
     await expect(rider.journeys.first()).toHaveAccessibleName(/^7:\d\d発/);
 
     await page.route(API, route => route.abort());
-    await rider.open();
+    await rider.page.reload();
     await rider.tap(/^区間時刻表/);
     await rider.tap(`${TERMINAL} → ${DESTINATION}`);
     await expect(rider.journeys.first()).toBeVisible();

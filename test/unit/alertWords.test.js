@@ -21,6 +21,10 @@ test('an alert says which lines and buses it is about, unless it stands beside i
     assert.deepEqual(alertsBeside(alerts, [scheduled()]), alerts.slice(0, 3));
 });
 
+test('an alert about a line that is not on the screen does not pass for one about the stop', () => {
+    assert.equal(headlineOf(alert({ scope: 'line', lineIds: ['3'] }), LINES), '一部の系統：迂回');
+});
+
 test("an old answer's alerts are not shown", () => {
     assert.deepEqual(
         ['9:10', '12:00'].map(now => areAlertsCurrent(iso('9:00'), msAt(now))),

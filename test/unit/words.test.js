@@ -23,6 +23,13 @@ test('a scheduled bus counts down from its day and time to its last minute', () 
     );
 });
 
+test('a bus that may not stop gives its day and time, but no countdown', () => {
+    assert.deepEqual(
+        ['2026-06-01 23:00', '8:50', '9:00'].map(now => spokenCountdown({ ...BUS, mayNotStop: true }, msAt(now))),
+        ['明日9:00', '', '']
+    );
+});
+
 test("a late bus gives its forecast beside the timetable's time", () => {
     const late = { ...BUS, status: 'running', realtimeTime: iso('9:18'), approach: { stopsAway: 6 } };
     assert.equal(spokenStatuses(busStatuses(late, { showsForecast: true })), '6個前、約18分遅れ、9:18発の見込み');
@@ -34,7 +41,7 @@ test('a row has one status for where a bus is and any notable delay', () => {
     const labelsAt = time =>
         busStatuses(
             { ...BUS, status: 'running', realtimeTime: iso(time), approach: { stopsAway: 2 } },
-            { isBrief: true }
+            { size: 'row' }
         ).map(status => status.label);
     assert.deepEqual(['8:59', '9:00', '9:01', '9:02'].map(labelsAt), [
         ['2個前・約1分早め'],

@@ -117,7 +117,17 @@ export const LineStopsAnswer = z.object({
     line: Line,
     tripId: Id,
     courses: z.array(z.object({ tripId: Id, origin: z.string(), headsign: z.string(), stopCount: z.int() })),
-    stops: z.array(Stop.extend({ pole: optionalText, minutesFromStart: z.int(), time: Moment.nullable() })),
+    stops: z.array(
+        Stop.extend({
+            pole: optionalText,
+            minutesFromStart: z.int(),
+            time: Moment.nullable(),
+            realtimeTime: Moment.optional(),
+            isSkipped: z.boolean().optional()
+        })
+    ),
+    /** The moment of the forecast that gives the stops their `realtimeTime`. */
+    updatedAt: Moment.optional(),
     /** Which of the `stops` is the rider's: a loop calls at a Stop twice. */
     hereIndex: z.int().nullable(),
     path: Path,

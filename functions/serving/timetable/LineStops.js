@@ -1,11 +1,12 @@
 import { groupBy, minBy, sortBy, sumOf } from '../../common/Lists.js';
-import { calendarDayAt, isoOfMinute } from '../../common/Time.js';
+import { calendarDayAt, isoAt, isoOfMinute } from '../../common/Time.js';
 import { toPath } from '../../containers/PackedPaths.js';
+import { ALIGHT, BOARD } from '../../network/CallFlags.js';
 import { tripIdOf } from '../../network/TripIds.js';
 import { runCountOf } from '../stops/Busiest.js';
 import { presentLine } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
-import { departuresWithin } from './Departures.js';
+import { liveDepartures } from './ComingBuses.js';
 import { busesAlong } from './LineBuses.js';
 import { patternPath } from './TripPaths.js';
 
@@ -31,8 +32,8 @@ function coursesOf(network, lines, today) {
  * The bus to show, as `{trip, day, boardCall}`: the one that leaves at `minute`, or else `trip`, or else one on the
  * busiest course that has one of the rider's `calls`. Only the first has a `day`.
  */
-function chooseBus(network, patterns, { calls, trip, minute }) {
-    const timed = minute === undefined ? [] : departuresWithin(network, calls, { from: minute, to: minute });
+function chooseBus(network, patterns, { calls, trip, minute }, view) {
+    const timed = minute === undefined ? [] : liveDepartures(network, calls, { from: minute, to: minute }, view);
     if (timed.length > 0) {
         return timed.find(departure => departure.trip === trip) ?? minBy(timed, each => calls.indexOf(each.boardCall));
     }
@@ -42,17 +43,30 @@ function chooseBus(network, patterns, { calls, trip, minute }) {
     return { trip: chosen, boardCall: callOn(network.tripPattern[chosen]) };
 }
 
-function presentStops(network, { trip, day }, calls, hereIndex) {
+/** What a RunState says of one of its calls. An extra bus has its own times, and none at a call that it does not make. */
+function presentLiveCall(state, at, isArrival) {
+    const [scheduled, expected] = isArrival
+        ? [state.scheduledArrivals, state.arrivals]
+        : [state.scheduledDepartures, state.departures];
+    const isSkipped = state.skipped[at] || state.unserved[at] === (BOARD | ALIGHT);
+    return isSkipped
+        ? { time: null, isSkipped }
+        : { time: isoAt(scheduled[at]), realtimeTime: state.hasForecast[at] ? isoAt(expected[at]) : undefined };
+}
+
+function presentStops(network, { trip, day, state }, calls, hereIndex) {
     const run = { trip, day: day ?? 0 };
     return calls.map((call, at) => {
         // Up to the rider's Stop it matters when the bus leaves, and after it when the bus arrives.
-        const minute = at > (hereIndex ?? 0) ? network.arrivalMinute(run, call) : network.departureMinute(run, call);
+        const isArrival = at > (hereIndex ?? 0);
+        const minute = isArrival ? network.arrivalMinute(run, call) : network.departureMinute(run, call);
         return {
             ...presentStop(network, network.stopOfCall(call)),
             ...network.polePosition(network.callPole[call]),
             pole: network.poleLabelOfCall(call),
             minutesFromStart: minute - network.departureMinute(run, calls[0]),
-            time: day === undefined ? null : isoOfMinute(minute)
+            time: day === undefined ? null : isoOfMinute(minute),
+            ...(state && presentLiveCall(state, at, isArrival))
         };
     });
 }
@@ -63,15 +77,14 @@ function presentStops(network, { trip, day }, calls, hereIndex) {
  */
 export async function lineStops(network, { lines, stop, ...wanted }, { liveFeeds, nowMs }) {
     const courses = coursesOf(network, lines, calendarDayAt(nowMs));
-    const bus = chooseBus(network, courses.flat(), wanted);
+    const view = await liveFeeds.viewOf(network, lines);
+    const bus = chooseBus(network, courses.flat(), wanted, view);
+    const state = bus.day === undefined ? undefined : view.find(bus);
     const pattern = network.tripPattern[bus.trip];
     const calls = network.callsOf(pattern);
     const here = bus.boardCall ?? calls.find(call => network.stopOfCall(call) === stop);
     const hereIndex = here === undefined ? null : here - calls[0];
-    const [path, view] = await Promise.all([
-        patternPath(network, pattern, 0, calls.length - 1),
-        liveFeeds.viewOf(network, lines)
-    ]);
+    const path = await patternPath(network, pattern, 0, calls.length - 1);
     return {
         line: presentLine(network, network.lineOfCall(calls[0])),
         tripId: tripIdOf(network, bus.trip),
@@ -81,7 +94,8 @@ export async function lineStops(network, { lines, stop, ...wanted }, { liveFeeds
             const trip = patterns.includes(pattern) ? bus.trip : network.patternTripStarts[patterns[0]];
             return { tripId: tripIdOf(network, trip), origin, headsign, stopCount: stops.length };
         }),
-        stops: presentStops(network, bus, calls, hereIndex),
+        stops: presentStops(network, { ...bus, state }, calls, hereIndex),
+        updatedAt: state?.isLive ? isoAt(state.updatedMs) : undefined,
         hereIndex,
         path: toPath(path),
         buses: busesAlong(network, calls, courses.flat(), view)
