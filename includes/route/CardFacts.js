@@ -18,7 +18,8 @@ export function wayOf(route) {
     if (!first) {
         return '';
     }
-    const pole = poleName(first);
+    // A pole that is known only by where its buses go would often just repeat the sign.
+    const pole = first.headsign.includes(first.poleToward) ? first.pole : poleName(first);
     const walksThere = route.legs[0].type === 'walk';
     const where = walksThere ? first.from.label + (pole ? t('common.aside', { text: pole }) : '') : pole;
     // A whole list of vias would bury the rest, so it waits for the detail.

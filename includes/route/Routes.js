@@ -17,4 +17,4 @@ const bestByBus = (routes, scoreOf) =>
 
 export const firstToLeave = routes => bestByBus(routes, route => Date.parse(route.departAt));
 export const lastToLeave = routes => bestByBus(routes, route => -Date.parse(route.departAt));
-export const firstToArrive = routes => bestByBus(routes, route => Date.parse(route.arriveAt));
+export const recommendedByBus = routes => bestByBus(routes, route => routes.indexOf(route));

@@ -1,6 +1,6 @@
 import { searchesBackwards } from '../../functions/common/RouteChoices.js';
 import { isoOfMinute, minuteNotBefore } from '../../functions/common/Time.js';
-import { firstToArrive, lastToLeave } from './Routes.js';
+import { recommendedByBus } from './Routes.js';
 
 // A *search* is what the rider asked: `{from, to, mode, time, namesLast}`, where a null `time` means now.
 // Its *request* to the backend has that time fixed, and the rider's preferences.
@@ -30,7 +30,7 @@ export async function stepEarlier(mode, { earlierTime }, findRoutes) {
     if (searchesBackwards(mode)) {
         return arrivingEarlier;
     }
-    const route = lastToLeave(await findRoutes(arrivingEarlier));
+    const route = recommendedByBus(await findRoutes(arrivingEarlier));
     return route && { mode: 'departure', time: route.departAt };
 }
 
@@ -39,6 +39,6 @@ export async function stepLater(mode, { laterTime }, findRoutes) {
     if (!searchesBackwards(mode)) {
         return leavingLater;
     }
-    const route = firstToArrive(await findRoutes(leavingLater));
+    const route = recommendedByBus(await findRoutes(leavingLater));
     return route && { mode: 'arrival', time: route.arriveAt };
 }

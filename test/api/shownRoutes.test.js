@@ -41,6 +41,27 @@ test('1本前 and 1本後 move by one bus and keep the order of the list', async
     assert.equal(await after(stepEarlier, 'departure', '7:30'), undefined);
 });
 
+test('1本前 and 1本後 change the lead, although a long walk lies between two direct buses', async t => {
+    const trips = [7, 8, 9].flatMap(hour => [
+        `R1: A ${hour}:20, B ${hour}:40`,
+        `R2: X ${hour}:12, B ${hour}:35`,
+        `R2: X ${hour}:37, B ${hour}:45`
+    ]);
+    const api = await startBackend(t, [tinyFeed(trips, { at: { A: [0, 0], X: [950, 0] } })]);
+    const plan = ({ mode, time }) => api.plan('A', 'B', hhmm(time), { mode });
+    const answer = await plan({ time: iso('8:00') });
+    async function leadAfter(step) {
+        const when = await step('departure', answer, async next => (await plan(next)).routes);
+        return hhmm((await plan(when)).routes[0].departAt);
+    }
+    assert.deepEqual([await leadAfter(stepEarlier), await leadAfter(stepLater)], ['7:20', '8:25']);
+});
+
+test('a card names a pole by its direction only if the sign does not', () => {
+    const way = poleToward => wayOf({ legs: [{ type: 'bus', headsign: '北町・港', pole: null, poleToward }] });
+    assert.deepEqual([way('港'), way('山手')], ['北町・港 行', '山手 方面のりば・北町・港 行']);
+});
+
 test('the way back leaves after the arrival, after the time to be there, and not in the past', () => {
     const back = (mode, time, now) =>
         returnSearch({ from: 'home', to: 'clinic', mode, time: iso(time) }, { arriveAt: iso('9:40') }, msAt(now));

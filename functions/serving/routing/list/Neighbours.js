@@ -20,15 +20,21 @@ function minuteThatMisses({ runs }, ride, end, direction) {
     return direction.sign * (latest + 1);
 }
 
-/** The arrive-by minute that finds the routes before a list's soonest by bus, and the depart-at minute for those after. */
+/**
+ * The arrive-by minute that finds the routes before a list's, and the depart-at minute for those after. A step further
+ * from the asked time passes the recommended route, so that another leads. A step back passes the soonest.
+ */
 export function neighbouringMinutes({ origin, destination }, { routes, query }) {
     const byBus = routes.filter(route => route.buses > 0);
+    if (byBus.length === 0) {
+        return null;
+    }
+    const [lead] = byBus;
     const usable = byBus.filter(route => !route.hasOvernightWait);
-    const route = minBy(usable.length > 0 ? usable : byBus, each => endTimeOf(each, query.direction));
-    return (
-        route && {
-            earlier: minuteThatMisses(query, route.rides.at(-1), destination, BACKWARDS),
-            later: minuteThatMisses(query, route.rides[0], origin, FORWARDS)
-        }
-    );
+    const soonest = minBy(usable, route => endTimeOf(route, query.direction)) ?? lead;
+    const [first, last] = inOrder(query.direction, soonest, lead);
+    return {
+        earlier: minuteThatMisses(query, first.rides.at(-1), destination, BACKWARDS),
+        later: minuteThatMisses(query, last.rides[0], origin, FORWARDS)
+    };
 }
