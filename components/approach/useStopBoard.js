@@ -1,19 +1,15 @@
-import { useState } from 'react';
-
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { approachRequest } from '../../includes/live/useLiveBuses.js';
 import { useRides } from '../../includes/rides/useRides.js';
-import { usePicker } from '../search/usePicker.js';
+import { usePickedValue } from '../search/usePicker.js';
 
 /**
  * The state of a stop's board: the Stop that buses leave `from`, the one it is narrowed `to` (or undefined), the
  * `result` that it shows, and the full `stop` once an answer has described it.
  */
 export function useStopBoard({ stopId, stopName, to: givenTo }) {
-    const [to, setTo] = useState(givenTo);
     // On a tablet the board shares its screen, and so its pickers, with the list of stops.
-    const field = `destination ${stopId}`;
-    const openPicker = usePicker((picked, stop) => picked === field && setTo(stop));
+    const { value: to, open, clear } = usePickedValue(`destination ${stopId}`, givenTo);
     const from = { id: stopId, name: stopName };
     const approach = useAnswer(...approachRequest(stopId, !to));
     const rides = useRides(to && { from, to }, { isLong: true });
@@ -22,7 +18,7 @@ export function useStopBoard({ stopId, stopName, to: givenTo }) {
         to,
         result: to ? rides : approach,
         stop: approach.answer?.stop ?? rides.answer?.from,
-        chooseDestination: () => openPicker('DestinationPicker', field, { stopId, stopName }),
-        clearDestination: () => setTo(undefined)
+        chooseDestination: () => open('DestinationPicker', { stopId, stopName }),
+        clearDestination: clear
     };
 }

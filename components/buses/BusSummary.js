@@ -1,4 +1,4 @@
-import { useTextScale } from '../../includes/hooks/useTextScale.js';
+import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { spoken } from '../../includes/text/Format.js';
 import BusFacts from '../ui/BusFacts.js';
@@ -14,8 +14,7 @@ export function spokenSummary({ bus, line, detail, statuses }) {
 
 /** A coming bus in two lines: its sign and countdown, then its `detail` in small print and its `statuses`. */
 export default function BusSummary({ bus, line, detail, statuses }) {
-    // Beside a countdown, large text would be left a character or two to the line.
-    const wraps = useTextScale() > 1.3;
+    const wraps = useIsLargeText();
     return (
         <>
             <Row apart wraps={wraps}>

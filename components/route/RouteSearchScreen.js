@@ -45,6 +45,7 @@ function RouteForm({ onSearch }) {
     const { openSettings } = useOpeners();
     const { form, nameOf } = useRouteForm();
     const currentEnds = useCurrentEnds();
+    const [isLocating, locateEnds] = useBusy(currentEnds);
     const preferences = preferencesLabel(useRoutePreferences());
     const [problem, setProblem] = useState();
     const [isTuning, setTuning] = useState(false);
@@ -53,19 +54,19 @@ function RouteForm({ onSearch }) {
         form.set(field, place);
     });
 
-    const [isBusy, search] = useBusy(
-        form.submit(async ({ from, to, mode, timeMs }) => {
-            if (isLocked && (from.kind !== 'stop' || to.kind !== 'stop')) {
-                return notices.showLock('places');
-            }
-            const ends = await currentEnds({ from, to });
-            setProblem(ends.problem);
-            if (!ends.problem) {
-                onSearch({ ...ends, mode, time: timeMs && searchTimeAt(timeMs) });
-                recentTrips.remember({ from, to });
-            }
-        })
-    );
+    const search = form.submit(async ({ from, to, mode, timeMs }) => {
+        if (isLocked && (from.kind !== 'stop' || to.kind !== 'stop')) {
+            return notices.showLock('places');
+        }
+        // Only finding the phone's position takes long enough for the button to show a spinner.
+        const needsPosition = [from, to].some(place => place.kind === 'currentLocation');
+        const ends = await (needsPosition ? locateEnds : currentEnds)({ from, to });
+        setProblem(ends.problem);
+        if (!ends.problem) {
+            onSearch({ ...ends, mode, time: timeMs && searchTimeAt(timeMs) });
+            recentTrips.remember({ from, to });
+        }
+    });
 
     function searchAgain({ from, to }) {
         form.set('from', from);
@@ -89,7 +90,7 @@ function RouteForm({ onSearch }) {
                 />
             )}
             <WhenFields form={form} />
-            <Button kind="main" icon="magnify" label={t('route.search')} isBusy={isBusy} onPress={search} />
+            <Button kind="main" icon="magnify" label={t('route.search')} isBusy={isLocating} onPress={search} />
             <Button
                 kind="plain"
                 icon="tune-variant"

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { limitsFor } from '../../functions/common/Limits.js';
 import { unique } from '../../functions/common/Lists.js';
+import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { useIsPremium } from '../../includes/premium/useIsPremium.js';
 import { t } from '../../includes/text/Text.js';
 import { stillOffered, toggleDirection } from '../../includes/timetable/LineChoice.js';
@@ -32,13 +33,15 @@ function PoleChips({ rows, value, onChange }) {
 
 /** The ticked lines, which a filter or the length of the list may hide. */
 function Summary({ lines, most, onClear }) {
+    // In large text the badges would push the main button off a small screen.
+    const tagged = useIsLargeText() ? [] : lines;
     return (
         <Row isRigid>
             <Row wraps fills>
                 <Label size="small" tone="muted">
                     {t('timetable.chosenCount', { chosen: lines.length, most })}
                 </Label>
-                {lines.map(line => (
+                {tagged.map(line => (
                     <LineTag key={line.id} line={line} />
                 ))}
             </Row>

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
 import { lineTag, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -67,7 +68,7 @@ export default memo(function LineRow({
                     tone={isChecked ? 'primary' : 'muted'}
                 />
                 <Column fills>
-                    <Row>
+                    <Row wraps={useIsLargeText()}>
                         <LineBadge line={line} />
                         <Label bold>{toward}</Label>
                     </Row>

@@ -1,7 +1,7 @@
 import { unique } from '../../functions/common/Lists.js';
 import { dateOfDay, dayOfDate } from '../../functions/common/Time.js';
 import { findClip } from '../../includes/clips/Clips.js';
-import { useTextScale } from '../../includes/hooks/useTextScale.js';
+import { useIsLargeText, useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { useStored } from '../../includes/Services.js';
 import { dotted } from '../../includes/text/Format.js';
@@ -33,7 +33,7 @@ function ChosenLines({ lines, directions, onTurn, onChange }) {
     return (
         <Row gap="xs" isRigid wraps>
             <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
-                <Row>
+                <Row wraps={useIsLargeText()}>
                     {isOne && <LineBadge line={line} />}
                     <Label size={isOne ? 'title' : 'body'} bold>
                         {headingOf(lines, directions)}

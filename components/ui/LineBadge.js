@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTextScale } from '../../includes/hooks/useTextScale.js';
+import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { inkOn, lineColor } from '../../includes/LineColors.js';
 import { boundFor, viaLabel } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
@@ -40,10 +40,8 @@ export function LineTag({ line }) {
 
 /** A bus as its front shows it: the badge, the destination and the way there. */
 export function BusTitle({ line, headsign, via, fills }) {
-    // Beside a badge, large text would be left a character or two to the line.
-    const wraps = useTextScale() > 1.3;
     return (
-        <Row fills={fills} wraps={wraps}>
+        <Row fills={fills} wraps={useIsLargeText()}>
             <LineBadge line={line} />
             <View style={styles.sign}>
                 <Label bold>{boundFor(headsign)}</Label>

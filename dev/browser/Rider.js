@@ -1,6 +1,6 @@
 import { portsFrom } from '../cli/Ports.js';
 
-const MOST_SCROLLS = 20;
+const SCROLL = { stepPx: 200, pauseMs: 400, mostSteps: 20 };
 
 /** Drives the app in a Playwright page as a rider would: by what is written on the screen. */
 export class Rider {
@@ -36,14 +36,31 @@ export class Rider {
     back = () => this.tap('戻る');
     openStopSearch = () => this.tap('バス停・駅・施設の名前');
 
-    /** Scrolls down to the checkbox first, since a long list draws only the rows that show. */
-    async tick(name) {
-        const box = this.find('checkbox', name).first();
-        await this.find('checkbox').first().waitFor();
-        for (let step = 0; step < MOST_SCROLLS && (await box.count()) === 0; step++) {
-            await this.find('checkbox').last().scrollIntoViewIfNeeded();
+    /** Scrolls down until `target` is there, since a long list draws only the rows that show. */
+    async scrollTo(target) {
+        const { width, height } = this.page.viewportSize();
+        const isDrawn = () =>
+            target
+                .first()
+                .waitFor({ timeout: SCROLL.pauseMs })
+                .then(
+                    () => true,
+                    () => false
+                );
+        for (let step = 0; step < SCROLL.mostSteps && !(await isDrawn()); step++) {
+            await this.page.mouse.move(width / 2, height / 2);
+            await this.page.mouse.wheel(0, SCROLL.stepPx);
         }
-        await box.click();
+    }
+
+    async tapRow(name, role = 'button') {
+        await this.scrollTo(this.find(role, name));
+        await this.find(role, name).first().click();
+    }
+
+    async tick(name) {
+        await this.find('checkbox').first().waitFor();
+        await this.tapRow(name, 'checkbox');
     }
 
     /** Types into the search box and taps the result that starts with `name`. */

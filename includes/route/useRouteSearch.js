@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MINUTE_MS } from '../../functions/common/Time.js';
@@ -18,6 +18,7 @@ const NOW_LASTS_MS = 10 * MINUTE_MS;
  */
 export function useRouteSearch(search, onEnds) {
     const { clock, notices } = useServices();
+    const navigation = useNavigation();
     const currentEnds = useCurrentEnds();
     const [askedMs, setAskedMs] = useState(() => clock.now());
     const isForNow = search.time === null;
@@ -35,8 +36,8 @@ export function useRouteSearch(search, onEnds) {
 
     // Offline, a new search would only replace the old list with an error.
     const maySearchAgain = !useIsOffline() && isForNow;
-    const isOld = useTicking(nowMs => nowMs - askedMs >= NOW_LASTS_MS);
-    const isDue = useIsFocused() && maySearchAgain && isOld;
+    // useIsFocused would draw the whole list again just as one of its routes opens.
+    const isDue = useTicking(nowMs => maySearchAgain && nowMs - askedMs >= NOW_LASTS_MS && navigation.isFocused());
     const onDue = useEffectEvent(searchAgain);
     useEffect(() => {
         if (isDue) {

@@ -8,14 +8,15 @@ export async function disruptions(rider, look) {
     await look('alerts', '車両点検のため');
     await rider.tap('閉じる');
     await rider.tab('1番のりば');
+    await rider.scrollTo(rider.text('分遅れ'));
     await look('late', '分遅れ');
-    await rider.tap(/ 行、あと\d\d分/);
+    await rider.tapRow(/ 行、あと\d\d分/);
     await rider.tap(/^\d+分前$/);
     await look('notifications-denied', '通知が許可されていません');
 
     await rider.open();
     await rider.openStop('みなと駅前');
-    await rider.tap(/ 行、あと\d\d分/);
+    await rider.tapRow(/ 行、あと\d\d分/);
     await rider.tap(/^\d+分前$/);
     await rider.tab('その他');
     await rider.tap('設定中の通知');
