@@ -22,7 +22,10 @@ export const lineName = line => [line.shortName, line.longName].filter(Boolean).
 /** The shortest words for a line: its number, or its name where it has none. */
 export const lineTag = line => line.shortName || line.longName;
 
-export const viaLabel = via => via && t('bus.via', { via });
+/** Some operators list every main stop as a via. A row has room for the nearest, in about 30 characters. */
+const shortened = via => (via.length > 32 ? via.replace(/^(.{1,30})・(?![^（]*）).*/, '$1…') : via);
+
+export const viaLabel = via => via && t('bus.via', { via: shortened(via) });
 
 export const viaAside = via => (via ? t('common.aside', { text: viaLabel(via) }) : '');
 
@@ -34,6 +37,9 @@ export const aboutLine = line => dotted(line.operatorName, line.longName);
 /** Which pole a bus leaves from: its label, or else where its buses go. Null at a Stop with only one. */
 export const poleName = ({ pole, poleToward }) =>
     pole ?? (poleToward ? t('timetable.poleToward', { toward: towardLabel([poleToward]) }) : null);
+
+/** Several poles' labels in few words: 3・7番のりば. */
+export const poleList = labels => dotted(...labels).replace(/番のりば(?=・\d)/g, '');
 
 /** A pole of a Stop, by its label and where its buses go. */
 export const poleTitle = ({ label, toward }) =>
