@@ -19,9 +19,22 @@ export const calendarDayAt = ms => dayOfMinute(minuteAt(ms));
 export const noonOf = day => msOfMinute((day + 0.5) * DAY_MINUTES);
 export const minuteOfIso = iso => minuteAt(Date.parse(iso));
 
+/** Answers hold the same few dates and times over and over, so the texts of neighbouring numbers are kept. */
+function remembering(count, write) {
+    const [numbers, texts] = [Array(count).fill(null), Array(count).fill('')];
+    return number => {
+        const slot = (number >>> 0) % count;
+        if (numbers[slot] !== number) {
+            texts[slot] = write(number);
+            numbers[slot] = number;
+        }
+        return texts[slot];
+    };
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = day => (day + 4) % 7;
-export const dateOfDay = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dateOfDay = remembering(64, day => new Date(day * DAY_MS).toISOString().slice(0, 10));
 export const dayOfDate = date => Date.parse(date) / DAY_MS;
 
 /**
@@ -31,20 +44,16 @@ export const dayOfDate = date => Date.parse(date) / DAY_MS;
 export const japanClock = ms => dayjs.utc(ms).add(JAPAN_OFFSET_MS, 'millisecond');
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
-const lastWritten = { day: NaN, date: '' };
 
-// An answer holds hundreds of times on one date, and Date takes far longer to write each than this does.
+// Date takes far longer to write a time than this does.
 export function isoAt(ms) {
     const day = calendarDayAt(ms);
-    if (day !== lastWritten.day) {
-        Object.assign(lastWritten, { day, date: dateOfDay(day) });
-    }
     const seconds = Math.floor((ms - msOfMinute(day * DAY_MINUTES)) / 1000);
     const minutes = Math.floor(seconds / 60);
-    return `${lastWritten.date}T${TWO_DIGITS[Math.floor(minutes / 60)]}:${TWO_DIGITS[minutes % 60]}:${TWO_DIGITS[seconds % 60]}+09:00`;
+    return `${dateOfDay(day)}T${TWO_DIGITS[Math.floor(minutes / 60)]}:${TWO_DIGITS[minutes % 60]}:${TWO_DIGITS[seconds % 60]}+09:00`;
 }
 
-export const isoOfMinute = minute => isoAt(msOfMinute(minute));
+export const isoOfMinute = remembering(2 * DAY_MINUTES, minute => isoAt(msOfMinute(minute)));
 
 /** Whole minutes until a moment, rounded up and never below 0. */
-export const countdownMinutes = (ms, nowMs) => Math.max(0, Math.ceil(dayjs(ms).diff(nowMs, 'minute', true)));
+export const countdownMinutes = (ms, nowMs) => Math.max(0, Math.ceil((ms - nowMs) / MINUTE_MS));

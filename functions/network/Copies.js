@@ -82,6 +82,9 @@ export function matchingCall(network, call, trip) {
     const aligned = (short, long) =>
         ensure(network.derive(knownAlignments), short * starts.length + long, () => alignCalls(network, short, long));
     const [own, other] = [network.callPattern[call], network.tripPattern[trip]];
+    if (own === other) {
+        return call;
+    }
     if (starts[own + 1] - starts[own] <= starts[other + 1] - starts[other]) {
         return aligned(own, other)[call - starts[own]];
     }

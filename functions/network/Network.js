@@ -32,10 +32,7 @@ export class Network extends StoredColumns {
 
     /** The result of `build(network)`, worked out on first use and kept as long as this network is. */
     derive(build) {
-        if (!this.#derived.has(build)) {
-            this.#derived.set(build, build(this));
-        }
-        return this.#derived.get(build);
+        return this.#derived.get(build) ?? ensure(this.#derived, build, () => build(this));
     }
 
     /** A shared text such as a headsign, or null for the empty one. */

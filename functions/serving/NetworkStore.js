@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
-import pTimeout from 'p-timeout';
 
 import { partBlobName, POINTER_PATH } from '../network/Format.js';
 import { Network } from '../network/Network.js';
 import { readBlob } from '../storage/Blobs.js';
 import { createStreets } from '../streets/Streets.js';
+import { withTimeLimit } from './TimeLimit.js';
 
 const POINTER_CHECK_MS = 60_000;
 const PART_CACHE_BYTES = 160 * 1024 * 1024;
@@ -52,7 +52,7 @@ export function createNetworkStore({
         checking ??= followPointer().finally(() => (checking = null));
         if (loaded.network) {
             const settled = checking.catch(error => log.warn(`Still serving ${loaded.name}: ${error.message}`));
-            await pTimeout(settled, { milliseconds: switchWaitMs, message: false });
+            await withTimeLimit(settled, switchWaitMs).catch(() => {});
         } else {
             await checking;
         }

@@ -1,4 +1,4 @@
-import pTimeout from 'p-timeout';
+import { withTimeLimit } from './TimeLimit.js';
 
 /** Firestore's client retries a read for about 45 s, which no rider should wait for. */
 const WAIT_MS = 2000;
@@ -15,7 +15,7 @@ export function createPromptReads({ documents, log, waitMs = WAIT_MS }) {
             return data;
         });
         try {
-            return await pTimeout(reading, { milliseconds: isFailing ? WAIT_WHILE_FAILING_MS : waitMs });
+            return await withTimeLimit(reading, isFailing ? WAIT_WHILE_FAILING_MS : waitMs);
         } catch (error) {
             if (!isFailing) {
                 log.error(`Firestore is not answering, so fares and premium may be unknown: ${error.message}`);

@@ -3,7 +3,8 @@ import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
 
 import { Encoder } from 'cbor-x';
 
-const cbor = new Encoder({ useRecords: true });
+// Typed arrays are copied out, because one view would keep all the unpacked bytes alive, texts and all.
+const cbor = new Encoder({ useRecords: true, copyBuffers: true });
 const COMPRESSION = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 }, chunkSize: 1 << 18 };
 
 /** A value of plain objects and typed arrays, as compressed CBOR. */

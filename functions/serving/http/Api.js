@@ -1,7 +1,7 @@
 import express from 'express';
 
 import { sendAnswer } from './Answers.js';
-import { createGuards } from './Guards.js';
+import { createAdmission, readBody } from './Guards.js';
 import { answerErrors, found, ready } from './Refusals.js';
 import { boardEndpoints } from './endpoints/BoardEndpoints.js';
 import { highwayEndpoints } from './endpoints/HighwayEndpoints.js';
@@ -32,24 +32,24 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     const app = express();
     // Google's front end adds the caller's address as the last forwarded one. Those before it are the caller's own word.
     app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
-    app.use(createGuards({ clock, log, ...guardParts }));
+    const admit = createAdmission({ clock, log, ...guardParts });
+    const serve = answer => async (request, response) =>
+        sendAnswer(response, await answer(await admit(request, response), request));
+    const fromNetwork = answer => async (rider, request) => {
+        const network = ready(await currentNetwork(), 'The network');
+        const live = { liveFeeds, nowMs: clock.now() };
+        return answer({ network, query: parametersOf(request), body: request.body, rider, live, loadPlaces });
+    };
 
     for (const [endpoint, answer] of Object.entries(ENDPOINTS)) {
         const [method, path] = endpoint.split(' ');
-        app[method.toLowerCase()](path, async (request, response) => {
-            const { body, rider } = request;
-            const network = ready(await currentNetwork(), 'The network');
-            const live = { liveFeeds, nowMs: clock.now() };
-            sendAnswer(
-                response,
-                await answer({ network, query: parametersOf(request), body, rider, live, loadPlaces })
-            );
-        });
+        app[method.toLowerCase()](path, method === 'POST' ? readBody : [], serve(fromNetwork(answer)));
     }
-
-    app.get('/entitlement', async ({ rider }, response) => sendAnswer(response, await rider.entitlement()));
-
-    app.use(() => found(undefined, 'endpoint'));
+    app.get(
+        '/entitlement',
+        serve(rider => rider.entitlement())
+    );
+    app.use(serve(() => found(undefined, 'endpoint')));
     app.use(answerErrors(log));
     return app;
 }

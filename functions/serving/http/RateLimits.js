@@ -17,11 +17,8 @@ const COST = { lookUp: 1, route: 10, routeOnAnotherDay: 20 };
 // Express matches paths without regard to case or a last slash.
 const isRouteSearch = request => /^\/route\/?$/i.test(request.path);
 
-function costOf(request, nowMs) {
-    if (!isRouteSearch(request)) {
-        return COST.lookUp;
-    }
-    const time = request.body?.time;
+function routeCostOf({ body }, nowMs) {
+    const time = body?.time;
     return typeof time === 'string' && Math.abs(Date.parse(time) - nowMs) > DAY_MS
         ? COST.routeOnAnotherDay
         : COST.route;
@@ -35,28 +32,28 @@ function addressOf({ ip = '' }) {
     return ipaddr.process(ip).toByteArray().slice(0, 7).join('.');
 }
 
-/** Charges each request to its rider and to its address, and has an address's route searches take turns. */
-export function limitRate({ clock, rateLimits: { perRider, perAddress } = RATE_LIMITS }) {
+/** Returns `limitRate`, which charges a request to its rider and its address, and has route searches take turns. */
+export function createRateLimit({ clock, rateLimits: { perRider, perAddress } = RATE_LIMITS }) {
     const [riders, addresses] = [perRider, perAddress].map(
         points => new RateLimiterMemory({ points: Math.min(points, Number.MAX_SAFE_INTEGER), duration: 60 })
     );
     const searchQueues = new LRUCache({ max: 10_000, memoMethod: () => pLimit(1) });
-    return async (request, response, next) => {
-        const [address, cost] = [addressOf(request), costOf(request, clock.now())];
+    return async function limitRate({ uid }, request, response) {
+        const [address, isSearch] = [addressOf(request), isRouteSearch(request)];
+        const cost = isSearch ? routeCostOf(request, clock.now()) : COST.lookUp;
         try {
             // The rider first, so that one who is over their own limit uses up nothing of a shared address's.
-            if (request.rider.uid) {
-                await riders.consume(request.rider.uid, cost);
+            if (uid) {
+                await riders.consume(uid, cost);
             }
             await addresses.consume(address, cost);
         } catch ({ msBeforeNext }) {
             response.set('retry-after', Math.ceil(msBeforeNext / 1000));
             throw new Refusal('rate_limited', 'Too many requests in a minute');
         }
-        if (isRouteSearch(request)) {
+        if (isSearch) {
             // One search for each turn of the event loop, so that a burst of them cannot hold up anyone else.
             await searchQueues.memo(address)(() => nextTurn());
         }
-        next();
     };
 }

@@ -1,4 +1,4 @@
-import pTimeout from 'p-timeout';
+import { withTimeLimit } from '../TimeLimit.js';
 
 /** Checking a token is quick, unless Google's keys have to be fetched and do not come. */
 const VERIFY_MS = 2000;
@@ -37,8 +37,8 @@ export function createTokenCheck({ verifyToken, log }) {
             return { token: header ? 'bad' : 'none' };
         }
         try {
-            const milliseconds = isOutage() ? VERIFY_IN_OUTAGE_MS : VERIFY_MS;
-            return { token: 'good', uid: (await pTimeout(verifyToken(bearer), { milliseconds })).uid };
+            const waitMs = isOutage() ? VERIFY_IN_OUTAGE_MS : VERIFY_MS;
+            return { token: 'good', uid: (await withTimeLimit(verifyToken(bearer), waitMs)).uid };
         } catch (error) {
             if (isBadToken(error)) {
                 return { token: 'bad' };

@@ -1,4 +1,5 @@
 import { exitsOf } from './Exits.js';
+import { perCall } from './PerStop.js';
 import { linesAt } from './StopLines.js';
 
 export { departureCallsAt } from './Courses.js';
@@ -8,6 +9,6 @@ const directionOrExitOf = (network, call) =>
     linesAt(network, network.stopOfCall(call)).homes.get(call)?.direction ?? exitsOf(network, [call]).get(call);
 
 /** The id of the direction that a call is listed under. */
-export const directionOf = (network, call) => directionOrExitOf(network, call).id;
+export const directionOf = perCall((network, call) => directionOrExitOf(network, call).id);
 
-export const directionNameOf = (network, call) => network.stopName(directionOrExitOf(network, call).stop);
+export const directionNameOf = perCall((network, call) => network.stopName(directionOrExitOf(network, call).stop));

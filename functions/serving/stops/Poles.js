@@ -2,7 +2,7 @@ import { longitudeScale, metersApart } from '../../common/Geo.js';
 import { groupBy, sortBy, sumOf, unique } from '../../common/Lists.js';
 import { busiestFirst, commonestHeadsigns, runCountAt } from './Busiest.js';
 import { departureCallsAt, nextStopOf } from './Courses.js';
-import { perStop } from './PerStop.js';
+import { perCall, perStop } from './PerStop.js';
 
 /** How far apart two rows of one pole can be. A label that they share is better proof than their positions. */
 const SAME_POLE_METERS = { labelled: 50, unlabelled: 15 };
@@ -11,6 +11,7 @@ const DESTINATIONS_NAMED = 3;
 /** How far a pole's buses must agree on a bearing: 1 if all leave one way, and 0 if half leave the opposite way. */
 const LEAST_AGREEMENT = 0.6;
 
+/** The degrees clockwise from north in which a pole's buses leave, or null if they leave both ways. */
 function bearingOf(network, position, calls) {
     const ways = busiestFirst(network, calls, call => nextStopOf(network, call)).map(([stop, members]) => {
         const { lat, lon } = network.stopPosition(stop);
@@ -48,9 +49,9 @@ function joinCopies(network, stop) {
 }
 
 /**
- * A Stop's poles as a rider sees them. Each is `{index, copies, calls, label, lat, lon, toward, bearing}`: its number
- * in the network and those of all its copies, the calls that leave it, where they go, and the degrees clockwise from
- * north in which they leave (null if they leave both ways). No two poles share their first `toward` if it can be helped.
+ * A Stop's poles as a rider sees them. Each is `{index, copies, calls, label, lat, lon, toward}`: its number in the
+ * network and those of all its copies, the calls that leave it, and where they go. No two poles share their first
+ * `toward` if it can be helped.
  */
 export const polesAt = perStop((network, stop) => {
     const poles = joinCopies(network, stop);
@@ -61,7 +62,6 @@ export const polesAt = perStop((network, stop) => {
         const own = [...headsigns, ...nextStops].find(name => !taken.has(name));
         taken.add(own);
         pole.toward = unique(own ? [own, ...headsigns] : headsigns).slice(0, DESTINATIONS_NAMED);
-        pole.bearing = bearingOf(network, pole, pole.calls);
     }
     return poles;
 });
@@ -69,13 +69,21 @@ export const polesAt = perStop((network, stop) => {
 export const poleOfCall = (network, call) =>
     polesAt(network, network.stopOfCall(call)).find(pole => pole.copies.includes(network.callPole[call]));
 
-/** What tells a call's pole from the Stop's other poles, or null if buses leave from no other. */
-export function poleTowardOf(network, call) {
+const towardOf = perCall((network, call) => {
     const pole = poleOfCall(network, call);
     const hasOthers = polesAt(network, network.stopOfCall(call)).some(
         other => other !== pole && other.calls.length > 0
     );
-    return (hasOthers && pole.toward[0]) || null;
-}
+    return (hasOthers && pole.toward[0]) || '';
+});
 
-export const presentPole = ({ label, lat, lon, toward, bearing }) => ({ label, lat, lon, toward, bearing });
+/** What tells a call's pole from the Stop's other poles, or null if buses leave from no other. */
+export const poleTowardOf = (network, call) => towardOf(network, call) || null;
+
+export const presentPole = (network, { label, lat, lon, toward, calls }) => ({
+    label,
+    lat,
+    lon,
+    toward,
+    bearing: bearingOf(network, { lat, lon }, calls)
+});

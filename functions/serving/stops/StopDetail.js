@@ -30,7 +30,7 @@ export function presentStopDetail(network, stop) {
         return line;
     });
     return {
-        stop: { ...presentStop(network, stop), poles: poles.map(presentPole) },
+        stop: { ...presentStop(network, stop), poles: poles.map(pole => presentPole(network, pole)) },
         lines,
         laterStops: [...laterStops.keys()].map(later => ({
             name: network.stopName(later),

@@ -4,6 +4,9 @@ import { digest } from '../../storage/Digest.js';
 import { PointIndex } from '../../containers/PointIndex.js';
 import { fieldsAt } from '../../containers/TextColumn.js';
 
+/** A Stop that has not moved is this close to the rounded position in its id. */
+const ROUNDING_METERS = 80;
+
 export const stopIndex = network => new PointIndex(network.stopLat, network.stopLon);
 const textPerStop = network => new Array(network.stopLat.length).fill('');
 const madeIds = network => ({ nameDigests: textPerStop(network), stopIds: textPerStop(network) });
@@ -21,9 +24,15 @@ export const stopIdOf = (network, stop) =>
 /** The Stop that an id names, from this revision or an earlier one. */
 export function findStop(network, id) {
     const { nameDigest, ...position } = parseStopId(id);
-    const nearby = Number.isFinite(position.lat + position.lon)
-        ? network.derive(stopIndex).within(position, STOP_ID_REACH_METERS)
-        : [];
-    const namesakes = nearby.filter(({ index }) => nameDigestOf(network, index) === nameDigest);
-    return minBy(namesakes, ({ meters }) => meters)?.index;
+    const nearestWithin = reach =>
+        minBy(
+            network
+                .derive(stopIndex)
+                .within(position, reach)
+                .filter(({ index }) => nameDigestOf(network, index) === nameDigest),
+            ({ meters }) => meters
+        );
+    return Number.isFinite(position.lat + position.lon)
+        ? (nearestWithin(ROUNDING_METERS) ?? nearestWithin(STOP_ID_REACH_METERS))?.index
+        : undefined;
 }

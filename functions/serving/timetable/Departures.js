@@ -1,4 +1,5 @@
 import { DAY_MINUTES, dayOfMinute } from '../../common/Time.js';
+import { lowerBound } from '../../containers/Columns.js';
 import { oncePerBus } from '../../network/Copies.js';
 
 /** Calls `visit(trip, day, minute)` for each run that leaves a call between two minutes, both included, copy or not. */
@@ -6,11 +7,19 @@ export function eachDeparture(network, call, { from, to }, visit) {
     const { patternTripStarts, tripStart, tripProfile, tripService, departureOffsets, calendar } = network;
     const pattern = network.callPattern[call];
     const position = call - network.patternCallStarts[pattern];
-    for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
-        const offset = tripStart[trip] + departureOffsets[tripProfile[trip] + position];
-        for (let day = dayOfMinute(from - offset - 1) + 1; day * DAY_MINUTES + offset <= to; day++) {
+    const [firstTrip, endTrip] = [patternTripStarts[pattern], patternTripStarts[pattern + 1]];
+    const minuteOf = (trip, day) =>
+        day * DAY_MINUTES + tripStart[trip] + departureOffsets[tripProfile[trip] + position];
+    const firstDay = dayOfMinute(from - minuteOf(endTrip - 1, 0) - 1) + 1;
+    for (let day = firstDay; minuteOf(firstTrip, day) <= to; day++) {
+        // No trip overtakes another, so those of the span begin a little before the first that sets out in it.
+        let trip = lowerBound(tripStart, from - day * DAY_MINUTES, firstTrip, endTrip);
+        while (trip > firstTrip && minuteOf(trip - 1, day) >= from) {
+            trip--;
+        }
+        for (; trip < endTrip && minuteOf(trip, day) <= to; trip++) {
             if (calendar.isListedOn(tripService[trip], day)) {
-                visit(trip, day, day * DAY_MINUTES + offset);
+                visit(trip, day, minuteOf(trip, day));
             }
         }
     }

@@ -14,8 +14,10 @@ const MARKED_DIFFERENCE = 0.25;
 const NEARBY_WEEKS = [-1, 1, -2, 2, -3, 3, -4, 4];
 
 function differsMarkedly(minutes, others) {
-    const shared = new Set(others);
-    const common = minutes.filter(minute => shared.has(minute)).length;
+    let shared;
+    // Like days nearly always have the same minutes in the same order.
+    const isShared = (minute, at) => minute === others[at] || (shared ??= new Set(others)).has(minute);
+    const common = minutes.filter(isShared).length;
     return Math.max(minutes.length, others.length) * (1 - MARKED_DIFFERENCE) > common;
 }
 

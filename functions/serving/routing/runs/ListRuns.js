@@ -4,7 +4,7 @@ import { RunList } from './RunList.js';
 
 function createList(network, pattern, { trips, starts, profiles, ...columns }) {
     const [firstCall, endCall] = network.patternCallStarts.subarray(pattern);
-    const padded = (before, values, after) => new Int32Array([before].concat(values, after));
+    const padded = (before, values, after) => [before].concat(values, after);
     return new RunList({
         pattern,
         firstCall,

@@ -39,17 +39,23 @@ export class CostSearch {
             );
             this.#ready.takeNew().forEach(label => this.#enterNextBuses(label));
         }
-        return this.#finished.takeNew().flatMap(label => (label.cost <= this.bounds.maxCost ? [label.previous] : []));
+        return this.#finished
+            .takeNew()
+            .filter(label => label.cost <= this.bounds.maxCost)
+            .map(label => label.previous);
     }
 
     /** The first bus fixes when the route ends, which is part of its cost, so every run is tried. */
     #enterFirstBuses({ pole, minutes }, deadlines) {
         const { direction, goal, bounds } = this;
-        const readyTime = minutes - deadlines[1];
-        const isOfUse = time => bounds.busesFromEntering(pole, time) < deadlines.length;
-        if (!isOfUse(readyTime)) {
+        const fewestBuses = deadlines.findIndex(
+            (deadline, buses) => bounds.busesFromEntering(pole, minutes - deadline) <= buses
+        );
+        if (fewestBuses < 0) {
             return;
         }
+        const readyTime = minutes - deadlines[fewestBuses];
+        const isOfUse = time => bounds.busesFromEntering(pole, time) < deadlines.length;
         this.query.runs.eachEntry(pole, direction.enterFlag, (list, position) => {
             let index = list.firstFrom(direction, position, readyTime);
             for (; isOfUse(list.enterTime(direction, index, position)); index = list.next(direction, index)) {

@@ -27,7 +27,10 @@ export class PatternScanner {
         const { direction } = this;
         const last = list.lastPosition(direction);
         let index = list.endIndex(direction);
-        let position = this.#firstCatch(list, index - direction.sign, firstPosition, limit);
+        let position =
+            list.flags[firstPosition] & direction.enterFlag
+                ? firstPosition
+                : this.#firstCatch(list, index - direction.sign, firstPosition, limit);
         while (position !== last) {
             index = list.firstFrom(direction, position, this.ready.best[list.poles[position]]);
             const until = this.#firstCatch(list, index - direction.sign, position + direction.sign, limit);

@@ -37,7 +37,8 @@ class Raptor {
     }
 
     run() {
-        const { direction, minute, maxBuses } = this.query;
+        const { direction, minute, maxBuses, pace, prunings } = this.query;
+        const shortestTransfer = prunings.deadline ? pace.transferMinutes[0] : 0;
         const { arrived, ready, endTimes } = this;
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
         for (let buses = 1; buses <= maxBuses; buses++) {
@@ -52,7 +53,10 @@ class Raptor {
             const soonest = this.#soonestAtEnd();
             endTimes.push(soonest <= limit ? soonest : endTimes.at(-1));
             for (let moreBuses = 1; buses + moreBuses <= maxBuses; moreBuses++) {
-                this.#ride(groups[moreBuses], this.limitFor(endTimes, buses + moreBuses));
+                this.#ride(
+                    groups[moreBuses],
+                    this.limitFor(endTimes, buses + moreBuses) - moreBuses * shortestTransfer
+                );
             }
         }
         arrived.finishRound();
