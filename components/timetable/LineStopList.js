@@ -13,7 +13,7 @@ import ListRow from '../ui/ListRow.js';
 import Pill from '../ui/Pill.js';
 
 /** A course's Stops, with the minutes from the rider's own, and with clock times if it is one bus's. */
-export default function LineStopList({ answer: { line, stops, hereIndex }, buses }) {
+export default function LineStopList({ answer: { line, stops, hereIndex, buses } }) {
     const navigation = useNavigation();
     const colors = useColors();
     const color = lineColor(line);
@@ -40,8 +40,9 @@ export default function LineStopList({ answer: { line, stops, hereIndex }, buses
                         stop.time && timeAt(stop, index),
                         index === hereIndex && t('map.thisStop'),
                         stop.pole,
-                        index > start && t('map.ride', { time: rideTo(stop) })
+                        index > start && !stop.isSkipped && t('map.ride', { time: rideTo(stop) })
                     )}
+                    note={stop.isSkipped && t('bus.skipped')}
                     onPress={() => navigation.push('StopApproach', { stopId: stop.id, stopName: stop.name })}
                 />
                 {buses

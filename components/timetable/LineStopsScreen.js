@@ -1,13 +1,10 @@
 import { useState } from 'react';
 
-import { isFresh } from '../../functions/common/Buses.js';
-import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useTicking } from '../../includes/hooks/useTicking.js';
 import { lineContent } from '../../includes/map/MapContent.js';
-import { useIsOffline } from '../../includes/Services.js';
 import { clockTime, dotted } from '../../includes/text/Format.js';
 import { lineName, lineTag } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
+import { useLineStops } from '../../includes/timetable/useLineStops.js';
 import MapFrame from '../map/MapFrame.js';
 import { RowsCard } from '../ui/Card.js';
 import { Chips, Segments } from '../ui/Choices.js';
@@ -55,11 +52,11 @@ function CoursePicker({ answer: { line, courses, tripId }, onChoose }) {
     );
 }
 
-function mapContent(answer, buses) {
+function mapContent(answer) {
     const stops = answer.stops.map(stop =>
         stop.time ? { ...stop, name: `${clockTime(stop.time)} ${stop.name}` } : stop
     );
-    return lineContent({ ...answer, stops }, buses, stop => stop === stops[answer.hereIndex]);
+    return lineContent({ ...answer, stops }, answer.buses, stop => stop === stops[answer.hereIndex]);
 }
 
 /** The Stops of some `lines`, from a Stop in their chosen `directions`. A `tripId` or a `time` of leaving names one bus. */
@@ -68,16 +65,8 @@ export default function LineStopsScreen({ route: { params } }) {
     const [course, setCourse] = useState({ lineId: lines[0].id, tripId: params.tripId, time: params.time });
     const { lineId } = course;
     const [view, setView] = useState('list');
-    const result = useAnswer('lineStops', { ...course, stopId, direction: directions?.[lineId][0] }, { isLive: true });
+    const result = useLineStops({ ...course, stopId, direction: directions?.[lineId][0] });
     const { answer } = result;
-    const isOffline = useIsOffline();
-    const freshIds = useTicking(nowMs =>
-        answer?.buses
-            .filter(bus => isFresh(bus, nowMs))
-            .map(bus => bus.tripId)
-            .join()
-    );
-    const buses = answer?.buses.filter(bus => !isOffline && freshIds.split(',').includes(bus.tripId));
     return (
         <Page title={t('map.lineStops')} fetchedAt={result.fetchedAt}>
             <Fixed>
@@ -100,10 +89,10 @@ export default function LineStopsScreen({ route: { params } }) {
                     {() => <CoursePicker answer={answer} onChoose={id => setCourse({ lineId, tripId: id })} />}
                 </Loaded>
             </Fixed>
-            {answer && view === 'map' && <MapFrame key={answer.tripId} {...mapContent(answer, buses)} />}
+            {answer && view === 'map' && <MapFrame key={answer.tripId} {...mapContent(answer)} />}
             {answer && view === 'list' && (
                 <Fixed fills>
-                    <LineStopList key={answer.tripId} answer={answer} buses={buses} />
+                    <LineStopList key={answer.tripId} answer={answer} />
                 </Fixed>
             )}
         </Page>

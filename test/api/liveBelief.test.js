@@ -146,3 +146,16 @@ liveCase('a bus that is seen short of a stop does not leave it in the past', {
     entities: [update([late(1, 0)]), vehicle({ currentStopSequence: 3, currentStatus: 'IN_TRANSIT_TO' })],
     expected: { C: 'running 8:11 1', D: 'running 8:15 2' }
 });
+
+liveCase('times that stand still over many short hops give way to the timetable', {
+    now: '7:59',
+    trips: ['R1: A 8:00, B 8:02, C 8:04, D 8:06, E 8:08, F 8:10, G 8:12, H 8:14, I 8:16'],
+    entities: [update(everyRow(() => seconds('8:00')))],
+    expected: { H: 'scheduled 8:14' }
+});
+
+liveCase('a few rows that happen to be possible among impossible ones are not believed', {
+    now: '7:59',
+    entities: [update(everyRow((time, at) => (at < 2 ? time - 600 : time - 11 * 3600)))],
+    expected: { B: 'scheduled 8:05', H: 'scheduled 8:35' }
+});

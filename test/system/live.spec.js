@@ -50,7 +50,7 @@ test('a reminder is set and cancelled, and a refused permission is explained', a
         await rider.open(choices);
         await rider.tab('接近情報');
         await rider.tap(/^みなと駅前、/);
-        await rider.tap(/県立病院 行、あと18分、9:05発・2番のりば/);
+        await rider.tapRow(/県立病院 行、あと18分、9:05発・2番のりば/);
         await rider.tap('10分前');
     }
     await remind();

@@ -11,6 +11,8 @@ const EARLIEST = { ms: 20 * MINUTE_MS, share: 0.1 };
 /** A hop of at least `fromMs` takes at least this share of its timetabled time. Timetables pad a last hop heavily. */
 const QUICKEST_HOP = { fromMs: 3 * MINUTE_MS, share: 0.1 };
 
+const LONG_STRETCH_MS = 8 * MINUTE_MS;
+
 /** No forecast can know that a bus will lose this much more than the hop's own time between two stops ahead. */
 const LARGEST_JUMP_MS = 45 * MINUTE_MS;
 
@@ -70,20 +72,28 @@ function longestAgreeing(calls, rows, updatedMs) {
     return minBy(chains, cost).rows;
 }
 
+/** Whether the times stop advancing. Each short hop may take no time, but a long stretch of them cannot. */
+function standsStill(calls, rows) {
+    const last = rows.at(-1);
+    return rows.some(row => {
+        const scheduledMs = calls[last.at].arrival - calls[row.at].departure;
+        return scheduledMs >= LONG_STRETCH_MS && timeBetween(row, last) < scheduledMs * QUICKEST_HOP.share;
+    });
+}
+
+const givesTime = row =>
+    row.scheduleRelationship !== ROW.SKIPPED &&
+    row.scheduleRelationship !== ROW.NO_DATA &&
+    [row.arrival, row.departure].some(event => event && (msOfField(event.time) || Number.isFinite(event.delay)));
+
 /** The times in an update's rows that can be true: `{at, arrival, departure}` in order, in ms, NaN where not given. */
 export function believedTimes(calls, rows, updatedMs) {
-    const timed = [];
-    for (const [at, row] of rows) {
-        const hasTimes = row.scheduleRelationship !== ROW.SKIPPED && row.scheduleRelationship !== ROW.NO_DATA;
-        const times = hasTimes && readTimes(calls, at, row);
-        if (times && (times.arrival || times.departure)) {
-            timed.push(times);
-        }
-    }
-    timed.sort((a, b) => a.at - b.at);
-    if (timed.every((row, index) => index === 0 || canFollow(calls, timed[index - 1], row, updatedMs))) {
-        return timed;
-    }
-    const agreeing = longestAgreeing(calls, timed, updatedMs);
-    return agreeing.length >= timed.length * AGREEING_SHARE ? agreeing : [];
+    const given = [...rows].filter(([, row]) => givesTime(row));
+    const timed = given
+        .map(([at, row]) => readTimes(calls, at, row))
+        .filter(times => times.arrival || times.departure)
+        .sort((a, b) => a.at - b.at);
+    const doAllAgree = timed.every((row, index) => index === 0 || canFollow(calls, timed[index - 1], row, updatedMs));
+    const agreeing = doAllAgree ? timed : longestAgreeing(calls, timed, updatedMs);
+    return agreeing.length >= given.length * AGREEING_SHARE && !standsStill(calls, agreeing) ? agreeing : [];
 }
