@@ -34,9 +34,12 @@ export const signWords = ({ headsign, via }) => spoken(boundFor(headsign), viaLa
 
 export const aboutLine = line => dotted(line.operatorName, line.longName);
 
+/** A bare letter would say nothing in a row. */
+const spelledOut = label => (/^[A-Z]-?\d*$/.test(label) ? label + t('timetable.pole') : label);
+
 /** Which pole a bus leaves from: its label, or else where its buses go. Null at a Stop with only one. */
 export const poleName = ({ pole, poleToward }) =>
-    pole ?? (poleToward ? t('timetable.poleToward', { toward: towardLabel([poleToward]) }) : null);
+    spelledOut(pole) ?? (poleToward ? t('timetable.poleToward', { toward: towardLabel([poleToward]) }) : null);
 
 /** Several poles' labels in few words: 3・7番のりば. */
 export const poleList = labels => dotted(...labels).replace(/番のりば(?=・\d)/g, '');

@@ -189,6 +189,25 @@ test('a real large cut gets in after three days, or on its first day if it was a
     assert.equal(await busCount(announced, '2026-04-01'), 1);
 });
 
+test('a zip that has lost its last few rows, or lets nobody board, waits for its publisher to mend it', async t => {
+    const whole = tinyFeed(range(10, 30).map(minute => `R1: A 8:${minute}, B 9:${minute}`));
+    const api = await hosted(t, { first: serves(zipFeed(whole)) });
+    async function countAfter(date, stopTimes) {
+        api.host.respond = serves(zipFeed({ ...whole, stop_times: stopTimes }));
+        await api.refreshOn(date);
+        return busCount(api, date);
+    }
+    const [closed, cut] = [whole.stop_times.map(row => ({ ...row, pickup_type: 1 })), whole.stop_times.slice(0, -2)];
+    assert.deepEqual(
+        [
+            await countAfter('2026-06-03', closed),
+            await countAfter('2026-06-04', cut),
+            await countAfter('2026-06-07', cut)
+        ],
+        [20, 20, 19]
+    );
+});
+
 test('the days that an expired zip was up do not count towards confirming a cut', async t => {
     const api = await hosted(t, { first: serves(zipFeed(TEN_BUSES)) });
     api.host.respond = serves(HELD_FOR_GOOD['an expired zip'][0]);

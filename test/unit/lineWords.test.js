@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { poleList, viaLabel } from '../../includes/text/LineWords.js';
+import { poleList, poleName, viaLabel } from '../../includes/text/LineWords.js';
 
 test('a long via is cut after a whole place, never inside its brackets', () => {
     assert.deepEqual(
@@ -12,4 +12,11 @@ test('a long via is cut after a whole place, never inside its brackets', () => {
 
 test('numbered poles in a list share one 番のりば', () => {
     assert.equal(poleList(['3番のりば', '7番のりば', '西口', '1番のりば']), '3・7番のりば・西口・1番のりば');
+});
+
+test('a pole with only a letter is called a のりば', () => {
+    assert.deepEqual(
+        ['D', 'A1', '2番のりば', '西口'].map(pole => poleName({ pole })),
+        ['Dのりば', 'A1のりば', '2番のりば', '西口']
+    );
 });

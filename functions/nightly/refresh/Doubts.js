@@ -4,7 +4,9 @@ import { dateOfDay } from '../../common/Time.js';
 
 const DAYS_COMPARED = 28;
 const LARGE_CUT = 0.5;
-const DAMAGING_LOSS = 0.1;
+
+/** The shares of service lost to unusable rows from which an edition is doubted, and from which it never gets in. */
+const DAMAGE = { slight: 0.02, heavy: 0.1 };
 
 const isOlder = (edition, held) => edition.firstDay < held.firstDay && edition.lastDay <= held.lastDay;
 
@@ -28,10 +30,13 @@ export function doubtAbout(offered, held, today) {
     const lost = shareLost(offered, held, today);
     const cut = `it has ${Math.round(lost * 100)}% less service`;
     const newlyLostRows = edition.lostRows - held.edition.lostRows;
-    if (lost > DAMAGING_LOSS && newlyLostRows > (edition.trips * lost) / 2) {
-        return { cause: `${cut}, and ${edition.lostRows} rows of trips or times are unusable`, isFinal: true };
-    }
     const isAnnounced = edition.firstDay > today;
+    if (lost > (isAnnounced ? DAMAGE.heavy : DAMAGE.slight) && newlyLostRows > (edition.trips * lost) / 2) {
+        return {
+            cause: `${cut}, and ${edition.lostRows} rows of trips or times are unusable`,
+            isFinal: lost > DAMAGE.heavy
+        };
+    }
     if (lost > LARGE_CUT && !isAnnounced) {
         return { cause: cut, isFinal: false };
     }

@@ -1,18 +1,23 @@
 import { DAY_TYPES, daysFrom, dayTypeOf } from '../../common/Days.js';
 import { minBy, sumOf } from '../../common/Lists.js';
 import { ownersOf, startsOf } from '../../containers/Columns.js';
+import { DEPARTURE } from '../../network/CallFlags.js';
 import { ServiceCalendar } from '../../network/ServiceCalendar.js';
 
 const DAYS_BACK = 7;
 const DAYS_AHEAD = 180;
 
-/** How much service a schedule has on a day, counted in stops made by its buses. */
-export function serviceLevelOf({ services, tripService, patternTripCounts, patternCallCounts }) {
+/** How much service a schedule has on a day, counted in departures from its stops. */
+export function serviceLevelOf({ services, tripService, patternTripCounts, patternCallCounts, callFlags }) {
     const tripPattern = ownersOf(startsOf(patternTripCounts));
-    const calls = services.map(() => 0);
-    tripService.forEach((service, trip) => (calls[service] += patternCallCounts[tripPattern[trip]]));
+    const patternDepartures = new Int32Array(patternCallCounts.length);
+    ownersOf(startsOf(patternCallCounts)).forEach(
+        (pattern, call) => callFlags[call] & DEPARTURE && patternDepartures[pattern]++
+    );
+    const departures = services.map(() => 0);
+    tripService.forEach((service, trip) => (departures[service] += patternDepartures[tripPattern[trip]]));
     const calendar = new ServiceCalendar(services);
-    const count = isCounted => sumOf([...calls.keys()], service => (isCounted(service) ? calls[service] : 0));
+    const count = isCounted => sumOf([...departures.keys()], service => (isCounted(service) ? departures[service] : 0));
     return {
         running: day => count(service => calendar.setsOutOn(service, day)),
         /** The service that the feed itself takes away on that day, as over the New Year. */
