@@ -1,4 +1,4 @@
-import { ROUTE_ORDERS, sortRoutes } from '../../functions/common/RouteChoices.js';
+import { ROUTE_ORDERS } from '../../functions/common/RouteChoices.js';
 import { busLegsOf, firstToLeave, lastToLeave } from '../../includes/route/Routes.js';
 import { askedDayOf } from '../../includes/route/SearchWords.js';
 import { wholeWalk } from '../../includes/route/WholeWalk.js';
@@ -13,8 +13,9 @@ import RouteCard from './RouteCard.js';
 
 const TITLED_ROUTE = { first: firstToLeave, last: lastToLeave };
 
-export default function RouteList({ request, answer, order, openId, onOrder, onOpen, onSearch }) {
-    const { routes, lines, alerts, reason } = answer;
+/** `routes` are the answer's, in the rider's `order`. */
+export default function RouteList({ request, answer, routes, order, openId, onOrder, onOpen, onSearch }) {
+    const { lines, alerts, reason } = answer;
     const { mode } = request;
     const titled = TITLED_ROUTE[mode]?.(routes);
     const walk = wholeWalk(request, answer);
@@ -33,7 +34,7 @@ export default function RouteList({ request, answer, order, openId, onOrder, onO
             )}
             <HolidayNotice of={[answer, ...routes.flatMap(busLegsOf)]} />
             {reason && <NoRoutes request={request} reason={reason} onSearch={onSearch} />}
-            {sortRoutes(routes, order, mode).map(route => (
+            {routes.map(route => (
                 <RouteCard
                     key={route.id}
                     route={route}

@@ -5,6 +5,7 @@ import { routeAsText } from '../../includes/route/RouteWords.js';
 import { foundRoute, useOpenRoute } from '../../includes/route/useOpenRoute.js';
 import { useRouteSearch } from '../../includes/route/useRouteSearch.js';
 import { useShareAction } from '../../includes/route/useShareAction.js';
+import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Scroller } from '../ui/Content.js';
 import Loaded from '../ui/Loaded.js';
@@ -22,12 +23,14 @@ const DetailPane = ({ found, onSeeList }) => <RouteDetail {...useOpenRoute(found
 export default function RouteResultsScreen({ navigation, route: { params } }) {
     const update = changes => navigation.setParams({ request: { ...params.request, ...changes } });
     const { request, result, refresh } = useRouteSearch(params.request, update);
+    const { clock } = useServices();
     const hasTwoPanes = useHasTwoPanes();
     const [order, setOrder] = useState('recommended');
     const [chosen, setChosen] = useState(null);
     const [isTuning, setTuning] = useState(false);
 
-    const [leader] = sortRoutes(result.answer?.routes ?? [], order, request.mode);
+    const routes = sortRoutes(result.answer?.routes ?? [], order, { mode: request.mode, nowMs: clock.now() });
+    const [leader] = routes;
     const inPane = hasTwoPanes ? (chosen ?? (leader && foundRoute(leader, request, result))) : undefined;
     const share = useShareAction(() => routeAsText(inPane.route, inPane.lines));
     const tune = { icon: 'tune-variant', label: t('route.preferences.title'), onPress: () => setTuning(true) };
@@ -61,6 +64,7 @@ export default function RouteResultsScreen({ navigation, route: { params } }) {
                         {() => (
                             <RouteList
                                 {...list}
+                                routes={routes}
                                 order={order}
                                 openId={inPane?.route.id}
                                 onOrder={setOrder}

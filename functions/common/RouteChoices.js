@@ -1,3 +1,6 @@
+import { sortBy } from './Lists.js';
+import { minuteAt, minuteOfIso } from './Time.js';
+
 /** Walking paces in metres a minute. */
 export const PACES = { slow: 60, normal: 80, fast: 100 };
 
@@ -10,14 +13,18 @@ export const DEFAULT_PREFERENCES = { pace: 'normal', lessWalking: false, transfe
 export const searchesBackwards = mode => mode === 'arrival' || mode === 'last';
 
 const SORT_KEYS = {
-    recommended: () => 0,
     earliest: (route, mode) => (searchesBackwards(mode) ? -Date.parse(route.departAt) : Date.parse(route.arriveAt)),
     cheapest: route => route.totalFareYen ?? Number.MAX_SAFE_INTEGER,
     leastWalking: route => route.walkMinutes
 };
 
-export const ROUTE_ORDERS = Object.keys(SORT_KEYS);
+export const ROUTE_ORDERS = ['recommended', ...Object.keys(SORT_KEYS)];
 
-/** An answer's routes in one of ROUTE_ORDERS. Routes that tie stay in the recommended order. */
-export const sortRoutes = (routes, order, mode) =>
-    [...routes].sort((a, b) => SORT_KEYS[order](a, mode) - SORT_KEYS[order](b, mode));
+/** An answer's routes in one of ROUTE_ORDERS. Ties stay in the recommended order, and no sort lifts a route that has left. */
+export function sortRoutes(routes, order, { mode, nowMs }) {
+    if (order === 'recommended') {
+        return routes;
+    }
+    const sorted = sortBy(routes, route => SORT_KEYS[order](route, mode));
+    return sortBy(sorted, route => Number(minuteOfIso(route.departAt) < minuteAt(nowMs)));
+}

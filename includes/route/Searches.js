@@ -22,23 +22,17 @@ export function returnSearch({ from, to, mode, time }, route, nowMs) {
     return { from: to, to: from, mode: 'departure', time: searchTimeAt(leavesMs), namesLast: true };
 }
 
-// 1本前 and 1本後 keep a list by departure or by arrival as it is. A step against its direction first finds the
-// neighbouring route with `findRoutes({mode, time})`. Each gives the new `{mode, time}`, or undefined for no such route.
+// 1本前 and 1本後 keep a list by departure or by arrival as it is. Each first finds the neighbouring route with
+// `findRoutes({mode, time})`, so the list stays if there is none or the search fails. It then gives the new `{mode, time}`.
 
 export async function stepEarlier(mode, { earlierTime }, findRoutes) {
     const arrivingEarlier = { mode: 'arrival', time: earlierTime };
-    if (searchesBackwards(mode)) {
-        return arrivingEarlier;
-    }
     const route = recommendedByBus(await findRoutes(arrivingEarlier));
-    return route && { mode: 'departure', time: route.departAt };
+    return route && (searchesBackwards(mode) ? arrivingEarlier : { mode: 'departure', time: route.departAt });
 }
 
 export async function stepLater(mode, { laterTime }, findRoutes) {
     const leavingLater = { mode: 'departure', time: laterTime };
-    if (!searchesBackwards(mode)) {
-        return leavingLater;
-    }
     const route = recommendedByBus(await findRoutes(leavingLater));
-    return route && { mode: 'arrival', time: route.arriveAt };
+    return route && (searchesBackwards(mode) ? { mode: 'arrival', time: route.arriveAt } : leavingLater);
 }

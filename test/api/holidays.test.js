@@ -101,3 +101,13 @@ test('a calendar that is only a list of dates is judged the same way, and a one-
     });
     assert.equal((await holidayOf(feed))('A'), '9:00 assumed');
 });
+
+test('coaches and routes say that they rest on it', async t => {
+    const api = await startBackend(t, [{ tables: tinyFeed(THREE_DAY_TYPES), lineKinds: { R1: 'highway' } }]);
+    const [from, to] = await Promise.all(['A', 'B'].map(async name => (await api.stop(name)).id));
+    for (const date of [MARINE_DAY, TUESDAY]) {
+        const { body } = await api.send('/highway', { query: { from, to, date } });
+        assert.equal(body.rides[0].assumedHoliday, date === MARINE_DAY);
+        assert.equal((await api.plan('A', 'B', `${date} 6:00`)).assumedHoliday, date === MARINE_DAY);
+    }
+});

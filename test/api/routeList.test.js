@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { range } from '../../functions/common/Lists.js';
 import { sortRoutes } from '../../functions/common/RouteChoices.js';
-import { describeRoute, hhmm, startBackend } from '../support/TestBackend.js';
+import { describeRoute, hhmm, msAt, startBackend } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
 
 const card = route => `${hhmm(route.departAt)}-${hhmm(route.arriveAt)} ${route.totalFareYen} ${route.merits}`.trim();
@@ -47,8 +47,10 @@ test('23 minutes on foot around a one-stop ride stay in the list as the earliest
     const api = await startBackend(t, [tinyFeed(['R1: X 23:42, Y 23:43', 'R2: A 23:52, B 23:59'], { at })]);
     const { routes } = await api.plan('A', 'B', '23:30');
     assert.deepEqual(routes.map(describeRoute), ['A 23:52 R2 23:59 B', 'walk 12 / X 23:42 R1 23:43 Y / walk 11']);
-    assert.deepEqual(sortRoutes(routes, 'earliest', 'departure'), routes.toReversed());
-    assert.deepEqual(sortRoutes(routes.toReversed(), 'leastWalking', 'departure'), routes);
+    const sorted = (list, order, now = '23:30') => sortRoutes(list, order, { mode: 'departure', nowMs: msAt(now) });
+    assert.deepEqual(sorted(routes, 'earliest'), routes.toReversed());
+    assert.deepEqual(sorted(routes, 'earliest', '23:45'), routes);
+    assert.deepEqual(sorted(routes.toReversed(), 'leastWalking'), routes);
 });
 
 test('nobody walks farther to a bus than the whole way, even for the first one', async t => {

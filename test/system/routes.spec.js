@@ -15,9 +15,9 @@ test('a journey with a transfer is sorted first, shared, and followed by the nex
     );
     await rider.back();
     await rider.tap('1本後');
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^9:02発/);
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^9:10発/);
     await rider.tap('1本前');
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^8:\d\d発/);
+    await expect(rider.journeys.first()).toHaveAccessibleName(/^9:02発/);
     await expect(rider.find('button', /出発、日時を変える$/)).toBeVisible();
 });
 
@@ -195,5 +195,5 @@ test('a leg shows its alert and an assumed holiday, and its two stops can be cli
     await expect(rider.text('この祝日のダイヤは未発表のため')).toBeVisible();
     await rider.tap('この区間をMy時刻表に追加');
     await rider.tab('My時刻表');
-    await expect(rider.text(`${TERMINAL} → 県立病院`)).toBeVisible();
+    await expect(rider.text(new RegExp(`^${TERMINAL} ?→ 県立病院`))).toBeVisible();
 });
