@@ -149,3 +149,9 @@ test('the way home names the last one, although it is not among the five', async
         arriveAt: iso('21:30')
     });
 });
+
+test('the last way home is not one that walks farther than the whole way', async t => {
+    const at = { A: [0, 0], P: [-300, 0], X: [0, 3000], Y: [950, 3000], Q: [1500, 0], B: [1200, 0] };
+    const api = await withTrips(t, ['R1: A 21:00, B 21:05', 'R2: P 22:00, X 22:10', 'R3: Y 22:30, Q 22:40'], { at });
+    assert.equal(leaves((await api.plan('A', 'B', '11:00', { namesLast: true })).lastRoute), '2 21:00');
+});

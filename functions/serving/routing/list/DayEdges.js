@@ -4,8 +4,8 @@ import { minBy } from '../../../common/Lists.js';
 import { DAY_MINUTES } from '../../../common/Time.js';
 import { ALIGHT, BOARD, DEPARTURE } from '../../../network/CallFlags.js';
 import { eachDeparture } from '../../timetable/Departures.js';
-import { callsAt, endsWorthRiding } from '../model/Ends.js';
-import { createRoute } from '../model/Routes.js';
+import { callsAt, endsWorthRiding, metersOnFoot } from '../model/Ends.js';
+import { createRoute, isWorthRiding, savesNoWalking } from '../model/Routes.js';
 import { createQuery } from '../search/Queries.js';
 import { BACKWARDS, FORWARDS } from '../model/Directions.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
@@ -111,7 +111,12 @@ const latestOf = routes => minBy(routes, route => -route.departure);
 /** The last way of a day, or undefined. */
 export function lastRouteOfDay(context, day) {
     const { last, direct } = findLast(context, day);
-    return latestOf([...direct, ...last]);
+    const latest = latestOf([...direct, ...last]);
+    const wholeMeters = metersOnFoot(context);
+    // The list of last buses leaves out a route that saves no walking, and the two must agree.
+    return latest && savesNoWalking(latest, wholeMeters)
+        ? latestOf(lastOfDay(context, day).routes.filter(route => isWorthRiding(route, wholeMeters)))
+        : latest;
 }
 
 /** `{query, routes, firstDirect}` for the last routes that leave on a day, whenever they arrive. */
