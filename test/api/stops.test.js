@@ -83,3 +83,13 @@ test('poles without numbers are told apart by where their buses go and which way
     const polesOf = async stop => (await api.timetable(stop)).departures.map(bus => bus.poleToward);
     assert.deepEqual([await polesOf('M'), await polesOf('E')], [['E', 'W', 'E'], [null]]);
 });
+
+test("a coach's pole is not named after where another coach goes", async t => {
+    const at = { M_e: [0, 10], M_w: [0, -10], E: [90_000, 10], N: [0, 90_000], W: [-3000, -10] };
+    const trips = ['R1: M_e 8:00, E 10:00', 'R1: M_e 9:00, E 11:00', 'R2: M_e 10:00, N 12:00', 'R3: M_w 8:15, W 8:25'];
+    const api = await startBackend(t, [
+        { tables: tinyFeed(trips, { at }), lineKinds: { R1: 'highway', R2: 'highway' } }
+    ]);
+    const poleFor = async to => (await api.plan('M', to, '7:00')).routes[0].legs[0].poleToward;
+    assert.deepEqual([await poleFor('E'), await poleFor('N')], ['E', null]);
+});

@@ -74,7 +74,10 @@ const towardOf = perCall((network, call) => {
     const hasOthers = polesAt(network, network.stopOfCall(call)).some(
         other => other !== pole && other.calls.length > 0
     );
-    return (hasOthers && pole.toward[0]) || '';
+    // Coaches to cities far apart share a pole, so another one's destination would send the rider away from it.
+    const misleads =
+        network.lineOfCall(call).kind !== 'local' && pole.toward[0] !== network.text(network.callHeadsign[call]);
+    return (hasOthers && !misleads && pole.toward[0]) || '';
 });
 
 /** What tells a call's pole from the Stop's other poles, or null if buses leave from no other. */
