@@ -2,7 +2,13 @@
 export function groupBy(items, keyOf) {
     const groups = new Map();
     for (const item of items) {
-        ensure(groups, keyOf(item), () => []).push(item);
+        const key = keyOf(item);
+        const group = groups.get(key);
+        if (group) {
+            group.push(item);
+        } else {
+            groups.set(key, [item]);
+        }
     }
     return groups;
 }

@@ -143,10 +143,10 @@ test('a host that hangs holds up no other, and is given up on for the night', as
 /** Far larger than a tiny feed, but within every limit of the reader. */
 const HEAVY = zipFeed({
     ...tinyFeed(['R1: A 9:00, B 12:00']),
-    trips: `route_id,service_id,trip_id\n${range(0, 100_000)
+    trips: `route_id,service_id,trip_id\n${range(0, 200_000)
         .map(trip => `R1,daily,${trip}\n`)
         .join('')}`,
-    stop_times: `trip_id,arrival_time,departure_time,stop_id,stop_sequence\n${range(0, 100_000)
+    stop_times: `trip_id,arrival_time,departure_time,stop_id,stop_sequence\n${range(0, 200_000)
         .map(trip => `${trip},9:00,9:00,A,1\n${trip},12:00,12:00,B,2\n`)
         .join('')}`
 });

@@ -10,29 +10,34 @@ export class Postponed extends Error {}
 export function createHosts({ download, limits }) {
     const hosts = new Map();
     const hostOf = url =>
-        ensure(hosts, new URL(url).host, () => ({ inTurn: pLimit(limits.feedsPerHost), timeouts: 0 }));
+        ensure(hosts, new URL(url).host, () => ({
+            inTurn: pLimit(limits.feedsPerHost),
+            downloadInTurn: pLimit(limits.downloadsPerHost),
+            timeouts: 0
+        }));
     const inTurn = pLimit(limits.feedsAtOnce);
+
+    async function fetchFrom(host, url, validators) {
+        if (host.timeouts >= limits.timeoutsPerHost) {
+            throw new Postponed('its host is not answering');
+        }
+        try {
+            const answer = await download(url, {
+                maxBytes: limits.packedBytes,
+                timeoutMs: limits.downloadMs,
+                validators
+            });
+            host.timeouts = 0;
+            return answer;
+        } catch ({ message, status, isTimeout }) {
+            host.timeouts = isTimeout ? host.timeouts + 1 : 0;
+            throw Object.assign(new FeedError(message), { status });
+        }
+    }
+
     return {
         /** A feed waits for its host before it takes one of the run's places, and never the other way round. */
         schedule: (feed, work) => hostOf(feed.static).inTurn(() => inTurn(work)),
-
-        async fetchZip(url, validators) {
-            const host = hostOf(url);
-            if (host.timeouts >= limits.timeoutsPerHost) {
-                throw new Postponed('its host is not answering');
-            }
-            try {
-                const answer = await download(url, {
-                    maxBytes: limits.packedBytes,
-                    timeoutMs: limits.downloadMs,
-                    validators
-                });
-                host.timeouts = 0;
-                return answer;
-            } catch ({ message, status, isTimeout }) {
-                host.timeouts = isTimeout ? host.timeouts + 1 : 0;
-                throw Object.assign(new FeedError(message), { status });
-            }
-        }
+        fetchZip: (url, validators) => hostOf(url).downloadInTurn(fetchFrom, hostOf(url), url, validators)
     };
 }

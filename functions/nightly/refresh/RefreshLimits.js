@@ -5,8 +5,10 @@ export const REFRESH_LIMITS = {
     ...FEED_LIMITS,
     packedBytes: 150 * MEGABYTE,
     downloadMs: 120_000,
-    feedsPerHost: 2,
-    feedsAtOnce: 12,
+    downloadsPerHost: 2,
+    /** Most feeds are on one host. While two of them compile, a third is fetched or stored. */
+    feedsPerHost: 3,
+    feedsAtOnce: 18,
     /** After this many downloads in a row have timed out, a host's other feeds wait for the next run. */
     timeoutsPerHost: 4,
     /** The function has two cores and 4 GiB. */

@@ -28,7 +28,7 @@ export function presentBusLeg(network, ride, { fareYen, lowestFareYen }, view) {
         ? minuteNotBefore(state.arrivals[alightCall - firstCall])
         : network.arrivalMinute(ride, alightCall);
     const calls = range(boardCall, alightCall + 1);
-    return Object.assign(presentBoarding(network, ride, view), {
+    return {
         type: 'bus',
         from: placeOfCall(network, boardCall),
         to: placeOfCall(network, alightCall),
@@ -50,6 +50,7 @@ export function presentBusLeg(network, ride, { fareYen, lowestFareYen }, view) {
         transferMinutes: null,
         spareMinutes: null,
         tightTransfer: false,
-        ifMissed: null
-    });
+        ifMissed: null,
+        ...presentBoarding(network, ride, view)
+    };
 }

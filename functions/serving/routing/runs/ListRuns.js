@@ -3,8 +3,8 @@ import { NEVER } from '../model/Directions.js';
 import { RunList } from './RunList.js';
 
 function createList(network, pattern, { trips, starts, profiles, ...columns }) {
-    const [firstCall, endCall] = network.patternCallStarts.subarray(pattern);
-    const padded = (before, values, after) => [before].concat(values, after);
+    const [firstCall, endCall] = [network.patternCallStarts[pattern], network.patternCallStarts[pattern + 1]];
+    const padded = (before, values, after) => new Int32Array([before].concat(values, after));
     return new RunList({
         pattern,
         firstCall,
@@ -40,10 +40,7 @@ export function listScheduledRuns(network, pattern, firstDay, lastDay) {
 
 /** A list of the one run that a live RunState describes, since it may overtake others or skip stops. */
 export function listChangedRun(network, state) {
-    const [arrivals, departures] = [
-        Array.from(state.arrivals, minuteNotBefore),
-        Array.from(state.departures, minuteAt)
-    ];
+    const [arrivals, departures] = [state.arrivals.map(minuteNotBefore), state.departures.map(minuteAt)];
     const start = Math.min(arrivals[0], departures[0]);
     return createList(network, network.tripPattern[state.trip], {
         trips: [state.trip],

@@ -47,6 +47,8 @@ export const costOf = (route, goal, { direction, minute }) =>
 /** The time by which a route with this many buses must end, given the soonest `endTimes` by number of buses. */
 export function deadlineOf(goal, endTimes, buses) {
     let soonest = NEVER;
-    endTimes.forEach((time, itsBuses) => (soonest = Math.min(soonest, time + goal.minutesPerBus * (itsBuses - buses))));
+    for (let itsBuses = 0; itsBuses < endTimes.length; itsBuses++) {
+        soonest = Math.min(soonest, endTimes[itsBuses] + goal.minutesPerBus * (itsBuses - buses));
+    }
     return Math.floor(soonest + goal.slackMinutes);
 }

@@ -18,6 +18,7 @@ function patternsAt({ poleCalls, callPattern }, poles) {
 
 /** Which lines lead to which, whatever their directions and times. */
 class LineGraph {
+    #polesNear = new Map();
     #neighbours = new Map();
     #through = new Map();
 
@@ -37,9 +38,9 @@ class LineGraph {
         return this.#through.get(line) ?? NO_LINES;
     }
 
-    /** The lines within a walk of a line, worked out when first needed. */
-    neighbours(line) {
-        return ensure(this.#neighbours, line, () => {
+    /** The poles within a walk of a line, worked out when first needed. */
+    polesNear(line) {
+        return ensure(this.#polesNear, line, () => {
             const { network } = this;
             const { callPole, walkStarts, walkPole } = network;
             const calls = network.patternsOf(network.lines[line]).flatMap(pattern => network.callsOf(pattern));
@@ -49,8 +50,16 @@ class LineGraph {
                     nearby.add(walkPole[walk]);
                 }
             }
-            return unique(Array.from(patternsAt(network, nearby), pattern => network.patternLine[pattern]));
+            return Int32Array.from(nearby);
         });
+    }
+
+    /** The lines that call at those poles. */
+    neighbours(line) {
+        const { network } = this;
+        return ensure(this.#neighbours, line, () =>
+            unique(Array.from(patternsAt(network, this.polesNear(line)), pattern => network.patternLine[pattern]))
+        );
     }
 }
 
@@ -67,14 +76,28 @@ class LineDistances {
         this.patternsThere = patternsAt(network, poles);
         /** By line: the fewest buses, its own included. */
         this.byLine = new Uint8Array(network.lines.length).fill(TOO_FAR);
+        /** By pattern, or 0 until it is asked about. */
+        this.byPattern = new Uint8Array(network.patternLine.length);
         this.#reach(
-            Array.from(this.patternsThere, pattern => network.patternLine[pattern]),
+            [...this.patternsThere].map(pattern => network.patternLine[pattern]),
             1
         );
+        /** By pole: 1 if a walk and one bus may lead there from it. */
+        this.isOneBusAway = new Uint8Array(network.poleStop.length);
+        for (const line of this.#queue) {
+            const near = this.graph.polesNear(line);
+            for (let at = 0; at < near.length; at++) {
+                this.isOneBusAway[near[at]] = 1;
+            }
+        }
     }
 
     /** The fewest buses that a rider of this pattern needs, that one included. */
     busesFrom(pattern) {
+        return (this.byPattern[pattern] ||= this.#measure(pattern));
+    }
+
+    #measure(pattern) {
         const { graph, byLine } = this;
         const line = this.patternLine[pattern];
         while (byLine[line] === TOO_FAR && this.#next < this.#queue.length) {

@@ -1,3 +1,7 @@
+import { ROUTE } from '../../../common/Limits.js';
+import { range } from '../../../common/Lists.js';
+import { NumberList } from '../../../containers/NumberList.js';
+
 const NOT_QUEUED = -1;
 
 /** By pole: the one that all its buses come straight from, in a direction. Where they differ, the pole itself. */
@@ -19,32 +23,32 @@ const [polesBefore, polesAfter] = [sharedPolesBefore(1), sharedPolesBefore(-1)];
 
 /** The patterns that call at some poles, each with the first of those calls in a direction. */
 export class PatternQueue {
-    length = 0;
-
     constructor(network) {
         this.network = network;
-        /** The first `length` of these are queued. */
-        this.patterns = new Int32Array(network.patternLine.length);
+        /** The queued patterns, by how many more buses a rider of each needs at least. */
+        this.byMoreBuses = range(0, ROUTE.maxBuses + 1).map(() => new NumberList());
         /** By pattern. */
         this.firstCall = new Int32Array(network.patternLine.length).fill(NOT_QUEUED);
     }
 
     /** Replaces what is queued with the patterns at the poles that are marked in some PoleTimes. */
-    fill({ marked, markedCount, isUnmarked }, { direction: { sign }, prunings }) {
+    fill({ marked, markedCount, isUnmarked }, distances, { direction: { sign }, prunings }) {
         const poleBefore = this.network.derive(sign > 0 ? polesBefore : polesAfter);
-        while (this.length > 0) {
-            this.firstCall[this.patterns[--this.length]] = NOT_QUEUED;
+        for (const queued of this.byMoreBuses) {
+            while (queued.length > 0) {
+                this.firstCall[queued.items[--queued.length]] = NOT_QUEUED;
+            }
         }
         for (let at = 0; at < markedCount; at++) {
             const pole = marked[at];
             // Along a road, a pole adds nothing to the one before it.
             if (poleBefore[pole] === pole || isUnmarked[poleBefore[pole]] || !prunings.neighbours) {
-                this.#addCallsAt(pole, sign);
+                this.#addCallsAt(pole, sign, distances);
             }
         }
     }
 
-    #addCallsAt(pole, sign) {
+    #addCallsAt(pole, sign, distances) {
         const { firstCall } = this;
         const { callPattern, poleCalls } = this.network;
         const { starts, items } = poleCalls;
@@ -53,7 +57,7 @@ export class PatternQueue {
             const pattern = callPattern[call];
             const first = firstCall[pattern];
             if (first === NOT_QUEUED) {
-                this.patterns[this.length++] = pattern;
+                this.byMoreBuses[distances ? distances.busesFrom(pattern) - 1 : 0].push(pattern);
                 firstCall[pattern] = call;
             } else if (sign > 0 ? call < first : call > first) {
                 firstCall[pattern] = call;

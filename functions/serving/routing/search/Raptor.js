@@ -1,5 +1,3 @@
-import { ROUTE } from '../../../common/Limits.js';
-import { range } from '../../../common/Lists.js';
 import { inOrder, NEVER } from '../model/Directions.js';
 import { distancesTo } from './LineDistances.js';
 import { PatternQueue } from './PatternQueue.js';
@@ -37,45 +35,38 @@ class Raptor {
     }
 
     run() {
-        const { direction, minute, maxBuses, pace, prunings } = this.query;
-        const shortestTransfer = prunings.deadline ? pace.transferMinutes[0] : 0;
-        const { arrived, ready, endTimes } = this;
+        const { direction, minute, maxBuses } = this.query;
+        const { arrived, ready, distances, endTimes } = this;
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
         for (let buses = 1; buses <= maxBuses; buses++) {
-            const limit = this.limitFor(endTimes, buses);
-            walkOn(this.query, this, limit);
+            const limit = this.#limit(buses, 0);
+            walkOn(this.query, this, distances, { oneBus: limit, twoBuses: this.#limit(buses, 1) });
             arrived.finishRound();
-            this.queue.fill(ready, this.query);
+            this.queue.fill(ready, distances, this.query);
             ready.finishRound();
-            const groups = this.#groupQueued();
             // The buses that reach the end go first, because what they find is a limit for those that need more.
-            this.#ride(groups[0], limit);
-            const soonest = this.#soonestAtEnd();
+            this.#ride(0, limit);
+            const soonest = arrived.markedCount > 0 ? this.#soonestAtEnd() : NEVER;
             endTimes.push(soonest <= limit ? soonest : endTimes.at(-1));
             for (let moreBuses = 1; buses + moreBuses <= maxBuses; moreBuses++) {
-                this.#ride(
-                    groups[moreBuses],
-                    this.limitFor(endTimes, buses + moreBuses) - moreBuses * shortestTransfer
-                );
+                this.#ride(moreBuses, this.#limit(buses, moreBuses));
             }
         }
         arrived.finishRound();
     }
 
-    /** The queued patterns, by how many more buses they need at least. */
-    #groupQueued() {
-        const { queue, distances } = this;
-        const groups = range(0, ROUTE.maxBuses + 1).map(() => []);
-        for (let at = 0; at < queue.length; at++) {
-            const pattern = queue.patterns[at];
-            groups[distances ? distances.busesFrom(pattern) - 1 : 0].push(pattern);
-        }
-        return groups;
+    /** The latest time of use to a rider on bus number `buses`, who will need `moreBuses` after it. */
+    #limit(buses, moreBuses) {
+        const { maxBuses, pace, prunings } = this.query;
+        const transferring = prunings.deadline ? moreBuses * pace.transferMinutes[0] : 0;
+        return buses + moreBuses > maxBuses ? -NEVER : this.limitFor(this.endTimes, buses + moreBuses) - transferring;
     }
 
-    #ride(patterns, limit) {
-        for (const pattern of patterns) {
-            this.scanner.scan(pattern, this.queue.firstCall[pattern], limit);
+    /** Rides the queued patterns that need this many more buses at least. */
+    #ride(moreBuses, limit) {
+        const { items, length } = this.queue.byMoreBuses[moreBuses];
+        for (let at = 0; at < length; at++) {
+            this.scanner.scan(items[at], this.queue.firstCall[items[at]], limit);
         }
     }
 

@@ -22,18 +22,26 @@ function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, 
     }
 }
 
-/** The half of a RAPTOR round that walks: from where buses have just `arrived`, to be `ready` at other poles by `limit`. */
-export function walkOn(query, times, limit) {
+/**
+ * The half of a RAPTOR round that walks: from where buses have just `arrived`, to be `ready` at other poles. The
+ * `limits` are the latest times of use to a rider who needs one more bus, and two.
+ */
+export function walkOn(query, times, distances, limits) {
     const { network, pace, maxTransferMeters, prunings } = query;
-    const { marked, markedCount } = times.arrived;
+    const { best, marked, markedCount } = times.arrived;
     // Walks are compared with a neighbour's at one pace only, and a shorter limit may bar the neighbour's walk.
     const isUsual = pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters;
     const bySide = prunings.neighbours && isUsual && network.derive(usualWalks);
     for (let at = 0; at < markedCount; at++) {
+        const pole = marked[at];
+        const limit = !distances || distances.isOneBusAway[pole] ? limits.oneBus : limits.twoBuses;
+        if (best[pole] + pace.transferMinutes[0] > limit) {
+            continue;
+        }
         if (bySide) {
-            bySide.take(times, marked[at], limit);
+            bySide.take(times, pole, limit);
         } else {
-            takeAllWalks(query, times, marked[at], limit);
+            takeAllWalks(query, times, pole, limit);
         }
     }
 }
