@@ -5,6 +5,7 @@ import { dateOfDay } from '../../functions/common/Time.js';
 import { arrivesLabel, cardStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { defaultName } from '../../includes/clips/Clips.js';
 import { bothWaysOf } from '../../includes/clips/Targets.js';
+import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
@@ -75,6 +76,11 @@ export default function PairClipCard({ clip }) {
     const { rides, calledOff, ending } = cardRides(coming, answer, today);
     const [first, ...later] = rides;
     const isStuck = useIsOffline() || Boolean(result.error);
+    const isFeedSilent =
+        useIsRecent(result) &&
+        coming.state === 'running' &&
+        first.status === 'scheduled' &&
+        answer.silentLineIds?.includes(first.lineId);
 
     const warnings = overtakenWarnings(coming.rides)(first);
     const endings = {
@@ -116,7 +122,11 @@ export default function PairClipCard({ clip }) {
                 }
             }
             later={later.length > 0 ? laterRides(rides, answer.lines, warnings.length > 0) : undefined}
-            notes={[{ text: endings[ending]?.() }, { text: first && holidayNote([answer, first]), tone: 'late' }]}
+            notes={[
+                { text: endings[ending]?.() },
+                { text: isFeedSilent && t('approach.feedSilent') },
+                { text: first && holidayNote([answer, first]), tone: 'late' }
+            ]}
             alerts={{
                 alerts: alertsBeside(answer?.alerts ?? [], [...rides, ...calledOff]),
                 lines: answer?.lines,

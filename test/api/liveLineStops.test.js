@@ -14,8 +14,13 @@ test("a bus's stops have the times that its board shows, also for an extra bus",
     });
     async function stopsOf({ lineId, stopId, tripId, scheduledTime: time }) {
         const { stops } = await api.ask(LineStopsAnswer, `/lines/${lineId}/stops`, { stopId, tripId, time });
-        return stops.map(stop => (stop.isSkipped ? '-' : hhmm(stop.realtimeTime ?? stop.time))).join(' ');
+        return stops
+            .map(stop => (stop.isSkipped ? '-' : stop.time ? hhmm(stop.realtimeTime ?? stop.time) : 'gone'))
+            .join(' ');
     }
     const { buses } = await api.approach('A');
     assert.deepEqual(await Promise.all(buses.map(stopsOf)), ['8:07 8:12 - 8:22', '8:30 - 8:38 -']);
+
+    api.later('8:09', [update([late(2, 420)])]);
+    assert.equal(await stopsOf((await api.approach('B')).buses[0]), 'gone 8:12 8:17 8:22');
 });

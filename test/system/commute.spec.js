@@ -70,13 +70,12 @@ test('a stop that is reopened hours later waits for a new answer, and never says
     await expect(rider.text(/運行予定はありません|バスがありません/)).toBeHidden();
 });
 
-test('offline, a board that was never opened leads to the timetables that are saved of its stop', async ({
-    rider,
-    page
-}) => {
-    await rider.open();
+test('offline, a board that has run out leads to the saved timetables of its stop', async ({ rider, page }) => {
+    await page.clock.install({ time: MORNING });
+    await rider.open({ clock: 'device' });
     await rider.openTimetable(TERMINAL, /^12 /);
     await page.route(API, route => route.abort());
+    await page.clock.fastForward(5 * HOUR_MS);
     await rider.openStop(TERMINAL);
     await rider.tap(/^12 県立病院/);
     await expect(rider.text('のダイヤ')).toBeVisible();

@@ -49,9 +49,11 @@ function presentLiveCall(state, at, isArrival) {
         ? [state.scheduledArrivals, state.arrivals]
         : [state.scheduledDepartures, state.departures];
     const isSkipped = state.skipped[at] || state.unserved[at] === (BOARD | ALIGHT);
-    return isSkipped
-        ? { time: null, isSkipped }
-        : { time: isoAt(scheduled[at]), realtimeTime: state.hasForecast[at] ? isoAt(expected[at]) : undefined };
+    // Beside forecasts, the timetable of a stop that is behind the bus would read as when it really left.
+    if (isSkipped || (state.isLive && state.hasPassed(at) && !state.hasForecast[at])) {
+        return { time: null, isSkipped };
+    }
+    return { time: isoAt(scheduled[at]), realtimeTime: state.hasForecast[at] ? isoAt(expected[at]) : undefined };
 }
 
 function presentStops(network, { trip, day, state }, calls, hereIndex) {
