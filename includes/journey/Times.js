@@ -4,7 +4,10 @@ import { MINUTE_MS, minuteAt } from '../../functions/common/Time.js';
 /** After this long without a fix on the road, as in a tunnel, the position no longer says where the bus is. */
 const POSITION_HOLDS_MS = 30_000;
 
-/** A coach rests on the way, so it can be on time yet off an even pace by this share of the way to its next stop. */
+/**
+ * A coach that rests on the way, or a bus whose stops are unknown, can be on time yet off an even pace by this share of
+ * the way to its next call.
+ */
 const UNEVEN_PACE = 0.4;
 
 export const isRecent = (ms, nowMs) => ms !== null && nowMs - ms <= POSITION_HOLDS_MS;
@@ -28,7 +31,7 @@ function delayAt({ calls }, { meters, toleranceMeters }, nowMs) {
 
 /** The delay of a bus seen `meters` along the road at `ms`. Where that leaves a range, it is the nearest to `lastDelayMs`. */
 export function delayByPosition(leg, { meters, accuracyMeters, ms }, lastDelayMs) {
-    const next = leg.isCoach && leg.calls.find(call => call.meters > meters);
+    const next = (leg.isCoach || leg.hasEndsOnly) && leg.calls.find(call => call.meters > meters);
     const tolerances = [accuracyMeters, accuracyMeters + (next ? (next.meters - meters) * UNEVEN_PACE : 0)];
     const delays = tolerances.map(toleranceMeters => delayAt(leg, { meters, toleranceMeters }, ms));
     return Math.min(Math.max(...delays), Math.max(Math.min(...delays), lastDelayMs));

@@ -79,7 +79,7 @@ test('a journey and a saved route open after a relaunch with no signal, on the t
 test('a bus from the stop board asks where to get off', async ({ rider }) => {
     await rider.open({ location: 'denied' });
     await rider.openStop('みなと駅前');
-    await rider.tap(/県立病院 行.*9:05発/);
+    await rider.tapRow(/県立病院 行.*9:05発/);
     await rider.page.getByRole('dialog').getByRole('button', { name: 'このバスに乗る' }).click();
     await rider.tap(/^城下町/);
     await expect(rider.text(/^9:05発・\d+円$/)).toBeVisible();

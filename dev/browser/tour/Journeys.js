@@ -16,6 +16,7 @@ export async function openRouteWithTransfer(rider, trip, choices) {
     await rider.journeys.filter({ hasText: '乗換1回' }).first().click();
 }
 
+/** A journey from the pole to the last stop, with a jam that breaks its transfer. */
 async function rideThrough(rider, look, { now, trip }) {
     await openRouteWithTransfer(rider, trip, { jam: 9 });
     await rider.tap('ルートを保存');
@@ -40,18 +41,8 @@ async function rideThrough(rider, look, { now, trip }) {
     await rider.tap('案内を終了');
 }
 
-/** A journey from the pole to the last stop, with a jam that breaks its transfer. */
-export async function journeyStages(rider, look, sights) {
-    try {
-        await rideThrough(rider, look, sights);
-    } finally {
-        await rider.page.goto('about:blank');
-        await rider.setClock(sights.now);
-    }
-}
-
 /** The ways into a journey, and what it shows with no position and no notifications. */
-export async function journeyStarts(rider, look, { stop, doorToDoor }) {
+async function startWithoutPosition(rider, look, { now, stop, doorToDoor }) {
     await rider.open({ rider: 'premium', location: 'approximate', notifications: 'denied' });
     await rider.planRoute(...doorToDoor);
     await rider.journeys.last().click();
@@ -62,12 +53,28 @@ export async function journeyStarts(rider, look, { stop, doorToDoor }) {
     await rider.openStop(stop);
     await rider.tap('もう乗っている');
     await look('just-left', '新しい順');
-    await rider.tap(/^山1 /);
+    await rider.tapRow(/^山1 /);
     await look('where-off', rider.find('heading', '降りるバス停'));
-    await rider.tap(/温泉/);
+    await rider.tapRow(/温泉/);
     await look('journey-replace', '案内を切り替えますか');
     await rider.tap('切り替える');
     await look('journey-estimate', '時刻表をもとに');
+    await rider.setClock(`${now.slice(0, 11)}09:40:00+09:00`);
+    await rider.open({ location: 'denied' });
+    await rider.tap(/^乗車中、/);
+    await look('journey-due', '到着予定の時刻です');
     await rider.tap('終了');
     await look('journey-end', '案内を終了しますか');
 }
+
+const puttingClockBack = tour => async (rider, look, sights) => {
+    try {
+        await tour(rider, look, sights);
+    } finally {
+        await rider.page.goto('about:blank');
+        await rider.setClock(sights.now);
+    }
+};
+
+export const journeyStages = puttingClockBack(rideThrough);
+export const journeyStarts = puttingClockBack(startWithoutPosition);
