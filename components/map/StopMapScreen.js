@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { stopRequest, useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { findPole, headingLabel, polesInOrder } from '../../includes/map/Poles.js';
 import { poleContent } from '../../includes/map/MapContent.js';
 import { spoken } from '../../includes/text/Format.js';
 import { poleTitle } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
-import { Fixed } from '../ui/Content.js';
+import { Fixed, LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
@@ -15,6 +16,9 @@ import Page from '../ui/Page.js';
 import Tappable from '../ui/Tappable.js';
 import MapFrame from './MapFrame.js';
 import { Disc } from './MarkerViews.js';
+
+/** The room that the list is given for each pole, in px. A long list must know its height before its rows. */
+const ROW_HEIGHT = 80;
 
 function PoleRow({ pole, marker, isChosen, onPress }) {
     const colors = useColors();
@@ -48,24 +52,23 @@ function PoleMap({ stop, given }) {
     const [tappedId, setTappedId] = useState(null);
     const chosen = tappedId ? poles[tappedId] : asked;
     const { markers } = poleContent(poles, chosen, colors);
+    const listHeight = poles.length * ROW_HEIGHT * useTextScale();
+    const renderItem = ({ item: pole, index }) => (
+        <PoleRow
+            pole={pole}
+            marker={markers[index]}
+            isChosen={pole === chosen}
+            onPress={() => setTappedId(markers[index].id)}
+        />
+    );
     return (
         <>
             <MapFrame markers={markers} onMarkerPress={setTappedId} />
-            <ScrollView style={styles.list}>
-                <Fixed>
-                    <Column role="radiogroup">
-                        {markers.map((marker, at) => (
-                            <PoleRow
-                                key={marker.id}
-                                pole={poles[at]}
-                                marker={marker}
-                                isChosen={poles[at] === chosen}
-                                onPress={() => setTappedId(marker.id)}
-                            />
-                        ))}
-                    </Column>
+            <View role="radiogroup" style={[styles.list, { height: listHeight }]}>
+                <Fixed fills>
+                    <LongList data={poles} renderItem={renderItem} contentContainerStyle={styles.rows} />
                 </Fixed>
-            </ScrollView>
+            </View>
         </>
     );
 }
@@ -86,7 +89,8 @@ export default function StopMapScreen({ route: { params } }) {
 }
 
 const styles = StyleSheet.create({
-    list: { flexGrow: 0, maxHeight: '38%' },
+    list: { maxHeight: '38%' },
+    rows: { paddingVertical: SPACE.s },
     row: {
         flexDirection: 'row',
         alignItems: 'center',

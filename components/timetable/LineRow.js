@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
-import { lineTag, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
+import { lineTag, poleList, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { destinationsOf } from '../../includes/timetable/LineChoice.js';
@@ -44,13 +44,14 @@ export default memo(function LineRow({
     onToggle
 }) {
     const toward = towardLabel(destinationsOf(direction));
-    const about = dotted(
+    const about = [
         callsAt && !toward.includes(callsAt) && t('timetable.callsAt', { name: callsAt }),
         viaLabel(direction.vias[0]),
-        line.longName,
-        namesOperator && line.operatorName,
-        ...(direction.poles.length > 1 ? direction.poles : [])
-    );
+        dotted(line.longName, namesOperator && line.operatorName),
+        direction.poles.length > 1 && poleList(direction.poles)
+    ]
+        .filter(Boolean)
+        .join('／');
     return (
         <Column>
             {opensGroup && <Rule />}
