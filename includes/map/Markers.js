@@ -30,9 +30,11 @@ const shortened = label =>
 const overlap = (a, b) => a.left < b.right && b.left < a.right && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
 /** The boxes that a disc's caption could take, best first. Its `drop` is how far below the disc's middle it stands. */
-function boxesAround({ y, left, right }, text) {
+function boxesAround({ marker, y, left, right }) {
+    const text = shortened(marker.label);
+    const drops = marker.kind === 'place' ? [0, -LABEL.height, LABEL.height] : [0];
     const width = text.length * LABEL.fontSize + 2 * LABEL.padding + LABEL.gap;
-    return [0, -LABEL.height, LABEL.height].flatMap(drop =>
+    return drops.flatMap(drop =>
         [
             { side: 'right', left: right, right: right + width },
             { side: 'left', left: left - width, right: left }
@@ -57,7 +59,7 @@ export function withCaptions(markers, region, size) {
     const boxes = new Map();
     for (const disc of sortBy(discs, ({ layer }) => -layer)) {
         const { marker } = disc;
-        const free = boxesAround(disc, shortened(marker.label))
+        const free = boxesAround(disc)
             .filter(isInFrame)
             .filter(isClearOf([...boxes.values()]));
         const box =
