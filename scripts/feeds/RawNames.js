@@ -6,7 +6,7 @@ const MARKUP = /[_;；|\\★☆●■◆※＊*#＃<>＜＞{}\uFFFD…]|\d\.0\b|
 
 /** What else looks raw in each kind of name. */
 const RAW = {
-    badges: /[(（\s]|系統|^0\d|.{12}/,
+    badges: /[(（\s]|系統|バス\d|^0\d|.{12}/,
     lines: /[→⇒]|経由|行き|^[ -~]+$|.{40}/,
     signs: /経由|行き|ゆき|[0-9０-９]番?(?:のりば|乗り?場)|[→⇒【[［]|^[A-Z]*\d+[A-Z]*(?:\s|$)|^\S\s(?!方面)|\s\S$|.{30}/,
     vias: /経由|行き|[→⇒]/,
@@ -21,12 +21,13 @@ const hasOpenBracket = text => countOf(text, /[(（【「[［]/g) !== countOf(te
 export function findRawNames(network) {
     const atDepartures = column => unique(column.filter((_, call) => network.callFlags[call] & DEPARTURE));
     const texts = indexes => indexes.map(index => network.text(index));
+    const stops = new Set([...network.stopLat.keys()].map(stop => network.stopName(stop)));
     const names = {
         badges: network.lines.map(line => line.shortName),
         lines: network.lines.map(line => line.longName),
-        signs: texts(atDepartures(network.callHeadsign)),
+        signs: texts(atDepartures(network.callHeadsign)).filter(sign => !stops.has(sign.replace(/ 方面$/, ''))),
         vias: texts(atDepartures(network.callVia)),
-        stops: [...network.stopLat.keys()].map(stop => network.stopName(stop)),
+        stops: [...stops],
         poles: texts(unique(network.poleLabel))
     };
     const rawOf = kind =>

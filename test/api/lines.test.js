@@ -160,6 +160,16 @@ test("a route that rides one number in two areas gives neither bus the other's n
     );
 });
 
+test('a number that covers two branches has both their names, unless they are long', async t => {
+    const long = '1|市民病院前～中央図書館～市役所前～湖畔駅';
+    const feed = tinyFeed(['R1', 'R1', 'R2', 'R3', 'R4'].map((route, at) => `${route}: A 8:0${at}, B 8:1${at}`));
+    const api = await startBackend(t, [named(feed, { R1: long, R2: `${long}～港`, R3: '2|北線', R4: '2|南線' })]);
+    assert.deepEqual(
+        (await api.detail('A')).lines.map(line => line.longName),
+        [long.slice(2), '北線／南線']
+    );
+});
+
 test('a line whose name is read better now keeps the id that release 0.2.0 gave it', async t => {
     const names = { R1: '都０１（Ｔ０１）|', R2: '008|', R3: '－|団地線' };
     const feed = named(tinyFeed(['R1: A 8:00, B 8:10', 'R2: A 9:00, B 9:10', 'R3: A 10:00, B 10:10']), names);

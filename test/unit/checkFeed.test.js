@@ -14,8 +14,9 @@ test('feeds:check lists raw names, unknown services, repeated trips and unlisted
         calendar_dates: [{ service_id: 'weekdays', date: '20260720', exception_type: 2 }]
     });
     Object.assign(feed.stops[0], { stop_name: '★本町', platform_code: 'P_001' });
-    Object.assign(feed.stops[1], { stop_name: '港（２番のりば）' });
+    Object.assign(feed.stops[1], { stop_name: '港［国道］（２番のりば）' });
     feed.trips[0].trip_headsign = '港行き（本町経由）';
+    feed.trips[2].trip_headsign = '港［国道］';
     feed.trips[1].trip_headsign = '港（本町 経';
     const folder = mkdtempSync(join(tmpdir(), 'feed-'));
     t.after(() => rmSync(folder, { recursive: true }));

@@ -38,14 +38,17 @@ function identifyRoutes(variants, namesOf) {
     return identities;
 }
 
-/** The commonest proper name, or the two commonest where one number covers differently named branches. */
+const LONGEST_JOINED_NAME = 30;
+
+/** The commonest proper name. Where one number covers differently named branches, the second joins it if both are short. */
 function nameOf(routes) {
     const proper = routes.filter(route => route.isProper && route.name);
     if (proper.length === 0) {
         return byFrequency(routes.map(route => route.name))[0];
     }
     const branches = byFrequency(proper.map(route => route.nameKey)).slice(0, 2);
-    return branches.map(key => proper.find(route => route.nameKey === key).name).join('／');
+    const names = branches.map(key => proper.find(route => route.nameKey === key).name);
+    return names.join('／').length <= LONGEST_JOINED_NAME ? names.join('／') : names[0];
 }
 
 function describeLine(variants) {
