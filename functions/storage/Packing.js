@@ -7,14 +7,16 @@ import { Encoder } from 'cbor-x';
 const cbor = new Encoder({ useRecords: true, copyBuffers: true });
 const COMPRESSION = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 }, chunkSize: 1 << 18 };
 
+/** Few blobs unpack to more than this many times their size. With that much room, no pieces have to be joined. */
+const USUAL_GROWTH = 6;
+
 /** A value of plain objects and typed arrays, as compressed CBOR. */
 export const pack = value => promisify(brotliCompress)(Buffer.from(cbor.encode(value)), COMPRESSION);
 
 /** `{value, size}`, where the size in bytes is close to the memory that the value takes. */
 export async function unpack(bytes) {
-    // A result shorter than one chunk would keep the whole chunk alive, for as long as the value is cached.
     const plain = await promisify(brotliDecompress)(bytes, {
-        chunkSize: Math.max(constants.Z_MIN_CHUNK, bytes.length)
+        chunkSize: Math.max(constants.Z_MIN_CHUNK, bytes.length * USUAL_GROWTH)
     });
     return { value: cbor.decode(plain), size: plain.length };
 }

@@ -1,12 +1,12 @@
 import { expectedMs, isCalledOff, isStillToCome } from '../../common/Buses.js';
 import { timetableDayAt, timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
 import { LIVE } from '../../common/Limits.js';
-import { groupBy, sortBy, uniqueBy } from '../../common/Lists.js';
+import { groupBy, sortBy } from '../../common/Lists.js';
 import { isoOfMinute, minuteAt, minuteOfIso } from '../../common/Time.js';
 import { departureCallsAt, directionNameOf, directionOf } from '../stops/Directions.js';
 import { presentLinesOf } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
-import { approachingBuses, laterBuses, liveDepartures } from './ComingBuses.js';
+import { approachingBuses, eachBusOnce, laterBuses, liveDepartures } from './ComingBuses.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
 
@@ -64,11 +64,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
     const { buses: approaching, ...news } = approachingBuses(network, calls, view);
     const rest = restOfDay(network, calls, view);
     const listed = [...approaching, ...rest.buses];
-    // A bus that is already under way can be in both lists.
-    const all = uniqueBy(
-        [...listed, ...nextOfOtherWays(network, ways, listed, view)],
-        bus => bus.tripId + bus.scheduledTime
-    );
+    const all = eachBusOnce([...listed, ...nextOfOtherWays(network, ways, listed, view)]);
     const buses = sortBy(all, expectedMs);
     const first = buses.find(bus => !isCalledOff(bus));
     return {

@@ -1,7 +1,7 @@
 import { expectedMs, isCalledOff, isLive, isStillToCome } from '../../common/Buses.js';
 import { timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
 import { LIVE } from '../../common/Limits.js';
-import { sortBy, unique } from '../../common/Lists.js';
+import { sortBy, unique, uniqueBy } from '../../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore, msOfMinute } from '../../common/Time.js';
 import { oncePerBus } from '../../network/Copies.js';
 import { runKey } from '../../network/Network.js';
@@ -67,7 +67,7 @@ export function approachingBuses(network, calls, view) {
     for (const departure of departures) {
         const bus = presentDeparture(network, departure, view);
         const scheduledMs = msOfMinute(departure.minute);
-        const isDue = bus.status === 'running' || Math.min(expectedMs(bus), scheduledMs) <= dueMs;
+        const isDue = scheduledMs <= dueMs || bus.status === 'running' || expectedMs(bus) <= dueMs;
         const isChanged =
             bus.isExtra || isCalledOff(bus) || (isLive(bus) && minuteAt(expectedMs(bus)) !== departure.minute);
         if (!isStillToCome(bus, view.nowMs)) {
@@ -89,10 +89,10 @@ export function approachingBuses(network, calls, view) {
 /** The first `count` buses that run after the hour, today or on the next day that has any. */
 export function laterBuses(network, calls, view, count) {
     const from = minuteAt(view.nowMs) + LIVE.dueMinutes + 1;
-    const days = new ServiceDays(network, calls);
+    const nextDayAfter = day => new ServiceDays(network, calls).nextAfter(day);
     const buses = [];
     let day = timetableDayOfMinute(from);
-    for (let tried = 0; day !== null && tried <= MOST_CLOSED_DAYS; tried++, day = days.nextAfter(day)) {
+    for (let tried = 0; day !== null && tried <= MOST_CLOSED_DAYS; tried++, day = nextDayAfter(day)) {
         const { from: dayStart, to } = timetableSpan(day);
         const departures = liveDepartures(network, calls, { from: Math.max(from, dayStart), to }, view);
         for (let at = 0; at < departures.length && buses.length < count; at++) {
@@ -107,3 +107,6 @@ export function laterBuses(network, calls, view, count) {
     }
     return buses;
 }
+
+/** A bus that is already under way can be among both the approaching and the later ones. */
+export const eachBusOnce = buses => uniqueBy(buses, bus => bus.tripId + bus.scheduledTime);

@@ -1,14 +1,14 @@
 import { expectedMs, isCalledOff } from '../../common/Buses.js';
 import { longitudeScale } from '../../common/Geo.js';
 import { NEARBY, walkMinutes } from '../../common/Limits.js';
-import { sortBy, uniqueBy } from '../../common/Lists.js';
+import { sortBy } from '../../common/Lists.js';
 import { MINUTE_MS } from '../../common/Time.js';
-import { departureCallsAt } from '../stops/Directions.js';
+import { callsAfter, departureCallsAt } from '../stops/Courses.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
 import { stopIndex } from '../stops/StopLookup.js';
 import { linesOfBuses, presentToday, waysOf } from './Approach.js';
-import { approachingBuses, laterBuses } from './ComingBuses.js';
+import { approachingBuses, eachBusOnce, laterBuses } from './ComingBuses.js';
 import { ServiceDays } from './ServiceDays.js';
 
 /** How many buses follow a stop's `next` in `later`. */
@@ -21,19 +21,16 @@ const stillRunning = buses => buses.filter(bus => !isCalledOff(bus));
 
 /** The buses of the coming hour, with later ones added if fewer than `count` of them run. */
 function toppedUp(network, calls, view, soon, count) {
-    const later = stillRunning(soon).length < count ? laterBuses(network, calls, view, count) : [];
-    return sortBy(
-        uniqueBy([...soon, ...later], bus => bus.tripId + bus.scheduledTime),
-        expectedMs
-    );
+    if (stillRunning(soon).length >= count) {
+        return soon;
+    }
+    return sortBy(eachBusOnce([...soon, ...laterBuses(network, calls, view, count)]), expectedMs);
 }
 
 /** The step from a call's pole to the next Stop, as `[east, north]` in degrees of latitude. */
 function headingOf(network, call) {
     const stop = network.stopOfCall(call);
-    const next = network
-        .callsOf(network.callPattern[call])
-        .find(each => each > call && network.stopOfCall(each) !== stop);
+    const next = callsAfter(network, call).find(each => network.stopOfCall(each) !== stop);
     const [from, to] = [call, next ?? call].map(each => network.polePosition(network.callPole[each]));
     return [(to.lon - from.lon) * longitudeScale(from.lat), to.lat - from.lat];
 }
@@ -68,7 +65,7 @@ function bothWays(network, { calls, meters }, view, soon, soonest) {
 
 function presentNearbyStop(network, found, view) {
     const { stop, meters, calls } = found;
-    const soon = approachingBuses(network, calls, view).buses;
+    const soon = eachBusOnce(approachingBuses(network, calls, view).buses);
     const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, LATER_BUSES + 1));
     const ways = next ? bothWays(network, found, view, soon, next) : [];
     return {
