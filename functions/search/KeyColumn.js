@@ -13,21 +13,28 @@ const MOST_LISTS = 4;
 const MOST_TIMES_LONGER = 12;
 
 // A *gram* is a hash of two neighbouring characters, or of one that can be searched for alone, such as a kanji.
+// Any two letters are in a great many sounds, so those are taken three at a time.
 const gramOf = (first, second) => Math.imul((first << 16) | second, 0x9e3779b1) >>> (32 - GRAM_BITS);
+const isOfSound = code => code >= 0x41 && code <= 0x5a;
 const standsAlone = code => code > 0x3096 || (code > 0x5a && code < 0x3041) || (code > 0x20 && code < 0x41);
 
 /** Calls `onGram(gram, row)` for the grams in each line of a text. */
 function eachGram(text, onGram) {
-    for (let at = 0, row = 0, previous = ROW_END; at < text.length; at++) {
+    for (let at = 0, row = 0, previous = ROW_END, earlier = ROW_END; at < text.length; at++) {
         const code = text.charCodeAt(at);
         if (code === ROW_END) {
             row++;
+        } else if (isOfSound(previous)) {
+            if (earlier !== ROW_END) {
+                onGram(gramOf((earlier << 7) | previous, code), row);
+            }
         } else if (previous !== ROW_END) {
             onGram(gramOf(previous, code), row);
         }
         if (standsAlone(code)) {
             onGram(gramOf(0, code), row);
         }
+        earlier = previous;
         previous = code;
     }
 }

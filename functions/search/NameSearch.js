@@ -12,6 +12,9 @@ const FIRST_POINT_DEGREES = 2000 / METERS_PER_DEGREE;
 const costOf = squaredDegrees => Math.log2(1 + Math.sqrt(squaredDegrees) / FIRST_POINT_DEGREES);
 const squaredDegreesCosting = points => (points < 0 ? -1 : ((2 ** points - 1) * FIRST_POINT_DEGREES) ** 2);
 
+/** Of rows that score alike the first wins, whatever order the index gives them in. */
+const POINTS_LOST_PER_ROW = 1e-12;
+
 const SAMPLE_STEP = 40;
 
 /**
@@ -109,7 +112,10 @@ export class NameSearch {
                 }
                 const squaredDegrees = squaredDegreesTo(row);
                 // Comparing keys is the slow part, so rows that could not make the list are passed over first.
-                const appeal = squaredDegrees > reach ? -Infinity : importance[row] - costOf(squaredDegrees);
+                const appeal =
+                    squaredDegrees > reach
+                        ? -Infinity
+                        : importance[row] - costOf(squaredDegrees) - row * POINTS_LOST_PER_ROW;
                 if (appeal + mostPoints > best.toBeat && !best.has(row) && accepts(row)) {
                     const quality = qualityOf(this.#index.keysAt(row), row);
                     if (quality > 0) {

@@ -9,15 +9,16 @@ import { QUALITY, termOf, termQuality } from '../common/matching/Terms.js';
 
 // A *slip* is one character dropped, added or wrong, two the wrong way round, or a word too many.
 
-/** A wrong character spoils the two pairs that it is in. */
-const GRAMS_LOST_TO_A_SLIP = 2;
+/** A wrong character spoils each gram that it is in. */
+const GRAMS_LOST_TO_A_SLIP = { kanji: 2, kana: 2, sound: 3 };
 
 /** How many characters a text needs before it says enough about a whole name, or the start of one. */
 const LEAST_LENGTH = { kanji: { whole: 3, start: 6 }, kana: { whole: 4, start: 6 }, sound: { whole: 7, start: 10 } };
 const LONGEST_TEXT = 50;
 const MOST_EXTRA_CHARACTERS = 5;
 
-const leastLengthsOf = text => LEAST_LENGTH[hasKanji(text) ? 'kanji' : /[A-Z]/.test(text) ? 'sound' : 'kana'];
+const scriptOf = text => (hasKanji(text) ? 'kanji' : /[A-Z]/.test(text) ? 'sound' : 'kana');
+const leastLengthsOf = text => LEAST_LENGTH[scriptOf(text)];
 
 function keyQuality(text, key) {
     const name = key.length > text.length + 1 ? key.replace(/(前|まえ|MAE)$/, '') : key;
@@ -35,7 +36,7 @@ function editPass(text) {
     return {
         needles: [EDGE + text],
         // A text such as ああああ has too few different pairs to lose two.
-        missable: Math.min(GRAMS_LOST_TO_A_SLIP, new Set(text).size - 1),
+        missable: Math.min(GRAMS_LOST_TO_A_SLIP[scriptOf(text)], new Set(text).size - 1),
         ceiling: QUALITY.exact,
         // A slip leaves one half of the text as it should be, which is far quicker to test.
         qualityOf: keys =>
