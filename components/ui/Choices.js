@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -72,10 +72,13 @@ const Chip = memo(function Chip({ value, label, isLocked, isChosen, onChange }) 
     );
 });
 
+const USUAL_CHIP_WIDTH = 80;
+
 /** Tabs that scroll sideways. An arrow says so, as the edge may fall between two of them. */
 function Strip({ children }) {
-    const [room, setRoom] = useState(Infinity);
-    const [length, setLength] = useState(0);
+    // Until they are measured these are estimates, which give a long strip its arrow from the start.
+    const [room, setRoom] = useState(useWindowDimensions().width);
+    const [length, setLength] = useState(children.length * USUAL_CHIP_WIDTH);
     return (
         <Row gap="none" isRigid onLayout={event => setRoom(event.nativeEvent.layout.width)}>
             <ScrollView
