@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { chromiumOptions } from '../scripts/Chromium.js';
 import { MORNING, PORTS } from './system/DevRun.js';
 
@@ -5,8 +7,14 @@ export default {
     testDir: 'system',
     outputDir: '../test-results',
     reporter: 'list',
-    // The tests share one backend, and some move its clock.
-    workers: 1,
+    fullyParallel: true,
+    workers: Math.min(4, availableParallelism()),
+    // The tests share one backend, so those that move its clock wait for the others and take turns.
+    projects: [
+        { name: 'shared', grepInvert: /@clock/, testIgnore: 'release.spec.js' },
+        { name: 'clock', grep: /@clock/, workers: 1, dependencies: ['shared'] },
+        { name: 'release', testMatch: 'release.spec.js', workers: 1, dependencies: ['shared'] }
+    ],
     timeout: 180_000,
     expect: { timeout: 30_000 },
     use: {

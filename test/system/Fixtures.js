@@ -5,6 +5,9 @@ import { MORNING, PORTS } from './DevRun.js';
 
 export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
 
+/** The details of a test that moves the backend's clock. Such tests run one at a time, after the others. */
+export const MOVES_CLOCK = { tag: '@clock' };
+
 export const test = base.extend({
     /** A rider on a fresh install. The test fails if the app throws, calls beyond this machine or puts a position in a URL. */
     async rider({ page }, provide) {
@@ -23,7 +26,8 @@ export const test = base.extend({
     },
 
     /** Moves the backend's clock, and that of any app opened afterwards. */
-    async setClock({ rider }, provide) {
+    async setClock({ rider }, provide, { tags }) {
+        expect(tags, 'Give this test MOVES_CLOCK').toContain(MOVES_CLOCK.tag);
         await provide(time => rider.setClock(time));
         await rider.setClock(MORNING);
     }

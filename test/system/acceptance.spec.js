@@ -1,7 +1,7 @@
 import { Rider } from '../../dev/browser/Rider.js';
 import { positionAt } from '../../dev/demo/TownMap.js';
 import { MORNING } from './DevRun.js';
-import { APP_URL, expect, test } from './Fixtures.js';
+import { APP_URL, expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 const TERMINAL = 'みなと駅前';
 const cardsOf = rider => rider.find('button', / 行、/);
@@ -24,7 +24,7 @@ test('2. Permission denied', async ({ rider, context }) => {
     await expect(cardsOf(rider).first()).toBeVisible();
 });
 
-test('3. Live approach', async ({ rider, page, setClock }) => {
+test('3. Live approach', MOVES_CLOCK, async ({ rider, page, setClock }) => {
     await page.clock.install({ time: MORNING });
     await rider.open({ clock: 'device' });
     await rider.openStop('文化会館');
@@ -94,7 +94,7 @@ test('6. Premium reorder', async ({ rider, page }) => {
     await expect(cardsOf(rider)).toHaveText([/^川端/, /^みなと駅前/]);
 });
 
-test('7. Holiday tab', async ({ rider, setClock }) => {
+test('7. Holiday tab', MOVES_CLOCK, async ({ rider, setClock }) => {
     await setClock('2026-11-03T10:00:00+09:00');
     await rider.open();
     await rider.openTimetable(TERMINAL, /^12 /);

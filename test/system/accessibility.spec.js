@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 
 import { takeTour, TOURS } from '../../dev/browser/Tour.js';
-import { expect, test } from './Fixtures.js';
+import { expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 /** Runs in the page. */
 async function seriousFaults() {
@@ -25,21 +25,30 @@ const LOOKS = [
     { colorScheme: 'light', width: 390 }
 ];
 
+const TOURS_THROUGH_TIME = ['journeyStages', 'journeyStarts', 'afterTheLastBus'];
+
 for (const [name, tour] of Object.entries(TOURS)) {
-    test(`axe finds nothing serious in light or dark, and no text is missing: ${name}`, async ({ rider, page }) => {
-        test.slow();
-        await page.addInitScript(axe.source);
-        const faults = [];
-        await takeTour(tour, rider, async screen => {
-            for (const { colorScheme, width } of LOOKS) {
-                await page.emulateMedia({ colorScheme });
-                await page.setViewportSize({ width, height: 844 });
-                await page.waitForTimeout(REDRAW_MS);
-                const found = await page.evaluate(seriousFaults);
-                faults.push(...found.map(fault => `${screen}, ${colorScheme}: ${fault}`));
-            }
-            expect(await page.locator('body').innerText(), screen).not.toMatch(/missing "|undefined|null|NaN|\[object/);
-        });
-        expect(faults).toEqual([]);
-    });
+    const details = TOURS_THROUGH_TIME.includes(name) ? MOVES_CLOCK : {};
+    test(
+        `axe finds nothing serious in light or dark, and no text is missing: ${name}`,
+        details,
+        async ({ rider, page }) => {
+            test.slow();
+            await page.addInitScript(axe.source);
+            const faults = [];
+            await takeTour(tour, rider, async screen => {
+                for (const { colorScheme, width } of LOOKS) {
+                    await page.emulateMedia({ colorScheme });
+                    await page.setViewportSize({ width, height: 844 });
+                    await page.waitForTimeout(REDRAW_MS);
+                    const found = await page.evaluate(seriousFaults);
+                    faults.push(...found.map(fault => `${screen}, ${colorScheme}: ${fault}`));
+                }
+                expect(await page.locator('body').innerText(), screen).not.toMatch(
+                    /missing "|undefined|null|NaN|\[object/
+                );
+            });
+            expect(faults).toEqual([]);
+        }
+    );
 }

@@ -1,5 +1,5 @@
 import { MORNING, TERMINAL } from './DevRun.js';
-import { expect, test } from './Fixtures.js';
+import { expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 const DESTINATION = '市役所前';
 const API = '**/api/**';
@@ -81,21 +81,21 @@ test('offline, a board that has run out leads to the saved timetables of its sto
     await expect(rider.text('のダイヤ')).toBeVisible();
 });
 
-test('at 23:50, 7:00 means the coming morning, and the pair can be opened again offline', async ({
-    rider,
-    page,
-    setClock
-}) => {
-    await setClock('2026-06-02T23:50:00+09:00');
-    await rider.open();
-    await rider.openRides(TERMINAL, DESTINATION);
-    await rider.pickDate(/^日時を選ぶ/, { time: '07:00' });
-    await expect(rider.text('6月3日(水) 7:00')).toBeVisible();
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^7:\d\d発/);
+test(
+    'at 23:50, 7:00 means the coming morning, and the pair can be opened again offline',
+    MOVES_CLOCK,
+    async ({ rider, page, setClock }) => {
+        await setClock('2026-06-02T23:50:00+09:00');
+        await rider.open();
+        await rider.openRides(TERMINAL, DESTINATION);
+        await rider.pickDate(/^日時を選ぶ/, { time: '07:00' });
+        await expect(rider.text('6月3日(水) 7:00')).toBeVisible();
+        await expect(rider.journeys.first()).toHaveAccessibleName(/^7:\d\d発/);
 
-    await page.route(API, route => route.abort());
-    await rider.page.reload();
-    await rider.tap(/^区間時刻表/);
-    await rider.tap(`${TERMINAL} → ${DESTINATION}`);
-    await expect(rider.journeys.first()).toBeVisible();
-});
+        await page.route(API, route => route.abort());
+        await rider.page.reload();
+        await rider.tap(/^区間時刻表/);
+        await rider.tap(`${TERMINAL} → ${DESTINATION}`);
+        await expect(rider.journeys.first()).toBeVisible();
+    }
+);

@@ -1,48 +1,48 @@
 import { DEMO_SIGHTS } from '../../dev/browser/Tour.js';
 import { openRouteWithTransfer, rideUntil } from '../../dev/browser/tour/Journeys.js';
 import { MORNING } from './DevRun.js';
-import { expect, test } from './Fixtures.js';
+import { expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 const { trip } = DEMO_SIGHTS;
 const loseSignal = page => page.route('**/api/**', request => request.abort());
 const alarmTitles = page => page.evaluate(() => Object.values(window.scheduledNotifications).map(({ title }) => title));
 
-test('a jam breaks the transfer, the way on is taken in one tap, and the journey ends by itself', async ({
-    rider,
-    page,
-    setClock
-}) => {
-    await setClock(MORNING);
-    const until = time => rideUntil(rider, MORNING, time);
-    const vibrations = () => page.evaluate(() => window.vibrations ?? 0);
-    await openRouteWithTransfer(rider, trip, { jam: 9 });
-    await rider.tap('このルートで行く');
-    await expect(rider.text('余裕5分')).toBeVisible();
-    await expect(rider.text('逃すと次は 9:20発')).toBeVisible();
-    expect(await alarmTitles(page)).toContain('まもなく中央公園です');
+test(
+    'a jam breaks the transfer, the way on is taken in one tap, and the journey ends by itself',
+    MOVES_CLOCK,
+    async ({ rider, page, setClock }) => {
+        await setClock(MORNING);
+        const until = time => rideUntil(rider, MORNING, time);
+        const vibrations = () => page.evaluate(() => window.vibrations ?? 0);
+        await openRouteWithTransfer(rider, trip, { jam: 9 });
+        await rider.tap('このルートで行く');
+        await expect(rider.text('余裕5分')).toBeVisible();
+        await expect(rider.text('逃すと次は 9:20発')).toBeVisible();
+        expect(await alarmTitles(page)).toContain('まもなく中央公園です');
 
-    await until('08:53');
-    await expect(rider.text('余裕2分')).toBeVisible();
-    await rider.tab('その他');
-    await expect(rider.find('button', /^乗車中、中央公園まで あと3停留所/)).toBeVisible();
-    await until('08:59');
-    await rider.tap(/^乗車中、乗換に間に合わない見込み/);
-    expect(await vibrations()).toBe(1);
-    await rider.tap('このルートに変更');
-    await expect(rider.text(/^余裕\d+分$/)).toBeVisible();
+        await until('08:53');
+        await expect(rider.text('余裕2分')).toBeVisible();
+        await rider.tab('その他');
+        await expect(rider.find('button', /^乗車中、中央公園まで あと3停留所/)).toBeVisible();
+        await until('08:59');
+        await rider.tap(/^乗車中、乗換に間に合わない見込み/);
+        expect(await vibrations()).toBe(1);
+        await rider.tap('このルートに変更');
+        await expect(rider.text(/^余裕\d+分$/)).toBeVisible();
 
-    await until('09:02');
-    await expect(rider.text('次で降ります')).toBeVisible();
-    expect(await alarmTitles(page)).toContain('次で降ります');
-    expect(await vibrations()).toBe(2);
+        await until('09:02');
+        await expect(rider.text('次で降ります')).toBeVisible();
+        expect(await alarmTitles(page)).toContain('次で降ります');
+        expect(await vibrations()).toBe(2);
 
-    await loseSignal(page);
-    await until('09:37');
-    await expect(rider.text('到着です')).toBeVisible();
-    expect(await vibrations()).toBe(3);
-    await page.evaluate(() => (window.demoRide.untilMs = Infinity));
-    await expect(rider.text('案内は終了しました')).toBeVisible();
-});
+        await loseSignal(page);
+        await until('09:37');
+        await expect(rider.text('到着です')).toBeVisible();
+        expect(await vibrations()).toBe(3);
+        await page.evaluate(() => (window.demoRide.untilMs = Infinity));
+        await expect(rider.text('案内は終了しました')).toBeVisible();
+    }
+);
 
 test('a journey and a saved route open after a relaunch with no signal, on the tab that was last used', async ({
     rider,

@@ -1,5 +1,5 @@
 import { MORNING, TERMINAL } from './DevRun.js';
-import { expect, test } from './Fixtures.js';
+import { expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 test('a journey with a transfer is sorted first, shared, and followed by the next', async ({ rider, page }) => {
     await page.addInitScript(() => (navigator.share = async ({ text }) => (window.shared = text)));
@@ -100,17 +100,21 @@ test('a route that has left says so, and hours later a search for now is made ag
     await expect(rider.journeys.first()).toHaveAccessibleName(/^1[12]:/);
 });
 
-test('an open route keeps its live data after its first bus has left', async ({ rider, page, setClock }) => {
-    await page.clock.install({ time: MORNING });
-    await rider.open({ clock: 'device' });
-    await rider.planRoute(TERMINAL, '青葉小学校');
-    await rider.tap(/^8:48発/);
-    await expect(rider.text('1個前')).toBeVisible();
-    await setClock('2026-06-02T08:53:00+09:00');
-    await page.clock.fastForward('06:00');
-    await expect(rider.text('発車済み')).toBeVisible();
-    await expect(rider.text(/個前$|^出発前$/)).toBeVisible();
-});
+test(
+    'an open route keeps its live data after its first bus has left',
+    MOVES_CLOCK,
+    async ({ rider, page, setClock }) => {
+        await page.clock.install({ time: MORNING });
+        await rider.open({ clock: 'device' });
+        await rider.planRoute(TERMINAL, '青葉小学校');
+        await rider.tap(/^8:48発/);
+        await expect(rider.text('1個前')).toBeVisible();
+        await setClock('2026-06-02T08:53:00+09:00');
+        await page.clock.fastForward('06:00');
+        await expect(rider.text('発車済み')).toBeVisible();
+        await expect(rider.text(/個前$|^出発前$/)).toBeVisible();
+    }
+);
 
 test("a timetable opened from a route is that of the route's day", async ({ rider }) => {
     await rider.open({ rider: 'premium' });
@@ -159,18 +163,22 @@ test('a refused location leads to the settings', async ({ rider }) => {
     await expect(rider.find('button', '設定を開く')).toBeVisible();
 });
 
-test('a time that cannot be met, and a last bus that has gone, are said plainly', async ({ rider, setClock }) => {
-    await setClock('2026-06-02T23:50:00+09:00');
-    await rider.open();
-    await rider.tab('ルート検索');
-    await rider.tab('到着');
-    await rider.pickDate(/^日時を選ぶ/, { time: '23:55' });
-    await rider.planRoute('青葉小学校', TERMINAL);
-    await expect(rider.text('今からでは23:55に間に合いません')).toBeVisible();
-    await rider.tap('今から出発で検索');
-    await expect(rider.text(/本日の最終便（\S+発）は発車しました/)).toBeVisible();
-    await expect(rider.journeys.first()).toHaveAccessibleName(/^翌\d:/);
-});
+test(
+    'a time that cannot be met, and a last bus that has gone, are said plainly',
+    MOVES_CLOCK,
+    async ({ rider, setClock }) => {
+        await setClock('2026-06-02T23:50:00+09:00');
+        await rider.open();
+        await rider.tab('ルート検索');
+        await rider.tab('到着');
+        await rider.pickDate(/^日時を選ぶ/, { time: '23:55' });
+        await rider.planRoute('青葉小学校', TERMINAL);
+        await expect(rider.text('今からでは23:55に間に合いません')).toBeVisible();
+        await rider.tap('今から出発で検索');
+        await expect(rider.text(/本日の最終便（\S+発）は発車しました/)).toBeVisible();
+        await expect(rider.journeys.first()).toHaveAccessibleName(/^翌\d:/);
+    }
+);
 
 test('a leg shows its alert and an assumed holiday, and its two stops can be clipped', async ({ rider, page }) => {
     const alert = {

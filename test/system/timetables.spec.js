@@ -1,5 +1,5 @@
 import { TERMINAL } from './DevRun.js';
-import { expect, test } from './Fixtures.js';
+import { expect, MOVES_CLOCK, test } from './Fixtures.js';
 
 test('a timetable says how late its next bus is, and a card names a line that has no number', async ({ rider }) => {
     await rider.open();
@@ -27,20 +27,20 @@ test('the chosen day stays when the lines or the direction change', async ({ rid
     await expect(holiday).toHaveAttribute('aria-selected', 'true');
 });
 
-test('late on Friday an ended line names another, and offline says that it cannot', async ({
-    rider,
-    setClock,
-    context
-}) => {
-    await setClock('2026-06-05T23:50:00+09:00');
-    await rider.open();
-    await rider.openTimetable(TERMINAL, /^12 県立病院/);
-    await expect(rider.text('この系統の本日の運行は終了しました')).toBeVisible();
-    await expect(rider.text(/県立病院へは 深夜 の \d+:\d+発があります/)).toBeVisible();
-    await rider.tab(/^土曜/);
-    await expect(rider.text(/この日の始発便は \d+:\d+発/)).toBeVisible();
+test(
+    'late on Friday an ended line names another, and offline says that it cannot',
+    MOVES_CLOCK,
+    async ({ rider, setClock, context }) => {
+        await setClock('2026-06-05T23:50:00+09:00');
+        await rider.open();
+        await rider.openTimetable(TERMINAL, /^12 県立病院/);
+        await expect(rider.text('この系統の本日の運行は終了しました')).toBeVisible();
+        await expect(rider.text(/県立病院へは 深夜 の \d+:\d+発があります/)).toBeVisible();
+        await rider.tab(/^土曜/);
+        await expect(rider.text(/この日の始発便は \d+:\d+発/)).toBeVisible();
 
-    await context.route('**/timetable/others*', route => route.abort());
-    await rider.openTimetable(TERMINAL, /^15 /);
-    await expect(rider.text('ほかの系統の運行は確認できません')).toBeVisible();
-});
+        await context.route('**/timetable/others*', route => route.abort());
+        await rider.openTimetable(TERMINAL, /^15 /);
+        await expect(rider.text('ほかの系統の運行は確認できません')).toBeVisible();
+    }
+);
