@@ -21,12 +21,10 @@ const asWritten = text => withPlainDashes(fold(text));
 
 /** `{item, quality}` for each item that matches. */
 function findMatches(items, typed, namesOf) {
-    const matching = (phrases, keysOfName) =>
+    const keysBy = keysOfName => items.map(item => namesOf(item).filter(Boolean).map(keysOfName).join(''));
+    const matching = (phrases, keys) =>
         items
-            .map(item => ({
-                item,
-                quality: matchQuality(phrases, namesOf(item).filter(Boolean).map(keysOfName).join(''))
-            }))
+            .map((item, at) => ({ item, quality: matchQuality(phrases, keys[at]) }))
             .filter(({ quality }) => quality > 0);
 
     const written = asWritten(typed);
@@ -35,11 +33,15 @@ function findMatches(items, typed, namesOf) {
     }
     // Someone who types 3 or A means a line, and not 三軒町 or あさひ町.
     if (LINE_NUMBER.test(written)) {
-        return matching([literalPhrase(written)], name => EDGE + asWritten(name) + EDGE);
+        return matching(
+            [literalPhrase(written)],
+            keysBy(name => EDGE + asWritten(name) + EDGE)
+        );
     }
     const { phrases, guesses } = parseQuery(typed);
-    const matches = matching(phrases, rememberedKeys);
-    return matches.length > 0 ? matches : matching(guesses, rememberedKeys);
+    const keys = keysBy(rememberedKeys);
+    const matches = matching(phrases, keys);
+    return matches.length > 0 ? matches : matching(guesses, keys);
 }
 
 /**

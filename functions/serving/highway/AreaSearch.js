@@ -5,31 +5,40 @@ import { PREFECTURES } from '../../common/Prefectures.js';
 import { stopIdOf, stopReadingOf } from '../stops/StopLookup.js';
 import { coachAreas, ridesOutOf } from './Areas.js';
 
+function northToSouth(areas) {
+    const rank = area => PREFECTURES.indexOf(area.shown.prefecture);
+    return areas.sort((a, b) => rank(a) - rank(b) || b.patterns.size - a.patterns.size);
+}
+
+const allAreas = network => northToSouth([...network.derive(coachAreas).byId.values()]);
+
 function areasReachedFrom(network, from) {
     const { ofCall } = network.derive(coachAreas);
     return unique([...from.patterns].flatMap(pattern => ridesOutOf(network, pattern, from).alightCalls.map(ofCall)));
 }
 
+/** By coach stop: its `own` names, and `all` of them with its ward's and its area's. */
+function coachStopNames(network) {
+    const namesOf = (stop, area) => {
+        const own = [network.stopName(stop), stopReadingOf(network, stop)];
+        const ward = network.municipalities[network.stopMunicipality[stop]];
+        return { own, all: [...own, ward?.name, ward?.reading, area.shown.name] };
+    };
+    return new Map([...network.derive(coachAreas).byStop].map(([stop, area]) => [stop, namesOf(stop, area)]));
+}
+
 /** The stops of some areas that a text names, or failing that those in the ward that it names. */
 function stopsMatching(network, areas, text) {
-    const { byStop } = network.derive(coachAreas);
-    const ownNames = stop => [network.stopName(stop), stopReadingOf(network, stop)];
-    function allNames(stop) {
-        const ward = network.municipalities[network.stopMunicipality[stop]];
-        return [...ownNames(stop), ward?.name, ward?.reading, byStop.get(stop).shown.name];
-    }
-    const matching = rankByName(
-        areas.flatMap(area => area.stops),
-        text,
-        allNames
-    );
-    const named = rankByName(matching, text, ownNames);
+    const names = network.derive(coachStopNames);
+    const stops = areas.flatMap(area => area.stops);
+    const matching = rankByName(stops, text, stop => names.get(stop).all);
+    const named = rankByName(matching, text, stop => names.get(stop).own);
     return named.length > 0 ? named : matching;
 }
 
 /** A text that finds an area can still say more than its name: 東京駅 finds 東京, and means a stop there. */
 function stopsSpelledOut(network, area, text) {
-    const holdsText = name => fold(name).includes(fold(text));
+    const holdsText = name => text === '' || fold(name).includes(fold(text));
     const stops = [...area.names].some(holdsText) ? [] : area.stops.filter(stop => holdsText(network.stopName(stop)));
     return stops.length > 1 ? rankByName(stops, text, stop => [network.stopName(stop)]) : stops;
 }
@@ -57,10 +66,7 @@ function areasMatching(network, areas, text) {
  * them, as 新宿 gives 東京 with バスタ新宿. So does 新宿駅, since a coach terminal is often not named after its station.
  */
 export function searchAreas(network, { q = '', from }) {
-    const areas = from ? areasReachedFrom(network, from) : [...network.derive(coachAreas).byId.values()];
-    const northToSouth = area => PREFECTURES.indexOf(area.shown.prefecture);
-    areas.sort((a, b) => northToSouth(a) - northToSouth(b) || b.patterns.size - a.patterns.size);
-
+    const areas = from ? northToSouth(areasReachedFrom(network, from)) : network.derive(allAreas);
     const matching = areasMatching(network, areas, q);
     const town = q.replace(/(?<=.)駅.*/, '');
     return { areas: matching.length > 0 || town === q ? matching : areasMatching(network, areas, town) };

@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import { metersApart } from '../../../common/Geo.js';
 import { startsOf } from '../../../containers/Columns.js';
 import { HIGHEST_YEN } from '../../../network/FareTable.js';
@@ -11,8 +9,8 @@ export const LEAST_COMPARED_YEN = 100;
 /** An unknown fare is compared as a usual one for its distance, so that it never looks free. Riders never see this. */
 const USUAL_FARE = { baseYen: 170, yenPerMeter: 0.04 };
 
-const TABLES_KEPT = 100;
-const recentTables = () => new LRUCache({ max: TABLES_KEPT });
+/** By edition: a WeakRef to its table, which is at hand for as long as the network's store keeps it. */
+const recentTables = () => new Map();
 
 /** Fares are remembered for rides of up to this many stops. */
 const LONGEST_REMEMBERED = 100;
@@ -49,7 +47,7 @@ export class Fares {
             wanted.map(async edition => {
                 const table = await this.network.loadPart(edition, 'fares');
                 this.#tables.set(edition, table);
-                this.recent.set(edition, table);
+                this.recent.set(edition, new WeakRef(table));
             })
         );
     }
@@ -78,8 +76,8 @@ export class Fares {
 
     #tableOf(edition) {
         if (!this.#tables.has(edition)) {
-            this.#tables.set(edition, this.recent.get(edition) ?? null);
-            if (!this.recent.has(edition)) {
+            this.#tables.set(edition, this.recent.get(edition)?.deref() ?? null);
+            if (!this.#tables.get(edition)) {
                 this.missing.add(edition);
             }
         }
