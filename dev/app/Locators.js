@@ -4,7 +4,7 @@ const FIX_EVERY_MS = 1000;
 const ACCURACY_METERS = { precise: 10, approximate: 3000 };
 
 /** A phone that is wherever `positionNow()` says. */
-export const locatorAt = (positionNow, accuracyMeters = ACCURACY_METERS.precise) => ({
+const locatorAt = (positionNow, accuracyMeters = ACCURACY_METERS.precise) => ({
     locate: async () => ({ status: 'found', position: positionNow() }),
     watch(onFix) {
         const timer = setInterval(() => onFix({ ...positionNow(), accuracyMeters }), FIX_EVERY_MS);

@@ -9,12 +9,12 @@ import { Rider } from './Rider.js';
 import { DEMO_SIGHTS, takeTour, TOURS } from './Tour.js';
 
 const PORT = 8581;
-const SHOWN = ['approach', 'stop-approach', 'timetable', 'route-results', 'route-detail'];
+const SHOWN = ['approach', 'stop-narrowed', 'clips-pair', 'route-results', 'journey-ride'];
 const PHONE = { width: 390, height: 820 };
 
 // Makes the README's picture from the demo town, and leaves every other screen and state in .cache/screens.
 await supervise({}, async (_args, watch) => {
-    const args = ['dev/cli/start.js', '--port', PORT, '--now', DEMO_SIGHTS.now];
+    const args = ['dev/cli/start.js', '--release', '--port', PORT, '--now', DEMO_SIGHTS.now];
     await watch(startTool('The dev run', process.execPath, args, { readyLine: /is ready/, onLine: progress })).ready;
     const browser = await chromium.launch(chromiumOptions());
     const pictures = {};

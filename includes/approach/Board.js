@@ -8,8 +8,8 @@ export const reasonForNoBus = ({ suspended, published }) =>
 
 /**
  * What a stop's board shows, as `{state, buses}`, from an answer of any age and its `buses` as they stand now.
- * `state` is `running`, `noMoreToday`, `setDownOnly`, a reason for no bus, or `runOut` when only a newer answer
- * can tell what comes next. Only an answer that `isRecent` may say that there are no buses.
+ * `state` is `running`, `noMoreToday`, `noneKnownToday`, `setDownOnly`, a reason for no bus, or `runOut` when only a
+ * newer answer can tell what comes next. Only an answer that `isRecent` may say that there are no buses.
  */
 export function boardOf(answer, buses, { nowMs, isRecent }) {
     if (answer.setDownOnly) {
@@ -25,5 +25,5 @@ export function boardOf(answer, buses, { nowMs, isRecent }) {
         return { state: 'runOut', buses: [] };
     }
     const isToday = timetableDayAt(Date.parse(first.scheduledTime)) <= timetableDayAt(nowMs);
-    return { state: isToday ? 'running' : answer.published ? 'noMoreToday' : 'unpublished', buses: coming };
+    return { state: isToday ? 'running' : answer.published ? 'noMoreToday' : 'noneKnownToday', buses: coming };
 }

@@ -56,7 +56,7 @@ function delayedTimes({ calls }, { passed, delayMs }) {
  * What fresh live data says of a leg, or null: `arrivals` and `departures` in ms and `passed` and `reached`, all by
  * the leg's calls, with `isLocated` and `updatedMs`. It is that of the ride that the vehicle is on.
  */
-export function forecastOf(leg, reports, nowMs) {
+function forecastOf(leg, reports, nowMs) {
     const fresh = leg.rideStarts.flatMap((start, at) => {
         const forecast = reports[leg.firstRide + at]?.forecast;
         return forecast && isFresh(forecast, nowMs) && (at === 0 || forecast.reached >= 0)

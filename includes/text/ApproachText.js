@@ -17,6 +17,7 @@ export const approach = {
     states: {
         noBuses: 'この先の運行予定はありません',
         noMoreToday: '本日は、このあと出るバスがありません',
+        noneKnownToday: '本日このあとのバスは確認できません。時刻表がまだ公開されていない系統があります',
         noneUntilMorning: '今朝の始発まで、バスはありません',
         suspended: '運休・休止のため、ここから乗れるバスはありません',
         unpublished: 'この日の時刻表はまだ公開されていません',

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { range } from '../../functions/common/Lists.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
+import { calendarRow } from '../../dev/GtfsZip.js';
 import { boardOf } from '../../includes/approach/Board.js';
 import { cardRides } from '../../includes/clips/CardRides.js';
 import { comingRides, ridesWithNextDay } from '../../includes/rides/ComingRides.js';
@@ -65,4 +66,18 @@ test('an old answer names the same next bus as a new one, or says that it has ru
         }),
         { seed: 18, numRuns: 120 }
     );
+});
+
+test("after the last bus, one unpublished line does not make the whole stop's timetable unpublished", async t => {
+    const calendar = [
+        calendarRow('daily', '1111111', '20260101', '20261231'),
+        calendarRow('old', '1111111', '20260101', '20260531')
+    ];
+    const api = await startBackend(
+        t,
+        [tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=old: A 9:00, C 9:10'], { calendar })],
+        { now: '23:50' }
+    );
+    const answer = await api.approach('A');
+    assert.equal(boardOf(answer, answer.buses, { nowMs: api.clock.now(), isRecent: true }).state, 'noneKnownToday');
 });

@@ -23,6 +23,7 @@ async function rideThrough(rider, look, { now, trip }) {
     await rider.tap('このルートで行く');
     await look('journey-wait', 'から乗ります');
     await rideUntil(rider, now, '08:50');
+    await rider.text('追加しました').waitFor({ state: 'hidden' });
     await look('journey-ride', '現在地をもとに');
     await rider.tab('My時刻表');
     await look('journey-bar', rider.find('button', /^乗車中、/));

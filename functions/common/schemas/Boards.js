@@ -61,7 +61,7 @@ export const ApproachAnswer = z.object({
 /** What holds for a ride on any day. `stopCount` is the number of hops. */
 const course = { ...fare, arrivalPole: optionalText, stopCount: z.int() };
 
-export const Ride = z.object({ ...boarding, ...span, ...course });
+const Ride = z.object({ ...boarding, ...span, ...course });
 
 /** Two Stops are `connected` if a bus goes from one to the other on some day. */
 const pair = { from: Stop, to: Stop, connected: z.boolean() };
