@@ -7,7 +7,7 @@ import { ensure, groupBy, minBy } from '../common/Lists.js';
 // these copies. Each stays a trip of its own line, and on any day one of them, the kept copy, stands for the bus.
 
 /** Two feeds may have different names for a pole. Poles this close are the same one to a bus that calls at both. */
-const SAME_POLE_METERS = 100;
+const COPIED_CALL_METERS = 100;
 
 /** Patterns that differ in more calls than this are no copies, and looking further would take quadratic time. */
 const MOST_UNMATCHED = 8;
@@ -59,7 +59,7 @@ function alignCalls(network, pattern, other) {
     const positionOf = call => network.polePosition(network.callPole[call]);
     const isSame = (a, b) =>
         network.stopOfCall(a) === network.stopOfCall(b) ||
-        metersApart(positionOf(a), positionOf(b)) <= SAME_POLE_METERS;
+        metersApart(positionOf(a), positionOf(b)) <= COPIED_CALL_METERS;
     const unused = network.callsOf(other);
     const calls = network.callsOf(pattern);
     const matches = Array(calls.length);
