@@ -15,7 +15,7 @@ function liveUrlOf(t, host) {
         new Promise((resolve, reject) => {
             const { endsMs = timeoutMs, startsMs = endsMs, fails = endsMs >= timeoutMs } = host;
             fetches.push(Date.now());
-            setTimeout(onProgress, startsMs);
+            setTimeout(() => onProgress?.(), startsMs);
             setTimeout(() => (fails ? reject(new Error()) : resolve({ bytes: encodeMessage([], Date.now()) })), endsMs);
         });
     const url = new LiveUrl('', { clock: Date, download, limits: LIVE_FEED_LIMITS, warn() {} });

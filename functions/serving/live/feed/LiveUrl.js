@@ -90,7 +90,8 @@ export class LiveUrl {
     async #download(fetch) {
         const { maxBytes, timeoutMs } = this.limits;
         try {
-            const onProgress = () => (fetch.isArriving = true);
+            // Watching a download slows it by a quarter, and matters only when there is nothing recent to answer from.
+            const onProgress = this.#hasRecentMessage() ? undefined : () => (fetch.isArriving = true);
             const { bytes } = await this.download(this.url, { maxBytes, timeoutMs, onProgress });
             // An idle feed may be an empty file. That says nothing, so it withdraws nothing.
             if (bytes.length > 0) {
