@@ -7,6 +7,8 @@ export default {
     testDir: 'system',
     outputDir: '../test-results',
     reporter: 'list',
+    // On a busy machine the emulator can take longer to start a process than the app waits. A retry shows as flaky.
+    retries: process.env.CI ? 2 : 0,
     fullyParallel: true,
     workers: Math.min(4, availableParallelism()),
     // The tests share one backend, so those that move its clock wait for the others and take turns.

@@ -1,12 +1,33 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { portsFrom } from '../cli/Ports.js';
+
+/** The app gives up on a request after this long. */
+const LONGEST_REQUEST_MS = 10_000;
 
 const SCROLL = { stepPx: 200, pauseMs: 400, mostSteps: 20 };
 
 /** Drives the app in a Playwright page as a rider would: by what is written on the screen. */
 export class Rider {
+    #openRequests = new Set();
+
     constructor(page, appUrl) {
         this.page = page;
         this.appUrl = appUrl;
+        page.on('request', request => request.url().includes('/api/') && this.#openRequests.add(request));
+        for (const event of ['requestfinished', 'requestfailed']) {
+            page.on(event, request => this.#openRequests.delete(request));
+        }
+        page.on('framenavigated', () => this.#openRequests.clear());
+    }
+
+    /** Moves the page's installed clock on. Open requests end first, or a poll that falls due would just join one. */
+    async skipAhead(ms) {
+        const deadline = Date.now() + LONGEST_REQUEST_MS;
+        do {
+            await pause(200);
+        } while (this.#openRequests.size > 0 && Date.now() < deadline);
+        await this.page.clock.fastForward(ms);
     }
 
     /** Launches the app and shows its first tab. `choices` are the dev entry's query options, such as `rider`. */

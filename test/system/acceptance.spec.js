@@ -31,7 +31,7 @@ test('3. Live approach', MOVES_CLOCK, async ({ rider, page, setClock }) => {
     const bus = rider.find('button', /^12 県立病院 行、.*8:56発/);
     await expect(bus).toHaveAccessibleName(/あと9分、8:56発・県立病院 方面のりば、5個前/);
     await setClock('2026-06-02T08:48:30+09:00');
-    await page.clock.fastForward(30_000);
+    await rider.skipAhead(30_000);
     await expect(bus).toHaveAccessibleName(/4個前/, { timeout: 15_000 });
 });
 

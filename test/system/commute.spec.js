@@ -50,7 +50,7 @@ for (const [plan, shown] of [
         await clipCommute(rider, { rider: plan, clock: 'device' });
         await cardFor(rider, TERMINAL, DESTINATION).waitFor();
         await page.route(API, route => route.abort());
-        await page.clock.fastForward(26 * HOUR_MS);
+        await rider.skipAhead(26 * HOUR_MS);
         await page.reload();
         await expect(rider.find('button', new RegExp(`^${TERMINAL} → `))).toHaveAccessibleName(shown);
     });
@@ -65,7 +65,7 @@ test('a stop that is reopened hours later waits for a new answer, and never says
     await rider.tap(new RegExp(`^${TERMINAL}、`));
     await rider.text('このあとのバス').waitFor();
     await page.route(API, () => {});
-    await page.clock.fastForward(5 * HOUR_MS);
+    await rider.skipAhead(5 * HOUR_MS);
     await expect(rider.find('progressbar')).toBeVisible();
     await expect(rider.text(/運行予定はありません|バスがありません/)).toBeHidden();
 });
@@ -75,7 +75,7 @@ test('offline, a board that has run out leads to the saved timetables of its sto
     await rider.open({ clock: 'device' });
     await rider.openTimetable(TERMINAL, /^12 /);
     await page.route(API, route => route.abort());
-    await page.clock.fastForward(5 * HOUR_MS);
+    await rider.skipAhead(5 * HOUR_MS);
     await rider.openStop(TERMINAL);
     await rider.tap(/^12 県立病院/);
     await expect(rider.text('のダイヤ')).toBeVisible();

@@ -12,13 +12,13 @@ test('live data goes stale by itself when refreshes fail, and a hidden screen is
     await expect(rider.text('このあとのバス')).toBeVisible();
     let calls = 0;
     await page.route('**/approach?*', route => route.fulfill({ status: 500, body: String(calls++) }));
-    await page.clock.fastForward(125_000);
+    await rider.skipAhead(125_000);
     await expect(rider.find('button', '再試行')).toBeVisible();
     await expect(rider.text(/個前/)).toBeHidden();
     await expect(rider.text('予定')).toBeVisible();
     await rider.tab('その他');
     await expect(rider.text('テーマ')).toBeVisible();
-    await page.clock.fastForward(65_000);
+    await rider.skipAhead(65_000);
     await page.waitForTimeout(500);
     expect(calls).toBe(2);
 });

@@ -93,9 +93,9 @@ test('a route that has left says so, and hours later a search for now is made ag
     await rider.open({ clock: 'device' });
     await rider.planRoute(TERMINAL, '青葉小学校');
     await expect(rider.journeys.first()).toHaveAccessibleName(/あと\d+分/);
-    await page.clock.fastForward('08:00');
+    await rider.skipAhead('08:00');
     await expect(rider.find('button', /^8:48発.*発車済み/)).toBeVisible();
-    await page.clock.fastForward('03:00:00');
+    await rider.skipAhead('03:00:00');
     await expect(rider.find('button', /11:5\d 出発、日時を変える$/)).toBeVisible();
     await expect(rider.journeys.first()).toHaveAccessibleName(/^1[12]:/);
 });
@@ -110,7 +110,7 @@ test(
         await rider.tap(/^8:48発/);
         await expect(rider.text('1個前')).toBeVisible();
         await setClock('2026-06-02T08:53:00+09:00');
-        await page.clock.fastForward('06:00');
+        await rider.skipAhead('06:00');
         await expect(rider.text('発車済み')).toBeVisible();
         await expect(rider.text(/個前$|^出発前$/)).toBeVisible();
     }

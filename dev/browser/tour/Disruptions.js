@@ -42,12 +42,12 @@ export async function agingData(rider, look, { now, trip }) {
     await page.route('**/api/route', async route =>
         route.fulfill({ json: { ...(await (await route.fetch()).json()), routes: [], reason: 'no_service' } })
     );
-    await page.clock.fastForward(31_000);
+    await rider.skipAhead(31_000);
     await look('route-changed', '運行状況が変わりました');
 
     await rider.openStop('みなと駅前');
     await rider.tab('1番のりば');
     await page.route('**/approach?*', route => route.fulfill({ status: 500 }));
-    await page.clock.fastForward(125_000);
+    await rider.skipAhead(125_000);
     await look('stale', rider.find('button', '再試行'));
 }
