@@ -2,6 +2,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { portsFrom } from '../cli/Ports.js';
 
+/** A list is filtered a moment after the last key, and a tap on a row that is just then moving is lost. */
+const AFTER_TYPING_MS = 500;
+
 /** The app gives up on a request after this long. */
 const LONGEST_REQUEST_MS = 10_000;
 
@@ -87,6 +90,7 @@ export class Rider {
     /** Types into the search box and taps the result that starts with `name`. */
     async search(name, typed = name) {
         await this.find('searchbox').fill(typed);
+        await pause(AFTER_TYPING_MS);
         await this.find('button', '地図から選ぶ').waitFor({ state: 'hidden' });
         await this.tap(new RegExp(`^${name}(、|$)`));
     }
