@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import { startFeedServer } from '../../dev/cli/FeedServer.js';
 import { zipFeed } from '../../dev/GtfsZip.js';
@@ -86,7 +87,7 @@ export async function startBackend(
             ...limits
         }
     });
-    const server = backend.api.listen(0, '127.0.0.1');
+    const server = createServer(backend.api).listen(0, '127.0.0.1');
     await once(server, 'listening');
     t.after(() => {
         site.stop();

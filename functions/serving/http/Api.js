@@ -1,55 +1,74 @@
-import express from 'express';
+import createRouter from 'find-my-way';
 
 import { sendAnswer } from './Answers.js';
-import { createAdmission, readBody } from './Guards.js';
-import { answerErrors, found, ready } from './Refusals.js';
 import { boardEndpoints } from './endpoints/BoardEndpoints.js';
 import { highwayEndpoints } from './endpoints/HighwayEndpoints.js';
 import { operatorEndpoints } from './endpoints/OperatorEndpoints.js';
-import { routeCalls } from './RouteCalls.js';
+import { routeEndpoints } from './endpoints/RouteEndpoints.js';
 import { searchEndpoints } from './endpoints/SearchEndpoints.js';
 import { timetableEndpoints } from './endpoints/TimetableEndpoints.js';
 import { tripEndpoints } from './endpoints/TripEndpoints.js';
+import { createAdmission, readBody } from './Guards.js';
+import { asRefusal, found, ready } from './Refusals.js';
 
-// `/stops/:stopId` is among the timetable endpoints, which must follow the other paths under /stops.
-const ENDPOINTS = {
+const NETWORK_ENDPOINTS = {
     ...boardEndpoints,
     ...highwayEndpoints,
     ...operatorEndpoints,
-    ...routeCalls,
+    ...routeEndpoints,
     ...searchEndpoints,
     ...timetableEndpoints,
     ...tripEndpoints
 };
 
-/** The app sends `lat` and `lon` in a header, because Cloud Run logs every URL. */
-function parametersOf(request) {
-    const [lat, lon] = request.get('x-position')?.split(',') ?? [];
-    return { lat, lon, ...request.query, ...request.params };
+function routerOf(endpoints) {
+    // The schemas limit a parameter's length, and their refusal names it.
+    const router = createRouter({ caseSensitive: false, ignoreTrailingSlash: true, maxParamLength: Infinity });
+    for (const [name, answer] of endpoints) {
+        const [method, path] = name.split(' ');
+        router.on(method === 'GET' ? ['GET', 'HEAD'] : method, path, answer, name);
+    }
+    return router;
 }
 
-export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, ...guardParts }) {
-    const app = express();
-    // Google's front end adds the caller's address as the last forwarded one. Those before it are the caller's own word.
-    app.set('trust proxy', 1).set('etag', false).disable('x-powered-by');
-    const admit = createAdmission({ clock, log, ...guardParts });
-    const serve = answer => async (request, response) =>
-        sendAnswer(response, await answer(await admit(request, response), request));
-    const fromNetwork = answer => async (rider, request) => {
-        const network = ready(await currentNetwork(), 'The network');
-        const live = { liveFeeds, nowMs: clock.now() };
-        return answer({ network, query: parametersOf(request), body: request.body, rider, live, loadPlaces });
-    };
+/** The app sends `lat` and `lon` in a header, because Cloud Run logs every URL. */
+function parametersOf({ headers }, { searchParams, params }) {
+    const [lat, lon] = headers['x-position']?.split(',') ?? [];
+    return { lat, lon, ...searchParams, ...params };
+}
 
-    for (const [endpoint, answer] of Object.entries(ENDPOINTS)) {
-        const [method, path] = endpoint.split(' ');
-        app[method.toLowerCase()](path, method === 'POST' ? readBody : [], serve(fromNetwork(answer)));
+/**
+ * The API, as a listener for Node's HTTP requests. Cloud Functions already runs each through Express, and a second
+ * Express inside it would cost more than most answers do.
+ */
+export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, ...guardParts }) {
+    const admit = createAdmission({ clock, log, ...guardParts });
+    const fromNetwork = answer => async (rider, query, body) => {
+        const network = ready(await currentNetwork(), 'The network');
+        return answer({ network, query, body, rider, live: { liveFeeds, nowMs: clock.now() }, loadPlaces });
+    };
+    const router = routerOf([
+        ...Object.entries(NETWORK_ENDPOINTS).map(([name, answer]) => [name, fromNetwork(answer)]),
+        ['GET /entitlement', rider => rider.entitlement()]
+    ]);
+
+    async function answerTo(request, response) {
+        const endpoint = router.find(request.method, request.url) ?? undefined;
+        const body = endpoint && request.method === 'POST' ? await readBody(request, response) : undefined;
+        const rider = await admit(request, { endpoint: endpoint?.store, body });
+        return found(endpoint, 'endpoint').handler(rider, parametersOf(request, endpoint), body);
     }
-    app.get(
-        '/entitlement',
-        serve(rider => rider.entitlement())
-    );
-    app.use(serve(() => found(undefined, 'endpoint')));
-    app.use(answerErrors(log));
-    return app;
+
+    return async function api(request, response) {
+        try {
+            sendAnswer(response, await answerTo(request, response));
+        } catch (error) {
+            const { code, message, status, headers } = asRefusal(error);
+            if (code === 'internal') {
+                // The path alone, because a query can hold a rider's position.
+                log.error(`${request.method} ${request.url.split('?')[0]}: ${error.stack}`);
+            }
+            sendAnswer(response, { error: { code, message } }, status, headers);
+        }
+    };
 }

@@ -1,4 +1,6 @@
-import express from 'express';
+import { promisify } from 'node:util';
+
+import jsonParser from 'body-parser/json';
 
 import { createRateLimit } from './RateLimits.js';
 import { Refusal } from './Refusals.js';
@@ -7,23 +9,26 @@ import { createTokenCheck } from './Tokens.js';
 
 const BODY_BYTES = 4096;
 
-// Cloud Functions has parsed the body before Express sees it, so the parser's own limit would not apply there.
-function refuseLargeBody(request, _response, next) {
-    const isLarge = (request.rawBody?.length ?? request.get('content-length')) > BODY_BYTES;
-    next(isLarge ? new Refusal('bad_request', `The body is larger than ${BODY_BYTES} bytes`) : undefined);
+const parseBody = promisify(jsonParser({ limit: BODY_BYTES }));
+
+export async function readBody(request, response) {
+    // Cloud Functions has parsed the body before we see it, so the parser's own limit would not apply there.
+    if ((request.rawBody?.length ?? request.headers['content-length']) > BODY_BYTES) {
+        throw new Refusal('bad_request', `The body is larger than ${BODY_BYTES} bytes`);
+    }
+    await parseBody(request, response);
+    return request.body;
 }
 
-export const readBody = [refuseLargeBody, express.json({ limit: BODY_BYTES })];
-
-/** Returns `admit(request, response)`, which gives the Rider who is asking, or refuses them. */
+/** Returns `admit(request, {endpoint, body})`, which gives the Rider who is asking, or refuses them. */
 export function createAdmission({ entitlements, ...parts }) {
     const checkToken = createTokenCheck(parts);
     const limitRate = createRateLimit(parts);
-    return async function admit(request, response) {
+    return async function admit(request, asked) {
         const { authorization, 'x-plan': plan } = request.headers;
         const rider = new Rider(await checkToken(authorization), entitlements, plan === 'premium');
         // The rate limit comes first, so that guessing tokens counts against the address.
-        await limitRate(rider, request, response);
+        await limitRate(rider, request, asked);
         if (rider.token === 'bad') {
             throw new Refusal('unauthenticated', 'The token is not valid, or has expired');
         }

@@ -10,9 +10,9 @@ const STATUS = {
 };
 
 export class Refusal extends Error {
-    constructor(code, message) {
+    constructor(code, message, headers = {}) {
         super(message);
-        this.code = code;
+        Object.assign(this, { code, status: STATUS[code], headers });
     }
 }
 
@@ -40,17 +40,12 @@ export function ready(value, what) {
     return value;
 }
 
-/** Express's error handler. It logs the path alone, because a query can hold a rider's position. */
-export const answerErrors = log => (error, request, response, _next) => {
-    const isMalformed = error.status >= 400 && error.status < 500;
-    const { code, message } =
-        error instanceof Refusal
-            ? error
-            : isMalformed
-              ? new Refusal('bad_request', error.message)
-              : new Refusal('internal', 'Something went wrong on the server');
-    if (code === 'internal') {
-        log.error(`${request.method} ${request.path}: ${error.stack}`);
+/** What the caller is told of an error. The body's parser marks its own with a 4xx `status`. */
+export function asRefusal(error) {
+    if (error instanceof Refusal) {
+        return error;
     }
-    response.status(STATUS[code]).json({ error: { code, message } });
-};
+    return error.status >= 400 && error.status < 500
+        ? new Refusal('bad_request', error.message)
+        : new Refusal('internal', 'Something went wrong on the server');
+}

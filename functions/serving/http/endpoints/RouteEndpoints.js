@@ -1,10 +1,10 @@
-import { isSamePlace } from '../../common/Places.js';
-import { RouteRequest } from '../../common/schemas/Routes.js';
-import { planRoutes } from '../routing/PlanRoutes.js';
-import { stopWithId } from './Lookups.js';
-import { checked, Refusal } from './Refusals.js';
+import { isSamePlace } from '../../../common/Places.js';
+import { RouteRequest } from '../../../common/schemas/Routes.js';
+import { planRoutes } from '../../routing/PlanRoutes.js';
+import { stopWithId } from '../Lookups.js';
+import { checked, Refusal } from '../Refusals.js';
 
-export const routeCalls = {
+export const routeEndpoints = {
     async 'POST /route'({ network, body, rider, live }) {
         const request = checked(RouteRequest, body);
         if (request.from.kind !== 'stop' || request.to.kind !== 'stop') {
