@@ -47,11 +47,16 @@ export function minBy(items, scoreOf) {
 }
 
 /** A sorted copy, for which each item's score is worked out only once. */
-export const sortBy = (items, scoreOf) =>
-    items
-        .map(item => ({ item, score: scoreOf(item) }))
-        .sort((a, b) => a.score - b.score)
-        .map(({ item }) => item);
+export function sortBy(items, scoreOf) {
+    const scores = items.map(item => scoreOf(item));
+    // Most lists are short and already in order, and starting a sort costs more than seeing that.
+    if (scores.every((score, at) => at === 0 || scores[at - 1] <= score)) {
+        return items.slice();
+    }
+    return range(0, items.length)
+        .sort((a, b) => scores[a] - scores[b])
+        .map(at => items[at]);
+}
 
 /** The distinct values, commonest first. */
 export const byFrequency = values =>

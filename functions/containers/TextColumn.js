@@ -18,3 +18,10 @@ export function packTexts(rows) {
 export const textAt = ({ text, starts }, row) => text.slice(starts[row], starts[row + 1] - 1);
 
 export const fieldsAt = (column, row) => textAt(column, row).split(FIELD_END);
+
+/** The fields of a row that has just two. Splitting takes several times as long. */
+export function pairAt(column, row) {
+    const text = textAt(column, row);
+    const end = text.indexOf(FIELD_END);
+    return [text.slice(0, end), text.slice(end + 1)];
+}

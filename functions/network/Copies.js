@@ -51,6 +51,19 @@ export function copiesOf(network, run) {
     return [...found].map(trip => ({ trip, day: run.day }));
 }
 
+/** Every trip that may stand for `trip` on some day. */
+export function originalsOf(network, trip) {
+    const { originals } = network.derive(indexCopies);
+    if (!originals.has(trip)) {
+        return [];
+    }
+    const found = new Set(originals.get(trip));
+    for (const original of found) {
+        originals.get(original)?.forEach(each => found.add(each));
+    }
+    return [...found];
+}
+
 /** The other lines that publish some of a line's buses. */
 export const linesSharingBuses = (network, line) => [...(network.derive(indexCopies).lines.get(line) ?? [])];
 

@@ -22,6 +22,7 @@ export class Network extends StoredColumns {
         this.streets = streets;
         this.calendar = new ServiceCalendar(columns.services);
         this.poleStop = ownersOf(columns.stopPoleStarts);
+        this.callStop = columns.callPole.map(pole => this.poleStop[pole]);
         this.callPattern = ownersOf(columns.patternCallStarts);
         this.tripPattern = ownersOf(columns.patternTripStarts);
         this.poleCalls = invert(columns.callPole, this.poleStop.length);
@@ -66,7 +67,7 @@ export class Network extends StoredColumns {
     }
 
     stopOfCall(call) {
-        return this.poleStop[this.callPole[call]];
+        return this.callStop[call];
     }
 
     poleLabelOfCall(call) {

@@ -1,13 +1,12 @@
-import { minBy, range, sortBy } from '../../common/Lists.js';
+import { minBy, sortBy } from '../../common/Lists.js';
 import { isoOfMinute, minuteNotBefore, minuteOfIso } from '../../common/Time.js';
 import { ALIGHT, BOARD } from '../../network/CallFlags.js';
+import { callsAfter } from '../stops/Courses.js';
 import { findStop } from '../stops/StopLookup.js';
 import { liveDepartures } from '../timetable/ComingBuses.js';
 
 /** A bus that leaves farther than this from the old time is another plan, which the rider must choose. */
 const RETIMED_WITHIN_MINUTES = 30;
-
-export const callsAfter = (network, call) => range(call + 1, network.patternCallStarts[network.callPattern[call] + 1]);
 
 /** The first later call at a Stop where a rider who boards at `call` can get off, if there is one. */
 export const alightCallAt = (network, call, stop) =>

@@ -2,7 +2,8 @@ import { ALIGHT } from '../../network/CallFlags.js';
 import { loadFares } from '../fares/RideFares.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
 import { stopIdOf, stopReadingOf } from '../stops/StopLookup.js';
-import { callsAfter, callsOfKey, departuresOfKey, findRetimedRide, findRide } from './FindRuns.js';
+import { callsAfter } from '../stops/Courses.js';
+import { callsOfKey, departuresOfKey, findRetimedRide, findRide } from './FindRuns.js';
 import { presentPlannedRide } from './PlannedRides.js';
 import { presentRideReport } from './RideReports.js';
 

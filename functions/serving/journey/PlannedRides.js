@@ -8,7 +8,8 @@ import { stopIdOf, stopReadingOf } from '../stops/StopLookup.js';
 import { liveDepartures } from '../timetable/ComingBuses.js';
 import { presentSign } from '../timetable/PresentSign.js';
 import { hopsOnShape, loadShapes } from '../timetable/TripPaths.js';
-import { alightCallAt, callsAfter } from './FindRuns.js';
+import { callsAfter } from '../stops/Courses.js';
+import { alightCallAt } from './FindRuns.js';
 import { calledOffPart } from './RideReports.js';
 import { thinPath } from './ThinPath.js';
 
@@ -73,7 +74,7 @@ export async function presentPlannedRide(network, ride, view, withPaths) {
         ...presentSign(network, ride),
         line: presentLine(network, network.lineOfCall(boardCall)),
         calls: range(boardCall, alightCall + 1).map(presentCall),
-        beyond: callsAfter(network, alightCall).slice(0, CALLS_BEYOND).map(presentCall),
+        beyond: callsAfter(network, alightCall, CALLS_BEYOND).map(presentCall),
         next: nextBus(network, ride, view)
     };
 }

@@ -9,9 +9,9 @@ const LONGEST_SPUR_CALLS = 12;
 
 /** A bus that turns off to a hospital, comes back to the same pole and goes on has the direction in which it goes on. */
 function afterSpur(network, call) {
-    const again = callsAfter(network, call)
-        .slice(0, LONGEST_SPUR_CALLS)
-        .findLast(later => network.callPole[later] === network.callPole[call] && network.callFlags[later] & DEPARTURE);
+    const again = callsAfter(network, call, LONGEST_SPUR_CALLS).findLast(
+        later => network.callPole[later] === network.callPole[call] && network.callFlags[later] & DEPARTURE
+    );
     return again !== undefined && nextStopOf(network, again) !== stopsBehind(network, call)[0] ? again : call;
 }
 

@@ -30,19 +30,20 @@ function joinCopies(network, stop) {
     const poles = [];
     for (const index of network.polesOf(stop)) {
         const calls = callsByPole.get(index) ?? [];
-        const row = { index, label: network.text(network.poleLabel[index]), ...network.polePosition(index) };
-        const nextStops = new Set(calls.map(call => nextStopOf(network, call)));
+        const { lat, lon } = network.polePosition(index);
+        const label = network.text(network.poleLabel[index]);
+        const row = { index, copies: [index], calls, label, lat, lon, toward: [] };
+        const nextStops = calls.map(call => nextStopOf(network, call));
         const leavesAlike = pole =>
-            calls.length + pole.calls.length === 0 || pole.calls.some(call => nextStops.has(nextStopOf(network, call)));
-        const reach = row.label ? SAME_POLE_METERS.labelled : SAME_POLE_METERS.unlabelled;
-        const same = poles.find(
-            pole => pole.label === row.label && metersApart(pole, row) <= reach && leavesAlike(pole)
-        );
+            calls.length + pole.calls.length === 0 ||
+            pole.calls.some(call => nextStops.includes(nextStopOf(network, call)));
+        const reach = label ? SAME_POLE_METERS.labelled : SAME_POLE_METERS.unlabelled;
+        const same = poles.find(pole => pole.label === label && metersApart(pole, row) <= reach && leavesAlike(pole));
         if (same) {
             same.copies.push(index);
             same.calls.push(...calls);
         } else {
-            poles.push({ ...row, copies: [index], calls });
+            poles.push(row);
         }
     }
     return poles;

@@ -40,11 +40,10 @@ function presentDirections(network, directions) {
 }
 
 export function presentListing(network, { line, members, directions }) {
-    return {
-        ...presentLine(network, line),
+    return Object.assign(presentLine(network, line), {
         aliases: unique(members.flatMap(({ id, aliases }) => [id, ...aliases])).filter(id => id !== line.id),
         operatorName: unique(members.map(member => network.operators[member.operator].name)).join('・'),
         hasRealtime: members.some(member => hasRealtime(network, member)),
         directions: presentDirections(network, directions)
-    };
+    });
 }

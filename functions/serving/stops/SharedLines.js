@@ -42,10 +42,10 @@ export function isSameLine(network, a, b) {
  * as H1-1/W1-1, or they are a partner's, whose feed gives the name without the number.
  */
 export function runsAs(network, line, host) {
-    const [keys, hostKeys] = [keysOf(network, line), keysOf(network, host)];
-    if (!hostKeys.number || line === host) {
+    if (line === host || !keysOf(network, host).number) {
         return false;
     }
+    const [keys, hostKeys] = [keysOf(network, line), keysOf(network, host)];
     const isThrough = keys.parts.length > 1 && keys.parts.includes(hostKeys.number);
     if (line.operator === host.operator) {
         return isThrough;

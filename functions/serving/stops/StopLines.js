@@ -1,4 +1,4 @@
-import { groupBy, unique } from '../../common/Lists.js';
+import { ensure, groupBy, unique } from '../../common/Lists.js';
 import { departureCallsAt, nextStopOf } from './Courses.js';
 import { exitsOf } from './Exits.js';
 import { groupDirections } from './GroupDirections.js';
@@ -68,6 +68,15 @@ export const linesAt = perStop((network, stop) => {
     }
     return { listings, exits, homes };
 });
+
+function indexLines({ lines }) {
+    const byId = new Map();
+    lines.forEach(line => [line.id, ...line.aliases].forEach(id => ensure(byId, id, () => []).push(line)));
+    return byId;
+}
+
+/** One number in two areas is two lines with one id. */
+export const linesWithId = (network, id) => network.derive(indexLines).get(id) ?? [];
 
 export const hasId = (line, id) => line.id === id || line.aliases.includes(id);
 

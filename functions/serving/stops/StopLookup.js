@@ -2,7 +2,7 @@ import { minBy } from '../../common/Lists.js';
 import { makeStopId, parseStopId, STOP_ID_REACH_METERS } from '../../common/StopIds.js';
 import { digest } from '../../storage/Digest.js';
 import { PointIndex } from '../../containers/PointIndex.js';
-import { fieldsAt } from '../../containers/TextColumn.js';
+import { pairAt } from '../../containers/TextColumn.js';
 
 /** A Stop that has not moved is this close to the rounded position in its id. */
 const ROUNDING_METERS = 80;
@@ -13,10 +13,10 @@ const madeIds = network => ({ nameDigests: textPerStop(network), stopIds: textPe
 
 /** Stands for a Stop's folded name in ids. */
 export const nameDigestOf = (network, stop) =>
-    (network.derive(madeIds).nameDigests[stop] ||= digest(fieldsAt(network.stopKeys, stop)[0]));
+    (network.derive(madeIds).nameDigests[stop] ||= digest(pairAt(network.stopKeys, stop)[0]));
 
 /** A Stop's reading in hiragana, or null if no feed gives one. */
-export const stopReadingOf = (network, stop) => fieldsAt(network.stopKeys, stop)[1] || null;
+export const stopReadingOf = (network, stop) => pairAt(network.stopKeys, stop)[1] || null;
 
 export const stopIdOf = (network, stop) =>
     (network.derive(madeIds).stopIds[stop] ||= makeStopId(nameDigestOf(network, stop), network.stopPosition(stop)));

@@ -33,12 +33,14 @@ function reportedDepartures(network, calls, view, isWanted) {
 /** `departuresWithin` as live data has it: with extra buses, and without those that are not to be shown. */
 export function liveDepartures(network, calls, span, view) {
     const reported = reportedDepartures(network, calls, view, run => run.extra || run.isRemoved);
+    const timetabled = departuresWithin(network, calls, span);
+    if (reported.length === 0) {
+        return timetabled;
+    }
     const extra = reported.filter(each => each.extra && each.minute >= span.from && each.minute <= span.to);
     const removed = new Set(reported.filter(each => !each.extra).map(({ trip, day }) => runKey(trip, day)));
-    const timetabled = departuresWithin(network, calls, span).filter(
-        ({ trip, day }) => !removed.has(runKey(trip, day))
-    );
-    return extra.length === 0 ? timetabled : sortBy([...timetabled, ...extra], departure => departure.minute);
+    const shown = timetabled.filter(({ trip, day }) => !removed.has(runKey(trip, day)));
+    return sortBy([...shown, ...extra], departure => departure.minute);
 }
 
 /** The timetabled departures from now to the minute `to`, and any others that live data knows of and that may not have gone. */

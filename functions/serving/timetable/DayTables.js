@@ -6,6 +6,8 @@ import { dateOfDay, DAY_MINUTES } from '../../common/Time.js';
 /** Today and the days after it that a free rider may see. */
 export const comingDays = today => daysFrom(today, PLAN_LIMITS.free.daysAhead + 1);
 
+const withText = table => ({ table, text: JSON.stringify(table) });
+
 /**
  * Days of departures packed small: each bus is a minute and the number of its sign, and like days share one table.
  * `days` is a ServiceDays. `describe(departure)` gives a sign, which is whatever is to be said of a bus besides its
@@ -24,7 +26,7 @@ export class DayTables {
         const known = ensure(this.#signNumbers, departure.boardCall, () => new Map());
         return ensure(known, this.keyOf(departure), () => {
             // A sign serves many days, so their tables say which of them are assumed.
-            const sign = { ...this.describe(departure), assumedHoliday: undefined };
+            const sign = Object.assign(this.describe(departure), { assumedHoliday: undefined });
             return ensure(this.#signs, JSON.stringify(sign), () => ({ sign, number: this.#signs.size })).number;
         });
     }
@@ -40,7 +42,6 @@ export class DayTables {
             }))
             .sort((a, b) => a.minute - b.minute || a.sign - b.sign);
         return {
-            published: this.days.isPublished(day),
             minutes: rows.map(row => row.minute),
             signs: rows.map(row => row.sign),
             rideMinutes: this.rideMinutesOf && rows.map(row => this.rideMinutesOf(row.departure))
@@ -49,14 +50,20 @@ export class DayTables {
 
     /** `{tables, signs}` for these days. */
     pack(dayList) {
-        const tables = unique(dayList).map(day => ({ day, table: this.#tableOn(day) }));
+        const { days } = this;
+        const tables = new Map();
+        const dated = unique(dayList).map(day => {
+            const { table, text } = ensure(tables, days.firstLike(day), () => withText(this.#tableOn(day)));
+            return { day, table, text, published: days.isPublished(day) };
+        });
         return {
-            tables: [...groupBy(tables, ({ table }) => JSON.stringify(table)).values()].map(alike => {
+            tables: [...groupBy(dated, ({ text, published }) => text + published).values()].map(alike => {
                 const datesWhere = test => alike.filter(({ day }) => test(day)).map(({ day }) => dateOfDay(day));
                 return {
                     validOn: datesWhere(() => true),
-                    specialOn: datesWhere(day => this.days.isSpecial(day)),
-                    assumedOn: datesWhere(day => this.days.isAssumedHoliday(day)),
+                    specialOn: datesWhere(day => days.isSpecial(day)),
+                    assumedOn: datesWhere(day => days.isAssumedHoliday(day)),
+                    published: alike[0].published,
                     ...alike[0].table
                 };
             }),

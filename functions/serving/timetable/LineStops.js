@@ -62,14 +62,13 @@ function presentStops(network, { trip, day, state }, calls, hereIndex) {
         // Up to the rider's Stop it matters when the bus leaves, and after it when the bus arrives.
         const isArrival = at > (hereIndex ?? 0);
         const minute = isArrival ? network.arrivalMinute(run, call) : network.departureMinute(run, call);
-        return {
-            ...presentStop(network, network.stopOfCall(call)),
-            ...network.polePosition(network.callPole[call]),
+        const stop = presentStop(network, network.stopOfCall(call));
+        return Object.assign(stop, network.polePosition(network.callPole[call]), {
             pole: network.poleLabelOfCall(call),
             minutesFromStart: minute - network.departureMinute(run, calls[0]),
             time: day === undefined ? null : isoOfMinute(minute),
             ...(state && presentLiveCall(state, at, isArrival))
-        };
+        });
     });
 }
 

@@ -68,15 +68,14 @@ function presentNearbyStop(network, found, view) {
     const soon = eachBusOnce(approachingBuses(network, calls, view).buses);
     const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, LATER_BUSES + 1));
     const ways = next ? bothWays(network, found, view, soon, next) : [];
-    return {
-        ...presentStop(network, stop),
+    return Object.assign(presentStop(network, stop), {
         distanceMeters: Math.round(meters),
         next,
         later: later.slice(0, LATER_BUSES),
         ways,
         alerts: view.alertsAt(calls, ways.flat()),
         ...presentToday(new ServiceDays(network, calls), next, view.nowMs)
-    };
+    });
 }
 
 /** The nearest Stops that buses leave from, each with its coming buses. */

@@ -4,6 +4,7 @@ import { dateOfDay, DAY_MINUTES, weekdayOf } from '../../common/Time.js';
 import { isDayAssumed } from '../../network/AssumedHolidays.js';
 import { linesOfCalls } from '../stops/PresentLines.js';
 import { departuresWithin, eachDeparture } from './Departures.js';
+import { likeDays } from './LikeDays.js';
 
 const LOOK_AHEAD_DAYS = 366;
 
@@ -14,16 +15,15 @@ const MARKED_DIFFERENCE = 0.25;
 const NEARBY_WEEKS = [-1, 1, -2, 2, -3, 3, -4, 4];
 
 function differsMarkedly(minutes, others) {
-    let shared;
-    // Like days nearly always have the same minutes in the same order.
-    const isShared = (minute, at) => minute === others[at] || (shared ??= new Set(others)).has(minute);
-    const common = minutes.filter(isShared).length;
+    const shared = new Set(others);
+    const common = minutes.filter(minute => shared.has(minute)).length;
     return Math.max(minutes.length, others.length) * (1 - MARKED_DIFFERENCE) > common;
 }
 
 /** How some calls are served from one timetable day to another. */
 export class ServiceDays {
     #minutes = new Map();
+    #firstLike;
 
     constructor(network, calls) {
         this.network = network;
@@ -33,6 +33,11 @@ export class ServiceDays {
 
     departuresOn(day) {
         return departuresWithin(this.network, this.calls, timetableSpan(day));
+    }
+
+    /** A day that stands for all those with the same buses as `day`, so that they are listed only once. */
+    firstLike(day) {
+        return (this.#firstLike ??= likeDays(this.network, this.calls))(day);
     }
 
     /** The departure times of a day, in minutes from its midnight and in no order. */
@@ -76,7 +81,11 @@ export class ServiceDays {
         return (
             this.isPublished(day) &&
             usual.length >= 2 &&
-            usual.every(other => differsMarkedly(this.minutesOn(day), this.minutesOn(other)))
+            usual.every(
+                other =>
+                    this.firstLike(other) !== this.firstLike(day) &&
+                    differsMarkedly(this.minutesOn(day), this.minutesOn(other))
+            )
         );
     }
 

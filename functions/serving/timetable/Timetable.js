@@ -25,13 +25,12 @@ function tablesOf(days, directions) {
         keyOf: departure => network.tripNote[departure.trip] * network.callPole.length + keptCallOf(network, departure),
         describe(departure) {
             const [call, keptCall] = [departure.boardCall, keptCallOf(network, departure)];
-            return {
-                ...presentSign(network, departure),
+            return Object.assign(presentSign(network, departure), {
                 lineId: network.lineOfCall(call).id,
                 nextStop: nextStopName(call),
                 listedUnder: directions.find(({ calls }) => calls.includes(call)).id,
                 source: digest(network.lineOfCall(keptCall).id, nextStopName(keptCall))
-            };
+            });
         }
     });
 }
@@ -71,7 +70,7 @@ export function presentWeek(network, { stop, listing, lineId, day }, nowMs) {
     const nextDays = listing.directions.map(({ calls }) => new ServiceDays(network, calls).nextAfter(today) ?? today);
     return {
         stop: presentStop(network, stop),
-        line: { ...presentListing(network, listing), id: lineId },
+        line: Object.assign(presentListing(network, listing), { id: lineId }),
         lines: presentLinesOf(network, listing.calls),
         hasAlerts: days.lines.some(line => network.editionsOf(line)[0].feed.realtime),
         hasOtherLines: linesAt(network, stop).homes.size > listing.calls.length,

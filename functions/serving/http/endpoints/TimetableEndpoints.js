@@ -7,7 +7,7 @@ import { LineStopsQuery, OtherBusesQuery, TimetableQuery, WeekQuery } from '../.
 import { minuteOfIso } from '../../../common/Time.js';
 import { findTrip } from '../../../network/TripIds.js';
 import { presentStopDetail } from '../../stops/StopDetail.js';
-import { findListing, hasId } from '../../stops/StopLines.js';
+import { findListing, hasId, linesWithId } from '../../stops/StopLines.js';
 import { lineStops } from '../../timetable/LineStops.js';
 import { otherBuses } from '../../timetable/OtherBuses.js';
 import { ServiceDays } from '../../timetable/ServiceDays.js';
@@ -69,7 +69,7 @@ export const timetableEndpoints = {
         const { lineId, tripId, stopId, direction, time } = checked(LineStopsQuery, query);
         const stop = stopId && stopWithId(network, stopId);
         const listing = stopId && findListing(network, stop, lineId);
-        const lines = listing?.members ?? network.lines.filter(line => hasId(line, lineId));
+        const lines = listing?.members ?? linesWithId(network, lineId);
         found(lines[0], 'line');
         const directions = listing?.directions ?? [];
         const calls = callsOf(direction ? directionsWithIds(directions, [direction]) : directions);
