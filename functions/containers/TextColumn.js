@@ -3,15 +3,11 @@ import { startsOf } from './Columns.js';
 const ROW_END = '\n';
 const FIELD_END = '\t';
 
+const asField = text => text.replace(/[\n\t]/g, ' ');
+
 /** Packs rows of text, each one string or several, as a single string: it loads and searches far faster than many. */
 export function packTexts(rows) {
-    const lines = rows.map(
-        row =>
-            [row]
-                .flat()
-                .map(field => field.replace(/[\n\t]/g, ' '))
-                .join(FIELD_END) + ROW_END
-    );
+    const lines = rows.map(row => (Array.isArray(row) ? row.map(asField).join(FIELD_END) : asField(row)) + ROW_END);
     return { text: lines.join(''), starts: startsOf(lines.map(line => line.length)) };
 }
 

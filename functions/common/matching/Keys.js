@@ -1,4 +1,3 @@
-import { unique } from '../Lists.js';
 import { soundOfKana, soundOfLatin } from './Sound.js';
 import { spellingOf } from './Spelling.js';
 
@@ -12,17 +11,27 @@ export const withoutPrefix = key => key.replace(PREFIX, '');
 
 const withoutBrackets = text => text.replace(/(?!^)[(（[［【〈].*/, '');
 
+function withShortForm(text, shorten) {
+    const short = shorten(text);
+    return short === text ? [text] : [text, short];
+}
+
 function keysOfText(text) {
     const sound = soundOfLatin(text);
     if (sound) {
-        return [sound, withoutPrefix(sound)];
+        return withShortForm(sound, withoutPrefix);
     }
-    const spelling = spellingOf(text);
-    return unique([spelling, withoutPrefix(spelling)]).flatMap(key => [key, soundOfKana(key)]);
+    const spellings = withShortForm(spellingOf(text), withoutPrefix);
+    return [...spellings, ...spellings.map(soundOfKana)];
 }
 
 /** The *keys* of something with these names, readings and English names: every spelling and sound, in one string. */
 export function keysOf(names) {
-    const texts = unique(names.filter(Boolean).flatMap(name => [name, withoutBrackets(name)]));
-    return EDGE + unique(texts.flatMap(keysOfText)).filter(Boolean).join(EDGE) + EDGE;
+    const keys = new Set();
+    for (const name of new Set(names.filter(Boolean))) {
+        for (const text of withShortForm(name, withoutBrackets)) {
+            keysOfText(text).forEach(key => keys.add(key));
+        }
+    }
+    return EDGE + [...keys].filter(Boolean).join(EDGE) + EDGE;
 }

@@ -11,7 +11,7 @@ import { linkWalks } from './LinkWalks.js';
 
 function linkStops(editions, texts, places) {
     const rowsByEdition = editions.map(({ schedule }, edition) =>
-        schedule.poles.map(pole => ({ ...pole, edition, pole: 0 }))
+        schedule.poles.map(pole => ({ edition, pole: 0, ...pole }))
     );
     const stops = groupStops(rowsByEdition.flat());
     const spots = stops.flatMap(stop => stop.poles);

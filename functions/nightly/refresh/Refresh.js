@@ -25,20 +25,22 @@ async function work(run, parts) {
     const { documents, lease, limits, hosts } = parts;
     const { feeds, skipped, states } = run;
     const context = { ...parts, states, wholeBlobs: await listWholeBlobs(documents) };
-    async function update(feed, change) {
-        const state = await change(feed, states.get(feed.id), context);
-        if (state !== states.get(feed.id)) {
-            await lease.write(statePath(feed), state);
-            states.set(feed.id, state);
+
+    /** The next feed's turn does not wait for this one's state to be saved. */
+    async function update(feed, change, inTurn) {
+        const before = states.get(feed.id);
+        await inTurn(async () => states.set(feed.id, await change(feed, before, context)));
+        if (states.get(feed.id) !== before) {
+            await lease.write(statePath(feed), states.get(feed.id));
         }
     }
 
-    const inTurn = pLimit(limits.feedsAtOnce);
-    await allFinished(feeds.map(feed => inTurn(() => update(feed, repairFeed))));
+    const repairInTurn = pLimit(limits.feedsAtOnce);
+    await allFinished(feeds.map(feed => update(feed, repairFeed, repairInTurn)));
     const due = feeds.filter(feed => !skipped.includes(feed));
     await allFinished(
         sortBy(due, feed => states.get(feed.id).checkedAt).map(feed =>
-            hosts.schedule(feed, () => update(feed, refreshFeed))
+            update(feed, refreshFeed, check => hosts.schedule(feed, check))
         )
     );
     run.checked = due.filter(feed => !states.get(feed.id).isPostponed).length;
