@@ -33,7 +33,18 @@ async function createContext(network, request, liveFeeds) {
         liveFeeds.viewOf(network, lines),
         fares.load(unique(calls.map(call => network.editionOfPattern(network.callPattern[call]))))
     ]);
-    return { network, view, lines, fares, pace, goals: goalsFor(preferences), prunings, origin, destination };
+    return {
+        network,
+        view,
+        lines,
+        fares,
+        pace,
+        goals: goalsFor(preferences),
+        prunings,
+        waysOn: new Map(),
+        origin,
+        destination
+    };
 }
 
 /**
@@ -47,13 +58,16 @@ async function listWithAllData(context, question, liveFeeds) {
         line => !context.lines.includes(line) && context.view.lacks(line)
     );
     const lacksFares = fares.missing.size > 0;
+    if (lacking.length === 0 && !lacksFares) {
+        return { list, context };
+    }
     const lines = [...context.lines, ...lacking];
     const [view] = await Promise.all([
         lacking.length > 0 ? liveFeeds.viewOf(network, lines, context.view) : context.view,
         fares.load([...fares.missing])
     ]);
     const hasNews = ride => lacking.includes(network.lineOfCall(ride.boardCall)) && view.find(ride);
-    const loaded = { ...context, view, lines };
+    const loaded = { ...context, view, lines, waysOn: new Map() };
     return lacksFares || ridesOf(list.routes).some(hasNews)
         ? listWithAllData(loaded, question, liveFeeds)
         : { list, context: loaded };

@@ -3,7 +3,8 @@ import { ROUTE } from '../../../common/Limits.js';
 import { unique } from '../../../common/Lists.js';
 import { endsWorthRiding, ownPolesOf, walkBetween } from '../model/Ends.js';
 import { createRoute, startTimeOf } from '../model/Routes.js';
-import { SOONEST } from '../search/Goals.js';
+import { SOONEST, withSlack } from '../search/Goals.js';
+import { changeQuery } from '../search/Queries.js';
 import { searchRoutes, soonestRoutes } from '../search/SearchRoutes.js';
 
 /** Fewer routes are enough if each takes this many buses, or each has a change and they span this many minutes. */
@@ -23,12 +24,8 @@ const THRIFTY = {
 const MOST_LATER_SEARCHES = 8;
 
 /** A query for one bus between the ends' own poles. */
-export const directOnly = query => ({
-    ...query,
-    origin: ownPolesOf(query.origin),
-    destination: ownPolesOf(query.destination),
-    maxBuses: 1
-});
+export const directOnly = query =>
+    changeQuery(query, { origin: ownPolesOf(query.origin), destination: ownPolesOf(query.destination), maxBuses: 1 });
 
 /** The route on foot alone, in a list that is empty if the ends are too far apart. */
 export function walkingRoutes(query) {
@@ -56,7 +53,7 @@ function laterRoutes(query, first) {
     let latest = first;
     for (let searches = 0; searches < MOST_LATER_SEARCHES && latest.length > 0 && !areEnough(routes); searches++) {
         const nextTime = Math.max(...latest.map(route => startTimeOf(route, direction))) + 1;
-        [latest] = searchRoutes({ ...query, minute: direction.sign * nextTime }, [goals.sensible]);
+        [latest] = searchRoutes(changeQuery(query, { minute: direction.sign * nextTime }), [goals.sensible]);
         routes.push(...latest);
     }
     return routes.slice(first.length);
@@ -65,7 +62,7 @@ function laterRoutes(query, first) {
 /** A route that a rider in no hurry would prefer to all the `known` ones. Where buses are frequent, they wait less. */
 function thriftyRoutes(query, known, isFrequent) {
     const search = ({ maxBuses, slackMinutes }) =>
-        searchRoutes({ ...query, maxBuses }, [{ ...query.goals.thrifty, slackMinutes }], known)[0];
+        searchRoutes(changeQuery(query, { maxBuses }), [withSlack(query.goals.thrifty, slackMinutes)], known)[0];
     return [...search(isFrequent ? THRIFTY.frequent : THRIFTY.usual), ...search(THRIFTY.direct)];
 }
 
@@ -82,7 +79,7 @@ export function findCandidates(query) {
     const best = sensible.length > 0 ? sensible : soonest;
     const maxTransferMeters = Math.max(NO_TROUBLE.transferMeters, ...best.map(longestTransferOf));
     const maxBuses = Math.max(NO_TROUBLE.buses, ...best.map(route => route.buses));
-    const easy = { ...query, ...endsWorthRiding(query), maxTransferMeters };
-    const routes = [...soonest, ...firstDirect, ...sensible, ...laterRoutes({ ...easy, maxBuses }, best)];
+    const easy = changeQuery(query, { maxTransferMeters, ...endsWorthRiding(query) });
+    const routes = [...soonest, ...firstDirect, ...sensible, ...laterRoutes(changeQuery(easy, { maxBuses }), best)];
     return { routes: [...routes, ...thriftyRoutes(easy, routes, best.length > 1)], firstDirect };
 }

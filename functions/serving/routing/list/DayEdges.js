@@ -6,7 +6,7 @@ import { ALIGHT, BOARD, DEPARTURE } from '../../../network/CallFlags.js';
 import { eachDeparture } from '../../timetable/Departures.js';
 import { callsAt, endsWorthRiding, metersOnFoot } from '../model/Ends.js';
 import { createRoute, isWorthRiding, savesNoWalking } from '../model/Routes.js';
-import { createQuery } from '../search/Queries.js';
+import { changeQuery, createQuery } from '../search/Queries.js';
 import { BACKWARDS, FORWARDS } from '../model/Directions.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
 import { directOnly, findCandidates } from './Candidates.js';
@@ -59,15 +59,16 @@ function lastDirectRoutes(query, nextDay) {
     for (const walk of origin.walks.values()) {
         query.runs.eachEntry(walk.pole, BOARD, (list, board) => {
             const index = list.next(BACKWARDS, list.firstFrom(FORWARDS, board, nextDay + walk.minutes));
-            const alight = list.poles.findIndex(
-                (pole, at) => at > board && destination.walks.has(pole) && list.flags[at] & ALIGHT
+            const alight = list.positionAfter(
+                board,
+                at => destination.walks.has(list.poleAt(at)) && list.hasFlag(at, ALIGHT)
             );
             if (alight >= 0 && list.departure(index, board) - walk.minutes >= query.untilMinute) {
                 routes.push(
                     createRoute(
                         query,
                         [list.rideOn(index, board, alight)],
-                        [walk, destination.walks.get(list.poles[alight])]
+                        [walk, destination.walks.get(list.poleAt(alight))]
                     )
                 );
             }
@@ -82,18 +83,16 @@ function latestWithoutNight(query) {
     const usable = routes.filter(route => !route.hasOvernightWait);
     return usable.length > 0 || routes.length === 0
         ? usable.slice(0, 1)
-        : latestWithoutNight({ ...query, minute: routes[0].arrival - 1 });
+        : latestWithoutNight(changeQuery(query, { minute: routes[0].arrival - 1 }));
 }
 
 /** The last route of a day to arrive before any of the next day's does, which may be a ride through the night. */
 function lastBeforeMorning(evening, nextDay, maxBuses) {
-    const morning = { ...createQuery(evening, { direction: FORWARDS, minute: nextDay }), maxBuses };
+    const morning = changeQuery(createQuery(evening, { direction: FORWARDS, minute: nextDay }), { maxBuses });
     const [first] = soonestRoutes(morning);
     const minute = first ? first.arrival - 1 : morning.untilMinute;
-    return latestWithoutNight({
-        ...createQuery(evening, { direction: BACKWARDS, minute, untilMinute: evening.untilMinute }),
-        maxBuses
-    });
+    const night = createQuery(evening, { direction: BACKWARDS, minute, untilMinute: evening.untilMinute });
+    return latestWithoutNight(changeQuery(night, { maxBuses }));
 }
 
 /** A day's `last` routes, the `direct` among them, and a backward query from the end of its `evening`. */
@@ -122,7 +121,7 @@ export function lastRouteOfDay(context, day) {
 /** `{query, routes, firstDirect}` for the last routes that leave on a day, whenever they arrive. */
 export function lastOfDay(context, day) {
     const { evening, last, direct } = findLast(context, day);
-    const query = { ...evening, minute: Math.max(evening.minute, latestOf(last)?.arrival ?? -Infinity) };
+    const query = changeQuery(evening, { minute: Math.max(evening.minute, latestOf(last)?.arrival ?? -Infinity) });
     const routes = [...findCandidates(query).routes, ...last, ...direct];
     return { query, routes: routes.filter(route => route.departure <= evening.minute), firstDirect: direct };
 }

@@ -12,8 +12,8 @@ function minuteThatMisses({ runs }, ride, end, direction) {
         position !== leaveCall - list.firstCall;
         position += direction.sign
     ) {
-        const walk = end.walks.get(list.poles[position]);
-        if (walk && list.flags[position] & direction.enterFlag) {
+        const walk = end.walks.get(list.poleAt(position));
+        if (walk && list.hasFlag(position, direction.enterFlag)) {
             latest = Math.max(latest, list.enterTime(direction, index, position) - walk.minutes);
         }
     }

@@ -1,5 +1,6 @@
 import { minBy } from '../../../common/Lists.js';
 import { withSpareMinutes } from '../model/Pace.js';
+import { changeQuery } from '../search/Queries.js';
 import { searchRoutes } from '../search/SearchRoutes.js';
 import { walksForLittle } from './Comparisons.js';
 import { scoreOf } from './Ranking.js';
@@ -31,7 +32,7 @@ export function saferLead(ranked, query, ranking) {
         return undefined;
     }
     const pace = withSpareMinutes(query.pace, LITTLE_SPARE_MINUTES + 1);
-    const [safe] = searchRoutes({ ...query, pace, maxBuses: best.buses }, [query.goals.sensible]);
+    const [safe] = searchRoutes(changeQuery(query, { pace, maxBuses: best.buses }), [query.goals.sensible]);
     const score = route => scoreOf(route, query, ranking);
     const isWorthIt = route =>
         score(route) < score(best) + riskYen && !ranked.some(other => walksForLittle(other, route, query.direction));

@@ -1,7 +1,8 @@
+import { ensure } from '../../../common/Lists.js';
 import { ALIGHT, BOARD } from '../../../network/CallFlags.js';
 import { FORWARDS, NEVER } from '../model/Directions.js';
 import { endAtPole } from '../model/Ends.js';
-import { createQuery } from '../search/Queries.js';
+import { changeQuery, createQuery } from '../search/Queries.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
 
 /** A transfer with no more than this in hand can be lost to one red light. */
@@ -16,9 +17,9 @@ const NO_WAY = { departure: NEVER, arrival: NEVER };
 function nextBusLike({ network, runs }, ride, minute) {
     let best = NO_WAY;
     runs.eachEntry(network.callPole[ride.boardCall], BOARD, (list, position) => {
-        const alighting = list.poles.indexOf(network.callPole[ride.alightCall], position + 1);
+        const alighting = list.positionAfter(position, at => list.poleAt(at) === network.callPole[ride.alightCall]);
         const index = list.firstFrom(FORWARDS, position, Math.min(minute, NEVER));
-        if (alighting >= 0 && list.flags[alighting] & ALIGHT && list.arrival(index, alighting) < best.arrival) {
+        if (alighting >= 0 && list.hasFlag(alighting, ALIGHT) && list.arrival(index, alighting) < best.arrival) {
             best = { departure: list.departure(index, position), arrival: list.arrival(index, alighting) };
         }
     });
@@ -35,12 +36,24 @@ function sameWayLater(query, { rides, transfers, arrival }, at) {
     return { departure: first.departure, arrival: last.arrival + arrival - rides.at(-1).arrival };
 }
 
+/** The routes of a list often share a connection, and the lead's is judged twice, so a request searches once for each. */
+function searchAfterMissing(query, { trip, day, extra, boardCall }, untilMinute) {
+    const { network, pace, destination, waysOn } = query;
+    // A search for the first or last bus may have left out the destination's farther poles.
+    return ensure(waysOn, [trip, day, extra, boardCall, untilMinute, destination.walks.size].join(), () =>
+        soonestRoutes(
+            changeQuery(query, { origin: endAtPole(network, network.callPole[boardCall], pace), untilMinute })
+        )
+    );
+}
+
 /** The way on, as `{departure, arrival}`, for a rider who just misses ride number `at`. Null if there is none. */
 function wayOnAfterMissing(context, route, at) {
-    const { network, pace, destination } = context;
+    const { network, destination } = context;
     const missed = route.rides[at];
     const pole = network.callPole[missed.boardCall];
-    const query = createQuery(context, { direction: FORWARDS, minute: missed.departure + 1, missedRun: missed });
+    const afterwards = createQuery(context, { direction: FORWARDS, minute: missed.departure + 1 });
+    const query = changeQuery(afterwards, { runs: afterwards.runs.without(missed) });
     const sameWay = sameWayLater(query, route, at);
     if (sameWay.arrival <= route.arrival + COSTLY_MISS_MINUTES) {
         return sameWay;
@@ -49,7 +62,7 @@ function wayOnAfterMissing(context, route, at) {
     const onFoot = walk ? { departure: query.minute, arrival: query.minute + walk.minutes } : NO_WAY;
     const known = onFoot.arrival < sameWay.arrival ? onFoot : sameWay;
     const untilMinute = Math.min(query.untilMinute, known.arrival - 1);
-    const [better] = soonestRoutes({ ...query, origin: endAtPole(network, pole, pace), untilMinute });
+    const [better] = searchAfterMissing(query, missed, untilMinute);
     return better ?? (known.arrival <= query.untilMinute ? known : null);
 }
 

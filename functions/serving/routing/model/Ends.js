@@ -18,15 +18,18 @@ const NEARLY_AS_CLOSE_METERS = 160;
 export const reachFrom = (network, points, limit) =>
     network.streets.reachFrom(points, limit).catch(() => new Reach(points, null, limit));
 
-const byPole = walks => new Map(walks.map(walk => [walk.pole, walk]));
+function byPole(walks) {
+    const map = new Map();
+    walks.forEach(walk => map.set(walk.pole, walk));
+    return map;
+}
 
-const withWalks = (end, walks) => ({ ...end, walks: byPole(walks) });
+const withWalks = ({ points, reach, allWalks }, walks) => ({ points, reach, walks: byPole(walks), allWalks });
 
-const within = (end, meters) =>
-    withWalks(
-        end,
-        [...end.walks.values()].filter(walk => walk.meters <= meters)
-    );
+function within(end, meters) {
+    const walks = [...end.walks.values()].filter(walk => walk.meters <= meters);
+    return walks.length < end.walks.size ? withWalks(end, walks) : end;
+}
 
 const nearestMeters = end => minBy(end.walks.values(), walk => walk.meters)?.meters ?? 0;
 
@@ -49,14 +52,16 @@ export async function createEnd(network, { stop, place }, pace) {
 /** The End at one pole, from the walks that the network stores. It has no `reach`, so its walks cannot be drawn. */
 export function endAtPole(network, from, pace) {
     const origin = network.polePosition(from);
-    const walks = range(network.walkStarts[from], network.walkStarts[from + 1]).map(walk => ({
-        pole: network.walkPole[walk],
-        meters: network.walkMeters[walk],
-        minutes: pace.walkMinutes[network.walkMeters[walk]],
-        followsStreets: network.walkFollowsStreets[walk] === 1,
-        origin
-    }));
-    return { points: [origin], reach: null, walks: byPole(walks), allWalks: byPole(walks) };
+    const walks = byPole(
+        range(network.walkStarts[from], network.walkStarts[from + 1]).map(walk => ({
+            pole: network.walkPole[walk],
+            meters: network.walkMeters[walk],
+            minutes: pace.walkMinutes[network.walkMeters[walk]],
+            followsStreets: network.walkFollowsStreets[walk] === 1,
+            origin
+        }))
+    );
+    return { points: [origin], reach: null, walks, allWalks: walks };
 }
 
 /** The End for a rider who steps off a bus at the pole of `stop` nearest to `place`: each walk is a transfer. */
@@ -79,13 +84,14 @@ export function ownPolesOf(end) {
 
 /** The walk that joins two ends without a bus, with its `destination`, or null. */
 export function walkBetween(origin, destination) {
-    const walks = destination.points.map(point => ({ ...origin.reach.walkTo(point), destination: point }));
-    return (
-        minBy(
-            walks.filter(walk => walk.origin),
-            walk => walk.meters
-        ) ?? null
-    );
+    let shortest = null;
+    for (const point of destination.points) {
+        const walk = origin.reach.walkTo(point);
+        if (walk && !(shortest?.meters <= walk.meters)) {
+            shortest = { destination: point, ...walk };
+        }
+    }
+    return shortest;
 }
 
 /** How far it is to walk the whole way. Beyond the longest allowed walk, this is the straight line. */

@@ -1,42 +1,56 @@
 import { dayOfMinute } from '../../../common/Time.js';
 
+const NONE = [];
+
 /**
- * Runs of one pattern in time order, none of which overtakes another. A run is known by its `index` in the list, and
- * a call by its `position` in the pattern. The first and last index hold no run, but times that are too early and
- * too late for any search, so loops need no other bounds.
+ * Runs of one pattern in time order, none of which overtakes another. A run is known by its `index` in the columns,
+ * which many lists may share, and a call by its `position` in the pattern. The list's first and last index hold no
+ * run, but times that are too early and too late for any search, so loops need no other bounds.
  */
 export class RunList {
     #lastMissed = 0;
 
-    constructor({
-        pattern,
-        firstCall,
-        poles,
-        flags,
-        trips,
-        starts,
-        profiles,
-        arrivalOffsets,
-        departureOffsets,
-        state,
-        removed
-    }) {
-        this.pattern = pattern;
-        this.firstCall = firstCall;
-        /** By position: the pole, and the CallFlags there. */
-        this.poles = poles;
-        this.flags = flags;
+    constructor(fields, removed = NONE) {
+        this.pattern = fields.pattern;
+        this.firstCall = fields.firstCall;
+        this.callCount = fields.callCount;
+        /** The network's poles, by call. */
+        this.callPole = fields.callPole;
+        /** The CallFlags, by `firstFlag` plus the position. */
+        this.flags = fields.flags;
+        this.firstFlag = fields.firstFlag;
+        this.firstIndex = fields.firstIndex;
+        this.lastIndex = fields.lastIndex;
         /** By index: the trip, the minute at which it sets out, and where its offsets begin. */
-        this.trips = trips;
-        this.starts = starts;
-        this.profiles = profiles;
+        this.trips = fields.trips;
+        this.starts = fields.starts;
+        this.profiles = fields.profiles;
         /** Minutes from a run's start, by its profile plus the position. */
-        this.arrivalOffsets = arrivalOffsets;
-        this.departureOffsets = departureOffsets;
+        this.arrivalOffsets = fields.arrivalOffsets;
+        this.departureOffsets = fields.departureOffsets;
         /** For a list of one run that live data has changed, its RunState. Otherwise null. */
-        this.state = state;
+        this.state = fields.state;
         /** The indexes of runs to pass over. */
         this.removed = removed;
+        this.#lastMissed = (this.firstIndex + this.lastIndex) >> 1;
+    }
+
+    poleAt(position) {
+        return this.callPole[this.firstCall + position];
+    }
+
+    hasFlag(position, flag) {
+        return (this.flags[this.firstFlag + position] & flag) !== 0;
+    }
+
+    /** The first position after `from` that passes a test, or -1. */
+    positionAfter(from, test) {
+        for (let position = from + 1; position < this.callCount; position++) {
+            if (test(position)) {
+                return position;
+            }
+        }
+        return -1;
     }
 
     runAt(index) {
@@ -65,28 +79,36 @@ export class RunList {
 
     /** The index of a run, or -1. */
     indexOf({ trip, day, extra }) {
-        let index = extra === this.state?.extra ? this.trips.indexOf(trip) : -1;
-        while (index >= 0 && this.runAt(index).day !== day) {
-            index = this.trips.indexOf(trip, index + 1);
+        for (let index = this.firstIndex + 1; index < this.lastIndex; index++) {
+            if (this.trips[index] === trip && this.runAt(index).day === day) {
+                return extra === this.state?.extra && !this.removed.includes(index) ? index : -1;
+            }
         }
-        return this.removed.includes(index) ? -1 : index;
+        return -1;
     }
 
     without(runs) {
-        return new RunList({ ...this, removed: [...this.removed, ...runs.map(run => this.indexOf(run))] });
+        const list = new RunList(this, [...this.removed, ...runs.map(run => this.indexOf(run))]);
+        list.#lastMissed = this.#lastMissed;
+        return list;
     }
 
     firstPosition({ sign }) {
-        return sign > 0 ? 0 : this.poles.length - 1;
+        return sign > 0 ? 0 : this.callCount - 1;
     }
 
     lastPosition({ sign }) {
-        return sign > 0 ? this.poles.length - 1 : 0;
+        return sign > 0 ? this.callCount - 1 : 0;
     }
 
     /** The index that comes after every run, in a search's direction. */
     endIndex({ sign }) {
-        return sign > 0 ? this.starts.length - 1 : 0;
+        return sign > 0 ? this.lastIndex : this.firstIndex;
+    }
+
+    /** The time after which no run can be entered anywhere. */
+    lastTime(direction) {
+        return this.enterTime(direction, this.endIndex(direction) - direction.sign, this.lastPosition(direction));
     }
 
     enterOffsets({ sign }) {
@@ -124,13 +146,16 @@ export class RunList {
     /** The index of the first run that can be entered at a position from `time` on. */
     firstFrom(direction, position, time) {
         // The searches of a request ask for much the same times, so stepping from the last answer beats halving.
+        const { sign } = direction;
+        const { starts, profiles } = this;
+        const offsets = this.enterOffsets(direction);
         let missed = this.#lastMissed;
-        while (this.enterTime(direction, missed, position) < time) {
-            missed += direction.sign;
+        while (sign * (starts[missed] + offsets[profiles[missed] + position]) < time) {
+            missed += sign;
         }
         do {
-            missed -= direction.sign;
-        } while (this.enterTime(direction, missed, position) >= time);
+            missed -= sign;
+        } while (sign * (starts[missed] + offsets[profiles[missed] + position]) >= time);
         this.#lastMissed = missed;
         return this.next(direction, missed);
     }

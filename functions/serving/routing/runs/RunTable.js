@@ -2,14 +2,13 @@ import { LRUCache } from 'lru-cache';
 
 import { ensure } from '../../../common/Lists.js';
 import { FORWARDS, inOrder } from '../model/Directions.js';
-import { listChangedRun, listScheduledRuns } from './ListRuns.js';
+import { listChangedRun, ScheduledRuns } from './ListRuns.js';
 import { throughTrips } from './ThroughTrips.js';
 
 const DAYS_KEPT = 3;
 
-/** For each of the last few days asked about, the scheduled lists of the patterns that searches have met. */
-const scheduledByDay = network =>
-    new LRUCache({ max: DAYS_KEPT, memoMethod: () => new Array(network.patternLine.length).fill(null) });
+/** The ScheduledRuns of the last few days asked about. */
+const scheduledByDay = network => new LRUCache({ max: DAYS_KEPT, memoMethod: day => new ScheduledRuns(network, day) });
 
 const changedLists = new WeakMap();
 
@@ -23,32 +22,52 @@ function meet([first, second]) {
     return firstOf(second) >= lastOf(first) && lastOf(second) > firstOf(first);
 }
 
-/** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them, but for a `missedRun`. */
-export class RunTable {
-    #withChanges = new Map();
+/** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them. */
+class RunTable {
+    /** By pattern, as far as asked: the `lists` that live data has changed, or 1 in `isUnchanged`. Null without news. */
+    #live;
+    /** A pattern that lacks a run which the rider has missed, or -1, and the lists that it has left. */
+    #missedPattern = -1;
+    #listsLeft = [];
 
-    constructor(network, day, view, missedRun = null) {
+    constructor(network, day, view, live) {
         this.network = network;
         this.day = day;
         this.view = view;
-        this.missedRun = missedRun;
-        this.isAsScheduled = !view.hasNews && !missedRun;
         this.scheduled = network.derive(scheduledByDay).memo(day);
+        this.#live = live;
+    }
+
+    /** The same table but for one run. */
+    without(run) {
+        const table = new RunTable(this.network, this.day, this.view, this.#live);
+        table.#missedPattern = this.network.tripPattern[run.trip];
+        table.#listsLeft = this.listsOf(table.#missedPattern).map(list => list.without([run]));
+        return table;
     }
 
     /** The RunLists that together hold a pattern's runs. */
     listsOf(pattern) {
-        const lists = (this.scheduled[pattern] ??= this.#listScheduled(pattern));
-        return this.isAsScheduled ? lists : ensure(this.#withChanges, pattern, () => this.#change(pattern, lists));
+        if (pattern === this.#missedPattern) {
+            return this.#listsLeft;
+        }
+        const lists = this.scheduled.listsOf(pattern);
+        const live = this.#live;
+        return live === null || live.isUnchanged[pattern]
+            ? lists
+            : (live.lists.get(pattern) ?? this.#change(pattern, lists));
     }
 
-    /** Calls `visit(list, position)` for each call at a pole that has a flag. */
-    eachEntry(pole, flag, visit) {
+    /** Calls `visit(list, position)` for each call at a pole that has a flag, and passes `isWanted(pattern, call)`. */
+    eachEntry(pole, flag, visit, isWanted = () => true) {
         const { poleCalls, callPattern } = this.network;
-        for (let at = poleCalls.starts[pole]; at < poleCalls.starts[pole + 1]; at++) {
+        for (let at = poleCalls.starts[pole], end = poleCalls.starts[pole + 1]; at < end; at++) {
             const call = poleCalls.items[at];
+            if (!isWanted(callPattern[call], call)) {
+                continue;
+            }
             for (const list of this.listsOf(callPattern[call])) {
-                if (list.flags[call - list.firstCall] & flag) {
+                if (list.hasFlag(call - list.firstCall, flag)) {
                     visit(list, call - list.firstCall);
                 }
             }
@@ -71,23 +90,31 @@ export class RunTable {
             .filter(onward => onward && meet(inOrder(direction, { list, index }, onward)));
     }
 
-    #listScheduled(pattern) {
-        const list = listScheduledRuns(this.network, pattern, this.day - 1, this.day + 1);
-        return list.trips.some(trip => trip >= 0) ? [list] : [];
-    }
-
     #change(pattern, scheduled) {
-        const { network, missedRun } = this;
         const states = this.view.runsOf(pattern, this.day);
-        const listOf = state => ensure(changedLists, state, () => listChangedRun(network, state));
-        const lists =
-            states.length === 0
-                ? scheduled
-                : [
-                      ...scheduled.map(list => list.without(states)),
-                      ...states.filter(state => !state.isCancelled).map(listOf)
-                  ];
-        const hasMissedRun = missedRun && network.tripPattern[missedRun.trip] === pattern;
-        return hasMissedRun ? lists.map(list => list.without([missedRun])) : lists;
+        if (states.length === 0) {
+            this.#live.isUnchanged[pattern] = 1;
+            return scheduled;
+        }
+        const listOf = state => ensure(changedLists, state, () => listChangedRun(this.network, state));
+        const running = states.filter(state => !state.isCancelled);
+        const lists = [...scheduled.map(list => list.without(states)), ...running.map(listOf)];
+        this.#live.lists.set(pattern, lists);
+        return lists;
     }
 }
+
+const tablesByView = new WeakMap();
+
+/** The RunTable around a day. The searches of a request share it, as they do their live `view`. */
+export const runTableOf = (network, day, view) =>
+    ensure(
+        ensure(tablesByView, view, () => new Map()),
+        day,
+        () => {
+            const live = view.hasNews
+                ? { lists: new Map(), isUnchanged: new Uint8Array(network.patternLine.length) }
+                : null;
+            return new RunTable(network, day, view, live);
+        }
+    );

@@ -11,23 +11,43 @@ export class Bounds {
         this.lastTime = -direction.sign * minute;
         /** A route that costs more is not wanted. It falls as routes are found. */
         this.maxCost = maxCost;
+        this.raptorSign = direction.sign;
         this.soonest = prunings.reachable ? soonest : null;
         this.prunesCost = prunings.cost;
         this.leastCostOfBus = goal.perBus + LEAST_COMPARED_YEN;
     }
 
-    /** The fewest buses, this one included, that finish a route which enters a bus at this pole and time. */
-    busesFromEntering(pole, time) {
-        return time > this.lastTime ? NEVER : (this.soonest?.arrived.busesNeeded(pole, -time) ?? 1);
+    /** Whether a route that enters some run of a pattern at a call can finish with this many buses. */
+    mayRide(pattern, call, buses) {
+        return !this.soonest || this.#callsAboard(pattern, call, NEVER, buses) >= 0;
     }
 
-    /** The fewest more buses that finish a route which leaves a bus at this pole and time. */
-    busesAfterLeaving(pole, time) {
-        return time > this.lastTime ? NEVER : (this.soonest?.ready.busesNeeded(pole, -time) ?? 0);
+    /** For how many calls at most such a route stays on one run. It is below 0 if no route enters the run there. */
+    callsToRide({ list, index, position }, buses) {
+        const start = this.raptorSign * list.starts[index];
+        return this.soonest ? this.#callsAboard(list.pattern, list.firstCall + position, start, buses) : NEVER;
     }
 
-    /** The most further buses that a route can afford, when it has cost this much so far. */
-    busesAfforded(cost) {
-        return this.prunesCost ? Math.floor((this.maxCost - cost) / this.leastCostOfBus) : NEVER;
+    #callsAboard(pattern, call, start, buses) {
+        return Math.imul(this.raptorSign, call) - this.soonest.boardings.firstCall(pattern, buses, start);
+    }
+
+    /** Whether a route that enters a bus at this pole and time can finish with this many, that one included. */
+    mayEnter(pole, time, buses) {
+        return this.soonest ? this.soonest.arrived.isReached(pole, -time, buses) : time <= this.lastTime && buses > 0;
+    }
+
+    /** Whether a route that leaves a bus at this pole and time can finish with this many more. */
+    mayLeave(pole, time, buses) {
+        return this.soonest ? this.soonest.ready.isReached(pole, -time, buses) : time <= this.lastTime && buses >= 0;
+    }
+
+    /** How many of its `busesLeft` a route can afford, when it has cost this much so far. */
+    busesAfforded(cost, busesLeft) {
+        let buses = busesLeft;
+        while (cost + buses * this.leastCostOfBus > this.maxCost && buses >= 0 && this.prunesCost) {
+            buses--;
+        }
+        return buses;
     }
 }

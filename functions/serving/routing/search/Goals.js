@@ -38,6 +38,16 @@ const LESS_WALKING = {
 /** The goals `{sensible, thrifty}` of a rider with these preferences. */
 export const goalsFor = ({ lessWalking }) => (lessWalking ? LESS_WALKING : { sensible: SENSIBLE, thrifty: THRIFTY });
 
+/** A goal with other `slackMinutes`. Unlike a spread, this keeps all goals of one shape. */
+export const withSlack = ({ perMinute, perBus, perWalkMinute, minutesPerBus, slackYen }, slackMinutes) => ({
+    perMinute,
+    perBus,
+    perWalkMinute,
+    slackMinutes,
+    minutesPerBus,
+    slackYen
+});
+
 export const costOf = (route, goal, { direction, minute }) =>
     goal.perMinute * (endTimeOf(route, direction) - direction.sign * minute) +
     goal.perBus * route.buses +

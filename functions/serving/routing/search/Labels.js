@@ -8,17 +8,17 @@
 //   entry          after a ride: its Entry, with the `leavePosition` where the bus was left. Otherwise null
 //   walk           after a transfer: its index among the network's walks
 //   isBeaten       set when a better label reaches the same pole
+//   nextInBag      another label at the same pole, or null
 //
 // An Entry is getting onto a run: its `list` and `index`, the `position` entered, and `cost`, `busesLeft`, `spare` and
 // `previous` as they are for every label of that ride, before the fare.
 
 const NONE = -1;
-const NO_LABELS = [];
 
 export function labelAfterRide(entry, leavePosition, time, fareYen) {
     const { list, cost, busesLeft, spare, previous } = entry;
     return {
-        pole: list.poles[leavePosition],
+        pole: list.poleAt(leavePosition),
         time,
         cost: cost + fareYen,
         busesLeft,
@@ -27,7 +27,8 @@ export function labelAfterRide(entry, leavePosition, time, fareYen) {
         entry,
         leavePosition,
         walk: NONE,
-        isBeaten: false
+        isBeaten: false,
+        nextInBag: null
     };
 }
 
@@ -43,13 +44,14 @@ export function labelAfterWalk(previous, { pole, walk, minutes, yen, busesLeft }
         entry: null,
         leavePosition: NONE,
         walk,
-        isBeaten: false
+        isBeaten: false,
+        nextInBag: null
     };
 }
 
 /** A finished route. All are at the same place, and buses left no longer count. */
 export const labelAtEnd = (previous, minutes, yen) =>
-    labelAfterWalk(previous, { pole: NONE, walk: NONE, minutes, yen, busesLeft: 0 });
+    labelAfterWalk(previous, { pole: 0, walk: NONE, minutes, yen, busesLeft: 0 });
 
 /** The trip of a label that comes after a ride. */
 export const tripOf = ({ entry }) => entry.list.trips[entry.index];
@@ -62,36 +64,50 @@ const isAsGood = (a, b) =>
 
 /** At each pole, the labels that no other beats in time, cost and buses left together. */
 export class LabelBags {
-    #bags = new Map();
+    /** Each bag's first label. */
+    #bags = [];
     #added = [];
 
+    /** `bagOfPole` has a number for each pole. One left by an earlier search points at no bag of that pole. */
+    constructor(bagOfPole) {
+        this.bagOfPole = bagOfPole;
+    }
+
     /** Adds a label unless another is as good. One is not comparable if transfers.txt treats its bus differently. */
-    add(label, { isComparable = true } = {}) {
+    add(label, isComparable) {
         if (!isComparable || this.#admit(label)) {
             this.#added.push(label);
         }
     }
 
     #admit(label) {
-        const bag = this.#bags.get(label.pole) ?? NO_LABELS;
-        for (const other of bag) {
+        const bags = this.#bags;
+        const bag = this.bagOfPole[label.pole];
+        if (bag >= bags.length || bags[bag].pole !== label.pole) {
+            this.bagOfPole[label.pole] = bags.push(label) - 1;
+            return true;
+        }
+        for (let other = bags[bag]; other !== null; other = other.nextInBag) {
             if (isAsGood(other, label)) {
                 return false;
             }
         }
-        const kept = [label];
-        for (const other of bag) {
+        let last = label;
+        for (let other = bags[bag]; other !== null; other = other.nextInBag) {
             other.isBeaten = isAsGood(label, other);
             if (!other.isBeaten) {
-                kept.push(other);
+                last = last.nextInBag = other;
             }
         }
-        this.#bags.set(label.pole, kept);
+        last.nextInBag = null;
+        bags[bag] = label;
         return true;
     }
 
     /** The labels added since the last call that are still unbeaten, oldest first. */
     takeNew() {
-        return this.#added.splice(0).filter(label => !label.isBeaten);
+        const labels = this.#added.filter(label => !label.isBeaten);
+        this.#added = [];
+        return labels;
     }
 }

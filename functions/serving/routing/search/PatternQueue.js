@@ -1,8 +1,4 @@
-import { ROUTE } from '../../../common/Limits.js';
-import { range } from '../../../common/Lists.js';
-import { NumberList } from '../../../containers/NumberList.js';
-
-const NOT_QUEUED = -1;
+import { NEVER } from '../model/Directions.js';
 
 /** By pole: the one that all its buses come straight from, in a direction. Where they differ, the pole itself. */
 const sharedPolesBefore =
@@ -23,45 +19,47 @@ const [polesBefore, polesAfter] = [sharedPolesBefore(1), sharedPolesBefore(-1)];
 
 /** The patterns that call at some poles, each with the first of those calls in a direction. */
 export class PatternQueue {
+    count = 0;
+
     constructor(network) {
         this.network = network;
-        /** The queued patterns, by how many more buses a rider of each needs at least. */
-        this.byMoreBuses = range(0, ROUTE.maxBuses + 1).map(() => new NumberList());
-        /** By pattern. */
-        this.firstCall = new Int32Array(network.patternLine.length).fill(NOT_QUEUED);
+        /** The first `count` of these are queued. */
+        this.patterns = new Int32Array(network.patternLine.length + 1);
+        this.isUnqueued = new Uint8Array(network.patternLine.length).fill(1);
+        /** By pattern: its first call times the direction's sign, or NEVER if it is not queued. */
+        this.firstCall = new Int32Array(network.patternLine.length).fill(NEVER);
+    }
+
+    firstCallOf(pattern) {
+        return Math.abs(this.firstCall[pattern]);
     }
 
     /** Replaces what is queued with the patterns at the poles that are marked in some PoleTimes. */
-    fill({ marked, markedCount, isUnmarked }, distances, { direction: { sign }, prunings }) {
-        const poleBefore = this.network.derive(sign > 0 ? polesBefore : polesAfter);
-        for (const queued of this.byMoreBuses) {
-            while (queued.length > 0) {
-                this.firstCall[queued.items[--queued.length]] = NOT_QUEUED;
-            }
+    fill({ marked, markedCount, isUnmarked }, { direction: { sign }, prunings: { neighbours } }) {
+        const { network, patterns, isUnqueued, firstCall } = this;
+        const { callPattern } = network;
+        const { starts, items } = network.poleCalls;
+        const poleBefore = network.derive(sign > 0 ? polesBefore : polesAfter);
+        for (let at = 0; at < this.count; at++) {
+            isUnqueued[patterns[at]] = 1;
+            firstCall[patterns[at]] = NEVER;
         }
-        for (let at = 0; at < markedCount; at++) {
-            const pole = marked[at];
+        let count = 0;
+        for (let next = 0; next < markedCount; next++) {
+            const pole = marked[next];
             // Along a road, a pole adds nothing to the one before it.
-            if (poleBefore[pole] === pole || isUnmarked[poleBefore[pole]] || !prunings.neighbours) {
-                this.#addCallsAt(pole, sign, distances);
+            if (poleBefore[pole] !== pole && !isUnmarked[poleBefore[pole]] && neighbours) {
+                continue;
+            }
+            for (let at = starts[pole], end = starts[pole + 1]; at < end; at++) {
+                const pattern = callPattern[items[at]];
+                // The count only moves on for a pattern that was not yet queued.
+                patterns[count] = pattern;
+                count += isUnqueued[pattern];
+                isUnqueued[pattern] = 0;
+                firstCall[pattern] = Math.min(firstCall[pattern], Math.imul(sign, items[at]));
             }
         }
-    }
-
-    #addCallsAt(pole, sign, distances) {
-        const { firstCall } = this;
-        const { callPattern, poleCalls } = this.network;
-        const { starts, items } = poleCalls;
-        for (let at = starts[pole], end = starts[pole + 1]; at < end; at++) {
-            const call = items[at];
-            const pattern = callPattern[call];
-            const first = firstCall[pattern];
-            if (first === NOT_QUEUED) {
-                this.byMoreBuses[distances ? distances.busesFrom(pattern) - 1 : 0].push(pattern);
-                firstCall[pattern] = call;
-            } else if (sign > 0 ? call < first : call > first) {
-                firstCall[pattern] = call;
-            }
-        }
+        this.count = count;
     }
 }

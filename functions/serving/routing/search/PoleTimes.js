@@ -7,8 +7,6 @@ const BUS_COUNTS = ROUTE.maxBuses + 1;
 export class PoleTimes {
     /** The round under way. There is one for each number of buses, from 0 on. */
     #buses = 0;
-    /** The soonest time among the poles that the last finished round improved. */
-    soonestOfRound = NEVER;
 
     constructor(poleCount) {
         /** By pole: the soonest time with any number of buses. */
@@ -36,29 +34,26 @@ export class PoleTimes {
     finishRound() {
         const { best, byBuses, marked, markedCount, isUnmarked, used, usedCount } = this;
         const buses = this.#buses++;
-        let soonest = NEVER;
         for (let at = 0; at < markedCount; at++) {
             const pole = marked[at];
             used[usedCount + at] = pole * BUS_COUNTS + buses;
             byBuses[pole * BUS_COUNTS + buses] = best[pole];
             isUnmarked[pole] = 1;
-            soonest = Math.min(soonest, best[pole]);
         }
-        this.soonestOfRound = soonest;
         this.usedCount += markedCount;
         this.markedCount = 0;
     }
 
-    /** The fewest buses that reach a pole by a time. More than a route may have, if none do. */
-    busesNeeded(pole, time) {
-        if (this.best[pole] > time) {
-            return BUS_COUNTS;
+    /** Whether a pole is reached by a time with at most this many buses. */
+    isReached(pole, time, buses) {
+        if (this.best[pole] <= time) {
+            for (let fewer = buses; fewer >= 0; fewer--) {
+                if (this.byBuses[pole * BUS_COUNTS + fewer] <= time) {
+                    return true;
+                }
+            }
         }
-        let buses = 0;
-        while (this.byBuses[pole * BUS_COUNTS + buses] > time) {
-            buses++;
-        }
-        return buses;
+        return false;
     }
 
     /** The arrays span the country, so only the poles that were reached are cleared. */

@@ -1,37 +1,48 @@
 import { ROUTE, WALK } from '../../../common/Limits.js';
 import { dayOfMinute } from '../../../common/Time.js';
-import { RunTable } from '../runs/RunTable.js';
+import { runTableOf } from '../runs/RunTable.js';
 
-/**
- * A Query: all that one search depends on. The searches of a request share the first argument, and each changes the
- * rest as it needs.
- */
+/** A Query: all that one search depends on. The searches of a request share `context`, and each has its `own` rest. */
+const queryOf = (context, own) => ({
+    network: context.network,
+    /** The live data, and the RunTable that follows from it. */
+    view: context.view,
+    runs: own.runs,
+    fares: context.fares,
+    /** The rider's Pace, and their `{sensible, thrifty}` goals. */
+    pace: context.pace,
+    goals: context.goals,
+    /** Which of ALL_PRUNINGS are on. */
+    prunings: context.prunings,
+    /** The ways on after a missed bus that the request has looked for (see TightTransfers.js). */
+    waysOn: context.waysOn,
+    /** Two Ends. */
+    origin: context.origin,
+    destination: context.destination,
+    /** FORWARDS leaves at `minute` or later and arrives by `untilMinute`. BACKWARDS is the mirror of that. */
+    direction: own.direction,
+    minute: own.minute,
+    untilMinute: own.untilMinute,
+    maxBuses: own.maxBuses,
+    /** The longest walk between two buses. */
+    maxTransferMeters: own.maxTransferMeters
+});
+
 export function createQuery(
-    { network, view, fares, pace, goals, prunings, origin, destination },
-    { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes, missedRun }
+    context,
+    { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes }
 ) {
     // A RunTable covers three days. The one that ends with the horizon also holds the asked time.
-    const middleDay = dayOfMinute(untilMinute) - direction.sign;
-    return {
-        network,
-        /** The live data, and the RunTable that follows from it. */
-        view,
-        runs: new RunTable(network, middleDay, view, missedRun),
-        fares,
-        /** The rider's Pace, and their `{sensible, thrifty}` goals. */
-        pace,
-        goals,
-        /** Which of ALL_PRUNINGS are on. */
-        prunings,
-        /** Two Ends. */
-        origin,
-        destination,
-        /** FORWARDS leaves at `minute` or later and arrives by `untilMinute`. BACKWARDS is the mirror of that. */
+    const runs = runTableOf(context.network, dayOfMinute(untilMinute) - direction.sign, context.view);
+    return queryOf(context, {
+        runs,
         direction,
         minute,
         untilMinute,
         maxBuses: ROUTE.maxBuses,
-        /** The longest walk between two buses. */
         maxTransferMeters: WALK.maxMeters
-    };
+    });
 }
+
+/** A Query with some changes. Unlike a spread, this keeps all Queries of one shape, which V8 reads much faster. */
+export const changeQuery = (query, changes) => Object.assign(queryOf(query, query), changes);

@@ -1,5 +1,7 @@
+import { ROUTE } from '../../../common/Limits.js';
 import { inOrder, NEVER } from '../model/Directions.js';
-import { distancesTo } from './LineDistances.js';
+import { Boardings } from './Boardings.js';
+import { distancesTo, NO_DISTANCES } from './LineDistances.js';
 import { PatternQueue } from './PatternQueue.js';
 import { PatternScanner } from './PatternScanner.js';
 import { PoleTimes } from './PoleTimes.js';
@@ -9,6 +11,7 @@ import { walkOn } from './Walks.js';
 const sharedArrays = network => ({
     arrived: new PoleTimes(network.poleStop.length),
     ready: new PoleTimes(network.poleStop.length),
+    boardings: new Boardings(network.patternLine.length),
     queue: new PatternQueue(network)
 });
 
@@ -19,10 +22,12 @@ const sharedArrays = network => ({
 class Raptor {
     /** By number of buses: the soonest time at the far end of the query. */
     endTimes = [NEVER];
+    /** By how many buses a rider still needs, this round's included: the latest time that is of use. */
+    limits = new Int32Array(ROUTE.maxBuses + 1);
 
     constructor(query, limitFor) {
         const { network, direction, origin, destination, prunings } = query;
-        const { arrived, ready, queue } = network.derive(sharedArrays);
+        const { arrived, ready, boardings, queue } = network.derive(sharedArrays);
         this.query = query;
         this.limitFor = limitFor;
         [this.start, this.end] = inOrder(direction, origin, destination);
@@ -30,43 +35,52 @@ class Raptor {
         this.arrived = arrived;
         this.ready = ready;
         this.queue = queue;
-        this.scanner = new PatternScanner(query, { arrived, ready });
-        this.distances = prunings.lineDistance ? distancesTo(network, this.end) : null;
+        this.boardings = boardings;
+        this.distances = prunings.lineDistance ? distancesTo(network, this.end) : NO_DISTANCES;
+        this.scanner = new PatternScanner(query, this);
     }
 
     run() {
-        const { direction, minute, maxBuses } = this.query;
-        const { arrived, ready, distances, endTimes } = this;
+        const { query, arrived, ready, queue, endTimes } = this;
+        const { direction, minute, maxBuses } = query;
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
         for (let buses = 1; buses <= maxBuses; buses++) {
-            const limit = this.#limit(buses, 0);
-            walkOn(this.query, this, distances, { oneBus: limit, twoBuses: this.#limit(buses, 1) });
+            this.#setLimits(buses);
+            walkOn(query, this);
             arrived.finishRound();
-            this.queue.fill(ready, distances, this.query);
+            queue.fill(ready, query);
             ready.finishRound();
             // The buses that reach the end go first, because what they find is a limit for those that need more.
-            this.#ride(0, limit);
+            this.#ride(buses, 1, 1);
             const soonest = arrived.markedCount > 0 ? this.#soonestAtEnd() : NEVER;
-            endTimes.push(soonest <= limit ? soonest : endTimes.at(-1));
-            for (let moreBuses = 1; buses + moreBuses <= maxBuses; moreBuses++) {
-                this.#ride(moreBuses, this.#limit(buses, moreBuses));
+            endTimes.push(soonest <= this.limits[1] ? soonest : endTimes[buses - 1]);
+            if (buses < maxBuses) {
+                this.#setLimits(buses);
+                this.#ride(buses, 2, maxBuses - buses + 1);
             }
         }
         arrived.finishRound();
     }
 
-    /** The latest time of use to a rider on bus number `buses`, who will need `moreBuses` after it. */
-    #limit(buses, moreBuses) {
+    #setLimits(buses) {
         const { maxBuses, pace, prunings } = this.query;
-        const transferring = prunings.deadline ? moreBuses * pace.transferMinutes[0] : 0;
-        return buses + moreBuses > maxBuses ? -NEVER : this.limitFor(this.endTimes, buses + moreBuses) - transferring;
+        const transferMinutes = prunings.deadline ? pace.transferMinutes[0] : 0;
+        for (let more = 0; more < ROUTE.maxBuses; more++) {
+            this.limits[1 + more] =
+                buses + more > maxBuses ? -NEVER : this.limitFor(this.endTimes, buses + more) - more * transferMinutes;
+        }
     }
 
-    /** Rides the queued patterns that need this many more buses at least. */
-    #ride(moreBuses, limit) {
-        const { items, length } = this.queue.byMoreBuses[moreBuses];
-        for (let at = 0; at < length; at++) {
-            this.scanner.scan(items[at], this.queue.firstCall[items[at]], limit);
+    /** Rides those queued patterns from which the end is `nearest` to `farthest` buses away. */
+    #ride(buses, nearest, farthest) {
+        const { distances, scanner, limits, queue } = this;
+        const { patterns, count } = queue;
+        for (let at = 0; at < count; at++) {
+            const pattern = patterns[at];
+            const distance = distances.busesFrom(pattern);
+            if (distance >= nearest && distance <= farthest) {
+                scanner.scan(pattern, queue.firstCallOf(pattern), buses, limits[distance]);
+            }
         }
     }
 
@@ -78,8 +92,8 @@ class Raptor {
 }
 
 /**
- * Finds the soonest times of a query and returns `read({endTimes, arrived, ready})`. The times are lent for that call
- * only. `limitFor(endTimes so far, buses)` is the latest time of any use to a route with that many buses.
+ * Finds the soonest times of a query and returns `read({endTimes, arrived, ready, boardings})`. They are lent for that
+ * call only. `limitFor(endTimes so far, buses)` is the latest time of any use to a route with that many buses.
  */
 export function withSoonestTimes(query, limitFor, read) {
     const raptor = new Raptor(query, limitFor);
@@ -89,5 +103,6 @@ export function withSoonestTimes(query, limitFor, read) {
     } finally {
         raptor.arrived.clear();
         raptor.ready.clear();
+        raptor.boardings.clear();
     }
 }

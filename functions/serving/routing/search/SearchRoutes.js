@@ -2,7 +2,7 @@ import { range } from '../../../common/Lists.js';
 import { NEVER } from '../model/Directions.js';
 import { Bounds } from './Bounds.js';
 import { CostSearch } from './CostSearch.js';
-import { costOf, deadlineOf, SOONEST } from './Goals.js';
+import { costOf, deadlineOf, SOONEST, withSlack } from './Goals.js';
 import { withSoonestTimes } from './Raptor.js';
 import { traceRoute } from './TraceRoute.js';
 
@@ -66,7 +66,7 @@ export function searchRoutes(query, goals, rivals = []) {
         // transfers.txt rules out the times that RAPTOR found, so look further ahead.
         return searchRoutes(
             query,
-            goals.map(goal => ({ ...goal, slackMinutes: 4 * goal.slackMinutes + 10 }))
+            goals.map(goal => withSlack(goal, 4 * goal.slackMinutes + 10))
         );
     }
     return found ?? goals.map(() => []);

@@ -6,42 +6,37 @@ import { WalksBySide } from './WalksBySide.js';
 const USUAL_PACE = paceFor(DEFAULT_PREFERENCES);
 const usualWalks = network => new WalksBySide(network, USUAL_PACE);
 
-function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, pole, limit) {
+function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready, distances, limits }) {
     const { walkStarts, walkPole, walkMeters } = network;
     const { transferMinutes } = pace;
-    const arrival = arrived.best[pole];
-    for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
-        const time = arrival + transferMinutes[walkMeters[walk]];
-        // A pole's walks are stored shortest first.
-        if (time > limit || walkMeters[walk] > maxTransferMeters) {
-            return;
-        }
-        if (time < ready.best[walkPole[walk]]) {
-            ready.improve(walkPole[walk], time);
+    const { best, marked, markedCount } = arrived;
+    const readyTimes = ready.best;
+    for (let at = 0; at < markedCount; at++) {
+        const pole = marked[at];
+        const arrival = best[pole];
+        const limit = limits[distances.busesAfter(pole)];
+        for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
+            const meters = walkMeters[walk];
+            const time = arrival + transferMinutes[meters];
+            // A pole's walks are stored shortest first.
+            if (time > limit || meters > maxTransferMeters) {
+                break;
+            }
+            const farPole = walkPole[walk];
+            if (time < readyTimes[farPole]) {
+                ready.improve(farPole, time);
+            }
         }
     }
 }
 
-/**
- * The half of a RAPTOR round that walks: from where buses have just `arrived`, to be `ready` at other poles. The
- * `limits` are the latest times of use to a rider who needs one more bus, and two.
- */
-export function walkOn(query, times, distances, limits) {
+/** The half of a RAPTOR round that walks: from where buses have just `arrived`, to be `ready` at other poles. */
+export function walkOn(query, search) {
     const { network, pace, maxTransferMeters, prunings } = query;
-    const { best, marked, markedCount } = times.arrived;
     // Walks are compared with a neighbour's at one pace only, and a shorter limit may bar the neighbour's walk.
-    const isUsual = pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters;
-    const bySide = prunings.neighbours && isUsual && network.derive(usualWalks);
-    for (let at = 0; at < markedCount; at++) {
-        const pole = marked[at];
-        const limit = !distances || distances.isOneBusAway[pole] ? limits.oneBus : limits.twoBuses;
-        if (best[pole] + pace.transferMinutes[0] > limit) {
-            continue;
-        }
-        if (bySide) {
-            bySide.take(times, pole, limit);
-        } else {
-            takeAllWalks(query, times, pole, limit);
-        }
+    if (prunings.neighbours && pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters) {
+        network.derive(usualWalks).take(search);
+    } else {
+        takeAllWalks(query, search);
     }
 }

@@ -1,8 +1,8 @@
+import { WALK } from '../../../common/Limits.js';
 import { minBy } from '../../../common/Lists.js';
 
 // A walk is packed into one number, which sorts by its lead: 6 bits of lead, 5 of minutes and 21 of far pole.
 const pack = (lead, minutes, farPole) => (lead << 26) | (minutes << 21) | farPole;
-const leadOf = walk => walk >> 26;
 const minutesOf = walk => (walk >> 21) & 31;
 const farPoleOf = walk => walk & (2 ** 21 - 1);
 
@@ -11,6 +11,25 @@ const ONLY_WAY = 31;
 
 /** The pole across the road is within this walk, so few walks have a greater lead over it. */
 const ACROSS_ROAD = { meters: 160, lead: 2 };
+
+const NO_MINUTES = new Uint8Array(WALK.maxMeters + 1);
+
+const leadOver = (neighbourMinutes, minutes) => (neighbourMinutes > 0 ? neighbourMinutes - minutes : ONLY_WAY);
+
+/** The lead that makes up for a bus coming this many minutes after the neighbour's. A tie goes to the sooner bus. */
+const leadNeeded = minutes => (minutes > 0 ? Math.min(ONLY_WAY, minutes + 1) : Math.max(-ONLY_WAY, minutes));
+
+/** An insertion sort, greatest first. On so few numbers it beats the built-in one. */
+function sortFalling(numbers, start, end) {
+    for (let next = start + 1; next < end; next++) {
+        const number = numbers[next];
+        let at = next;
+        for (; at > start && numbers[at - 1] < number; at--) {
+            numbers[at] = numbers[at - 1];
+        }
+        numbers[at] = number;
+    }
+}
 
 /** The nearest other pole, or the pole itself if none is near. A pole's first walk is the one to its own spot. */
 function poleAcrossFrom({ walkStarts, walkPole, walkMeters }, pole) {
@@ -37,41 +56,45 @@ export class WalksBySide {
         const poleCount = network.poleStop.length;
         this.network = network;
         this.pace = pace;
-        /** Laid out like the network's walks, but by pole: those with a great lead across the road, then its two sides. */
+        /** Laid out like the network's walks, but a pole's are in two sides, each with the greatest lead first. */
         this.walks = new Int32Array(network.walkPole.length);
-        /** By pole: where its sides start, or -1 until a search first walks from it. */
-        this.firstSide = new Int32Array(poleCount).fill(-1);
-        this.secondSide = new Int32Array(poleCount);
+        /** By pole: where its second side starts, or -1 until a search first walks from it. */
+        this.secondSide = new Int32Array(poleCount).fill(-1);
         this.poleAcross = new Int32Array(poleCount);
         this.poleBefore = new Int32Array(poleCount);
         this.poleAfter = new Int32Array(poleCount);
-        /** By far pole, while walks are being sorted. Otherwise 0. */
-        this.neighbourMinutes = new Uint8Array(poleCount);
+        /** For each of the three neighbours: its minutes by far pole while walks are being sorted, and otherwise 0. */
+        this.neighbourMinutes = [0, 1, 2].map(() => new Uint8Array(poleCount));
     }
 
-    take({ arrived, ready }, pole, limit) {
+    /** Walks on from the poles that are marked in `arrived`. */
+    take({ arrived, ready, distances, limits }) {
+        const { secondSide, poleAcross, poleBefore, poleAfter } = this;
         const { walkStarts } = this.network;
-        const first = this.firstSide[pole] < 0 ? this.#sort(pole) : this.firstSide[pole];
-        const arrival = arrived.best[pole];
-        const isBeaten = arrival - arrived.best[this.poleAcross[pole]] > ACROSS_ROAD.lead;
-        const second = this.secondSide[pole];
-        this.#takeSide(
-            ready,
-            walkStarts[pole],
-            isBeaten ? first : second,
-            arrival,
-            arrived.best[this.poleBefore[pole]],
-            limit
-        );
-        if (!isBeaten) {
-            this.#takeSide(ready, second, walkStarts[pole + 1], arrival, arrived.best[this.poleAfter[pole]], limit);
+        const { best: arrivals, marked, markedCount } = arrived;
+        const leastMinutes = this.pace.transferMinutes[0];
+        for (let at = 0; at < markedCount; at++) {
+            const pole = marked[at];
+            const arrival = arrivals[pole];
+            const limit = limits[distances.busesAfter(pole)];
+            if (arrival + leastMinutes > limit) {
+                continue;
+            }
+            const second = secondSide[pole] < 0 ? this.#sort(pole) : secondSide[pole];
+            const isBeaten = arrival - arrivals[poleAcross[pole]] >= ACROSS_ROAD.lead;
+            const lead = isBeaten ? ONLY_WAY : leadNeeded(arrival - arrivals[poleBefore[pole]]);
+            this.#takeSide(ready, walkStarts[pole], second, arrival, lead, limit);
+            if (!isBeaten) {
+                const secondLead = leadNeeded(arrival - arrivals[poleAfter[pole]]);
+                this.#takeSide(ready, second, walkStarts[pole + 1], arrival, secondLead, limit);
+            }
         }
     }
 
-    #takeSide(ready, start, end, arrival, neighbourArrival, limit) {
+    #takeSide(ready, start, end, arrival, leastLead, limit) {
         const { walks } = this;
         const readyTimes = ready.best;
-        const leastWalk = pack(Math.max(-ONLY_WAY, Math.min(ONLY_WAY, arrival - neighbourArrival)), 0, 0);
+        const leastWalk = pack(leastLead, 0, 0);
         for (let at = start; at < end; at++) {
             const walk = walks[at];
             if (walk < leastWalk) {
@@ -85,56 +108,45 @@ export class WalksBySide {
         }
     }
 
-    /** Lists a pole's walks by side, the greatest lead first, and returns where its first side starts. */
+    /** Lists a pole's walks by side, and returns where its second side starts. */
     #sort(pole) {
-        const { callPole, walkStarts } = this.network;
+        const { walks, neighbourMinutes } = this;
+        const { callPole, walkStarts, walkPole, walkMeters } = this.network;
+        const { transferMinutes } = this.pace;
         // Any two poles would give the right result. Those of its busiest pattern are the likeliest to beat it.
         const call = busiestCallAt(this.network, pole);
-        this.poleBefore[pole] = callPole[call - 1] ?? pole;
-        this.poleAfter[pole] = callPole[call + 1] ?? pole;
-        this.poleAcross[pole] = poleAcrossFrom(this.network, pole);
-        const overBefore = this.#packWithLeads(pole, this.poleBefore[pole]);
-        const overAfter = this.#packWithLeads(pole, this.poleAfter[pole]);
-        const [always, before, after] = [[], [], []];
-        this.#packWithLeads(pole, this.poleAcross[pole]).forEach((overAcross, at) => {
+        const neighbours = [
+            (this.poleBefore[pole] = callPole[call - 1] ?? pole),
+            (this.poleAfter[pole] = callPole[call + 1] ?? pole),
+            (this.poleAcross[pole] = poleAcrossFrom(this.network, pole))
+        ];
+        neighbours.forEach((neighbour, at) => this.#noteMinutes(neighbourMinutes[at], neighbour, transferMinutes));
+        const [before, after, across] = neighbourMinutes;
+        const [start, end] = [walkStarts[pole], walkStarts[pole + 1]];
+        let [first, second] = [start, end];
+        for (let walk = start; walk < end; walk++) {
+            const farPole = walkPole[walk];
+            const minutes = transferMinutes[walkMeters[walk]];
+            const isOnlyWay = leadOver(across[farPole], minutes) > ACROSS_ROAD.lead;
+            const overBefore = isOnlyWay ? ONLY_WAY : leadOver(before[farPole], minutes);
+            const overAfter = isOnlyWay ? ONLY_WAY : leadOver(after[farPole], minutes);
             // The side of a walk is that of the neighbour over which it has the smaller lead.
-            const side = overBefore[at] <= overAfter[at] ? before : after;
-            if (leadOf(overAcross) > ACROSS_ROAD.lead) {
-                always.push(pack(ONLY_WAY, minutesOf(overAcross), farPoleOf(overAcross)));
-            } else {
-                side.push(Math.min(overBefore[at], overAfter[at]));
-            }
-        });
-        this.firstSide[pole] = this.#store(always, walkStarts[pole]);
-        this.secondSide[pole] = this.#store(before, this.firstSide[pole]);
-        this.#store(after, this.secondSide[pole]);
-        return this.firstSide[pole];
+            walks[overBefore <= overAfter ? first++ : --second] = pack(
+                Math.min(overBefore, overAfter),
+                minutes,
+                farPole
+            );
+        }
+        neighbours.forEach((neighbour, at) => this.#noteMinutes(neighbourMinutes[at], neighbour, NO_MINUTES));
+        sortFalling(walks, start, second);
+        sortFalling(walks, second, end);
+        return (this.secondSide[pole] = second);
     }
 
-    /** Returns where the walks end. */
-    #store(walks, start) {
-        const end = start + walks.length;
-        this.walks.set(walks, start);
-        this.walks.subarray(start, end).sort().reverse();
-        return end;
-    }
-
-    /** A pole's walks, each with its lead over a neighbour. */
-    #packWithLeads(pole, neighbour) {
+    #noteMinutes(byFarPole, pole, byMeters) {
         const { walkStarts, walkPole, walkMeters } = this.network;
-        const { neighbourMinutes } = this;
-        const eachWalk = (from, visit) => {
-            for (let walk = walkStarts[from]; walk < walkStarts[from + 1]; walk++) {
-                visit(walkPole[walk], this.pace.transferMinutes[walkMeters[walk]]);
-            }
-        };
-        const walks = [];
-        eachWalk(neighbour, (farPole, minutes) => (neighbourMinutes[farPole] = minutes));
-        eachWalk(pole, (farPole, minutes) => {
-            const lead = neighbourMinutes[farPole] ? neighbourMinutes[farPole] - minutes : ONLY_WAY;
-            walks.push(pack(lead, minutes, farPole));
-        });
-        eachWalk(neighbour, farPole => (neighbourMinutes[farPole] = 0));
-        return walks;
+        for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
+            byFarPole[walkPole[walk]] = byMeters[walkMeters[walk]];
+        }
     }
 }
