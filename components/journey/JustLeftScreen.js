@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { useBusy } from '../../includes/hooks/useBusy.js';
 import { runKeyOf } from '../../includes/journey/Itinerary.js';
 import { signOf, statusOfDelay } from '../../includes/live/BusStatus.js';
 import { clockTime, dotted, minutesBetween, spoken } from '../../includes/text/Format.js';
@@ -9,14 +8,12 @@ import { lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import BusFacts from '../ui/BusFacts.js';
-import { Fixed, LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
-import { Rule } from '../ui/Layout.js';
 import { BusTitle } from '../ui/LineBadge.js';
-import Loaded from '../ui/Loaded.js';
 import NothingHere from '../ui/NothingHere.js';
 import Page from '../ui/Page.js';
 import Tappable from '../ui/Tappable.js';
+import ChoiceList from './ChoiceList.js';
 import { useStartJourney } from './useStartJourney.js';
 
 function DepartedRow({ bus, line, ...rest }) {
@@ -37,41 +34,29 @@ export default function JustLeftScreen({ navigation, route: { params } }) {
     const { stopId, toStopId } = params;
     const result = useAnswer('departed', { stopId, toStopId }, { isLive: true });
     const { startRide, question } = useStartJourney();
-    const [isBusy, choose] = useBusy(bus => {
+    const { buses, lines } = result.answer ?? {};
+    function choose(bus) {
         const run = runKeyOf(bus, stopId);
         return toStopId
             ? startRide({ ...run, toStopId }, { isAboard: true })
             : navigation.push('AlightPicker', { run, isAboard: true });
-    });
+    }
     return (
         <Page title={t('journey.aboardTitle')}>
-            <Fixed fills>
-                <Loaded result={result}>
-                    {({ buses, lines }) => (
-                        <LongList
-                            data={buses}
-                            extraData={isBusy}
-                            ListHeaderComponent={
-                                buses.length > 0 && (
-                                    <Label size="small" tone="muted">
-                                        {t('journey.aboardHint')}
-                                    </Label>
-                                )
-                            }
-                            ListEmptyComponent={<NothingHere icon="bus-clock" text={t('journey.noneLeft')} />}
-                            ItemSeparatorComponent={Rule}
-                            renderItem={({ item }) => (
-                                <DepartedRow
-                                    bus={item}
-                                    line={lineWithId(lines, item.lineId)}
-                                    disabled={isBusy}
-                                    onPress={() => choose(item)}
-                                />
-                            )}
-                        />
-                    )}
-                </Loaded>
-            </Fixed>
+            <ChoiceList
+                result={result}
+                items={buses}
+                renderRow={(bus, press) => <DepartedRow bus={bus} line={lineWithId(lines, bus.lineId)} {...press} />}
+                onChoose={choose}
+                ListHeaderComponent={
+                    buses?.length > 0 && (
+                        <Label size="small" tone="muted">
+                            {t('journey.aboardHint')}
+                        </Label>
+                    )
+                }
+                ListEmptyComponent={<NothingHere icon="bus-clock" text={t('journey.noneLeft')} />}
+            />
             {question}
         </Page>
     );
