@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 export const SPACE = { none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24 };
@@ -45,6 +46,10 @@ const DARK = {
     alarmFill: '#4A1512'
 };
 
+/** A style for each of some tokens, which gives its value to one `property`. */
+export const stylesOf = (tokens, property) =>
+    StyleSheet.create(Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, { [property]: value }])));
+
 function buildTheme(tokens, paper, navigation) {
     const { primary, container, background, raised, variant, border, text, muted, alarm } = tokens;
     return {
@@ -52,6 +57,11 @@ function buildTheme(tokens, paper, navigation) {
             ...paper,
             // Each weight is a family of its own, so asking for a weight as well would embolden it twice.
             fonts: configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 } }),
+            paints: {
+                ink: stylesOf(tokens, 'color'),
+                fill: stylesOf(tokens, 'backgroundColor'),
+                edge: stylesOf(tokens, 'borderColor')
+            },
             colors: {
                 ...paper.colors,
                 ...tokens,
@@ -94,3 +104,6 @@ export const THEMES = {
 };
 
 export const useColors = () => useTheme().colors;
+
+/** The colours as ready styles, such as `ink.muted`, `fill.variant` and `edge.border`, which draw faster than new ones. */
+export const usePaints = () => useTheme().paints;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { inkOn } from '../../includes/LineColors.js';
 import { iconOf, LABEL, lookOf } from '../../includes/map/Markers.js';
-import { RADIUS, useColors } from '../../includes/Theme.js';
+import { RADIUS, useColors, usePaints } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 
@@ -33,7 +33,7 @@ export function Disc({ marker, size = 0 }) {
 
 /** A marker's caption. Its edge on the marker's side belongs on the marker's position. */
 export function Caption({ marker }) {
-    const { background } = useColors();
+    const { fill } = usePaints();
     const { text, side, drop } = marker.caption;
     const offset = {
         [side === 'right' ? 'paddingLeft' : 'paddingRight']: lookOf(marker).radius + LABEL.gap,
@@ -41,17 +41,20 @@ export function Caption({ marker }) {
     };
     return (
         <View collapsable={false} style={offset}>
-            <View style={[styles.caption, { backgroundColor: background }]}>
-                <Label bold numberOfLines={1} allowFontScaling={false} style={styles.text}>
-                    {text}
-                </Label>
-            </View>
+            <Label bold numberOfLines={1} allowFontScaling={false} style={[styles.caption, fill.background]}>
+                {text}
+            </Label>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     centred: { alignItems: 'center', justifyContent: 'center' },
-    caption: { paddingHorizontal: LABEL.padding, borderRadius: RADIUS.badge / 2 },
-    text: { fontSize: LABEL.fontSize, lineHeight: LABEL.height }
+    caption: {
+        paddingHorizontal: LABEL.padding,
+        borderRadius: RADIUS.badge / 2,
+        overflow: 'hidden',
+        fontSize: LABEL.fontSize,
+        lineHeight: LABEL.height
+    }
 });

@@ -7,13 +7,13 @@ import { findPole, headingLabel, polesInOrder } from '../../includes/map/Poles.j
 import { poleContent } from '../../includes/map/MapContent.js';
 import { spoken } from '../../includes/text/Format.js';
 import { poleTitle } from '../../includes/text/LineWords.js';
-import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { SPACE, useColors, usePaints } from '../../includes/Theme.js';
 import { Fixed, LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
 import { Column } from '../ui/Layout.js';
 import Loaded from '../ui/Loaded.js';
 import Page from '../ui/Page.js';
-import Tappable from '../ui/Tappable.js';
+import RowFrame from '../ui/RowFrame.js';
 import MapFrame from './MapFrame.js';
 import { Disc } from './MarkerViews.js';
 
@@ -21,15 +21,16 @@ import { Disc } from './MarkerViews.js';
 const ROW_HEIGHT = 80;
 
 function PoleRow({ pole, marker, isChosen, onPress }) {
-    const colors = useColors();
+    const { fill } = usePaints();
     const heading = headingLabel(pole);
     return (
-        <Tappable
+        <RowFrame
             role="radio"
             aria-checked={isChosen}
             label={spoken(poleTitle(pole), heading)}
             onPress={onPress}
-            style={[styles.row, isChosen && { backgroundColor: colors.container }]}
+            isDense
+            style={isChosen && fill.container}
         >
             <Disc marker={marker} size={28} />
             <Column fills>
@@ -40,7 +41,7 @@ function PoleRow({ pole, marker, isChosen, onPress }) {
                     </Label>
                 )}
             </Column>
-        </Tappable>
+        </RowFrame>
     );
 }
 
@@ -90,13 +91,5 @@ export default function StopMapScreen({ route: { params } }) {
 
 const styles = StyleSheet.create({
     list: { maxHeight: '38%' },
-    rows: { paddingVertical: SPACE.s },
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.m,
-        minHeight: TOUCH,
-        padding: SPACE.s,
-        borderRadius: RADIUS.control
-    }
+    rows: { paddingVertical: SPACE.s }
 });

@@ -6,11 +6,10 @@ import { distanceLabel, neighboursLabel, operatorsLabel, readingLabel } from '..
 import { useServices } from '../../includes/Services.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
-import Tappable from '../ui/Tappable.js';
+import RowFrame from '../ui/RowFrame.js';
 
 /** With less room for the name than this, the distance goes below it. */
 const LEAST_NAME_WIDTH = 90;
@@ -30,7 +29,7 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
     }
 
     return (
-        <Tappable
+        <RowFrame
             label={spoken(
                 stop.name,
                 reading,
@@ -40,7 +39,6 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
                 stop.hasRealtime && t('search.hasRealtime')
             )}
             onPress={pick}
-            style={styles.row}
         >
             <Icon name="bus-stop" tone="primary" />
             <Column fills>
@@ -66,18 +64,10 @@ export default function StopRow({ stop, position, leadsOn = false, onPick }) {
             </Column>
             {stop.hasRealtime && <Icon name="access-point" size={18} tone="live" />}
             {leadsOn && <Icon name="chevron-right" size={20} tone="muted" />}
-        </Tappable>
+        </RowFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.m,
-        minHeight: 56,
-        padding: SPACE.s,
-        borderRadius: RADIUS.control
-    },
     baseline: { alignItems: 'baseline', rowGap: 0 }
 });

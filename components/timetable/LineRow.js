@@ -5,19 +5,19 @@ import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
 import { lineTag, poleList, towardLabel, viaLabel } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, usePaints } from '../../includes/Theme.js';
 import { destinationsOf } from '../../includes/timetable/LineChoice.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Row, Rule } from '../ui/Layout.js';
 import LineBadge from '../ui/LineBadge.js';
-import Tappable from '../ui/Tappable.js';
+import RowFrame from '../ui/RowFrame.js';
 
 /** Heads the lines that leave from one pole. */
 export function PoleHeading({ pole: { label, toward } }) {
-    const colors = useColors();
+    const { fill } = usePaints();
     return (
-        <Row role="heading" aria-level={3} accessible style={[styles.heading, { backgroundColor: colors.variant }]}>
+        <Row role="heading" aria-level={3} accessible style={[styles.heading, fill.variant]}>
             <Icon name="bus-stop" size={18} tone="muted" />
             <Label size="small" tone="muted">
                 {label && (
@@ -53,13 +53,13 @@ export default memo(function LineRow({
         .filter(Boolean)
         .join('／');
     return (
-        <Column>
+        <>
             {opensGroup && <Rule />}
-            <Tappable
+            <RowFrame
                 role="checkbox"
                 aria-checked={isChecked}
                 label={spoken(`${lineTag(line)} ${toward}`, about)}
-                style={styles.row}
+                isDense
                 disabled={disabled}
                 onPress={() => onToggle(line.id, direction.id)}
             >
@@ -79,19 +79,11 @@ export default memo(function LineRow({
                         </Label>
                     )}
                 </Column>
-            </Tappable>
-        </Column>
+            </RowFrame>
+        </>
     );
 });
 
 const styles = StyleSheet.create({
-    heading: { marginTop: SPACE.s, padding: SPACE.s, borderRadius: RADIUS.badge },
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.m,
-        minHeight: TOUCH,
-        padding: SPACE.s,
-        borderRadius: RADIUS.control
-    }
+    heading: { marginTop: SPACE.s, padding: SPACE.s, borderRadius: RADIUS.badge }
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isCalledOff } from '../../functions/common/Buses.js';
-import { inkOn, lineColor } from '../../includes/LineColors.js';
+import { badgeColors } from '../../includes/LineColors.js';
 import { spoken } from '../../includes/text/Format.js';
 import { lineName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -17,7 +17,6 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
     const colors = useColors();
     const statuses = cellStatuses(bus);
     const tone = isNext ? 'onPrimary' : hasGone ? 'faded' : 'text';
-    const fill = tag && lineColor(line);
     const minute = String(bus.minute % 60).padStart(2, '0');
     return (
         <Tappable
@@ -51,7 +50,7 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
                     bold
                     style={[
                         styles.tag,
-                        { backgroundColor: fill, color: inkOn(fill) },
+                        badgeColors(line),
                         // A line's colour may be that of the next bus's cell.
                         isNext && { borderWidth: 1, borderColor: colors.onPrimary }
                     ]}

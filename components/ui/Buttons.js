@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, TOUCH, useColors, usePaints } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import Tappable from './Tappable.js';
@@ -27,6 +27,7 @@ export function Button({
     onPress
 }) {
     const colors = useColors();
+    const paints = usePaints();
     const { fill, tone, isSmall, isOutlined } = KINDS[kind];
     return (
         <Tappable
@@ -39,7 +40,8 @@ export function Button({
                 isSmall && styles.small,
                 isOutlined && styles.outlined,
                 fills && styles.fills,
-                { backgroundColor: colors[fill], borderColor: colors.border }
+                paints.fill[fill],
+                paints.edge.border
             ]}
         >
             {isBusy ? (

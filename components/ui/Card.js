@@ -1,14 +1,14 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, usePaints } from '../../includes/Theme.js';
 import { Rule } from './Layout.js';
 import Tappable from './Tappable.js';
 
 export default function Card({ isSelected = false, style, ...rest }) {
-    const colors = useColors();
+    const { edge } = usePaints();
     const Frame = rest.onPress ? Tappable : View;
-    const outline = { borderColor: isSelected ? colors.primary : colors.border };
+    const outline = isSelected ? edge.primary : edge.border;
     return <Frame style={[styles.card, isSelected && styles.selected, outline, style]} {...rest} />;
 }
 

@@ -1,9 +1,11 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { sumOf } from '../../functions/common/Lists.js';
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, TOUCH, usePaints } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import { Row } from './Layout.js';
@@ -13,11 +15,23 @@ import Tappable from './Tappable.js';
 
 const spokenOption = option => (option.isLocked ? t('lock.spoken', option) : spoken(option.label, option.detail));
 
+/** An option's words, after a lock if it `isLocked`. `style` is for the two together. */
+function OptionLabel({ isLocked, style, ...rest }) {
+    return isLocked ? (
+        <Row gap="xs" wraps centred style={style}>
+            <Icon name="lock-outline" size={13} tone="muted" />
+            <Label centred {...rest} />
+        </Row>
+    ) : (
+        <Label centred style={style} {...rest} />
+    );
+}
+
 /** A few options in one bar. An option may also have a `detail` and a `tone`. */
 export function Segments({ options, value, onChange }) {
-    const colors = useColors();
+    const { fill, edge } = usePaints();
     return (
-        <View role="tablist" style={[styles.bar, { borderColor: colors.border }]}>
+        <View role="tablist" style={[styles.bar, edge.border]}>
             {options.map((option, at) => (
                 <Tappable
                     key={option.value}
@@ -28,16 +42,18 @@ export function Segments({ options, value, onChange }) {
                     style={[
                         styles.segment,
                         at > 0 && styles.divided,
-                        { borderColor: colors.border },
-                        option.value === value && { backgroundColor: colors.container }
+                        edge.border,
+                        option.value === value && fill.container
                     ]}
                 >
-                    <Row gap="xs" wraps centred>
-                        {option.isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
-                        <Label centred bold={option.value === value} tone={option.tone} maxFontSizeMultiplier={1.5}>
-                            {option.label}
-                        </Label>
-                    </Row>
+                    <OptionLabel
+                        isLocked={option.isLocked}
+                        bold={option.value === value}
+                        tone={option.tone}
+                        maxFontSizeMultiplier={1.5}
+                    >
+                        {option.label}
+                    </OptionLabel>
                     {option.detail && (
                         <Label size="tiny" centred tone="muted">
                             {option.detail}
@@ -50,10 +66,7 @@ export function Segments({ options, value, onChange }) {
 }
 
 const Chip = memo(function Chip({ value, label, isLocked, isChosen, onChange }) {
-    const colors = useColors();
-    const outline = isChosen
-        ? { backgroundColor: colors.container, borderColor: colors.container }
-        : { borderColor: colors.border };
+    const { fill, edge } = usePaints();
     return (
         <Tappable
             role="tab"
@@ -62,27 +75,60 @@ const Chip = memo(function Chip({ value, label, isLocked, isChosen, onChange }) 
             onPress={() => onChange(value)}
             style={styles.target}
         >
-            <View style={[styles.chip, outline]}>
-                {isLocked && <Icon name="lock-outline" size={13} tone="muted" />}
-                <Label bold={isChosen} tone={isChosen ? 'primary' : 'text'}>
-                    {label}
-                </Label>
-            </View>
+            <OptionLabel
+                isLocked={isLocked}
+                bold={isChosen}
+                tone={isChosen ? 'primary' : 'text'}
+                style={[styles.chip, isChosen ? [fill.container, edge.container] : edge.border]}
+            >
+                {label}
+            </OptionLabel>
         </Tappable>
     );
 });
 
-const USUAL_CHIP_WIDTH = 80;
+/** In px: a full-width character, and all that is around a chip's label, including the gap to the next. */
+const CHIP = { character: 15, frame: 38 };
 
-/** Tabs that scroll sideways. An arrow says so, as the edge may fall between two of them. */
-function Strip({ children }) {
+/** About how much of a strip a chip takes. Latin letters and digits are half as wide as the rest. */
+const widthOfChip = ({ label }, textScale) =>
+    CHIP.frame + CHIP.character * textScale * sumOf([...label], character => (character <= '~' ? 0.5 : 1));
+
+/** How many chips of these `widths` it takes to reach past the edge of the screen. */
+function countToFill(widths, screenWidth) {
+    let filled = 0;
+    return widths.filter(width => (filled += width) < screenWidth).length + 1;
+}
+
+/**
+ * Any number of options in a strip that scrolls sideways. An arrow says so, as the edge may fall between two of them.
+ * Those beyond the edge are drawn once it moves.
+ */
+export function Chips({ options, value: chosen, onChange }) {
+    const screenWidth = useWindowDimensions().width;
+    const textScale = useTextScale();
+    const widths = options.map(option => widthOfChip(option, textScale));
+    const [drawsAll, setDrawsAll] = useState(false);
+    const drawn = drawsAll ? options : options.slice(0, countToFill(widths, screenWidth));
+
     // Until they are measured these are estimates, which give a long strip its arrow from the start.
-    const [room, setRoom] = useState(useWindowDimensions().width);
-    const [length, setLength] = useState(children.length * USUAL_CHIP_WIDTH);
+    const estimates = { room: screenWidth - 2 * SPACE.l, length: sumOf(widths, width => width) - SPACE.s };
+    const sizes = useRef(estimates);
+    const [hasArrow, setHasArrow] = useState(estimates.length > estimates.room);
+    function measured(size) {
+        const { room, length } = Object.assign(sizes.current, size);
+        setHasArrow(length > room);
+        // If the estimates were too large, the strip could never be moved.
+        if (length <= room && drawn.length < options.length) {
+            setDrawsAll(true);
+        }
+    }
+
     return (
-        <Row gap="none" isRigid onLayout={event => setRoom(event.nativeEvent.layout.width)}>
+        <Row gap="none" isRigid onLayout={event => measured({ room: event.nativeEvent.layout.width })}>
             <ScrollView
-                onContentSizeChange={width => setLength(width)}
+                onContentSizeChange={length => measured({ length })}
+                onScroll={() => setDrawsAll(true)}
                 horizontal
                 keyboardShouldPersistTaps="handled"
                 role="tablist"
@@ -90,28 +136,19 @@ function Strip({ children }) {
                 style={styles.strip}
                 contentContainerStyle={styles.chips}
             >
-                {children}
+                {drawn.map(({ value, label, isLocked }) => (
+                    <Chip
+                        key={value}
+                        value={value}
+                        label={label}
+                        isLocked={isLocked}
+                        isChosen={value === chosen}
+                        onChange={onChange}
+                    />
+                ))}
             </ScrollView>
-            {length > room && <Icon name="chevron-right" size={20} tone="muted" />}
+            {hasArrow && <Icon name="chevron-right" size={20} tone="muted" />}
         </Row>
-    );
-}
-
-/** Any number of options in a strip. */
-export function Chips({ options, value: chosen, onChange }) {
-    return (
-        <Strip>
-            {options.map(({ value, label, isLocked }) => (
-                <Chip
-                    key={value}
-                    value={value}
-                    label={label}
-                    isLocked={isLocked}
-                    isChosen={value === chosen}
-                    onChange={onChange}
-                />
-            ))}
-        </Strip>
     );
 }
 
@@ -123,12 +160,10 @@ const styles = StyleSheet.create({
     chips: { gap: SPACE.s },
     target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.control },
     chip: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.xs,
         borderWidth: 1,
         borderRadius: RADIUS.control,
         paddingHorizontal: 14,
-        paddingVertical: 6
+        paddingVertical: 6,
+        overflow: 'hidden'
     }
 });

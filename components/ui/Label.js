@@ -1,26 +1,20 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { MOST_TEXT_SCALE } from '../../includes/hooks/useTextScale.js';
-import { FONT, useColors } from '../../includes/Theme.js';
+import { FONT, usePaints } from '../../includes/Theme.js';
 
 /** Large figures are legible already, and would push everything else off the screen at twice their size. */
 const MOST_SCALE = { hero: 1.2, figure: 1.3, headline: 1.6 };
 
 /** All text in the app. `size` names a step of the type scale, and `tone` a colour of the theme. */
 export default function Label({ size = 'body', tone = 'text', bold = false, centred = false, style, ...rest }) {
-    const colors = useColors();
+    const { ink } = usePaints();
     return (
         <Text
             maxFontSizeMultiplier={MOST_SCALE[size] ?? MOST_TEXT_SCALE}
             textBreakStrategy={centred ? 'balanced' : 'highQuality'}
             lineBreakStrategyIOS="standard"
-            style={[
-                bold ? styles.bold : styles.regular,
-                styles[size],
-                centred && styles.centred,
-                { color: colors[tone] },
-                style
-            ]}
+            style={[bold ? styles.bold : styles.regular, styles[size], centred && styles.centred, ink[tone], style]}
             {...rest}
         />
     );

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE, useColors } from '../../includes/Theme.js';
+import { SPACE, stylesOf, usePaints } from '../../includes/Theme.js';
+
+const ROW_GAPS = stylesOf(SPACE, 'columnGap');
+const COLUMN_GAPS = stylesOf(SPACE, 'gap');
 
 /**
  * Children side by side. With `wraps`, those that do not fit drop to a new line, as large text needs.
@@ -21,7 +24,7 @@ export function Row({
             style={[
                 styles.row,
                 isRigid && styles.rigid,
-                { columnGap: SPACE[gap] },
+                ROW_GAPS[gap],
                 wraps && styles.wraps,
                 apart && styles.apart,
                 centred && styles.centred,
@@ -34,11 +37,11 @@ export function Row({
 }
 
 export function Column({ gap, fills = false, style, ...rest }) {
-    return <View style={[{ gap: SPACE[gap] }, fills && styles.fills, style]} {...rest} />;
+    return <View style={[COLUMN_GAPS[gap], fills && styles.fills, style]} {...rest} />;
 }
 
 export function Rule() {
-    return <View style={[styles.rule, { backgroundColor: useColors().variant }]} />;
+    return <View style={[styles.rule, usePaints().fill.variant]} />;
 }
 
 export const Gap = () => <View style={styles.gap} />;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
-import { inkOn, lineColor } from '../../includes/LineColors.js';
+import { badgeColors } from '../../includes/LineColors.js';
 import { boundFor, viaLabel } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from './Icon.js';
@@ -10,16 +10,14 @@ import { Row } from './Layout.js';
 
 /** A line's number on its colour. Many lines have none, and show a bus. */
 export default function LineBadge({ line, text = line.shortName }) {
-    const fill = lineColor(line);
-    return (
-        <View style={[styles.badge, { backgroundColor: fill }]}>
-            {text ? (
-                <Label size="small" bold numberOfLines={1} style={{ color: inkOn(fill) }}>
-                    {text}
-                </Label>
-            ) : (
-                <Icon name="bus" size={17} color={inkOn(fill)} />
-            )}
+    const { backgroundColor, color } = badgeColors(line);
+    return text ? (
+        <Label size="small" bold centred numberOfLines={1} style={[styles.badge, { backgroundColor, color }]}>
+            {text}
+        </Label>
+    ) : (
+        <View style={[styles.badge, styles.aroundIcon, { backgroundColor }]}>
+            <Icon name="bus" size={17} color={color} />
         </View>
     );
 }
@@ -40,17 +38,20 @@ export function LineTag({ line }) {
 
 /** A bus as its front shows it: the badge, the destination and the way there. */
 export function BusTitle({ line, headsign, via, fills }) {
+    const destination = <Label bold>{boundFor(headsign)}</Label>;
     return (
         <Row fills={fills} wraps={useIsLargeText()}>
             <LineBadge line={line} />
-            <View style={styles.sign}>
-                <Label bold>{boundFor(headsign)}</Label>
-                {Boolean(via) && (
+            {via ? (
+                <View style={styles.sign}>
+                    {destination}
                     <Label size="small" tone="muted">
                         {viaLabel(via)}
                     </Label>
-                )}
-            </View>
+                </View>
+            ) : (
+                destination
+            )}
         </Row>
     );
 }
@@ -61,9 +62,11 @@ const styles = StyleSheet.create({
         maxWidth: 170,
         minHeight: 23,
         paddingHorizontal: SPACE.s,
+        paddingVertical: 2,
         borderRadius: RADIUS.badge,
-        alignItems: 'center',
-        justifyContent: 'center'
+        flexShrink: 0,
+        overflow: 'hidden'
     },
+    aroundIcon: { alignItems: 'center', justifyContent: 'center' },
     sign: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.s }
 });

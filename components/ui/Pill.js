@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, usePaints } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import { Row } from './Layout.js';
@@ -14,15 +14,20 @@ export const TONES = {
 };
 
 export default function Pill({ tone = 'plain', icon, label }) {
-    const colors = useColors();
     const { ink, fill } = TONES[tone];
-    return (
-        <Row gap="xs" style={[styles.pill, { backgroundColor: colors[fill] }]}>
-            {icon && <Icon name={icon} size={15} tone={ink} />}
-            <Label size="small" bold tone={ink}>
-                {label}
-            </Label>
+    const shape = [styles.pill, usePaints().fill[fill]];
+    const words = (
+        <Label size="small" bold tone={ink} style={!icon && shape}>
+            {label}
+        </Label>
+    );
+    return icon ? (
+        <Row gap="xs" style={shape}>
+            <Icon name={icon} size={15} tone={ink} />
+            {words}
         </Row>
+    ) : (
+        words
     );
 }
 
@@ -42,5 +47,5 @@ export function Pills({ statuses, children, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-    pill: { paddingHorizontal: SPACE.s, paddingVertical: 3, borderRadius: RADIUS.badge + 2 }
+    pill: { paddingHorizontal: SPACE.s, paddingVertical: 3, borderRadius: RADIUS.badge + 2, overflow: 'hidden' }
 });

@@ -37,10 +37,13 @@ export const CATALOGUE = {
 
 const i18n = new I18n({ ja: CATALOGUE }, { locale: 'ja', defaultLocale: 'ja' });
 
-// The library's own filling would read `%{…}` inside a stop's name as one more placeholder.
-i18n.interpolate = (_i18n, message, values) => message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
+// `t` fills the placeholders. The library would read `%{…}` inside a stop's name as one more.
+i18n.interpolate = (_i18n, message) => message;
 
-// A long list asks for the same few words hundreds of times, and the library looks each up afresh.
-const plainTexts = new Map();
+// A long list asks for the same few messages hundreds of times, and the library looks each up afresh.
+const messages = new Map();
 
-export const t = (key, values) => (values ? i18n.t(key, values) : ensure(plainTexts, key, () => i18n.t(key)));
+export function t(key, values) {
+    const message = ensure(messages, key, () => i18n.t(key, { defaultValue: values?.defaultValue }));
+    return values ? message.replace(/%\{(\w+)\}/g, (_, name) => values[name]) : message;
+}

@@ -8,6 +8,7 @@ import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform, Text }
 import App from '../../App.js';
 import Recovery from '../../components/ui/Recovery.js';
 import { at, BUS, clockAt, LINE, STOP } from './Fixtures.js';
+import { THEMED } from './Themed.js';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -154,7 +155,8 @@ test('a render error offers a way back', async () => {
     render(
         <Recovery>
             <Fragile />
-        </Recovery>
+        </Recovery>,
+        THEMED
     );
     stop.name = STOP.name;
     fireEvent.press(await screen.findByRole('button', { name: '最初の画面に戻る' }));

@@ -7,10 +7,11 @@ import SearchField from '../../components/search/SearchField.js';
 import { Dialog } from '../../components/ui/Dialogs.js';
 import { SEARCH_TEXT_LENGTH } from '../../functions/common/Limits.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
+import { THEMED } from './Themed.js';
 
 test('the search box leaves its text to the keyboard, and cuts only what it searches for', async () => {
     const onSearch = jest.fn();
-    render(<SearchField hint="検索" onSearch={onSearch} />);
+    render(<SearchField hint="検索" onSearch={onSearch} />, THEMED);
     fireEvent.changeText(screen.getByRole('searchbox'), 'え'.repeat(SEARCH_TEXT_LENGTH + 1));
     await waitFor(() => expect(onSearch).toHaveBeenLastCalledWith('え'.repeat(SEARCH_TEXT_LENGTH)), {
         timeout: 20_000
@@ -24,7 +25,8 @@ test('a dialog with an input stays clear of the keyboard and the navigation bar,
     render(
         <SafeAreaInsetsContext value={{ top: 24, bottom: 48, left: 0, right: 0 }}>
             <Dialog keepsInput title="名前を変更" onClose={onClose} />
-        </SafeAreaInsetsContext>
+        </SafeAreaInsetsContext>,
+        THEMED
     );
     const styleOf = type => StyleSheet.flatten(screen.UNSAFE_getByType(type).props.style);
     expect(styleOf(Surface).marginBottom).toBeGreaterThan(48);

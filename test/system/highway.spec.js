@@ -24,7 +24,8 @@ test("today's coaches that have left say so, and come after the rest", async ({ 
     await rider.open();
     await rider.openCoachSearch('みなと', ['羽田空港', { typed: '羽田' }]);
     await rider.tap('検索');
-    await coaches(rider).nth(3).scrollIntoViewIfNeeded();
+    await coaches(rider).first().waitFor();
+    await rider.scrollTo(coaches(rider).nth(4));
     await expect(coaches(rider)).toHaveText([
         /^9:00発[^済]*$/,
         /^13:00発/,
