@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SEARCH_TEXT_LENGTH } from '../../functions/common/Limits.js';
 import { MOST_TEXT_SCALE } from '../../includes/hooks/useTextScale.js';
 import { t } from '../../includes/text/Text.js';
-import { FONT, RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
+import { FONT, RADIUS, SPACE, TOUCH, useColors, usePaints } from '../../includes/Theme.js';
 import { IconButton } from '../ui/Buttons.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
@@ -14,44 +13,45 @@ import Tappable from '../ui/Tappable.js';
 
 const PAUSE_MS = 150;
 
-/** The button stays above the list, so its hint keeps to one line. */
-const MOST_HINT_SCALE = 1.2;
+/** The box stays above the list, so its hint grows little. It wraps, where an input's own placeholder is cut off. */
+const Hint = props => <Label tone="muted" maxFontSizeMultiplier={1.2} {...props} />;
 
 /** A search box. It keeps its own text, so a keystroke redraws only the box, and tells `onSearch` when typing pauses. */
 export default function SearchField({ hint, autoFocus = false, onSearch }) {
     const colors = useColors();
-    const { control } = useForm({ defaultValues: { text: '' } });
-    const { value, onChange } = useController({ control, name: 'text' }).field;
-    const [input, setInput] = useState(null);
+    const { ink, fill } = usePaints();
+    const [value, setValue] = useState('');
+    const input = useRef(null);
     useEffect(() => {
         const timer = setTimeout(onSearch, PAUSE_MS, value.trim().slice(0, SEARCH_TEXT_LENGTH));
         return () => clearTimeout(timer);
     }, [value, onSearch]);
 
     function clear() {
-        input.clear();
-        onChange('');
+        input.current.clear();
+        setValue('');
     }
 
     // The input has no `value` and no `maxLength`. Either would break off a kana conversion in progress.
     return (
-        <Row style={[styles.box, { backgroundColor: colors.variant }]}>
+        <Row style={[styles.box, fill.variant]}>
             <Icon name="magnify" tone="muted" />
-            <TextInput
-                ref={setInput}
-                role="searchbox"
-                aria-label={hint}
-                placeholder={hint}
-                placeholderTextColor={colors.muted}
-                selectionColor={colors.primary}
-                autoFocus={autoFocus}
-                autoCapitalize="none"
-                enterKeyHint="search"
-                disableFullscreenUI
-                maxFontSizeMultiplier={MOST_TEXT_SCALE}
-                onChangeText={onChange}
-                style={[styles.input, { color: colors.text }]}
-            />
+            <View style={styles.field}>
+                {value === '' && <Hint aria-hidden>{hint}</Hint>}
+                <TextInput
+                    ref={input}
+                    role="searchbox"
+                    aria-label={hint}
+                    selectionColor={colors.primary}
+                    autoFocus={autoFocus}
+                    autoCapitalize="none"
+                    enterKeyHint="search"
+                    disableFullscreenUI
+                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
+                    onChangeText={setValue}
+                    style={[styles.input, ink.text]}
+                />
+            </View>
             {value !== '' && <IconButton icon="close-circle" tone="muted" label={t('search.clear')} onPress={clear} />}
         </Row>
     );
@@ -59,17 +59,11 @@ export default function SearchField({ hint, autoFocus = false, onSearch }) {
 
 /** Looks like the search box, and opens the stop search. */
 export function SearchButton({ onPress }) {
-    const colors = useColors();
+    const { fill } = usePaints();
     return (
-        <Tappable
-            label={t('search.stopHint')}
-            onPress={onPress}
-            style={[styles.box, { backgroundColor: colors.variant }]}
-        >
+        <Tappable label={t('search.stopHint')} onPress={onPress} style={[styles.box, fill.variant]}>
             <Icon name="magnify" tone="muted" />
-            <Label tone="muted" maxFontSizeMultiplier={MOST_HINT_SCALE}>
-                {t('search.stopHint')}
-            </Label>
+            <Hint>{t('search.stopHint')}</Hint>
         </Tappable>
     );
 }
@@ -85,11 +79,12 @@ const styles = StyleSheet.create({
         paddingRight: SPACE.xs,
         borderRadius: RADIUS.card + 2
     },
+    field: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
     input: {
-        flex: 1,
-        minWidth: 0,
-        minHeight: TOUCH,
-        paddingVertical: 0,
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        padding: 0,
         fontFamily: FONT.regular,
         fontSize: 16,
         includeFontPadding: false,
