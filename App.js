@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -17,6 +17,7 @@ import ClipKeeper from './components/clips/ClipKeeper.js';
 import JourneyKeeper from './components/journey/JourneyKeeper.js';
 import Navigator from './components/Navigator.js';
 import ReminderKeeper from './components/reminders/ReminderKeeper.js';
+import Deferred from './components/ui/Deferred.js';
 import Notices from './components/ui/Notices.js';
 import Recovery from './components/ui/Recovery.js';
 import { createServices, ServicesContext, useServices, useStored } from './includes/Services.js';
@@ -30,18 +31,8 @@ const FONTS = {
     ...MaterialCommunityIcons.font
 };
 
-/** Work in the background, which the first screen does not wait for. */
-function Keepers() {
-    return (
-        useDeferredValue(true, false) && (
-            <>
-                <ClipKeeper />
-                <JourneyKeeper />
-                <ReminderKeeper />
-            </>
-        )
-    );
-}
+/** No link opens a screen, so the navigators need not work out a URL for each one that they show. */
+const NO_LINKS = { enabled: false, prefixes: [] };
 
 function Shell() {
     const { setSystemTheme } = useServices();
@@ -62,11 +53,15 @@ function Shell() {
             <PaperProvider theme={paper}>
                 <StatusBar style={isDark ? 'light' : 'dark'} />
                 <Recovery>
-                    <NavigationContainer theme={navigation} documentTitle={{ enabled: false }}>
+                    <NavigationContainer theme={navigation} linking={NO_LINKS} documentTitle={{ enabled: false }}>
                         <Navigator />
                         <Notices />
                     </NavigationContainer>
-                    <Keepers />
+                    <Deferred>
+                        <ClipKeeper />
+                        <JourneyKeeper />
+                        <ReminderKeeper />
+                    </Deferred>
                 </Recovery>
             </PaperProvider>
         </GestureHandlerRootView>

@@ -5,6 +5,7 @@ import { t } from '../../includes/text/Text.js';
 import ClipButton from '../clips/ClipButton.js';
 import { IconButton } from '../ui/Buttons.js';
 import { Fixed } from '../ui/Content.js';
+import Deferred from '../ui/Deferred.js';
 import Heading from '../ui/Heading.js';
 import Label from '../ui/Label.js';
 import { Column, Row } from '../ui/Layout.js';
@@ -30,11 +31,13 @@ function StopBoard({ board: { from, to, result, chooseDestination, clearDestinat
                 {!result.answer?.setDownOnly && (
                     <DestinationField to={to} onPress={chooseDestination} onClear={clearDestination} />
                 )}
-                {to ? (
-                    <BusesToStop key={to.id} result={result} from={from} to={to} />
-                ) : (
-                    <AllBuses result={result} from={from} />
-                )}
+                <Deferred key={to?.id} isUrgent={!to}>
+                    {to ? (
+                        <BusesToStop result={result} from={from} to={to} />
+                    ) : (
+                        <AllBuses result={result} from={from} />
+                    )}
+                </Deferred>
             </Fixed>
             {to && (
                 <Fixed>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { HIGHWAY_DAYS_AHEAD } from '../../functions/common/Limits.js';
 import { calendarDayAt, noonOf } from '../../functions/common/Time.js';
 import { areaTitle } from '../../includes/highway/CoachWords.js';
-import { useEndsForm } from '../../includes/hooks/useEndsForm.js';
+import { useEndsForm, useFieldError } from '../../includes/hooks/useEndsForm.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { dayLabel } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -25,6 +25,7 @@ export default function HighwaySearchScreen({ navigation }) {
     });
     const openPicker = usePicker(form.set);
     const { from, day } = form.values;
+    const dayError = useFieldError(form, 'day');
     return (
         <Page title={t('highway.title')}>
             <Scroller>
@@ -45,9 +46,9 @@ export default function HighwaySearchScreen({ navigation }) {
                     detail={t('highway.date')}
                     onChange={ms => form.set('day', calendarDayAt(ms))}
                 />
-                {form.errors.day && (
+                {dayError && (
                     <Label size="small" tone="alarm" role="alert">
-                        {t(form.errors.day.message)}
+                        {dayError}
                     </Label>
                 )}
                 <Button

@@ -9,6 +9,7 @@ import { withoutForecasts, withReports, withTimetable } from '../../includes/jou
 import { rideKeysOf } from '../../includes/journey/Itinerary.js';
 import { useJourney } from '../../includes/journey/useJourney.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
+import Deferred from '../ui/Deferred.js';
 
 const TICK_MS = 1000;
 
@@ -82,5 +83,9 @@ function Following({ itinerary }) {
 export default function JourneyKeeper() {
     const itinerary = useJourney(({ journey }) => journey?.itinerary);
     const isInFront = useSyncExternalStore(focusManager.subscribe, isAppInFront);
-    return itinerary && isInFront ? <Following itinerary={itinerary} /> : null;
+    return itinerary && isInFront ? (
+        <Deferred>
+            <Following itinerary={itinerary} />
+        </Deferred>
+    ) : null;
 }

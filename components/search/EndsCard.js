@@ -1,59 +1,56 @@
 import { StyleSheet } from 'react-native';
 
+import { useFieldError } from '../../includes/hooks/useEndsForm.js';
 import { spoken } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE } from '../../includes/Theme.js';
+import { SPACE } from '../../includes/Theme.js';
 import { IconButton } from '../ui/Buttons.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
 import Label from '../ui/Label.js';
 import { Column, Rule } from '../ui/Layout.js';
-import Tappable from '../ui/Tappable.js';
+import RowFrame from '../ui/RowFrame.js';
 
 const ICONS = { from: 'circle-outline', to: 'map-marker' };
 
+function EndField({ form, name, title, nameOf, onPick }) {
+    const value = form.values[name];
+    const text = value ? nameOf(value) : t('route.choose');
+    const error = useFieldError(form, name);
+    return (
+        <RowFrame label={spoken(title, text, error)} onPress={() => onPick(name, title)}>
+            <Icon name={ICONS[name]} tone="primary" size={20} />
+            <Column fills>
+                <Label size="small" tone="muted">
+                    {title}
+                </Label>
+                <Label size="title" bold={Boolean(value)} tone={value ? 'text' : 'muted'}>
+                    {text}
+                </Label>
+                {error && (
+                    <Label size="small" tone="alarm" aria-live="polite">
+                        {error}
+                    </Label>
+                )}
+            </Column>
+        </RowFrame>
+    );
+}
+
 /** The `from` and `to` fields of a form from `useEndsForm`, with a swap button. */
-export default function EndsCard({ form, titles = { from: t('route.from'), to: t('route.to') }, nameOf, onPick }) {
-    const { values, errors } = form;
-
+export default function EndsCard({ form, titles = { from: t('route.from'), to: t('route.to') }, ...rest }) {
     function swap() {
-        form.set('from', values.to);
-        form.set('to', values.from);
-    }
-
-    function field(name) {
-        const text = values[name] ? nameOf(values[name]) : t('route.choose');
-        const error = errors[name] && t(errors[name].message);
-        return (
-            <Tappable
-                label={spoken(titles[name], text, error)}
-                onPress={() => onPick(name, titles[name])}
-                style={styles.field}
-            >
-                <Icon name={ICONS[name]} tone="primary" size={20} />
-                <Column fills>
-                    <Label size="small" tone="muted">
-                        {titles[name]}
-                    </Label>
-                    <Label size="title" bold={Boolean(values[name])} tone={values[name] ? 'text' : 'muted'}>
-                        {text}
-                    </Label>
-                    {error && (
-                        <Label size="small" tone="alarm" aria-live="polite">
-                            {error}
-                        </Label>
-                    )}
-                </Column>
-            </Tappable>
-        );
+        const { from, to } = form.values;
+        form.set('from', to);
+        form.set('to', from);
     }
 
     return (
         <Card style={styles.card}>
             <Column fills>
-                {field('from')}
+                <EndField form={form} name="from" title={titles.from} {...rest} />
                 <Rule />
-                {field('to')}
+                <EndField form={form} name="to" title={titles.to} {...rest} />
             </Column>
             <IconButton icon="swap-vertical" label={t('route.swap')} onPress={swap} />
         </Card>
@@ -61,6 +58,5 @@ export default function EndsCard({ form, titles = { from: t('route.from'), to: t
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.s, gap: SPACE.xs },
-    field: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.s, borderRadius: RADIUS.control }
+    card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.s, gap: SPACE.xs }
 });

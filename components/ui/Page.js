@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../includes/text/Text.js';
 import { SPACE, TOUCH } from '../../includes/Theme.js';
 import { Button, IconButton } from './Buttons.js';
+import Deferred from './Deferred.js';
 import Label from './Label.js';
 import OfflinePill from './OfflinePill.js';
 
@@ -22,9 +22,6 @@ function ClearArea({ children }) {
         </KeyboardAvoidingView>
     );
 }
-
-/** A pushed screen starts to slide in before its body is drawn, and a tab that is drawn ahead holds nothing up. */
-const Body = ({ isUrgent, children }) => useDeferredValue(true, isUrgent) && children;
 
 function Action({ icon, ...action }) {
     return icon ? <IconButton icon={icon} {...action} /> : <Button kind="plain" {...action} />;
@@ -70,7 +67,8 @@ export default function Page({ title, subtitle, backIcon = 'arrow-left', actions
                 </View>
             </View>
             <OfflinePill fetchedAt={fetchedAt} />
-            <Body isUrgent={isFirst && navigation.isFocused()}>{children}</Body>
+            {/* A pushed screen starts to slide in before its body is drawn, and a tab drawn ahead holds nothing up. */}
+            <Deferred isUrgent={isFirst && navigation.isFocused()}>{children}</Deferred>
         </ClearArea>
     );
 }

@@ -36,7 +36,10 @@ export function createStoredList(storage, name, Item) {
             await read();
         }
         const items = change(store.getState().items);
-        const lines = items.map(item => JSON.stringify({ version: VERSION, item: Item.parse(item) }));
+        // Compiling a schema takes zod far longer than checking a few items, and a save comes with a tap.
+        const lines = items.map(item =>
+            JSON.stringify({ version: VERSION, item: Item.parse(item, { jitless: true }) })
+        );
         await storage.setItem(key, [...lines, ...foreignLines].join('\n'));
         store.setState({ items });
     }
