@@ -47,10 +47,11 @@ function SizedMap({ markers, paths, start, size, onRegionChange, onMarkerPress }
     const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
     const { project, pixelsPerDegree } = projectionOf(region, size);
     const comeToRest = useEffectEvent(() => onRegionChange(region));
+    const restMs = moved ? REST_MS : 0;
     useEffect(() => {
-        const timer = setTimeout(() => comeToRest(), REST_MS);
+        const timer = setTimeout(() => comeToRest(), restMs);
         return () => clearTimeout(timer);
-    }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+    }, [latitude, longitude, latitudeDelta, longitudeDelta, restMs]);
 
     // With no height of its own, a moved region keeps its scale when the frame grows or shrinks.
     const move = change => setMoved(last => ({ ...(last ?? region), ...change(last ?? region), latitudeDelta: 0 }));
