@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,6 +18,9 @@ import { createLastTab } from './stores/LastTab.js';
 import { createNotices } from './stores/Notices.js';
 import { createPreferences } from './stores/Preferences.js';
 import { createReminders } from './reminders/Reminders.js';
+
+// By default an answer waits for a timer, by when the screen may have drawn a skeleton in its place.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Everything that screens share, built once from the outside parts that App is handed. */
 export function createServices(parts) {

@@ -1,4 +1,5 @@
-import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { stopRequest, useAnswer } from '../../includes/hooks/useAnswer.js';
+import { usePrefetch } from '../../includes/hooks/usePrefetch.js';
 import { approachRequest } from '../../includes/live/useLiveBuses.js';
 import { useRides } from '../../includes/rides/useRides.js';
 import { usePickedValue } from '../search/usePicker.js';
@@ -12,7 +13,9 @@ export function useStopBoard({ stopId, stopName, to: givenTo }) {
     const { value: to, open, clear } = usePickedValue(`destination ${stopId}`, givenTo);
     const from = { id: stopId, name: stopName };
     const approach = useAnswer(...approachRequest(stopId, !to));
-    const rides = useRides(to && { from, to }, { isLong: true });
+    const rides = useRides(to && { from, to });
+    // The title bar's timetable and map both start from this.
+    usePrefetch(approach.isCurrent ? [stopRequest(stopId)] : []);
     return {
         from,
         to,

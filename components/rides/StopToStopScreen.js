@@ -25,7 +25,7 @@ export default function StopToStopScreen({ route: { params } }) {
     const when = useRideSearch();
     const { from, to } = ends.values;
     const pair = from && to && !isSame(from, to) ? { from, to } : undefined;
-    const result = useRides(pair, { search: when.search, isLong: true });
+    const result = useRides(pair, when.search);
 
     const form = (
         <>

@@ -1,7 +1,8 @@
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { tripTitle } from '../../includes/route/RouteWords.js';
 import { isHomeOrWork } from '../../includes/route/Searches.js';
-import { useServices, useStored } from '../../includes/Services.js';
+import { useRecents } from '../../includes/search/useRecents.js';
+import { useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
@@ -14,7 +15,7 @@ const keyOf = ({ from, to }) =>
 
 export default function RecentSearches({ onPick }) {
     const { recentTrips, notices } = useServices();
-    const recents = uniqueBy(useStored('recentTrips'), keyOf);
+    const recents = uniqueBy(useRecents('recentTrips'), keyOf);
     return (
         recents.length > 0 && (
             <>

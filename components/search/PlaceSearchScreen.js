@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { placeOfStop } from '../../functions/common/Places.js';
 import { useKnownPosition } from '../../includes/search/useKnownPosition.js';
+import { useStopsAround } from '../../includes/search/useStopsAround.js';
 import { useStored } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
@@ -73,6 +74,7 @@ export default function PlaceSearchScreen({ route }) {
     const [kind, setKind] = useState(firstKind);
     const { isLocked, gate } = useLock();
     const located = useKnownPosition();
+    const around = useStopsAround(located.position);
     const onPickPlace = usePickerAnswer();
     const onPickStop = stop => onPickPlace(placeOfStop(stop));
 
@@ -125,6 +127,7 @@ export default function PlaceSearchScreen({ route }) {
                         </RowsCard>
                     )}
                     <Suggestions
+                        around={around}
                         position={located.position}
                         onPickStop={onPickStop}
                         onPickPlace={isLocked ? null : onPickPlace}

@@ -1,3 +1,4 @@
+import { usePrefetch } from '../../includes/hooks/usePrefetch.js';
 import { phoneSections, stopSections } from '../../includes/search/Sections.js';
 import { useStopSearch } from '../../includes/search/useStopSearch.js';
 import { t } from '../../includes/text/Text.js';
@@ -6,10 +7,15 @@ import { ResultError, Skeleton } from '../ui/Loaded.js';
 import ResultList from './ResultList.js';
 import Unsupported from './Unsupported.js';
 
-/** The Stops for a typed text. `located` is what `useKnownPosition` gives. */
-export default function StopResults({ text, located, footer, onPick }) {
+/**
+ * The Stops for a typed text. `located` is what `useKnownPosition` gives. `nextRequest(stopId)` is the request that
+ * picking a Stop leads to, which is made ahead for the best match.
+ */
+export default function StopResults({ text, located, footer, nextRequest, onPick }) {
     const result = useStopSearch(text, located.area);
     const { answer, error, isCurrent, onPhone } = result;
+    const best = isCurrent && answer?.stops[0];
+    usePrefetch(best && nextRequest ? [nextRequest(best.id)] : []);
     return (
         <Fixed fills>
             <ResultError {...result} answer={answer ?? onPhone[0]} />

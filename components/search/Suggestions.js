@@ -1,8 +1,7 @@
-import { NEARBY } from '../../functions/common/Limits.js';
 import { isSameStop } from '../../functions/common/StopIds.js';
-import { useAnswer } from '../../includes/hooks/useAnswer.js';
+import { useRecents } from '../../includes/search/useRecents.js';
 import { useStopsOnPhone } from '../../includes/search/useStopsOnPhone.js';
-import { useIsOffline, useServices, useStored } from '../../includes/Services.js';
+import { useIsOffline, useServices } from '../../includes/Services.js';
 import { t } from '../../includes/text/Text.js';
 import { Button } from '../ui/Buttons.js';
 import { RowsCard } from '../ui/Card.js';
@@ -36,8 +35,8 @@ const stopRows = (stops, props) => stops.map(stop => <StopRow key={stop.id} stop
 /** Recent Stops, and recent Places too if there is an `onPickPlace`. */
 function Recents({ most, position, onPickStop, onPickPlace }) {
     const { recentStops, recentPlaces, notices } = useServices();
-    const stops = useStored('recentStops').slice(0, most);
-    const places = useStored('recentPlaces').slice(0, onPickPlace ? most : 0);
+    const stops = useRecents('recentStops').slice(0, most);
+    const places = useRecents('recentPlaces').slice(0, onPickPlace ? most : 0);
     const forget = () => notices.saving(Promise.all([recentStops.forget(), recentPlaces.forget()]));
     return (
         <Group
@@ -57,15 +56,13 @@ const HowToSearch = () => <NothingHere icon="bus-stop" title={t('search.startTit
 
 /** Every recent Stop, or a word on searching while there is none. */
 export function RecentStops({ onPick }) {
-    return useStored('recentStops').length > 0 ? <Recents onPickStop={onPick} /> : <HowToSearch />;
+    return useRecents('recentStops').length > 0 ? <Recents onPickStop={onPick} /> : <HowToSearch />;
 }
 
-/** Recents and nearby Stops. Offline, the other Stops that are saved on the phone follow. */
-export default function Suggestions({ position, onPickStop, onPickPlace }) {
-    const around = { ...position, meters: NEARBY.meters, limit: NEARBY.stops };
-    const { answer } = useAnswer('stopsAround', around, { enabled: Boolean(position) });
-    const recent = useStored('recentStops').slice(0, RECENTS_IN_A_PICKER);
-    const nearby = without(answer?.stops ?? [], recent);
+/** Recents and the Stops `around` the rider. Offline, the other Stops that are saved on the phone follow. */
+export default function Suggestions({ position, around, onPickStop, onPickPlace }) {
+    const recent = useRecents('recentStops').slice(0, RECENTS_IN_A_PICKER);
+    const nearby = without(around, recent);
     const saved = without(useStopsOnPhone(useIsOffline()), [...recent, ...nearby]);
     const rowProps = { position, onPick: onPickStop };
     return (

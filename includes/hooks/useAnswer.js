@@ -1,12 +1,15 @@
-import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { LIVE } from '../../functions/common/Limits.js';
 import { isoAt, MINUTE_MS } from '../../functions/common/Time.js';
 import { isUsable } from '../offline/OfflineCache.js';
 import { useServices } from '../Services.js';
-import { useWhileShown } from './useWhileShown.js';
+import { useQueriesWhileShown, useQueryWhileShown } from './useWhileShown.js';
 
 const SCHEDULE_STALE_MS = 30 * MINUTE_MS;
+
+/** A screen that opens on a live answer this new does not ask for it again. */
+const LIVE_STALE_MS = 10_000;
 
 /**
  * React Query's options for a request, which is `[endpoint name, params, options]`. With a `cacheKey` the answer is
@@ -37,7 +40,7 @@ export function answerQuery(
         initialData: cacheKey && (() => cache.read(cacheKey, api[name].schema)),
         initialDataUpdatedAt: 0,
         placeholderData: keepsLast ? keepPreviousData : undefined,
-        staleTime: isLive ? 0 : SCHEDULE_STALE_MS,
+        staleTime: isLive ? LIVE_STALE_MS : SCHEDULE_STALE_MS,
         refetchInterval: isLive ? LIVE.refreshMs : SCHEDULE_STALE_MS
     };
 }
@@ -62,13 +65,13 @@ function resultOf(query, nowMs) {
 /** The result of a request. Nothing is fetched while the screen is hidden. */
 export function useAnswer(name, params, options) {
     const services = useServices();
-    const [query] = useWhileShown([answerQuery(services, name, params, options)]);
-    return resultOf(useQuery(query), services.clock.now());
+    const query = useQueryWhileShown(answerQuery(services, name, params, options));
+    return resultOf(query, services.clock.now());
 }
 
 /** The results of several requests. */
 export function useAnswers(requests) {
     const services = useServices();
-    const queries = useWhileShown(requests.map(request => answerQuery(services, ...request)));
-    return useQueries({ queries }).map(query => resultOf(query, services.clock.now()));
+    const queries = useQueriesWhileShown(requests.map(request => answerQuery(services, ...request)));
+    return queries.map(query => resultOf(query, services.clock.now()));
 }

@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { LIVE } from '../../functions/common/Limits.js';
 import { useServices } from '../Services.js';
-import { useWhileShown } from './useWhileShown.js';
+import { useQueryWhileShown } from './useWhileShown.js';
 
 export const POSITION_KEY = ['position'];
 
@@ -16,8 +14,7 @@ export function usePosition() {
         const isMiss = found.status === 'noFix' || found.status === 'approximate';
         return isMiss && last?.position && !last.isKept ? { ...last, isKept: true } : found;
     }
-    const [query] = useWhileShown([{ queryKey: POSITION_KEY, queryFn, refetchInterval: LIVE.refreshMs }]);
-    const { data, refetch } = useQuery(query);
+    const { data, refetch } = useQueryWhileShown({ queryKey: POSITION_KEY, queryFn, refetchInterval: LIVE.refreshMs });
     return {
         status: 'locating',
         ...data,

@@ -1,15 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { QueriesObserver, useQueryClient } from '@tanstack/react-query';
+import { QueriesObserver, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
-/**
- * Keeps some queries fetched for as long as this screen is in front, and returns options that only read them.
- * `subscribed: useIsFocused()` would do as much, but by redrawing both screens in full at every screen change.
- */
-export function useWhileShown(queries) {
+// Queries that are kept fetched for as long as their screen is in front. `subscribed: useIsFocused()` would do as
+// much, but by redrawing both screens in full at every screen change. So one observer reads and another fetches. The
+// reader comes first, or React would draw the screen again on finding that a fetch had begun.
+
+const readOnly = query => ({ ...query, enabled: false });
+
+function useFetcher(queries) {
     const client = useQueryClient();
-    const [fetcher] = useState(() => new QueriesObserver(client, queries));
+    const [fetcher] = useState(() => new QueriesObserver(client, []));
     useEffect(() => fetcher.setQueries(queries), [fetcher, queries]);
     useFocusEffect(useCallback(() => fetcher.subscribe(() => {}), [fetcher]));
-    return queries.map(query => ({ ...query, enabled: false }));
+}
+
+export function useQueryWhileShown(query) {
+    const result = useQuery(readOnly(query));
+    useFetcher([query]);
+    return result;
+}
+
+export function useQueriesWhileShown(queries) {
+    const results = useQueries({ queries: queries.map(readOnly) });
+    useFetcher(queries);
+    return results;
 }

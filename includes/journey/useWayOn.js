@@ -1,10 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { LIVE } from '../../functions/common/Limits.js';
 import { isSamePlace } from '../../functions/common/Places.js';
 import { minuteNotBefore, msOfMinute } from '../../functions/common/Time.js';
 import { useTicking } from '../hooks/useTicking.js';
-import { useWhileShown } from '../hooks/useWhileShown.js';
+import { useQueryWhileShown } from '../hooks/useWhileShown.js';
 import { useIsPremium } from '../premium/useIsPremium.js';
 import { useRoutePreferences } from '../route/useRoutePreferences.js';
 import { useServices } from '../Services.js';
@@ -29,15 +29,12 @@ export function useWayOn(itinerary, guidance) {
             ? { exit, routes: [noFurtherRoute(exit)], lines: [] }
             : { exit, ...(await api.route({ from, to, time: exit.time, afterBus, preferences }, signal)) };
     }
-    const [query] = useWhileShown([
-        {
-            queryKey: ['wayOn', exits.map(({ call, time }) => [call.stopId, time]), to, afterBus, preferences],
-            queryFn: ({ signal }) => Promise.all(exits.map(exit => search(exit, signal))),
-            placeholderData: keepPreviousData,
-            refetchInterval: LIVE.refreshMs
-        }
-    ]);
-    const { data, error, refetch, isPlaceholderData } = useQuery(query);
+    const { data, error, refetch, isPlaceholderData } = useQueryWhileShown({
+        queryKey: ['wayOn', exits.map(({ call, time }) => [call.stopId, time]), to, afterBus, preferences],
+        queryFn: ({ signal }) => Promise.all(exits.map(exit => search(exit, signal))),
+        placeholderData: keepPreviousData,
+        refetchInterval: LIVE.refreshMs
+    });
     // The last searches stay in view while new ones run, but never one from a stop that has been passed since.
     const searches = data?.filter(({ exit }) => exits.some(({ callIndex }) => callIndex === exit.callIndex));
     const wayOn = searches && (bestWayOn(itinerary, guidance, searches) ?? (isPlaceholderData ? undefined : null));

@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { POSITION_KEY } from '../hooks/usePosition.js';
-import { useWhileShown } from '../hooks/useWhileShown.js';
+import { useQueryWhileShown } from '../hooks/useWhileShown.js';
 import { useServices } from '../Services.js';
 
 const RECENT_MS = 2 * MINUTE_MS;
@@ -13,13 +11,16 @@ const RECENT_MS = 2 * MINUTE_MS;
  */
 export function useKnownPosition() {
     const { locator, queries } = useServices();
-    function queryFn() {
+    function recentFix() {
         const last = queries.getQueryState(POSITION_KEY);
-        const isRecent = last?.data?.position && Date.now() - last.dataUpdatedAt <= RECENT_MS;
-        return isRecent ? last.data : locator.locate({ mayAsk: false });
+        return last?.data?.position && Date.now() - last.dataUpdatedAt <= RECENT_MS ? last.data : undefined;
     }
-    const [query] = useWhileShown([{ queryKey: ['knownPosition'], queryFn, gcTime: RECENT_MS }]);
-    const { data } = useQuery(query);
+    const { data } = useQueryWhileShown({
+        queryKey: ['knownPosition'],
+        queryFn: () => recentFix() ?? locator.locate({ mayAsk: false }),
+        initialData: recentFix,
+        gcTime: RECENT_MS
+    });
     const { roughPosition, position: area = roughPosition } = data ?? queries.getQueryData(POSITION_KEY) ?? {};
     return { position: data?.position, area, isLocating: !data };
 }
