@@ -47,7 +47,7 @@ const BORDERS = [
 ];
 
 export default [
-    { ignores: ['.cache', '**/.expo', '**/dist', 'test-results', 'android', 'ios'] },
+    { ignores: ['**/.cache', '**/.expo', '**/dist', 'test-results', 'android', 'ios'] },
     js.configs.recommended,
     ...expo,
     {

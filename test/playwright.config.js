@@ -11,11 +11,12 @@ export default {
     retries: process.env.CI ? 2 : 0,
     fullyParallel: true,
     workers: Math.min(4, availableParallelism()),
-    // The tests share one backend, so those that move its clock wait for the others and take turns.
+    // The tests share one backend, so those that move its clock take turns. They go first, while `npm test` has lint and
+    // the other suites to fill the remaining cores with.
     projects: [
-        { name: 'shared', grepInvert: /@clock/, testIgnore: 'release.spec.js' },
-        { name: 'clock', grep: /@clock/, workers: 1, dependencies: ['shared'] },
-        { name: 'release', testMatch: 'release.spec.js', workers: 1, dependencies: ['shared'] }
+        { name: 'clock', grep: /@clock/, workers: 1 },
+        { name: 'release', testMatch: 'release.spec.js', workers: 1, dependencies: ['clock'] },
+        { name: 'shared', grepInvert: /@clock/, testIgnore: 'release.spec.js', dependencies: ['clock'] }
     ],
     timeout: 180_000,
     expect: { timeout: 30_000 },
@@ -27,7 +28,7 @@ export default {
         screenshot: 'only-on-failure'
     },
     webServer: {
-        command: `npm run dev -- --release --port ${PORTS.app} --now ${MORNING}`,
+        command: `npm run dev -- --exported --port ${PORTS.app} --now ${MORNING}`,
         cwd: '..',
         wait: { stdout: /is ready/ },
         timeout: 420_000,

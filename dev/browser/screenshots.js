@@ -14,7 +14,7 @@ const PHONE = { width: 390, height: 820 };
 
 // Makes the README's picture from the demo town, and leaves every other screen and state in .cache/screens.
 await supervise({}, async (_args, watch) => {
-    const args = ['dev/cli/start.js', '--release', '--port', PORT, '--now', DEMO_SIGHTS.now];
+    const args = ['dev/cli/start.js', '--exported', '--port', PORT, '--now', DEMO_SIGHTS.now];
     await watch(startTool('The dev run', process.execPath, args, { readyLine: /is ready/, onLine: progress })).ready;
     const browser = await chromium.launch(chromiumOptions());
     const pictures = {};

@@ -1,7 +1,7 @@
 import { progress } from '../../scripts/Command.js';
 import { startBackend } from './DevBackend.js';
 import { signUpRider } from './Emulators.js';
-import { lanAddress, startExpo, warmBundle } from './Expo.js';
+import { exportApp, lanAddress, serveExport, serveWithMetro } from './Expo.js';
 import { APP_PORT, assertFree, portsFrom } from './Ports.js';
 import { supervise } from './Processes.js';
 
@@ -10,6 +10,7 @@ const OPTIONS = {
     'api-only': { type: 'boolean' },
     lan: { type: 'boolean' },
     release: { type: 'boolean' },
+    exported: { type: 'boolean' },
     data: text,
     prefecture: text,
     places: text,
@@ -21,9 +22,12 @@ const OPTIONS = {
 
 const untilInterrupted = () => new Promise(() => {});
 
-async function start({ values: { 'api-only': apiOnly, lan, release, port, ...choices } }, watch) {
+async function start({ values: { 'api-only': apiOnly, lan, release, exported, port, ...choices } }, watch) {
     if (choices.data && choices.prefecture) {
         throw new Error('Give --data or --prefecture, not both.');
+    }
+    if (exported && lan) {
+        throw new Error('--exported builds for the browser only. For a phone, give --lan --release.');
     }
     if (![undefined, 'free', 'premium', 'lapsed'].includes(choices.rider)) {
         throw new Error('--rider is free, premium or lapsed.');
@@ -45,8 +49,11 @@ async function start({ values: { 'api-only': apiOnly, lan, release, port, ...cho
     }
 
     progress('Starting the app. Its first bundle takes a minute or so…');
-    await watch(startExpo({ port, lan, release }, progress)).ready;
-    await warmBundle(`http://127.0.0.1:${port}`);
+    if (exported) {
+        watch(await serveExport(await exportApp(`export-${port}`), ports.app));
+    } else {
+        await serveWithMetro({ port, lan, release }, { progress, watch });
+    }
     console.log(`\nそろバス is ready: http://127.0.0.1:${port}`);
     console.log(
         lan

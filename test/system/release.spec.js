@@ -7,7 +7,8 @@ import { promisify } from 'node:util';
 import { expect, test } from '@playwright/test';
 
 import withSettings from '../../app.config.js';
-import { EXPO_CLI } from '../../dev/cli/Expo.js';
+import { EXPO_CLI, serveWithMetro } from '../../dev/cli/Expo.js';
+import { portsFrom } from '../../dev/cli/Ports.js';
 import { OFFLINE_ENV } from '../../dev/cli/Processes.js';
 import { describeLibraries } from '../../scripts/Libraries.js';
 import { PORTS } from './DevRun.js';
@@ -114,6 +115,21 @@ test('functions/ installs from its lockfile and loads when copied elsewhere on i
         console.log(functions.map(([name, { __endpoint }]) => [name, __endpoint.platform, __endpoint.region].join(' ')).join());`;
     const { stdout } = await node(['--input-type=module', '--eval', script], { cwd: scratch });
     expect(stdout.trim()).toBe('api gcfv2 asia-northeast1,refreshFeeds gcfv2 asia-northeast1');
+});
+
+test('Metro, which npm run dev uses unless told otherwise, serves the dev entry', async ({ page }) => {
+    test.slow();
+    const port = Math.max(...Object.values(PORTS)) + 1;
+    let metro;
+    try {
+        await serveWithMetro({ port, release: true }, { progress() {}, watch: part => (metro = part) });
+        await page.route(/app-settings/, route => route.abort());
+        const asksForSettings = page.waitForRequest(/app-settings/);
+        await page.goto(`http://127.0.0.1:${port}`);
+        expect((await asksForSettings).url()).toBe(`http://127.0.0.1:${portsFrom(port).feeds}/app-settings`);
+    } finally {
+        await metro?.stop();
+    }
 });
 
 test('npm run dev names a busy port or a missing prerequisite in one line', async () => {
