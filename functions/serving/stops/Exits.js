@@ -3,15 +3,17 @@ import { groupBy } from '../../common/Lists.js';
 import { nextStopOf, stopsAfter } from './Courses.js';
 import { nameDigestOf } from './StopLookup.js';
 
+const NO_FORKS = new Map();
+
 /**
  * A line that runs through a terminal may leave by one road in both directions, each from its own pole. If every pole's
  * buses end where no other's go, this maps each of the `calls` to the first Stop that only its pole leads to.
  */
 function forksOf(network, calls) {
-    const byPole = [...groupBy(calls, call => network.callPole[call]).values()];
-    if (byPole.length === 1) {
-        return new Map();
+    if (calls.every(call => network.callPole[call] === network.callPole[calls[0]])) {
+        return NO_FORKS;
     }
+    const byPole = [...groupBy(calls, call => network.callPole[call]).values()];
     const stops = byPole.map(own => {
         const others = new Set(calls.filter(call => !own.includes(call)).flatMap(call => stopsAfter(network, call)));
         const courses = own.map(call => stopsAfter(network, call));
@@ -26,7 +28,10 @@ function forksOf(network, calls) {
  */
 export function exitsOf(network, calls) {
     const exits = new Map();
-    const roads = groupBy(calls, call => `${network.lineOfCall(call).index} ${nextStopOf(network, call)}`);
+    const roads = groupBy(
+        calls,
+        call => nextStopOf(network, call) * network.lines.length + network.lineOfCall(call).index
+    );
     for (const members of roads.values()) {
         const next = nextStopOf(network, members[0]);
         const forks = forksOf(network, members);

@@ -7,6 +7,7 @@ import { departureCallsAt, directionNameOf, directionOf } from '../stops/Directi
 import { presentLinesOf } from '../stops/PresentLines.js';
 import { presentStop } from '../stops/PresentStop.js';
 import { approachingBuses, eachBusOnce, laterBuses, liveDepartures } from './ComingBuses.js';
+import { hasMoreBusesThan } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
 
@@ -38,11 +39,12 @@ export function presentToday(days, next, nowMs) {
 function restOfDay(network, calls, view) {
     const hourEnd = minuteAt(view.nowMs) + LIVE.dueMinutes;
     const span = { from: hourEnd + 1, to: timetableSpan(timetableDayOfMinute(hourEnd + 1)).to };
-    const departures = liveDepartures(network, calls, span, view);
-    if (departures.length > RURAL_BUSES) {
+    if (hasMoreBusesThan(network, calls, span, RURAL_BUSES)) {
         return { buses: [], lastMinute: hourEnd };
     }
-    const buses = departures.map(departure => presentDeparture(network, departure, view));
+    const buses = liveDepartures(network, calls, span, view).map(departure =>
+        presentDeparture(network, departure, view)
+    );
     return { buses: buses.filter(bus => isStillToCome(bus, view.nowMs)), lastMinute: span.to };
 }
 

@@ -1,7 +1,7 @@
 import { expectedMs, isCalledOff, isLive, isStillToCome } from '../../common/Buses.js';
 import { timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
 import { LIVE } from '../../common/Limits.js';
-import { sortBy, unique, uniqueBy } from '../../common/Lists.js';
+import { groupBy, sortBy, unique } from '../../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore, msOfMinute } from '../../common/Time.js';
 import { oncePerBus } from '../../network/Copies.js';
 import { runKey } from '../../network/Network.js';
@@ -111,4 +111,7 @@ export function laterBuses(network, calls, view, count) {
 }
 
 /** A bus that is already under way can be among both the approaching and the later ones. */
-export const eachBusOnce = buses => uniqueBy(buses, bus => bus.tripId + bus.scheduledTime);
+export function eachBusOnce(buses) {
+    const byTime = groupBy(buses, bus => bus.scheduledTime);
+    return buses.filter(bus => byTime.get(bus.scheduledTime).find(other => other.tripId === bus.tripId) === bus);
+}

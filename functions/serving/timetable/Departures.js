@@ -35,3 +35,13 @@ export function departuresWithin(network, calls, span) {
     }
     return oncePerBus(network, departures).sort((a, b) => a.minute - b.minute);
 }
+
+/** Whether over `count` buses leave the calls within a span, not counting copies. It lists none of them. */
+export function hasMoreBusesThan(network, calls, span, count) {
+    let found = 0;
+    const note = (trip, day) => (found += Number(network.calendar.setsOutOn(network.tripService[trip], day)));
+    return calls.some(call => {
+        eachDeparture(network, call, span, note);
+        return found > count;
+    });
+}

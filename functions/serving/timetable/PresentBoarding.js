@@ -25,14 +25,15 @@ function asExtraBus(bus, run) {
 function presentAlertsOn(network, boarding, minute, view) {
     const toMs = boarding.alightCall && msOfMinute(scheduledArrivalMinute(network, boarding, view));
     const matches = view.alertsOnBoarding(boarding, { fromMs: msOfMinute(minute), toMs });
+    if (matches.length === 0) {
+        return null;
+    }
     const own = matches.find(match => match.selector.scope === 'bus')?.alert;
-    return (
-        matches.length > 0 && {
-            alertIds: unique(matches.map(match => match.alert.id)),
-            notice: own && (own.text || own.title),
-            mayNotStop: matches.some(match => match.isLikelyClosure) || undefined
-        }
-    );
+    return {
+        alertIds: unique(matches.map(match => match.alert.id)),
+        notice: own && (own.text || own.title),
+        mayNotStop: matches.some(match => match.isLikelyClosure) || undefined
+    };
 }
 
 /** A run at its `boardCall`, as departures, rides and bus legs all describe it. */
@@ -43,19 +44,23 @@ export function presentBoarding(network, boarding, view) {
         ? minuteAt(run.scheduledDepartures[boardCall - run.firstCall])
         : network.departureMinute(boarding, boardCall);
     const checkedMs = view.checkedMsOf(line);
-    const bus = Object.assign(
-        { tripId: tripIdOfRun(network, boarding), lineId: line.id, scheduledTime: isoOfMinute(minute) },
-        presentSign(network, boarding),
+    // An answer can have hundreds of buses, and setting a field by name is several times as fast as merging it in.
+    const bus = presentSign(network, boarding);
+    bus.tripId = tripIdOfRun(network, boarding);
+    bus.lineId = line.id;
+    bus.scheduledTime = isoOfMinute(minute);
+    bus.checkedAt = checkedMs > 0 ? isoAt(checkedMs) : undefined;
+    Object.assign(
+        bus,
         run ? presentState(network, run, boarding, view.nowMs) : NOT_LIVE,
-        checkedMs > 0 && { checkedAt: isoAt(checkedMs) },
         presentAlertsOn(network, boarding, minute, view)
     );
     return boarding.extra ? asExtraBus(bus, run) : bus;
 }
 
 export function presentDeparture(network, departure, view) {
-    return Object.assign(presentBoarding(network, departure, view), {
-        stopId: stopIdOf(network, network.stopOfCall(departure.boardCall)),
-        dayType: dayTypeOf(timetableDayOfMinute(departure.minute))
-    });
+    const bus = presentBoarding(network, departure, view);
+    bus.stopId = stopIdOf(network, network.stopOfCall(departure.boardCall));
+    bus.dayType = dayTypeOf(timetableDayOfMinute(departure.minute));
+    return bus;
 }
