@@ -86,7 +86,7 @@ export class NameSearch {
         const areasByTerm = new Map();
         const areasOf = term => ensure(areasByTerm, term, () => this.#areas.named(term));
         const qualityOf = (keys, row) => matchQuality(phrases, keys, term => areasOf(term).get(municipality[row]) ?? 0);
-        const passes = phrases.flatMap(phrase => passesOf(phrase, areasOf)).map(pass => ({ ...pass, qualityOf }));
+        const passes = phrases.flatMap(phrase => passesOf(phrase, areasOf)).map(pass => ({ qualityOf, ...pass }));
         return this.#best(passes, options);
     }
 

@@ -19,12 +19,13 @@ function rememberedKeys(name) {
 
 const asWritten = text => withPlainDashes(fold(text));
 
-/** `{item, quality}` for each item that matches. */
-function findMatches(items, typed, namesOf) {
-    const keysBy = keysOfName => items.map(item => namesOf(item).filter(Boolean).map(keysOfName).join(''));
-    const matching = (phrases, keys) =>
+const joinedKeys = (names, keysOfName) => names.filter(Boolean).map(keysOfName).join('');
+
+/** `{item, quality}` for each item that matches. `keysByItem` is filled in as needed. */
+function findMatches(items, typed, namesOf, keysByItem = new Map()) {
+    const matching = (phrases, keysOfItem) =>
         items
-            .map((item, at) => ({ item, quality: matchQuality(phrases, keys[at]) }))
+            .map(item => ({ item, quality: matchQuality(phrases, keysOfItem(item)) }))
             .filter(({ quality }) => quality > 0);
 
     const written = asWritten(typed);
@@ -33,15 +34,14 @@ function findMatches(items, typed, namesOf) {
     }
     // Someone who types 3 or A means a line, and not 三軒町 or あさひ町.
     if (LINE_NUMBER.test(written)) {
-        return matching(
-            [literalPhrase(written)],
-            keysBy(name => EDGE + asWritten(name) + EDGE)
+        return matching([literalPhrase(written)], item =>
+            joinedKeys(namesOf(item), name => EDGE + asWritten(name) + EDGE)
         );
     }
     const { phrases, guesses } = parseQuery(typed);
-    const keys = keysBy(rememberedKeys);
-    const matches = matching(phrases, keys);
-    return matches.length > 0 ? matches : matching(guesses, keys);
+    const keysOfItem = item => ensure(keysByItem, item, () => joinedKeys(namesOf(item), rememberedKeys));
+    const matches = matching(phrases, keysOfItem);
+    return matches.length > 0 ? matches : matching(guesses, keysOfItem);
 }
 
 /**
@@ -50,6 +50,6 @@ function findMatches(items, typed, namesOf) {
  */
 export const filterByName = (items, typed, namesOf) => findMatches(items, typed, namesOf).map(({ item }) => item);
 
-/** The same items, best match first. */
-export const rankByName = (items, typed, namesOf) =>
-    sortBy(findMatches(items, typed, namesOf), ({ quality }) => -quality).map(({ item }) => item);
+/** The same items, best match first. To search thousands of items again and again, pass one Map as `keysByItem`. */
+export const rankByName = (items, typed, namesOf, keysByItem) =>
+    sortBy(findMatches(items, typed, namesOf, keysByItem), ({ quality }) => -quality).map(({ item }) => item);

@@ -27,11 +27,13 @@ function coachStopNames(network) {
     return new Map([...network.derive(coachAreas).byStop].map(([stop, area]) => [stop, namesOf(stop, area)]));
 }
 
+const knownKeys = () => ({ byArea: new Map(), byStop: new Map() });
+
 /** The stops of some areas that a text names, or failing that those in the ward that it names. */
 function stopsMatching(network, areas, text) {
     const names = network.derive(coachStopNames);
     const stops = areas.flatMap(area => area.stops);
-    const matching = rankByName(stops, text, stop => names.get(stop).all);
+    const matching = rankByName(stops, text, stop => names.get(stop).all, network.derive(knownKeys).byStop);
     const named = rankByName(matching, text, stop => names.get(stop).own);
     return named.length > 0 ? named : matching;
 }
@@ -46,7 +48,7 @@ function stopsSpelledOut(network, area, text) {
 /** The areas that a text names, then those that it names a stop in, then those in the prefecture that it names. */
 function areasMatching(network, areas, text) {
     const { byStop } = network.derive(coachAreas);
-    const named = rankByName(areas, text, area => [...area.names]);
+    const named = rankByName(areas, text, area => [...area.names], network.derive(knownKeys).byArea);
     const isNamed = new Set(named);
     const others = areas.filter(area => !isNamed.has(area));
     const stops = [
@@ -57,7 +59,7 @@ function areasMatching(network, areas, text) {
     const inPrefecture = others.filter(area => area.shown.prefecture?.startsWith(text));
 
     const presentStop = stop => ({ id: stopIdOf(network, stop), name: network.stopName(stop) });
-    const present = area => ({ ...area.shown, stops: (stopsByArea.get(area) ?? []).map(presentStop) });
+    const present = area => ({ stops: (stopsByArea.get(area) ?? []).map(presentStop), ...area.shown });
     return unique([...named, ...stopsByArea.keys(), ...inPrefecture]).map(present);
 }
 
