@@ -143,6 +143,7 @@ test('bad input is refused with its cause', async t => {
         ['/stops/search', { query: { q: ' ' } }, /^q/],
         ['/stops/search', { query: { q: 'あ'.repeat(101) } }, /100/],
         ['/stops/nearby', { query: { lat: '', lon: 135 } }, /^lat/],
+        [`/stops/${'a'.repeat(200)}`, {}, /^stopId/],
         ['/route', { body: { ...trip, to: trip.from } }, /same/],
         ['/route', { body: '{"from":' }, /JSON/],
         ['/route', { body: { ...trip, padding: 'x'.repeat(5000) } }, /4096/]
@@ -152,7 +153,9 @@ test('bad input is refused with its cause', async t => {
         assert.equal(status, 400, path);
         assert.match(body.error.message, cause);
     }
-    assert.deepEqual([await codeOf('/stops/nothing'), await codeOf('/nothing')], ['404 not_found', '404 not_found']);
+    for (const path of ['/stops/nothing', '/stops/%E3%81', '/nothing']) {
+        assert.equal(await codeOf(path), '404 not_found', path);
+    }
 });
 
 test('before the first import the answer is not_ready', async t => {
@@ -178,6 +181,15 @@ test('the rate is limited by cost, for each rider and for their address', async 
     assert.equal(await answered(5, '/route', { token: 'e', body: trip, ...from('192.0.2.2') }), 2);
     const nextMonth = { ...trip, time: iso('2026-07-02 7:00') };
     assert.equal(await answered(5, '/Route/', { token: 'f', body: nextMonth, ...from('192.0.2.2') }), 1);
+});
+
+test('addresses that a caller makes up gain nothing, and the refusal says when to try again', async t => {
+    const { send } = await town(t, { limits: { rate: { perRider: 20, perAddress: 5 } } });
+    const ask = number =>
+        send('/operators', { token: null, headers: { 'x-forwarded-for': `198.51.100.${number}, 192.0.2.1` } });
+    const refused = (await Promise.all(range(0, 6).map(ask))).filter(({ status }) => status === 429);
+    assert.equal(refused.length, 1);
+    assert.match(refused[0].headers.get('retry-after'), /^[1-9]\d?$/);
 });
 
 test('a position in the header is read like one in the query', async t => {
