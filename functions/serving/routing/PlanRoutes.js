@@ -13,6 +13,7 @@ import { noticeFor } from './list/Notices.js';
 import { paceFor } from './model/Pace.js';
 import { presentRoute, presentSpan } from './present/PresentRoute.js';
 import { goalsFor } from './search/Goals.js';
+import { emptyMemory } from './search/Queries.js';
 import { ALL_PRUNINGS } from './search/SearchRoutes.js';
 
 const ridesOf = routes => routes.flatMap(route => route.rides);
@@ -41,7 +42,7 @@ async function createContext(network, request, liveFeeds) {
         pace,
         goals: goalsFor(preferences),
         prunings,
-        waysOn: new Map(),
+        memory: emptyMemory(),
         origin,
         destination
     };
@@ -67,7 +68,7 @@ async function listWithAllData(context, question, liveFeeds) {
         fares.load([...fares.missing])
     ]);
     const hasNews = ride => lacking.includes(network.lineOfCall(ride.boardCall)) && view.find(ride);
-    const loaded = { ...context, view, lines, waysOn: new Map() };
+    const loaded = { ...context, view, lines, memory: emptyMemory() };
     return lacksFares || ridesOf(list.routes).some(hasNews)
         ? listWithAllData(loaded, question, liveFeeds)
         : { list, context: loaded };

@@ -38,9 +38,9 @@ function sameWayLater(query, { rides, transfers, arrival }, at) {
 
 /** The routes of a list often share a connection, and the lead's is judged twice, so a request searches once for each. */
 function searchAfterMissing(query, { trip, day, extra, boardCall }, untilMinute) {
-    const { network, pace, destination, waysOn } = query;
+    const { network, pace, destination, memory } = query;
     // A search for the first or last bus may have left out the destination's farther poles.
-    return ensure(waysOn, [trip, day, extra, boardCall, untilMinute, destination.walks.size].join(), () =>
+    return ensure(memory.waysOn, [trip, day, extra, boardCall, untilMinute, destination.walks.size].join(), () =>
         soonestRoutes(
             changeQuery(query, { origin: endAtPole(network, network.callPole[boardCall], pace), untilMinute })
         )

@@ -22,15 +22,17 @@ function meet([first, second]) {
     return firstOf(second) >= lastOf(first) && lastOf(second) > firstOf(first);
 }
 
+const nothingAsked = ({ patternLine }) => ({ lists: new Map(), isUnchanged: new Uint8Array(patternLine.length) });
+
 /** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them. */
-class RunTable {
+export class RunTable {
     /** By pattern, as far as asked: the `lists` that live data has changed, or 1 in `isUnchanged`. Null without news. */
     #live;
     /** A pattern that lacks a run which the rider has missed, or -1, and the lists that it has left. */
     #missedPattern = -1;
     #listsLeft = [];
 
-    constructor(network, day, view, live) {
+    constructor(network, day, view, live = view.hasNews ? nothingAsked(network) : null) {
         this.network = network;
         this.day = day;
         this.view = view;
@@ -103,18 +105,3 @@ class RunTable {
         return lists;
     }
 }
-
-const tablesByView = new WeakMap();
-
-/** The RunTable around a day. The searches of a request share it, as they do their live `view`. */
-export const runTableOf = (network, day, view) =>
-    ensure(
-        ensure(tablesByView, view, () => new Map()),
-        day,
-        () => {
-            const live = view.hasNews
-                ? { lists: new Map(), isUnchanged: new Uint8Array(network.patternLine.length) }
-                : null;
-            return new RunTable(network, day, view, live);
-        }
-    );

@@ -1,6 +1,13 @@
 import { ROUTE, WALK } from '../../../common/Limits.js';
+import { ensure } from '../../../common/Lists.js';
 import { dayOfMinute } from '../../../common/Time.js';
-import { runTableOf } from '../runs/RunTable.js';
+import { RunTable } from '../runs/RunTable.js';
+
+/**
+ * What a request has worked out from its live data and fares: `runTables` by day, and `waysOn` after a missed bus (see
+ * TightTransfers.js). It starts afresh when more data is loaded.
+ */
+export const emptyMemory = () => ({ runTables: new Map(), waysOn: new Map() });
 
 /** A Query: all that one search depends on. The searches of a request share `context`, and each has its `own` rest. */
 const queryOf = (context, own) => ({
@@ -14,8 +21,7 @@ const queryOf = (context, own) => ({
     goals: context.goals,
     /** Which of ALL_PRUNINGS are on. */
     prunings: context.prunings,
-    /** The ways on after a missed bus that the request has looked for (see TightTransfers.js). */
-    waysOn: context.waysOn,
+    memory: context.memory,
     /** Two Ends. */
     origin: context.origin,
     destination: context.destination,
@@ -33,7 +39,8 @@ export function createQuery(
     { direction, minute, untilMinute = minute + direction.sign * ROUTE.horizonMinutes }
 ) {
     // A RunTable covers three days. The one that ends with the horizon also holds the asked time.
-    const runs = runTableOf(context.network, dayOfMinute(untilMinute) - direction.sign, context.view);
+    const day = dayOfMinute(untilMinute) - direction.sign;
+    const runs = ensure(context.memory.runTables, day, () => new RunTable(context.network, day, context.view));
     return queryOf(context, {
         runs,
         direction,
