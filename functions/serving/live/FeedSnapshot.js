@@ -1,7 +1,7 @@
 import { ensure, groupBy, range } from '../../common/Lists.js';
 import { runKey } from '../../network/Network.js';
 import { FeedAlerts } from './alerts/FeedAlerts.js';
-import { checksumOfText, checksumOfTrip } from './feed/Checksums.js';
+import { checksumOfText, tripChecksums } from './feed/Checksums.js';
 import { EXTRA_BUSES_KEY, routeKey } from './feed/Message.js';
 import { ROW, TYPES } from './feed/Schema.js';
 import { isIdle } from './feed/Untracked.js';
@@ -31,8 +31,9 @@ function isAnnouncement(entity) {
  */
 export class FeedSnapshot {
     #matchedKeys = new Set();
-    #matchedTrips = new Set();
     #hasUnnamedTrips;
+    /** By day, then by service: whether it may be on the road within a day of that one. */
+    #listedByDay = new Map();
     #byRun = new Map();
     #byPattern = new Map();
     #extraBuses = null;
@@ -64,11 +65,13 @@ export class FeedSnapshot {
     /** The reports on a pattern's timetabled runs: at least those that may be on the road within a day of `day`. */
     reportsOf(pattern, day) {
         const { patternTripStarts, tripService, calendar } = this.network;
-        const source = this.sourceOf(pattern);
         const days = range(day - 2, day + 2);
+        const isListed = ensure(this.#listedByDay, day, () => []);
+        const checksumOf = tripChecksums(this.sourceOf(pattern));
         for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
             const service = tripService[trip];
-            if (days.some(each => calendar.isListedOn(service, each)) && this.#mayHaveNews(source, trip)) {
+            isListed[service] ??= days.some(each => calendar.isListedOn(service, each));
+            if (isListed[service] && this.#mayHaveNews(trip, checksumOf(trip))) {
                 this.#matchTrip(trip);
             }
         }
@@ -96,22 +99,16 @@ export class FeedSnapshot {
         return all;
     }
 
-    #mayHaveNews(source, trip) {
-        return (
-            this.#hasUnnamedTrips ||
-            this.#entities(checksumOfTrip(source, trip)).some(entity => !isIdle(this.network, entity, trip))
-        );
+    #mayHaveNews(trip, checksum) {
+        return this.#hasUnnamedTrips || this.#entities(checksum).some(entity => !isIdle(this.network, entity, trip));
     }
 
     #matchTrip(trip) {
-        if (!this.#matchedTrips.has(trip)) {
-            this.#matchedTrips.add(trip);
-            const pattern = this.network.tripPattern[trip];
-            const source = this.sourceOf(pattern);
-            this.#matchKey(checksumOfTrip(source, trip));
-            if (this.#hasUnnamedTrips) {
-                this.#matchKey(routeKey(source.ids.routeIds[pattern - source.edition.patternStart]));
-            }
+        const pattern = this.network.tripPattern[trip];
+        const source = this.sourceOf(pattern);
+        this.#matchKey(tripChecksums(source)(trip));
+        if (this.#hasUnnamedTrips) {
+            this.#matchKey(routeKey(source.ids.routeIds[pattern - source.edition.patternStart]));
         }
     }
 

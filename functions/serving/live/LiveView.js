@@ -9,9 +9,6 @@ import { RunState } from './runs/RunState.js';
 
 const NO_RUNS = Object.freeze([]);
 
-// The two states that one set of facts gives as it ages.
-const [liveStates, staleStates] = [new WeakMap(), new WeakMap()];
-
 /** The feeds whose live data may speak of a line's buses: its own, and those that publish some of them too. */
 export const liveFeedsOf = (network, line) =>
     [line, ...linesSharingBuses(network, line)]
@@ -108,10 +105,7 @@ export class LiveView {
 
     #stateOf(facts) {
         const isLive = facts.estimate?.liveUntilMs >= this.nowMs;
-        return ensure(
-            isLive ? liveStates : staleStates,
-            facts,
-            () => new RunState(this.network, facts, { isLive, nowMs: this.nowMs })
-        );
+        const { network, nowMs } = this;
+        return (facts.states[isLive ? 'live' : 'stale'] ??= new RunState(network, facts, { isLive, nowMs }));
     }
 }

@@ -26,8 +26,8 @@ export function checksumOfText(text) {
 
 const known = new WeakMap();
 
-/** The checksum of a trip's trip_id in its `{edition, ids}`. */
-export function checksumOfTrip({ edition, ids }, trip) {
+/** Returns `checksumOf(trip)`, for the trip_id of a trip of an `{edition, ids}`. */
+export function tripChecksums({ edition, ids }) {
     const sums = ensure(known, ids, () => new Int32Array(ids.tripIds.length));
-    return (sums[trip - edition.tripStart] ||= checksumOfText(ids.tripIds[trip - edition.tripStart]));
+    return trip => (sums[trip - edition.tripStart] ||= checksumOfText(ids.tripIds[trip - edition.tripStart]));
 }

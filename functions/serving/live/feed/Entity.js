@@ -2,7 +2,8 @@ import protobuf from 'protobufjs';
 
 import { readChecksum } from './Checksums.js';
 import { readOutline } from './Outline.js';
-import { decode, fieldNumbers, TRIP, TYPES } from './Schema.js';
+import { readRows, Row } from './Rows.js';
+import { decode, fieldNumbers, readSmall, TRIP, TYPES } from './Schema.js';
 
 const TRIP_FIELDS = fieldNumbers(TYPES.TripDescriptor);
 
@@ -35,10 +36,10 @@ export class Entity {
         this.type = type;
         this.#times = times;
         this.#bytes = reader.buf;
-        this.#end = reader.uint32() + reader.pos;
+        this.#end = readSmall(reader) + reader.pos;
         this.#start = reader.pos;
         while (!this.hasTrip && reader.pos < this.#end) {
-            const tag = reader.uint32();
+            const tag = readSmall(reader);
             if (tag >>> 3 === type.fields.trip.id) {
                 this.#tripAt = reader.pos - this.#start;
                 this.#readTripName(reader);
@@ -49,8 +50,8 @@ export class Entity {
     }
 
     #readTripName(reader) {
-        for (const end = reader.uint32() + reader.pos; reader.pos < end;) {
-            const tag = reader.uint32();
+        for (const end = readSmall(reader) + reader.pos; reader.pos < end;) {
+            const tag = readSmall(reader);
             if (tag >>> 3 === TRIP_FIELDS.tripId) {
                 this.tripChecksum = readChecksum(reader);
             } else if (tag >>> 3 === TRIP_FIELDS.scheduleRelationship) {
@@ -77,16 +78,17 @@ export class Entity {
 
     /** Its whole TripDescriptor. */
     get trip() {
-        return (this.#trip ??= this.#partAt(TYPES.TripDescriptor, this.#tripAt));
+        const type = TYPES.TripDescriptor;
+        return (this.#trip ??= decode(() => type.decodeDelimited(this.#readerAt(this.#tripAt))) ?? type.create());
     }
 
     get outline() {
         return (this.#outline ??= readOutline(this.type, this.#readerAt(0), this.#end));
     }
 
-    /** All its fields. */
+    /** All its fields but its trip and timestamp. Those of a trip update include its Rows, as `stopTimeUpdate`. */
     get fields() {
-        return (this.#fields ??= decode(() => this.type.decode(this.#ownBytes())) ?? this.type.create());
+        return (this.#fields ??= decode(() => this.#readFields()) ?? this.type.create());
     }
 
     get checkedMs() {
@@ -103,10 +105,10 @@ export class Entity {
         return this.#ownBytes().includes(SKIPPED_BYTES);
     }
 
-    /** Its first and its last row, or none. */
+    /** Its first and its last row, or none. A damaged one is undefined. */
     get endRows() {
         const { firstRow, lastRow } = this.outline;
-        return firstRow < 0 ? [] : [firstRow, lastRow].map(offset => this.#partAt(TYPES.StopTimeUpdate, offset));
+        return firstRow < 0 ? [] : [this.#rowAt(firstRow), this.#rowAt(lastRow)];
     }
 
     /** Marks it as gone from the feed, and copies its bytes so that the rest of its message can be freed. */
@@ -118,14 +120,23 @@ export class Entity {
         return this;
     }
 
+    #readFields() {
+        if (this.type !== TYPES.TripUpdate) {
+            return this.type.decode(this.#readerAt(0), this.#end - this.#start);
+        }
+        const fields = TYPES.TripUpdateRest.decode(this.#readerAt(0), this.#end - this.#start);
+        fields.stopTimeUpdate = readRows(this.#readerAt(0), this.#end);
+        return fields;
+    }
+
     #readerAt(offset) {
         const reader = new protobuf.BufferReader(this.#bytes);
         reader.pos = this.#start + offset;
         return reader;
     }
 
-    #partAt(type, offset) {
-        return decode(() => type.decodeDelimited(this.#readerAt(offset))) ?? type.create();
+    #rowAt(offset) {
+        return decode(() => new Row(this.#readerAt(offset)));
     }
 
     #ownBytes() {

@@ -4,7 +4,7 @@ import { LIVE } from '../../../common/Limits.js';
 import { MINUTE_MS } from '../../../common/Time.js';
 import { readAlert } from './ReadAlert.js';
 import { Entity } from './Entity.js';
-import { decode, msOfField, TRIP, TYPES } from './Schema.js';
+import { decode, msOfField, readSmall, TRIP, TYPES } from './Schema.js';
 
 const { header, entity } = TYPES.FeedMessage.fields;
 const { isDeleted, tripUpdate, vehicle, alert, tripModifications } = TYPES.FeedEntity.fields;
@@ -54,7 +54,7 @@ function addPart(message, field, reader, times) {
 
 function readFeedEntity(message, reader, times) {
     for (const end = reader.uint32() + reader.pos; reader.pos < end;) {
-        const tag = reader.uint32();
+        const tag = readSmall(reader);
         const position = reader.pos;
         if (tag >>> 3 === isDeleted.id && reader.bool()) {
             return;
@@ -69,7 +69,7 @@ function readFeedEntity(message, reader, times) {
 function findParts(reader) {
     const parts = { headerAt: -1, entitiesAt: [] };
     while (reader.pos < reader.len) {
-        const tag = reader.uint32();
+        const tag = readSmall(reader);
         if (tag >>> 3 === entity.id) {
             parts.entitiesAt.push(reader.pos);
         } else if (tag >>> 3 === header.id) {

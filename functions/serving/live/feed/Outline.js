@@ -1,4 +1,4 @@
-import { decode, fieldNumbers, msOfField, TYPES } from './Schema.js';
+import { decode, fieldNumbers, msOfField, readSmall, TYPES } from './Schema.js';
 
 const FIELDS = new Map([TYPES.TripUpdate, TYPES.VehiclePosition].map(type => [type, fieldNumbers(type)]));
 
@@ -8,16 +8,16 @@ function outlineOf(type, reader, end) {
     const { trip, stopTimeUpdate, timestamp, vehicle } = FIELDS.get(type);
     const [outline, start] = [emptyOutline(), reader.pos];
     while (reader.pos < end) {
-        const tag = reader.uint32();
+        const tag = readSmall(reader);
         const field = tag >>> 3;
         if (field === stopTimeUpdate) {
             outline.lastRow = reader.pos - start;
             outline.firstRow = outline.firstRow < 0 ? outline.lastRow : outline.firstRow;
-            reader.skip(reader.uint32());
+            reader.skip(readSmall(reader));
         } else if (field === timestamp) {
             outline.ownMs = msOfField(reader.uint64());
         } else if (field === vehicle) {
-            const { id, label } = TYPES.VehicleDescriptor.decode(reader, reader.uint32());
+            const { id, label } = TYPES.VehicleDescriptor.decode(reader, readSmall(reader));
             outline.namesVehicle = Boolean(id || label);
         } else {
             outline.hasTripFields ||= field !== trip;

@@ -17,8 +17,11 @@ export const OCCUPANCY = TYPES.Occupancy;
 export const EFFECT = TYPES.Alert.Effect;
 export const SEVERITY = TYPES.Alert.Severity;
 
-/** A 64-bit field of Unix seconds in ms. NaN if it is missing, which some producers write as 0. */
-export const msOfField = seconds => (seconds && seconds.toNumber() * 1000) || NaN;
+/** A field of Unix seconds in ms. NaN if it is missing, which some producers write as 0. */
+export const msOfField = seconds => (typeof seconds === 'number' ? seconds : seconds?.toNumber()) * 1000 || NaN;
+
+/** The same as `reader.uint32()`, but quicker for a number of one byte, as nearly all tags and lengths are. */
+export const readSmall = reader => (reader.buf[reader.pos] < 128 ? reader.buf[reader.pos++] : reader.uint32());
 
 /** An enum field, or null if it is missing. The decoder would read a missing one as the enum's first value. */
 export const enumOf = (message, name) => (message && Object.hasOwn(message, name) ? message[name] : null);

@@ -81,18 +81,23 @@ function standsStill(calls, rows) {
     });
 }
 
+const hasTime = event => event && (msOfField(event.time) || Number.isFinite(event.delay));
+
 const givesTime = row =>
     row.scheduleRelationship !== ROW.SKIPPED &&
     row.scheduleRelationship !== ROW.NO_DATA &&
-    [row.arrival, row.departure].some(event => event && (msOfField(event.time) || Number.isFinite(event.delay)));
+    (hasTime(row.arrival) || hasTime(row.departure));
 
 /** The times in an update's rows that can be true: `{at, arrival, departure}` in order, in ms, NaN where not given. */
 export function believedTimes(calls, rows, updatedMs) {
-    const given = [...rows].filter(([, row]) => givesTime(row));
-    const timed = given
-        .map(([at, row]) => readTimes(calls, at, row))
-        .filter(times => times.arrival || times.departure)
-        .sort((a, b) => a.at - b.at);
+    const given = [];
+    for (let at = 0; at < calls.length; at++) {
+        const row = rows.get(at);
+        if (row && givesTime(row)) {
+            given.push(readTimes(calls, at, row));
+        }
+    }
+    const timed = given.filter(times => times.arrival || times.departure);
     const doAllAgree = timed.every((row, index) => index === 0 || canFollow(calls, timed[index - 1], row, updatedMs));
     const agreeing = doAllAgree ? timed : longestAgreeing(calls, timed, updatedMs);
     return agreeing.length >= given.length * AGREEING_SHARE && !standsStill(calls, agreeing) ? agreeing : [];

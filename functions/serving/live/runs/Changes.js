@@ -7,6 +7,8 @@ export const NO_STOP = BOARD | ALIGHT;
 
 const LONGEST_SIGN = 100;
 
+const NO_PROPERTIES = {};
+
 const CROWDING = {
     [OCCUPANCY.EMPTY]: 'seats',
     [OCCUPANCY.MANY_SEATS_AVAILABLE]: 'seats',
@@ -47,7 +49,7 @@ export const hasChanges = changes =>
     isCalledOffAnywhere(changes) || changes.headsigns.length + changes.poles.length > 0;
 
 function addRow(network, changes, at, row, { edition, ids }) {
-    const { assignedStopId, stopHeadsign, pickupType, dropOffType } = row.stopTimeProperties ?? {};
+    const { assignedStopId, stopHeadsign, pickupType, dropOffType } = row.stopTimeProperties ?? NO_PROPERTIES;
     const barred =
         row.scheduleRelationship === ROW.SKIPPED
             ? NO_STOP
@@ -58,20 +60,19 @@ function addRow(network, changes, at, row, { edition, ids }) {
     if (stopHeadsign) {
         changes.headsigns[at] = stopHeadsign.slice(0, LONGEST_SIGN);
     }
-    const [assigned] = assignedStopId ? indexesOf(ids.stopIds, assignedStopId) : [];
+    const assigned = assignedStopId ? indexesOf(ids.stopIds, assignedStopId)[0] : undefined;
     if (assigned !== undefined) {
         changes.poles[at] = network.callPole[edition.callStart + assigned];
     }
-    if (enumOf(row, 'departureOccupancyStatus') !== null) {
+    if (row.departureOccupancyStatus !== null) {
         changes.crowding[at] = CROWDING[row.departureOccupancyStatus];
     }
 }
 
 /** The changes in a report. Those of an entity that the feed no longer lists have been withdrawn. */
-export function readChanges(network, calls, rows, { source, detours = [], ...entities }) {
-    const [update, vehicle] = [entities.update, entities.vehicle].map(entity =>
-        entity?.isDropped ? undefined : entity
-    );
+export function readChanges(network, calls, rows, report) {
+    const { source, detours = [] } = report;
+    const [update, vehicle] = [report.update, report.vehicle].map(entity => (entity?.isDropped ? undefined : entity));
     const relationship = update?.relationship;
     const everywhere = value => (value ? calls.map(() => value) : []);
     const changes = Object.assign(noChanges(), {
@@ -82,14 +83,15 @@ export function readChanges(network, calls, rows, { source, detours = [], ...ent
         isAccessible:
             ACCESSIBLE[vehicle?.fields.vehicle?.wheelchairAccessible || update?.fields.vehicle?.wheelchairAccessible]
     });
-    for (const [at, row] of update ? rows : []) {
-        addRow(network, changes, at, row, source);
+    if (update) {
+        rows.forEach((row, at) => addRow(network, changes, at, row, source));
     }
-    const leftOut = detours.flatMap(detour => callsLeftOut(calls, detour));
+    const bar = at => (changes.barred[at] = NO_STOP);
+    detours.forEach(detour => callsLeftOut(calls, detour).forEach(bar));
     // A replacement lists every stop that it makes.
-    const unlisted =
-        relationship === TRIP.REPLACEMENT && rows.size > 0 ? [...calls.keys()].filter(at => !rows.has(at)) : [];
-    [...leftOut, ...unlisted].forEach(at => (changes.barred[at] = NO_STOP));
+    if (relationship === TRIP.REPLACEMENT && rows.size > 0) {
+        [...calls.keys()].filter(at => !rows.has(at)).forEach(bar);
+    }
     return changes;
 }
 

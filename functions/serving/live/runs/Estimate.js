@@ -50,9 +50,9 @@ function estimateOf(forecast, progress, { sighting, updatedMs, vehicle }) {
 }
 
 /** The estimate of a bus that reports only where it is, or null. */
-export function estimateByVehicle(calls, { vehicle, hopPaths }) {
+export function estimateByVehicle(calls, { vehicle, roads }) {
     const [expected, { updatedMs }] = [timetableOf(calls), vehicle];
-    const sighting = sight(calls, vehicle, { expected, first: 0, hopPaths });
+    const sighting = sight(calls, vehicle, { expected, first: 0, roads });
     if (!sighting) {
         return null;
     }
@@ -69,7 +69,7 @@ export function estimateByVehicle(calls, { vehicle, hopPaths }) {
 }
 
 /** The estimate from a trip update and its `rows`, put right by its `vehicle` if there is one. Null if it has no times to believe. */
-export function estimateByUpdate(calls, { update, rows, vehicle, hopPaths }) {
+export function estimateByUpdate(calls, { update, rows, vehicle, roads }) {
     const { updatedMs } = update;
     const delayMs = (update.fields.delay ?? NaN) * 1000;
     const times = believedTimes(calls, rows, updatedMs);
@@ -79,7 +79,7 @@ export function estimateByUpdate(calls, { update, rows, vehicle, hopPaths }) {
     }
     let expected = withoutGaps(calls, forecast);
     const { dropped, marked } = callsBehind(rows, expected, updatedMs);
-    const seen = vehicle && sight(calls, vehicle, { expected, first: dropped, hopPaths });
+    const seen = vehicle && sight(calls, vehicle, { expected, first: dropped, roads });
     const overdueMs = seen?.reached >= (marked ?? dropped) ? seen.ms - expected.departures[seen.reached + 1] : NaN;
     const sighting = overdueMs > OVERDUE.toMs && !seen.isNamed ? undefined : seen;
     if (sighting && overdueMs > OVERDUE.fromMs) {

@@ -1,5 +1,4 @@
 import { longitudeScale, METERS_PER_DEGREE, metersApart, projectOnSegment } from '../../../common/Geo.js';
-import { minBy } from '../../../common/Lists.js';
 import { MINUTE_MS } from '../../../common/Time.js';
 
 export const AT_POLE_METERS = 40;
@@ -59,35 +58,46 @@ function fitToRoad(fix, points, reach) {
     return { misfit: best.misfit, fraction: along / length || 0 };
 }
 
-function bestHop(calls, expected, fix, first, roadOf) {
+/** A hop's *road*: its `points`, and two opposite `corners` of the box around them. */
+export function roadThrough(points) {
+    const corner = most => points.reduce((a, b) => ({ lat: most(a.lat, b.lat), lon: most(a.lon, b.lon) }));
+    return { points, corners: [corner(Math.min), corner(Math.max)] };
+}
+
+/** Without `roads`, each hop is a straight line. */
+function bestHop(calls, expected, fix, first, roads) {
     const hops = [];
+    let least = Infinity;
     for (let hop = Math.max(0, first); hop + 1 < calls.length; hop++) {
+        const corners = roads ? roads[hop].corners : [calls[hop], calls[hop + 1]];
+        // A hop that is farther off than this fits too much worse than an earlier one.
+        const mostMeters = least + DOUBT_METERS;
+        if (!mayBeNear(fix, corners[0], corners[1], mostMeters)) {
+            continue;
+        }
         // Without a shape, the road may bend far from the line between two distant stops.
-        const fit = fitToRoad(
-            fix,
-            roadOf(hop),
-            Math.max(OFF_ROUTE_METERS, metersApart(calls[hop], calls[hop + 1]) / 2)
-        );
+        const reach = Math.min(mostMeters, Math.max(OFF_ROUTE_METERS, metersApart(calls[hop], calls[hop + 1]) / 2));
+        const fit =
+            mayBeNear(fix, corners[0], corners[1], reach) && fitToRoad(fix, roads ? roads[hop].points : corners, reach);
         if (fit) {
             const dueMs =
                 expected.departures[hop] + fit.fraction * (expected.arrivals[hop + 1] - expected.departures[hop]);
             const minutesOff = Math.abs(dueMs - fix.ms) / MINUTE_MS;
             hops.push({ hop, fraction: fit.fraction, misfit: fit.misfit + minutesOff * METERS_PER_MINUTE_OFF });
+            least = Math.min(least, hops.at(-1).misfit);
         }
     }
-    const least = minBy(hops, each => each.misfit)?.misfit;
     return hops.find(each => each.misfit <= least + DOUBT_METERS);
 }
 
 /**
  * Where a GPS fix puts a bus, from the call at index `first` on: the call that it has `reached` and the `fraction`
- * of the way to the next. Undefined if it is off the route. `hopPaths()` gives each hop's road, which takes time.
+ * of the way to the next. Undefined if it is off the route. `roads()` gives each hop's road, which takes time.
  */
-export function locateFix(calls, { expected, fix, first, hopPaths }) {
-    let found = bestHop(calls, expected, fix, first, hop => [calls[hop], calls[hop + 1]]);
+export function locateFix(calls, { expected, fix, first, roads }) {
+    let found = bestHop(calls, expected, fix, first, null);
     if (!(found?.misfit <= CLEAR_FIT_METERS)) {
-        const paths = hopPaths();
-        found = bestHop(calls, expected, fix, first, hop => paths[hop]);
+        found = bestHop(calls, expected, fix, first, roads());
     }
     const isAtNextPole = found && metersApart(fix, calls[found.hop + 1]) <= AT_POLE_METERS;
     return (

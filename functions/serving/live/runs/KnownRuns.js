@@ -20,7 +20,8 @@ const keyOf = run => (run.extra ? `${run.extra} ${run.trip} ${run.day}` : runKey
 /**
  * Works out what is known of each run that is asked about, from every copy of its bus, the trip before it in its
  * block, the alerts that close its stops, and what was known before. The *facts* that it gives are what a RunState
- * is made from: `{run, calls, changes, estimate, calledOffMs}`, or null for a run that is just as timetabled.
+ * is made from: `{run, calls, changes, estimate, calledOffMs}`, or null for a run that is just as timetabled. Their
+ * `states` are the two RunStates that they give as they age, once those are made.
  */
 export class KnownRuns {
     #facts = new Map();
@@ -104,7 +105,8 @@ export class KnownRuns {
         const isNews = run.extra
             ? !update.isDropped || estimate?.reached > NOT_SET_OUT
             : estimate || hasChanges(changes);
-        return isNews ? { run, calls, changes, estimate, calledOffMs, unserved, headsign } : null;
+        const states = { live: null, stale: null };
+        return isNews ? { run, calls, changes, estimate, calledOffMs, unserved, headsign, states } : null;
     }
 
     /** `{before, arrivalMs}`: the estimate of the trip that a run's bus is coming from, and when that comes in. */

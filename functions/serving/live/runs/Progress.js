@@ -54,7 +54,7 @@ export function callsBehind(rows, { departures }, updatedMs) {
  *     isAtPole     its fix was at that call's pole
  *     fix          `{lat, lon, bearing, ms}`, or null
  */
-export function sight(calls, vehicle, { expected, first, hopPaths }) {
+export function sight(calls, vehicle, { expected, first, roads }) {
     const { position, currentStopSequence, stopId } = vehicle.fields;
     const currentStatus = enumOf(vehicle.fields, 'currentStatus');
     const ms = vehicle.updatedMs;
@@ -66,7 +66,7 @@ export function sight(calls, vehicle, { expected, first, hopPaths }) {
     const isOnHop = fix && calls[named] && calls[named + 1];
     const seen = isNamed
         ? { reached: named, fraction: isOnHop ? projectOnSegment(fix, calls[named], calls[named + 1]).fraction : NaN }
-        : fix && locateFix(calls, { expected, fix, first, hopPaths });
+        : fix && locateFix(calls, { expected, fix, first, roads });
     if (!seen) {
         return undefined;
     }

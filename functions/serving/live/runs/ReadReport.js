@@ -9,17 +9,18 @@ import { LATEST_MS } from './BelievedTimes.js';
 import { readChanges } from './Changes.js';
 import { estimateByUpdate, estimateByVehicle } from './Estimate.js';
 import { spanOf } from '../feed/MatchRuns.js';
+import { roadThrough } from './GpsFix.js';
 import { labelledCalls, rowsByCall } from './RunCalls.js';
 
 /** Nobody can know the delay of a bus with no vehicle this long before it sets out. */
 const FORESEEABLE_MS = 180 * MINUTE_MS;
 
-const PATHS_KEPT = 500;
+const PATTERNS_KEPT = 500;
 
-const pathsByPattern = network =>
+const roadsByPattern = network =>
     new LRUCache({
-        max: PATHS_KEPT,
-        memoMethod: (pattern, _old, { context: shapes }) => hopPaths(network, pattern, shapes)
+        max: PATTERNS_KEPT,
+        memoMethod: (pattern, _old, { context: shapes }) => hopPaths(network, pattern, shapes).map(roadThrough)
     });
 
 function isWorthReading(network, { run, update, vehicle, detours }, nowMs) {
@@ -27,11 +28,11 @@ function isWorthReading(network, { run, update, vehicle, detours }, nowMs) {
     return !isOver && Boolean(vehicle || detours || !isIdle(network, update, run.trip));
 }
 
-function estimateFrom(calls, { update, vehicle, rows, hopPaths: paths, nowMs }) {
+function estimateFrom(calls, { update, vehicle, rows, roads, nowMs }) {
     // A timestamp in the future has the wrong zone or unit, so there is no telling how old the data is.
     const dated = entity => (entity?.updatedMs <= nowMs + LIVE.freshMs ? entity : undefined);
     const isVehicleGone = vehicle?.isDropped && update && !update.isDropped;
-    const parts = { update: dated(update), vehicle: isVehicleGone ? undefined : dated(vehicle), rows, hopPaths: paths };
+    const parts = { update: dated(update), vehicle: isVehicleGone ? undefined : dated(vehicle), rows, roads };
     const byUpdate = parts.update && !update.isCancellation ? estimateByUpdate(calls, parts) : null;
     const isVehicleSurer =
         parts.vehicle && (!byUpdate || (byUpdate.liveUntilMs < nowMs && vehicle.updatedMs > byUpdate.updatedMs));
@@ -48,12 +49,12 @@ function showsProgress(calls, rows, update, nowMs) {
     return hasLostRows || (isForeseeable && (isOff(update.fields) || [...rows].some(hasDelay)));
 }
 
-/** Returns `hopPaths()` for a run. The shapes of another copy's feed do not fit its pattern. */
-function hopPathsOf(network, run, { edition, shapes }) {
+/** Returns `roads()` for a run. The shapes of another copy's feed do not fit its pattern. */
+function roadsOf(network, run, { edition, shapes }) {
     const pattern = network.tripPattern[run.trip];
     return shapes && network.editionOfPattern(pattern) === edition
-        ? () => network.derive(pathsByPattern).memo(pattern, { context: shapes })
-        : () => hopPaths(network, pattern, null);
+        ? () => network.derive(roadsByPattern).memo(pattern, { context: shapes })
+        : () => hopPaths(network, pattern, null).map(roadThrough);
 }
 
 /**
@@ -73,7 +74,7 @@ export function readReport(network, run, report, { nowMs, wasFollowed }) {
     const isOnlyUntracked = !vehicle && update !== undefined && isUntracked(update);
     const isFollowed = !isOnlyUntracked || wasFollowed || showsProgress(calls, rows, update, nowMs);
     const estimate =
-        isFollowed && estimateFrom(calls, { update, vehicle, rows, hopPaths: hopPathsOf(network, run, source), nowMs });
+        isFollowed && estimateFrom(calls, { update, vehicle, rows, roads: roadsOf(network, run, source), nowMs });
     return {
         calls,
         changes: readChanges(network, calls, rows, report),

@@ -9,14 +9,20 @@ import { matchingCall } from '../../../network/Copies.js';
  *     sequence, stopId     what a feed calls it, in `labelledCalls` only
  */
 export function scheduledCalls(network, run) {
-    return network.callsOf(network.tripPattern[run.trip]).map(call => ({
-        arrival: msOfMinute(network.arrivalMinute(run, call)),
-        departure: msOfMinute(network.departureMinute(run, call)),
-        lat: network.poleLat[network.callPole[call]],
-        lon: network.poleLon[network.callPole[call]],
-        sequence: undefined,
-        stopId: undefined
-    }));
+    const { patternCallStarts, callPole, poleLat, poleLon } = network;
+    const pattern = network.tripPattern[run.trip];
+    const calls = [];
+    for (let call = patternCallStarts[pattern]; call < patternCallStarts[pattern + 1]; call++) {
+        calls.push({
+            arrival: msOfMinute(network.arrivalMinute(run, call)),
+            departure: msOfMinute(network.departureMinute(run, call)),
+            lat: poleLat[callPole[call]],
+            lon: poleLon[callPole[call]],
+            sequence: undefined,
+            stopId: undefined
+        });
+    }
+    return calls;
 }
 
 /** A run's calls under the names that `source` has for them. `namedTrip` is the run's own trip, or a copy of it. */
@@ -47,7 +53,9 @@ export function rowsByCall(calls, rows, { byStopOnly = false } = {}) {
     const found = new Map();
     let last = -1;
     for (const row of rows) {
-        const at = indexOfCall(calls, byStopOnly ? null : row.stopSequence, row.stopId, last);
+        const sequence = byStopOnly ? null : row.stopSequence;
+        // A row's stop_id is decoded only if it is read.
+        const at = indexOfCall(calls, sequence, sequence === null ? row.stopId : undefined, last);
         if (at >= 0) {
             found.set(at, row);
             last = at;

@@ -49,7 +49,7 @@ function timesToPlanBy(calls, forecast, state, nowMs) {
  *     extra                      the id of an extra bus, whose `trip` only lends it a pattern; else undefined
  *     scheduledArrivals, scheduledDepartures
  *     arrivals, departures       the forecast while that is live, else the timetable
- *     lastArrivals, lastDepartures   by the last delay that we knew, however old; NaN if we never knew one
+ *     lastDepartures             by the last delay that we knew, however old; NaN if we never knew one
  *     isLive                     its forecast is at most 2 minutes old; `hasForecast` tells which calls it covers
  *     updatedMs                  how old that forecast is
  *     reached, isStanding, isLocated, fix   see Estimate.js
@@ -59,6 +59,9 @@ function timesToPlanBy(calls, forecast, state, nowMs) {
  *     unserved, headsign         see ExtraBuses.js
  */
 export class RunState {
+    #sources;
+    #details = null;
+
     constructor(network, { run, calls, changes, estimate, calledOffMs, unserved = [], headsign }, { isLive, nowMs }) {
         this.trip = run.trip;
         this.day = run.day;
@@ -74,32 +77,55 @@ export class RunState {
         this.calledOffMs = calledOffMs;
 
         const known = this.isCancelled ? null : estimate;
-        const last = estimate && withoutGaps(calls, estimate.forecast);
         this.isLive = isLive && known !== null;
+        const forecast = this.isLive ? known.forecast : NO_FORECAST;
+        this.#sources = { calls, estimate, forecast };
         this.updatedMs = known?.updatedMs ?? NaN;
         this.isLocated = Boolean(known?.isLocated);
         this.fix = known?.fix ?? null;
         // Old data is trusted to have taken a bus past a stop only once its time there has come.
-        const dueBy = known && !this.isLive ? last.departures.findLastIndex(ms => ms <= nowMs) : Infinity;
+        const dueBy = known && !this.isLive ? this.lastDepartures.findLastIndex(ms => ms <= nowMs) : Infinity;
         this.reached = Math.min(known?.reached ?? NOT_SET_OUT, dueBy);
         this.isStanding = Boolean(known?.isStanding) && this.reached === known.reached;
 
-        const forecast = this.isLive ? known.forecast : NO_FORECAST;
         const times = timesToPlanBy(calls, forecast, this, nowMs);
-        this.hasForecast = calls.map((_, at) => Boolean(forecast.departures[at]));
-        this.scheduledArrivals = calls.map(call => call.arrival);
-        this.scheduledDepartures = calls.map(call => call.departure);
         this.arrivals = times.arrivals;
         this.departures = times.departures;
-        this.lastArrivals = last?.arrivals ?? calls.map(() => NaN);
-        this.lastDepartures = last?.departures ?? this.lastArrivals;
+        const { callFlags } = network;
         this.flags = calls.map((_, at) => {
             const barred = this.isCancelled
                 ? NO_STOP
                 : changes.barred[at] | unserved[at] | (this.hasPassed(at) ? BOARD : 0);
-            return network.callFlags[this.firstCall + at] & ~barred;
+            return callFlags[this.firstCall + at] & ~barred;
         });
         Object.freeze(this);
+    }
+
+    /** The lists that only a bus on show needs. A route search makes the states of hundreds that are never shown. */
+    #detailed() {
+        const { calls, estimate, forecast } = this.#sources;
+        return (this.#details ??= {
+            hasForecast: calls.map((_, at) => Boolean(forecast.departures[at])),
+            scheduledArrivals: calls.map(call => call.arrival),
+            scheduledDepartures: calls.map(call => call.departure),
+            lastDepartures: estimate ? withoutGaps(calls, estimate.forecast).departures : calls.map(() => NaN)
+        });
+    }
+
+    get hasForecast() {
+        return this.#detailed().hasForecast;
+    }
+
+    get scheduledArrivals() {
+        return this.#detailed().scheduledArrivals;
+    }
+
+    get scheduledDepartures() {
+        return this.#detailed().scheduledDepartures;
+    }
+
+    get lastDepartures() {
+        return this.#detailed().lastDepartures;
     }
 
     get hasSetOut() {
