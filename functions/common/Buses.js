@@ -1,5 +1,4 @@
 import { LIVE } from './Limits.js';
-import { msOfIso } from './Time.js';
 
 // The backend and the app both judge a bus by these rules, the app again as its answer ages.
 
@@ -12,9 +11,9 @@ export const isLive = bus => bus.status === 'running' || bus.status === 'waiting
 export const isCalledOff = bus => bus.status === 'cancelled' || bus.status === 'skipped';
 
 /** The time at which a bus is shown: its forecast while that is fresh, else its timetable's. */
-export const expectedMs = bus => msOfIso(bus.realtimeTime ?? bus.scheduledTime);
+export const expectedMs = bus => Date.parse(bus.realtimeTime ?? bus.scheduledTime);
 
-export const isFresh = ({ updatedAt }, nowMs) => nowMs - msOfIso(updatedAt) <= LIVE.freshMs;
+export const isFresh = ({ updatedAt }, nowMs) => nowMs - Date.parse(updatedAt) <= LIVE.freshMs;
 
 /** A bus without its approach figures. Its forecast becomes its last forecast, and what is called off stays so. */
 export function withoutFigures(bus) {
@@ -30,5 +29,5 @@ export function isStillToCome(bus, nowMs) {
     if (isLive(bus) || bus.status === 'passed') {
         return isLive(bus);
     }
-    return msOfIso(bus.scheduledTime) >= nowMs || (Boolean(bus.staleTime) && msOfIso(bus.staleTime) >= nowMs);
+    return [bus.scheduledTime, bus.staleTime].some(time => time && Date.parse(time) >= nowMs);
 }

@@ -17,22 +17,7 @@ export const msOfMinute = minute => minute * MINUTE_MS - JAPAN_OFFSET_MS;
 export const dayOfMinute = minute => Math.floor(minute / DAY_MINUTES);
 export const calendarDayAt = ms => dayOfMinute(minuteAt(ms));
 export const noonOf = day => msOfMinute((day + 0.5) * DAY_MINUTES);
-
-const MOST_REMEMBERED_TIMES = 5000;
-const msByIso = new Map();
-
-/** Like Date.parse. A list of buses is sorted and judged by the same few times over and over, so these are kept. */
-export function msOfIso(iso) {
-    if (!msByIso.has(iso)) {
-        if (msByIso.size === MOST_REMEMBERED_TIMES) {
-            msByIso.clear();
-        }
-        msByIso.set(iso, Date.parse(iso));
-    }
-    return msByIso.get(iso);
-}
-
-export const minuteOfIso = iso => minuteAt(msOfIso(iso));
+export const minuteOfIso = iso => minuteAt(Date.parse(iso));
 
 /** Answers hold the same few dates and times over and over, so the texts of neighbouring numbers are kept. */
 function remembering(count, write) {

@@ -1,4 +1,4 @@
-import { ensure, groupBy, range, unique } from '../common/Lists.js';
+import { ensure, groupBy, range } from '../common/Lists.js';
 import { DAY_MINUTES } from '../common/Time.js';
 import { invert, ownersOf } from '../containers/Columns.js';
 import { PointIndex } from '../containers/PointIndex.js';
@@ -99,13 +99,13 @@ export class Network extends StoredColumns {
 
     #lastDayOf(line) {
         const { patternTripStarts, tripService, calendar } = this;
-        const trips = this.patternsOf(line).flatMap(pattern =>
-            range(patternTripStarts[pattern], patternTripStarts[pattern + 1])
-        );
-        return unique(trips.map(trip => tripService[trip])).reduce(
-            (last, service) => Math.max(last, calendar.lastDayOf(service)),
-            -Infinity
-        );
+        const services = new Set();
+        for (const pattern of this.patternsOf(line)) {
+            for (let trip = patternTripStarts[pattern]; trip < patternTripStarts[pattern + 1]; trip++) {
+                services.add(tripService[trip]);
+            }
+        }
+        return [...services].reduce((last, service) => Math.max(last, calendar.lastDayOf(service)), -Infinity);
     }
 
     departureMinute(run, call) {

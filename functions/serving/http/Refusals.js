@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { ensure } from '../../common/Lists.js';
+
 const STATUS = {
     bad_request: 400,
     unauthenticated: 401,
@@ -16,9 +20,11 @@ export class Refusal extends Error {
     }
 }
 
+const compiledSchemas = new Map();
+
 /** The input as its schema reads it. */
 export function checked(schema, input) {
-    const { data, error } = schema.safeParse(input);
+    const { data, error } = ensure(compiledSchemas, schema, () => z.compile(schema)).safeParse(input);
     if (error) {
         const [{ path, message }] = error.issues;
         throw new Refusal('bad_request', `${path.join('.') || 'body'}: ${message}`);

@@ -14,6 +14,9 @@ import { ServiceDays } from './ServiceDays.js';
 /** A stop with no more buses than this after the coming hour lists them all. That is about one an hour each way. */
 const RURAL_BUSES = 40;
 
+/** How many buses after the hour a board tells of changes to. A snow day can cancel a thousand at one stop. */
+const MOST_CHANGED = 100;
+
 /** The ways in which buses leave a Stop: a Map from direction id to the calls of every line that goes that way. */
 export const waysOf = (network, calls) => groupBy(calls, call => directionOf(network, call));
 
@@ -63,22 +66,24 @@ export async function approachAt(network, stop, { liveFeeds }) {
     const days = new ServiceDays(network, calls);
     const view = await liveFeeds.viewOf(network, days.lines);
 
-    const { buses: approaching, ...news } = approachingBuses(network, calls, view);
+    const { buses: approaching, leftEarly, changed } = approachingBuses(network, calls, view);
     const rest = restOfDay(network, calls, view);
     const listed = [...approaching, ...rest.buses];
-    const all = eachBusOnce([...listed, ...nextOfOtherWays(network, ways, listed, view)]);
-    const buses = sortBy(all, expectedMs);
+    const buses = eachBusOnce(sortBy([...listed, ...nextOfOtherWays(network, ways, listed, view)], expectedMs));
     const first = buses.find(bus => !isCalledOff(bus));
+    const silentLineIds = days.lines.filter(line => view.isSilent(line)).map(line => line.id);
     return {
         stop: presentStop(network, stop),
         buses,
-        ...news,
+        leftEarly,
+        changed: changed.slice(0, MOST_CHANGED),
+        silentLineIds,
         listedUntil: isoOfMinute(Math.max(rest.lastMinute, first ? minuteOfIso(first.scheduledTime) : 0)),
         directions: [...ways].map(([id, [call]]) => ({ id, name: directionNameOf(network, call) })),
         alerts: view.alertsAt(calls, buses),
         setDownOnly: calls.length === 0,
         ...presentToday(days, first, view.nowMs),
         // The app puts back late buses that it knows of on lines whose feed is silent, and needs those lines too.
-        lines: linesOfBuses(network, calls, [...buses, ...news.silentLineIds.map(lineId => ({ lineId }))])
+        lines: linesOfBuses(network, calls, [...buses, ...silentLineIds.map(lineId => ({ lineId }))])
     };
 }

@@ -1,16 +1,13 @@
 import { expectedMs, isCalledOff, isLive, isStillToCome } from '../../common/Buses.js';
 import { timetableDayOfMinute, timetableSpan } from '../../common/Days.js';
 import { LIVE } from '../../common/Limits.js';
-import { groupBy, sortBy, unique } from '../../common/Lists.js';
+import { groupBy, sortBy } from '../../common/Lists.js';
 import { MINUTE_MS, minuteAt, minuteNotBefore, msOfMinute } from '../../common/Time.js';
 import { oncePerBus } from '../../network/Copies.js';
 import { runKey } from '../../network/Network.js';
 import { departuresWithin } from './Departures.js';
 import { presentDeparture } from './PresentBoarding.js';
 import { ServiceDays } from './ServiceDays.js';
-
-/** How many buses after the hour a board tells of changes to. A snow day can cancel a thousand at one stop. */
-const MOST_CHANGED = 100;
 
 /** At a stop that is closed until further notice, the search for a later bus ends after this many days of service. */
 const MOST_CLOSED_DAYS = 3;
@@ -58,34 +55,32 @@ function departuresAhead(network, calls, view, to) {
     ];
 }
 
+/** The list of a board that a bus which live data knows of belongs in, if any. `minute` is its timetabled one. */
+function listOfReported(bus, minute, { nowMs, dueMs }) {
+    const scheduledMs = msOfMinute(minute);
+    if (!isStillToCome(bus, nowMs)) {
+        return scheduledMs >= nowMs ? 'leftEarly' : null;
+    }
+    if (!bus.isRemoved && (scheduledMs <= dueMs || bus.status === 'running' || expectedMs(bus) <= dueMs)) {
+        return 'buses';
+    }
+    const isChanged = bus.isExtra || isCalledOff(bus) || (isLive(bus) && minuteAt(expectedMs(bus)) !== minute);
+    return isChanged ? 'changed' : null;
+}
+
 /**
- * A stop's board. `buses` is every bus that is under way toward the calls, and every one due within the hour.
- * `leftEarly` are those that would be due. schemas/Buses.js describes `changed` and `silentLineIds`.
+ * A stop's board. `buses` is every bus that is under way toward the calls, and every one due within the hour, in the
+ * timetable's order. `leftEarly` are those that would be due. schemas/Buses.js describes `changed`.
  */
 export function approachingBuses(network, calls, view) {
-    const dueMs = view.nowMs + LIVE.dueMinutes * MINUTE_MS;
-    const departures = sortBy(departuresAhead(network, calls, view, minuteAt(dueMs)), departure => departure.minute);
+    const times = { nowMs: view.nowMs, dueMs: view.nowMs + LIVE.dueMinutes * MINUTE_MS };
+    const departures = departuresAhead(network, calls, view, minuteAt(times.dueMs));
     const board = { buses: [], leftEarly: [], changed: [] };
-    for (const departure of departures) {
+    for (const departure of sortBy(departures, ({ minute }) => minute)) {
         const bus = presentDeparture(network, departure, view);
-        const scheduledMs = msOfMinute(departure.minute);
-        const isDue = scheduledMs <= dueMs || bus.status === 'running' || expectedMs(bus) <= dueMs;
-        const isChanged =
-            bus.isExtra || isCalledOff(bus) || (isLive(bus) && minuteAt(expectedMs(bus)) !== departure.minute);
-        if (!isStillToCome(bus, view.nowMs)) {
-            board.leftEarly.push(...(scheduledMs >= view.nowMs ? [bus] : []));
-        } else if (isDue && !bus.isRemoved) {
-            board.buses.push(bus);
-        } else if (isChanged && board.changed.length < MOST_CHANGED) {
-            board.changed.push(bus);
-        }
+        board[view.find(departure) ? listOfReported(bus, departure.minute, times) : 'buses']?.push(bus);
     }
-    const lines = unique(calls.map(call => network.lineOfCall(call)));
-    return {
-        ...board,
-        buses: sortBy(board.buses, expectedMs),
-        silentLineIds: lines.filter(line => view.isSilent(line)).map(line => line.id)
-    };
+    return board;
 }
 
 /** The first `count` buses that run after the hour, today or on the next day that has any. */

@@ -65,7 +65,7 @@ function bothWays(network, { calls, meters }, view, soon, soonest) {
 
 function presentNearbyStop(network, found, view) {
     const { stop, meters, calls } = found;
-    const soon = eachBusOnce(approachingBuses(network, calls, view).buses);
+    const soon = eachBusOnce(sortBy(approachingBuses(network, calls, view).buses, expectedMs));
     const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, LATER_BUSES + 1));
     const ways = next ? bothWays(network, found, view, soon, next) : [];
     return Object.assign(presentStop(network, stop), {
