@@ -2,10 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { suggestDestinations } from '../../includes/approach/Destinations.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
-import { usePrefetch } from '../../includes/hooks/usePrefetch.js';
 import { savedPartners } from '../../includes/offline/SavedStops.js';
 import { destinationsRequest } from '../../includes/rides/RideRequests.js';
-import { useRideRequests } from '../../includes/rides/useRides.js';
 import { useServices, useStored } from '../../includes/Services.js';
 import { dotted, duration } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
@@ -44,9 +42,6 @@ export default function DestinationPickerScreen({ route: { params } }) {
     const recents = [...partners, ...useStored('recentStops')];
     // Without the list, as when offline, the pairs that were viewed before can still be opened.
     const stops = suggestDestinations(answer?.stops ?? (error ? partners : []), recents, text);
-    const likely = answer && text !== '' ? stops[0] : undefined;
-    const requests = useRideRequests(likely && { from: { id: params.stopId }, to: likely });
-    usePrefetch(likely ? requests : []);
     return (
         <Page title={t('between.to')} subtitle={t('destinations.from', params)} fetchedAt={result.fetchedAt}>
             <Fixed>

@@ -15,7 +15,7 @@ export function useStopBoard({ stopId, stopName, to: givenTo }) {
     const approach = useAnswer(...approachRequest(stopId, !to));
     const rides = useRides(to && { from, to });
     // The title bar's timetable and map both start from this.
-    usePrefetch(approach.isCurrent ? [stopRequest(stopId)] : []);
+    usePrefetch(approach.isCurrent && stopRequest(stopId));
     return {
         from,
         to,

@@ -15,7 +15,7 @@ export default function StopResults({ text, located, footer, nextRequest, onPick
     const result = useStopSearch(text, located.area);
     const { answer, error, isCurrent, onPhone } = result;
     const best = isCurrent && answer?.stops[0];
-    usePrefetch(best && nextRequest ? [nextRequest(best.id)] : []);
+    usePrefetch(best && nextRequest?.(best.id));
     return (
         <Fixed fills>
             <ResultError {...result} answer={answer ?? onPhone[0]} />

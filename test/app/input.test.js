@@ -1,9 +1,10 @@
 import { fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { Dimensions, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import SearchField from '../../components/search/SearchField.js';
+import { Chips } from '../../components/ui/Choices.js';
 import { Dialog } from '../../components/ui/Dialogs.js';
 import { SEARCH_TEXT_LENGTH } from '../../functions/common/Limits.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
@@ -18,6 +19,25 @@ test('the search box leaves its text to the keyboard, and cuts only what it sear
     });
     const { value, maxLength } = screen.getByRole('searchbox').props;
     expect([value, maxLength]).toEqual([undefined, undefined]);
+});
+
+test("the search box's hint is text that can wrap, and gives way to what is typed", () => {
+    render(<SearchField hint="検索" onSearch={() => {}} />, THEMED);
+    const hint = () => screen.queryByText('検索', { includeHiddenElements: true });
+    expect(hint()).not.toBeNull();
+    fireEvent.changeText(screen.getByRole('searchbox'), 'え');
+    expect(hint()).toBeNull();
+});
+
+test.each([
+    ['is moved', strip => fireEvent.scroll(strip)],
+    ['turns out too short to move', strip => fireEvent(strip, 'contentSizeChange', 100, 48)]
+])('a long strip draws its last chips once it %s', (_, reveal) => {
+    const options = Array.from({ length: 30 }, (__, at) => ({ value: at, label: `${at + 1}番のりば` }));
+    render(<Chips options={options} value={0} onChange={() => {}} />, THEMED);
+    expect(screen.queryByText('30番のりば')).toBeNull();
+    reveal(screen.UNSAFE_getByType(ScrollView));
+    expect(screen.getByText('30番のりば')).toBeOnTheScreen();
 });
 
 test('a dialog with an input stays clear of the keyboard and the navigation bar, and Back closes it', () => {

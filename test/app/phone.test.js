@@ -1,12 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 
 import SystemDatePicker from '../../components/phone/SystemDatePicker.js';
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { THEMES } from '../../includes/Theme.js';
 import { at } from './Fixtures.js';
+import { THEMED } from './Themed.js';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
@@ -15,7 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 async function show(element) {
-    render(<PaperProvider theme={THEMES.light.paper}>{element}</PaperProvider>);
+    render(element, THEMED);
     await act(async () => {});
 }
 

@@ -13,6 +13,25 @@ test('a slow answer to an earlier text does not replace a later one', async ({ r
     await expect(rider.find('button', /静岡県/)).toHaveText([/水族館/]);
 });
 
+test("the best match's board is fetched ahead, once, and opens without a further request", async ({ rider, page }) => {
+    await rider.open();
+    await rider.openStopSearch();
+    const boards = [];
+    page.on('request', request => request.url().includes('/approach?') && boards.push(request));
+    await Promise.all([page.waitForResponse('**/approach?*'), rider.find('searchbox').fill('みなと駅前')]);
+    await rider.tap(/^みなと駅前、/);
+    await expect(rider.text('このあとのバス')).toBeVisible();
+    expect(boards).toHaveLength(1);
+});
+
+test('a covered screen lists a newly picked stop once it is in front again', async ({ rider }) => {
+    await rider.open();
+    await rider.openLines('県立病院');
+    await rider.tab('時刻表');
+    await expect(rider.find('heading', '最近使ったバス停')).toBeVisible();
+    await expect(rider.find('button', /^県立病院、/)).toBeVisible();
+});
+
 test('an empty search leads to the operators, and before the first import data is said to be on its way', async ({
     rider,
     page
