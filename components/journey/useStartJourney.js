@@ -24,11 +24,9 @@ export function useStartJourney(onDone) {
 
     function open() {
         onDone?.();
-        const routes = [
-            ...navigation.getState().routes.filter(({ name }) => !PICKERS.includes(name)),
-            { name: 'Journey' }
-        ];
-        navigation.reset({ index: routes.length - 1, routes });
+        const state = navigation.getState();
+        const routes = [...state.routes.filter(({ name }) => !PICKERS.includes(name)), { name: 'Journey' }];
+        navigation.reset({ ...state, index: routes.length - 1, routes });
     }
 
     function begin(journey) {

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
-import { SPACE, TOUCH, useColors, WIDTH } from '../../includes/Theme.js';
+import { SPACE, TOUCH, usePaints, WIDTH } from '../../includes/Theme.js';
 import { cellStatuses } from '../../includes/timetable/Grid.js';
 import Label from '../ui/Label.js';
 import MinuteCell from './MinuteCell.js';
@@ -20,12 +20,10 @@ export function useGridWidths() {
 
 /** One line of the grid. `cellOf(bus)` gives a cell's props. A busy hour takes several lines, of which the first `opensHour`. */
 export default function HourRow({ hour, buses, opensHour, isRuled, widths: { hourWidth, cellWidth }, cellOf }) {
-    const colors = useColors();
+    const { edge } = usePaints();
     const hasStatuses = buses.some(bus => cellStatuses(bus).length > 0);
     return (
-        <View
-            style={[styles.row, { paddingLeft: hourWidth }, isRuled && [styles.ruled, { borderColor: colors.variant }]]}
-        >
+        <View style={[styles.row, { paddingLeft: hourWidth }, isRuled && [styles.ruled, edge.variant]]}>
             {opensHour && (
                 <Label
                     size="title"

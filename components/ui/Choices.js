@@ -94,10 +94,10 @@ const CHIP = { character: 15, frame: 38 };
 const widthOfChip = ({ label }, textScale) =>
     CHIP.frame + CHIP.character * textScale * sumOf([...label], character => (character <= '~' ? 0.5 : 1));
 
-/** How many chips of these `widths` it takes to reach past the edge of the screen. */
+/** How many chips of these `widths` fill the screen, with one more beyond its edge for the focus to move to. */
 function countToFill(widths, screenWidth) {
     let filled = 0;
-    return widths.filter(width => (filled += width) < screenWidth).length + 1;
+    return widths.filter(width => (filled += width) < screenWidth).length + 2;
 }
 
 /**

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
 import { Button, IconButton } from './Buttons.js';
+import Deferred from './Deferred.js';
 import Label from './Label.js';
 import { Row } from './Layout.js';
 
@@ -35,25 +36,28 @@ function Overlay({ title, isSheet, keepsInput, onClose, children }) {
                 {!keepsInput && (
                     <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
                 )}
-                <Surface
-                    elevation={3}
-                    mode="flat"
-                    style={
-                        isSheet
-                            ? [styles.sheet, { paddingBottom: insets.bottom }]
-                            : [styles.dialog, { marginBottom: insets.bottom + SPACE.xl }]
-                    }
-                >
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        <Row apart>
-                            <Label size="title" bold role="heading" aria-level={2}>
-                                {title}
-                            </Label>
-                            {isSheet && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-                        </Row>
-                        {children}
-                    </ScrollView>
-                </Surface>
+                {/* The fade starts while a sheet's many rows are being drawn. */}
+                <Deferred isUrgent={!isSheet}>
+                    <Surface
+                        elevation={3}
+                        mode="flat"
+                        style={
+                            isSheet
+                                ? [styles.sheet, { paddingBottom: insets.bottom }]
+                                : [styles.dialog, { marginBottom: insets.bottom + SPACE.xl }]
+                        }
+                    >
+                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                            <Row apart>
+                                <Label size="title" bold role="heading" aria-level={2}>
+                                    {title}
+                                </Label>
+                                {isSheet && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+                            </Row>
+                            {children}
+                        </ScrollView>
+                    </Surface>
+                </Deferred>
             </KeyboardAvoidingView>
         </Modal>
     );

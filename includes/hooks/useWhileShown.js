@@ -12,7 +12,16 @@ function useFetcher(queries) {
     const client = useQueryClient();
     const [fetcher] = useState(() => new QueriesObserver(client, []));
     useEffect(() => fetcher.setQueries(queries), [fetcher, queries]);
-    useFocusEffect(useCallback(() => fetcher.subscribe(() => {}), [fetcher]));
+    useFocusEffect(
+        useCallback(() => {
+            // Sending a request takes long enough to hold up the screen's first frame.
+            const timer = setTimeout(() => fetcher.subscribe(() => {}));
+            return () => {
+                clearTimeout(timer);
+                fetcher.destroy();
+            };
+        }, [fetcher])
+    );
 }
 
 export function useQueryWhileShown(query) {
