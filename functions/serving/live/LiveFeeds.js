@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { LRUCache } from 'lru-cache';
 
-import { ensure, unique, uniqueBy } from '../../common/Lists.js';
+import { ensure, unique } from '../../common/Lists.js';
 import { MINUTE_MS } from '../../common/Time.js';
 import { LIVE_FEED_LIMITS, LiveUrl } from './feed/LiveUrl.js';
 import { FeedSet } from './FeedSet.js';
@@ -98,10 +98,9 @@ export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMIT
             const askedAt = earlier?.askedAt ?? performance.now();
             const leftMs = Math.max(limits.briefWaitMs, askedAt + limits.waitMs - performance.now());
             const deadlines = earlier ? [sleep(leftMs, null, { ref: false })] : [];
-            const feeds = uniqueBy(
-                lines.flatMap(line => liveFeedsOf(network, line)),
-                feed => feed.id
-            ).sort((a, b) => (a.id < b.id ? -1 : 1));
+            const wanted = new Map();
+            lines.forEach(line => liveFeedsOf(network, line).forEach(feed => ensure(wanted, feed.id, () => feed)));
+            const feeds = [...wanted.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
             const snapshots = await Promise.all(feeds.map(feed => snapshotOf(network, feed, deadlines)));
             return new LiveView(
                 network,

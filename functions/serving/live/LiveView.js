@@ -9,11 +9,13 @@ import { RunState } from './runs/RunState.js';
 
 const NO_RUNS = Object.freeze([]);
 
+const liveFeedsByLine = network => network.lines.map(() => null);
+
 /** The feeds whose live data may speak of a line's buses: its own, and those that publish some of them too. */
 export const liveFeedsOf = (network, line) =>
-    [line, ...linesSharingBuses(network, line)]
+    (network.derive(liveFeedsByLine)[line.index] ??= [line, ...linesSharingBuses(network, line)]
         .map(each => network.editionsOf(each)[0].feed)
-        .filter(feed => feed.realtime);
+        .filter(feed => feed.realtime));
 
 /** The live data that one request works from, at the moment `nowMs`. */
 export class LiveView {

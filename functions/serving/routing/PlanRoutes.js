@@ -27,12 +27,13 @@ async function createContext(network, request, liveFeeds) {
         (afterBus ? createEndAfterBus : createEnd)(network, from, pace),
         createEnd(network, to, pace)
     ]);
-    const calls = [...callsAt(network, origin), ...callsAt(network, destination)];
-    const lines = linesOfCalls(network, calls);
+    const calls = callsAt(network, origin).concat(callsAt(network, destination));
+    const patterns = unique(calls.map(call => network.callPattern[call]));
+    const lines = unique(patterns.map(pattern => network.lines[network.patternLine[pattern]]));
     const fares = new Fares(network);
     const [view] = await Promise.all([
         liveFeeds.viewOf(network, lines),
-        fares.load(unique(calls.map(call => network.editionOfPattern(network.callPattern[call]))))
+        fares.load(unique(patterns.map(pattern => network.editionOfPattern(pattern))))
     ]);
     return {
         network,

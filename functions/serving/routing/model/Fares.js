@@ -15,9 +15,9 @@ const recentTables = () => new Map();
 /** Fares are remembered for rides of up to this many stops. */
 const LONGEST_REMEMBERED = 100;
 
-/** The compared fares worked out so far, or 0. Each call has a row, with an entry for each call after it. */
+/** The compared fares worked out so far, or 0. Each call has a row, with an entry for each call before it. */
 function rememberedFares({ callPattern, patternCallStarts }) {
-    const rowLength = (pattern, call) => Math.min(LONGEST_REMEMBERED, patternCallStarts[pattern + 1] - call - 1);
+    const rowLength = (pattern, call) => Math.min(LONGEST_REMEMBERED, call - patternCallStarts[pattern]);
     const rowStarts = startsOf(callPattern.map(rowLength));
     return { rowStarts, yen: new Uint16Array(rowStarts.at(-1)) };
 }
@@ -60,28 +60,30 @@ export class Fares {
     /** The fare of a ride as routes are compared by. */
     comparedYen(boardCall, alightCall) {
         const { rowStarts, yen } = this.remembered;
-        const slot =
-            alightCall - boardCall <= LONGEST_REMEMBERED ? rowStarts[boardCall] + alightCall - boardCall - 1 : null;
-        if (slot !== null && yen[slot] > 0) {
-            return yen[slot];
-        }
+        const stops = alightCall - boardCall;
+        const slot = stops <= LONGEST_REMEMBERED ? rowStarts[alightCall] + stops - 1 : -1;
+        return (slot >= 0 && yen[slot]) || this.#workOut(boardCall, alightCall, slot);
+    }
+
+    #workOut(boardCall, alightCall, slot) {
         const lackedBefore = this.#timesLacked;
         const fare = this.fareOf({ boardCall, alightCall });
         const compared = Math.max(LEAST_COMPARED_YEN, fare.fareYen ?? this.#usualYen(boardCall, alightCall));
-        if (slot !== null && this.#timesLacked === lackedBefore) {
-            yen[slot] = compared;
+        if (slot >= 0 && this.#timesLacked === lackedBefore) {
+            this.remembered.yen[slot] = compared;
         }
         return compared;
     }
 
     #tableOf(edition) {
-        if (!this.#tables.has(edition)) {
-            this.#tables.set(edition, this.recent.get(edition)?.deref() ?? null);
-            if (!this.#tables.get(edition)) {
+        let table = this.#tables.get(edition);
+        if (table === undefined) {
+            table = this.recent.get(edition)?.deref() ?? null;
+            this.#tables.set(edition, table);
+            if (!table) {
                 this.missing.add(edition);
             }
         }
-        const table = this.#tables.get(edition);
         this.#timesLacked += Number(!table);
         return table;
     }

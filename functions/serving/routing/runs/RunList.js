@@ -1,4 +1,5 @@
-import { dayOfMinute } from '../../../common/Time.js';
+import { DAY_MINUTES, dayOfMinute } from '../../../common/Time.js';
+import { lowerBound } from '../../../containers/Columns.js';
 
 const NONE = [];
 
@@ -32,6 +33,9 @@ export class RunList {
         this.state = fields.state;
         /** The indexes of runs to pass over. */
         this.removed = removed;
+        /** When the first run sets out, and the last one leaves its last call. */
+        this.firstMinute = this.starts[this.firstIndex + 1];
+        this.lastMinute = this.departure(this.lastIndex - 1, this.callCount - 1);
         this.#lastMissed = (this.firstIndex + this.lastIndex) >> 1;
     }
 
@@ -79,12 +83,13 @@ export class RunList {
 
     /** The index of a run, or -1. */
     indexOf({ trip, day, extra }) {
-        for (let index = this.firstIndex + 1; index < this.lastIndex; index++) {
-            if (this.trips[index] === trip && this.runAt(index).day === day) {
-                return extra === this.state?.extra && !this.removed.includes(index) ? index : -1;
-            }
-        }
-        return -1;
+        // Runs are in order of their day, and within a day of their trip.
+        const dayStart = from => lowerBound(this.starts, from * DAY_MINUTES, this.firstIndex + 1, this.lastIndex);
+        const index = this.state ? this.firstIndex + 1 : lowerBound(this.trips, trip, dayStart(day), dayStart(day + 1));
+        const run = this.runAt(index);
+        return run.trip === trip && run.day === day && run.extra === extra && !this.removed.includes(index)
+            ? index
+            : -1;
     }
 
     without(runs) {
@@ -107,8 +112,8 @@ export class RunList {
     }
 
     /** The time after which no run can be entered anywhere. */
-    lastTime(direction) {
-        return this.enterTime(direction, this.endIndex(direction) - direction.sign, this.lastPosition(direction));
+    lastTime({ sign }) {
+        return sign > 0 ? this.lastMinute : -this.firstMinute;
     }
 
     enterOffsets({ sign }) {

@@ -118,12 +118,16 @@ export class CostSearch {
         }
     }
 
-    #transfer(arrived, walk, leastMinutes, yen) {
+    #transfer(arrived, walk, minutes, yen) {
+        const { rules, ready } = this;
         const pole = this.query.network.walkPole[walk];
-        const byRule = this.rules.minutesForAll(arrived.pole, pole);
-        const minutes = Math.max(leastMinutes, byRule ?? 0);
         const label = labelAfterWalk(arrived, { pole, walk, minutes, yen, busesLeft: arrived.busesLeft });
-        this.ready.add(label, byRule !== null);
+        // A rule only ever lengthens a transfer, so most labels are beaten before one need be looked up.
+        if (rules.namesTrips || !ready.hasAsGood(label)) {
+            const byRule = rules.minutesForAll(arrived.pole, pole);
+            label.time = Math.max(label.time, arrived.time + (byRule ?? 0));
+            ready.add(label, byRule !== null);
+        }
     }
 
     #finish(arrived, { minutes }) {

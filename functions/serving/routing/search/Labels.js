@@ -75,33 +75,42 @@ export class LabelBags {
 
     /** Adds a label unless another is as good. One is not comparable if transfers.txt treats its bus differently. */
     add(label, isComparable) {
-        if (!isComparable || this.#admit(label)) {
+        if (!isComparable) {
             this.#added.push(label);
+        } else if (!this.hasAsGood(label)) {
+            this.#added.push(label);
+            this.#putInBag(label);
         }
     }
 
-    #admit(label) {
-        const bags = this.#bags;
-        const bag = this.bagOfPole[label.pole];
-        if (bag >= bags.length || bags[bag].pole !== label.pole) {
-            this.bagOfPole[label.pole] = bags.push(label) - 1;
-            return true;
+    hasAsGood(label) {
+        let other = this.#firstAt(label.pole);
+        while (other !== null && !isAsGood(other, label)) {
+            other = other.nextInBag;
         }
-        for (let other = bags[bag]; other !== null; other = other.nextInBag) {
-            if (isAsGood(other, label)) {
-                return false;
-            }
-        }
+        return other !== null;
+    }
+
+    #firstAt(pole) {
+        const bag = this.bagOfPole[pole];
+        return bag < this.#bags.length && this.#bags[bag].pole === pole ? this.#bags[bag] : null;
+    }
+
+    /** Puts a label first in its bag, before those that it does not beat. */
+    #putInBag(label) {
+        const first = this.#firstAt(label.pole);
         let last = label;
-        for (let other = bags[bag]; other !== null; other = other.nextInBag) {
+        for (let other = first; other !== null; other = other.nextInBag) {
             other.isBeaten = isAsGood(label, other);
             if (!other.isBeaten) {
                 last = last.nextInBag = other;
             }
         }
         last.nextInBag = null;
-        bags[bag] = label;
-        return true;
+        if (first === null) {
+            this.bagOfPole[label.pole] = this.#bags.length;
+        }
+        this.#bags[this.bagOfPole[label.pole]] = label;
     }
 
     /** The labels added since the last call that are still unbeaten, oldest first. */

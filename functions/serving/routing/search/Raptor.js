@@ -20,7 +20,7 @@ const sharedArrays = network => ({
  * only, and leaves out transfers.txt, so no real route is sooner than it says.
  */
 class Raptor {
-    /** By number of buses: the soonest time at the far end of the query. */
+    /** By number of buses: the soonest time at the far end of the query. It stops where more buses reach nothing new. */
     endTimes = [NEVER];
     /** By how many buses a rider still needs, this round's included: the latest time that is of use. */
     limits = new Int32Array(ROUTE.maxBuses + 1);
@@ -44,7 +44,7 @@ class Raptor {
         const { query, arrived, ready, queue, endTimes } = this;
         const { direction, minute, maxBuses } = query;
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
-        for (let buses = 1; buses <= maxBuses; buses++) {
+        for (let buses = 1; buses <= maxBuses && arrived.markedCount + ready.markedCount > 0; buses++) {
             this.#setLimits(buses);
             walkOn(query, this);
             arrived.finishRound();
@@ -54,10 +54,10 @@ class Raptor {
             this.#ride(buses, 1, 1);
             const soonest = arrived.markedCount > 0 ? this.#soonestAtEnd() : NEVER;
             endTimes.push(soonest <= this.limits[1] ? soonest : endTimes[buses - 1]);
-            if (buses < maxBuses) {
+            if (endTimes[buses] < endTimes[buses - 1]) {
                 this.#setLimits(buses);
-                this.#ride(buses, 2, maxBuses - buses + 1);
             }
+            this.#ride(buses, 2, maxBuses - buses + 1);
         }
         arrived.finishRound();
     }
@@ -75,7 +75,7 @@ class Raptor {
     #ride(buses, nearest, farthest) {
         const { distances, scanner, limits, queue } = this;
         const { patterns, count } = queue;
-        for (let at = 0; at < count; at++) {
+        for (let at = 0; at < count && nearest <= farthest; at++) {
             const pattern = patterns[at];
             const distance = distances.busesFrom(pattern);
             if (distance >= nearest && distance <= farthest) {

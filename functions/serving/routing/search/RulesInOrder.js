@@ -1,15 +1,20 @@
 import { transferRules } from '../../../network/TransferRules.js';
 import { FORWARDS } from '../model/Directions.js';
 
-function mirroredRules(network) {
+const rulesGoing = isForwards => network => {
     const rules = network.derive(transferRules);
     return {
+        /** Whether any rule singles out some trips. */
+        namesTrips: network.transfers.tripGroups.some(Boolean),
         namesTripsOf: pattern => rules.namesTripsOf(pattern),
-        minutesForAll: (fromPole, toPole) => rules.minutesForAll(toPole, fromPole),
-        minutesFor: (fromPole, toPole, fromTrip, toTrip) => rules.minutesFor(toPole, fromPole, toTrip, fromTrip)
+        minutesForAll: (from, to) => (isForwards ? rules.minutesForAll(from, to) : rules.minutesForAll(to, from)),
+        minutesFor: (from, to, fromTrip, toTrip) =>
+            isForwards ? rules.minutesFor(from, to, fromTrip, toTrip) : rules.minutesFor(to, from, toTrip, fromTrip)
     };
-}
+};
+
+const [forwardRules, backwardRules] = [rulesGoing(true), rulesGoing(false)];
 
 /** The network's TransferRules, with "from" and "to" in the order in which a search meets them. */
 export const rulesInOrder = (network, direction) =>
-    network.derive(direction === FORWARDS ? transferRules : mirroredRules);
+    network.derive(direction === FORWARDS ? forwardRules : backwardRules);

@@ -24,7 +24,7 @@ const ANY_COST = 2 ** 30 - 1;
 
 /** The most that a route may cost and still be wanted beside some `known` ones. */
 const maxCostBeside = (known, goal, query) =>
-    Math.min(ANY_COST, ...known.map(route => costOf(route, goal, query) + goal.slackYen));
+    known.reduce((most, route) => Math.min(most, costOf(route, goal, query) + goal.slackYen), ANY_COST);
 
 /** The routes for each goal, or null if no bus gets there before the query's `untilMinute`. */
 function searchOnce(query, goals, rivals) {
@@ -39,16 +39,14 @@ function searchOnce(query, goals, rivals) {
         if (soonest.endTimes.at(-1) > horizon) {
             return null;
         }
-        const found = [];
-        for (const goal of goals) {
+        const known = [...rivals];
+        return goals.map(goal => {
             const deadlines = range(0, query.maxBuses + 1).map(buses => deadlineFor(goal, soonest.endTimes, buses));
-            const bounds = new Bounds(query, goal, {
-                soonest,
-                maxCost: maxCostBeside(rivals.concat(...found), goal, query)
-            });
-            found.push(new CostSearch(query, goal, bounds).run(deadlines).map(label => traceRoute(query, label)));
-        }
-        return found;
+            const bounds = new Bounds(query, goal, { soonest, maxCost: maxCostBeside(known, goal, query) });
+            const routes = new CostSearch(query, goal, bounds).run(deadlines).map(label => traceRoute(query, label));
+            known.push(...routes);
+            return routes;
+        });
     });
 }
 

@@ -6,37 +6,42 @@ import { WalksBySide } from './WalksBySide.js';
 const USUAL_PACE = paceFor(DEFAULT_PREFERENCES);
 const usualWalks = network => new WalksBySide(network, USUAL_PACE);
 
-function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready, distances, limits }) {
+function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, pole, limit) {
     const { walkStarts, walkPole, walkMeters } = network;
     const { transferMinutes } = pace;
-    const { best, marked, markedCount } = arrived;
+    const arrival = arrived.best[pole];
     const readyTimes = ready.best;
-    for (let at = 0; at < markedCount; at++) {
-        const pole = marked[at];
-        const arrival = best[pole];
-        const limit = limits[distances.busesAfter(pole)];
-        for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
-            const meters = walkMeters[walk];
-            const time = arrival + transferMinutes[meters];
-            // A pole's walks are stored shortest first.
-            if (time > limit || meters > maxTransferMeters) {
-                break;
-            }
-            const farPole = walkPole[walk];
-            if (time < readyTimes[farPole]) {
-                ready.improve(farPole, time);
-            }
+    for (let walk = walkStarts[pole], end = walkStarts[pole + 1]; walk < end; walk++) {
+        const time = arrival + transferMinutes[walkMeters[walk]];
+        // A pole's walks are stored shortest first.
+        if (time > limit || walkMeters[walk] > maxTransferMeters) {
+            return;
+        }
+        if (time < readyTimes[walkPole[walk]]) {
+            ready.improve(walkPole[walk], time);
         }
     }
 }
 
 /** The half of a RAPTOR round that walks: from where buses have just `arrived`, to be `ready` at other poles. */
-export function walkOn(query, search) {
+export function walkOn(query, raptor) {
     const { network, pace, maxTransferMeters, prunings } = query;
+    const { distances, limits } = raptor;
+    const { best, marked, markedCount } = raptor.arrived;
+    const leastMinutes = pace.transferMinutes[0];
     // Walks are compared with a neighbour's at one pace only, and a shorter limit may bar the neighbour's walk.
-    if (prunings.neighbours && pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters) {
-        network.derive(usualWalks).take(search);
-    } else {
-        takeAllWalks(query, search);
+    const isUsual = pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters;
+    const bySide = prunings.neighbours && isUsual ? network.derive(usualWalks) : null;
+    for (let at = 0; at < markedCount; at++) {
+        const pole = marked[at];
+        const limit = limits[distances.busesAfter(pole)];
+        if (best[pole] + leastMinutes > limit) {
+            continue;
+        }
+        if (bySide?.sortIfBusy(pole)) {
+            bySide.take(raptor, pole, limit);
+        } else {
+            takeAllWalks(query, raptor, pole, limit);
+        }
     }
 }

@@ -6,11 +6,14 @@ const pack = (lead, minutes, farPole) => (lead << 26) | (minutes << 21) | farPol
 const minutesOf = walk => (walk >> 21) & 31;
 const farPoleOf = walk => walk & (2 ** 21 - 1);
 
-/** The lead of a walk to somewhere that the neighbour cannot walk to at all. */
+/** The lead of a walk to somewhere that the neighbour cannot walk to at all. Such a walk is always taken. */
 const ONLY_WAY = 31;
 
 /** The pole across the road is within this walk, so few walks have a greater lead over it. */
 const ACROSS_ROAD = { meters: 160, lead: 2 };
+
+/** Sorting a pole's walks takes about as long as it saves in this many uses, and most poles of the country get fewer. */
+const USES_BEFORE_SORTING = 12;
 
 const NO_MINUTES = new Uint8Array(WALK.maxMeters + 1);
 
@@ -49,7 +52,8 @@ function busiestCallAt({ poleCalls: { starts, items }, callPattern, patternTripS
  * *lead* is by how many minutes it is shorter than the neighbour's walk to the same place. It is only worth taking if
  * that lead makes up for how much sooner a bus got to the neighbour.
  *
- * Many poles are reached only by turning back, well after the pole across the road. Both sides are then skipped.
+ * Many poles are reached only by turning back, well after the pole across the road. Only the walks with a great
+ * lead over that pole are then taken, and they are listed first.
  */
 export class WalksBySide {
     constructor(network, pace) {
@@ -58,8 +62,9 @@ export class WalksBySide {
         this.pace = pace;
         /** Laid out like the network's walks, but a pole's are in two sides, each with the greatest lead first. */
         this.walks = new Int32Array(network.walkPole.length);
-        /** By pole: where its second side starts, or -1 until a search first walks from it. */
-        this.secondSide = new Int32Array(poleCount).fill(-1);
+        this.usesLeft = new Uint8Array(poleCount).fill(USES_BEFORE_SORTING);
+        /** By pole: where its second side starts. */
+        this.secondSide = new Int32Array(poleCount);
         this.poleAcross = new Int32Array(poleCount);
         this.poleBefore = new Int32Array(poleCount);
         this.poleAfter = new Int32Array(poleCount);
@@ -67,27 +72,24 @@ export class WalksBySide {
         this.neighbourMinutes = [0, 1, 2].map(() => new Uint8Array(poleCount));
     }
 
-    /** Walks on from the poles that are marked in `arrived`. */
-    take({ arrived, ready, distances, limits }) {
-        const { secondSide, poleAcross, poleBefore, poleAfter } = this;
+    /** Counts a use of a pole, and sorts its walks once it has had enough. Returns whether they are sorted. */
+    sortIfBusy(pole) {
+        if (this.usesLeft[pole] > 0 && --this.usesLeft[pole] === 0) {
+            this.#sort(pole);
+        }
+        return this.usesLeft[pole] === 0;
+    }
+
+    take({ arrived, ready }, pole, limit) {
         const { walkStarts } = this.network;
-        const { best: arrivals, marked, markedCount } = arrived;
-        const leastMinutes = this.pace.transferMinutes[0];
-        for (let at = 0; at < markedCount; at++) {
-            const pole = marked[at];
-            const arrival = arrivals[pole];
-            const limit = limits[distances.busesAfter(pole)];
-            if (arrival + leastMinutes > limit) {
-                continue;
-            }
-            const second = secondSide[pole] < 0 ? this.#sort(pole) : secondSide[pole];
-            const isBeaten = arrival - arrivals[poleAcross[pole]] >= ACROSS_ROAD.lead;
-            const lead = isBeaten ? ONLY_WAY : leadNeeded(arrival - arrivals[poleBefore[pole]]);
-            this.#takeSide(ready, walkStarts[pole], second, arrival, lead, limit);
-            if (!isBeaten) {
-                const secondLead = leadNeeded(arrival - arrivals[poleAfter[pole]]);
-                this.#takeSide(ready, second, walkStarts[pole + 1], arrival, secondLead, limit);
-            }
+        const arrival = arrived.best[pole];
+        const second = this.secondSide[pole];
+        const isBeaten = arrival - arrived.best[this.poleAcross[pole]] >= ACROSS_ROAD.lead;
+        const lead = isBeaten ? ONLY_WAY : leadNeeded(arrival - arrived.best[this.poleBefore[pole]]);
+        this.#takeSide(ready, walkStarts[pole], second, arrival, lead, limit);
+        if (!isBeaten) {
+            const secondLead = leadNeeded(arrival - arrived.best[this.poleAfter[pole]]);
+            this.#takeSide(ready, second, walkStarts[pole + 1], arrival, secondLead, limit);
         }
     }
 
@@ -108,7 +110,6 @@ export class WalksBySide {
         }
     }
 
-    /** Lists a pole's walks by side, and returns where its second side starts. */
     #sort(pole) {
         const { walks, neighbourMinutes } = this;
         const { callPole, walkStarts, walkPole, walkMeters } = this.network;
@@ -140,7 +141,7 @@ export class WalksBySide {
         neighbours.forEach((neighbour, at) => this.#noteMinutes(neighbourMinutes[at], neighbour, NO_MINUTES));
         sortFalling(walks, start, second);
         sortFalling(walks, second, end);
-        return (this.secondSide[pole] = second);
+        this.secondSide[pole] = second;
     }
 
     #noteMinutes(byFarPole, pole, byMeters) {
