@@ -1,5 +1,6 @@
 /** What the demo town's live feed has to show, and then an answer that the app cannot draw. */
 export async function disruptions(rider, look) {
+    await rider.page.clock.install();
     await rider.open({ notifications: 'denied' });
     await rider.openStop('みなと駅前');
     await rider.tab('3番のりば');
@@ -27,6 +28,7 @@ export async function disruptions(rider, look) {
     await rider.page.route('**/stops/nearby', async route =>
         route.fulfill({ json: { ...(await (await route.fetch()).json()), lines: [] } })
     );
+    await rider.skipAhead(31_000);
     await rider.tab('接近情報');
     await look('recovery', '画面を表示できませんでした');
 }

@@ -3,6 +3,7 @@ const CALLS = '**/api/**';
 export async function failedCalls(rider, look, { stop, trip }) {
     const { page } = rider;
     const answerWith = (status, code) => page.route(CALLS, call => call.fulfill({ status, json: { error: { code } } }));
+    await page.clock.install();
     await page.route(CALLS, () => {});
     await rider.open();
     await look('loading', rider.find('progressbar'));
@@ -21,6 +22,7 @@ export async function failedCalls(rider, look, { stop, trip }) {
     await answerWith(500, 'internal');
     await rider.tap('帰りを検索');
     await look('route-error', '情報を取得できませんでした');
+    await rider.skipAhead(31_000);
     await rider.tab('接近情報');
     await look('refresh-error', '情報を取得できませんでした');
 }
