@@ -8,7 +8,7 @@ export const timetable = {
     lineCount: '%{lines}系統',
     turn: '方面を切り替える',
     chooseLines: '系統と方面を選ぶ',
-    filterHint: '降りるバス停・系統で絞り込み',
+    filterHint: '降りるバス停・系統で絞る',
     allPoles: 'すべて',
     callsAt: '%{name}に停車',
     clearChoice: '選択を解除',
