@@ -68,9 +68,11 @@ function thriftyRoutes(query, known, isFrequent) {
 
 const longestTransferOf = route => Math.max(0, ...route.walks.slice(1, -1).map(walk => walk.meters));
 
+/** The first search of every list, which gives `[soonest, sensible]` routes. */
+export const bestRoutes = query => searchRoutes(query, [SOONEST, query.goals.sensible]);
+
 /** The `routes` by bus that a list is chosen from. They include the soonest, and the `firstDirect` ones. */
-export function findCandidates(query) {
-    const [soonest, sensible] = searchRoutes(query, [SOONEST, query.goals.sensible]);
+export function findCandidates(query, [soonest, sensible] = bestRoutes(query)) {
     if (soonest.length === 0) {
         return { routes: [], firstDirect: [] };
     }

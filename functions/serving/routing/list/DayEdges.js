@@ -9,7 +9,7 @@ import { createRoute, isWorthRiding, savesNoWalking } from '../model/Routes.js';
 import { changeQuery, createQuery } from '../search/Queries.js';
 import { BACKWARDS, FORWARDS } from '../model/Directions.js';
 import { soonestRoutes } from '../search/SearchRoutes.js';
-import { directOnly, findCandidates } from './Candidates.js';
+import { bestRoutes, directOnly, findCandidates } from './Candidates.js';
 
 /** No bus before this minute of the day is a morning's first, however its feed lists it. */
 const EARLIEST_MORNING = 2 * 60;
@@ -78,8 +78,7 @@ function lastDirectRoutes(query, nextDay) {
 }
 
 /** The latest route of a backward query that needs no night at a stop, in a list of one or none. */
-function latestWithoutNight(query) {
-    const routes = soonestRoutes(query);
+function latestWithoutNight(query, routes = soonestRoutes(query)) {
     const usable = routes.filter(route => !route.hasOvernightWait);
     return usable.length > 0 || routes.length === 0
         ? usable.slice(0, 1)
@@ -95,21 +94,30 @@ function lastBeforeMorning(evening, nextDay, maxBuses) {
     return latestWithoutNight(changeQuery(night, { maxBuses }));
 }
 
-/** A day's `last` routes, the `direct` among them, and a backward query from the end of its `evening`. */
-function findLast(context, day) {
-    const nextDay = startOfDay(context, day + 1);
-    const span = { direction: BACKWARDS, minute: nextDay - 1, untilMinute: startOfDay(context, day) };
-    const evening = createQuery(worthRiding(context), span);
-    const byDay = latestWithoutNight(evening);
+/** A backward query from the end of a day to its start. */
+function eveningOf(context, day) {
+    const span = {
+        direction: BACKWARDS,
+        minute: startOfDay(context, day + 1) - 1,
+        untilMinute: startOfDay(context, day)
+    };
+    return createQuery(worthRiding(context), span);
+}
+
+/** A day's `last` routes and its last `direct` one, given the `latest` that arrive within its evening. */
+function findLast(evening, latest) {
+    const nextDay = evening.minute + 1;
+    const byDay = latestWithoutNight(evening, latest);
     const byNight = lastBeforeMorning(evening, nextDay, byDay.length > 0 ? NIGHT_ROUTE_BUSES : ROUTE.maxBuses);
-    return { evening, last: [...byDay, ...byNight], direct: lastDirectRoutes(evening, nextDay) };
+    return { last: [...byDay, ...byNight], direct: lastDirectRoutes(evening, nextDay) };
 }
 
 const latestOf = routes => minBy(routes, route => -route.departure);
 
 /** The last way of a day, or undefined. */
 export function lastRouteOfDay(context, day) {
-    const { last, direct } = findLast(context, day);
+    const evening = eveningOf(context, day);
+    const { last, direct } = findLast(evening, soonestRoutes(evening));
     const latest = latestOf([...direct, ...last]);
     const wholeMeters = metersOnFoot(context);
     // The list of last buses leaves out a route that saves no walking, and the two must agree.
@@ -120,8 +128,11 @@ export function lastRouteOfDay(context, day) {
 
 /** `{query, routes, firstDirect}` for the last routes that leave on a day, whenever they arrive. */
 export function lastOfDay(context, day) {
-    const { evening, last, direct } = findLast(context, day);
+    const evening = eveningOf(context, day);
+    const best = bestRoutes(evening);
+    const { last, direct } = findLast(evening, best[0]);
     const query = changeQuery(evening, { minute: Math.max(evening.minute, latestOf(last)?.arrival ?? -Infinity) });
-    const routes = [...findCandidates(query).routes, ...last, ...direct];
+    const candidates = findCandidates(query, query.minute === evening.minute ? best : bestRoutes(query));
+    const routes = [...candidates.routes, ...last, ...direct];
     return { query, routes: routes.filter(route => route.departure <= evening.minute), firstDirect: direct };
 }

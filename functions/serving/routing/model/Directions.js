@@ -4,7 +4,7 @@ import { ALIGHT, BOARD } from '../../../network/CallFlags.js';
 // calls are taken last to first, so a bus is *entered* where the rider alights and *left* where they board.
 //
 // A search's *time* is `sign * minute`. A smaller time is therefore always better, and a time of one direction is
-// minus the same moment in the other.
+// minus the same moment in the other. Inner loops multiply with Math.imul, which spares V8 a check for -0.
 
 export const FORWARDS = { sign: 1, enterFlag: BOARD, leaveFlag: ALIGHT };
 export const BACKWARDS = { sign: -1, enterFlag: ALIGHT, leaveFlag: BOARD };

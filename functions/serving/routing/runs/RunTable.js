@@ -22,17 +22,17 @@ function meet([first, second]) {
     return firstOf(second) >= lastOf(first) && lastOf(second) > firstOf(first);
 }
 
-const nothingAsked = ({ patternLine }) => ({ lists: new Map(), isUnchanged: new Uint8Array(patternLine.length) });
+const noLivePatterns = ({ patternLine }) => ({ lists: new Map(), isUnchanged: new Uint8Array(patternLine.length) });
 
 /** The buses that one request can use: those from the day before `day` to the day after, as a live `view` has them. */
 export class RunTable {
-    /** By pattern, as far as asked: the `lists` that live data has changed, or 1 in `isUnchanged`. Null without news. */
+    /** For the patterns met so far: their `lists` if live data changes them, else 1 in `isUnchanged`. Null without news. */
     #live;
     /** A pattern that lacks a run which the rider has missed, or -1, and the lists that it has left. */
     #missedPattern = -1;
     #listsLeft = [];
 
-    constructor(network, day, view, live = view.hasNews ? nothingAsked(network) : null) {
+    constructor(network, day, view, live = view.hasNews ? noLivePatterns(network) : null) {
         this.network = network;
         this.day = day;
         this.view = view;

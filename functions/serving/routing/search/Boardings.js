@@ -8,7 +8,7 @@ const NONE = -1;
  * the search's sign, so that the smaller one comes first.
  */
 export class Boardings {
-    /** Five numbers a boarding: where the one before it on its pattern is, then its pattern, buses, start time and call. */
+    /** Five numbers for each boarding: a link to its pattern's previous one, the pattern, buses, start time and call. */
     #log = new NumberList();
 
     constructor(patternCount) {

@@ -7,7 +7,7 @@ import { lineGraph, patchOf } from './LineGraph.js';
 const TOO_FAR = ROUTE.maxBuses + 1;
 
 /** Patches are measured up to this many buses away. Beyond that, measuring takes longer than it saves. */
-const FARTHEST_PATCH = 2;
+const FARTHEST_PATCH = 3;
 
 /** How many buses it takes at least to get to some poles: a breadth-first search, taken only as far as is asked. */
 class LineDistances {

@@ -2,8 +2,8 @@ import { unique } from '../../../common/Lists.js';
 
 const NO_LINES = [];
 
-/** Poles are numbered in map order, so each *patch* of 16 lies close together. */
-export const patchOf = pole => pole >> 4;
+/** Poles are numbered in map order, so each *patch* of 8 lies close together. */
+export const patchOf = pole => pole >> 3;
 
 /** Collects whole numbers below a bound without repeats, several times quicker than a Set. */
 class DistinctNumbers {

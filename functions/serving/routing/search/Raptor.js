@@ -20,7 +20,7 @@ const sharedArrays = network => ({
  * only, and leaves out transfers.txt, so no real route is sooner than it says.
  */
 class Raptor {
-    /** By number of buses: the soonest time at the far end of the query. It stops where more buses reach nothing new. */
+    /** By number of buses, for as many as reach anything new: the soonest time at the far end of the query. */
     endTimes = [NEVER];
     /** By how many buses a rider still needs, this round's included: the latest time that is of use. */
     limits = new Int32Array(ROUTE.maxBuses + 1);
@@ -71,14 +71,14 @@ class Raptor {
         }
     }
 
-    /** Rides those queued patterns from which the end is `nearest` to `farthest` buses away. */
-    #ride(buses, nearest, farthest) {
+    /** Rides the queued patterns whose riders need from `fewest` to `most` buses, that one included. */
+    #ride(buses, fewest, most) {
         const { distances, scanner, limits, queue } = this;
         const { patterns, count } = queue;
-        for (let at = 0; at < count && nearest <= farthest; at++) {
+        for (let at = 0; at < count; at++) {
             const pattern = patterns[at];
             const distance = distances.busesFrom(pattern);
-            if (distance >= nearest && distance <= farthest) {
+            if (distance >= fewest && distance <= most) {
                 scanner.scan(pattern, queue.firstCallOf(pattern), buses, limits[distance]);
             }
         }

@@ -12,7 +12,7 @@ const ONLY_WAY = 31;
 /** The pole across the road is within this walk, so few walks have a greater lead over it. */
 const ACROSS_ROAD = { meters: 160, lead: 2 };
 
-/** Sorting a pole's walks takes about as long as it saves in this many uses, and most poles of the country get fewer. */
+/** Sorting a pole's walks pays only after many uses, so a new process and a quiet town are spared it. */
 const USES_BEFORE_SORTING = 12;
 
 const NO_MINUTES = new Uint8Array(WALK.maxMeters + 1);
@@ -62,6 +62,7 @@ export class WalksBySide {
         this.pace = pace;
         /** Laid out like the network's walks, but a pole's are in two sides, each with the greatest lead first. */
         this.walks = new Int32Array(network.walkPole.length);
+        /** By pole: how many more times it is to be used unsorted. */
         this.usesLeft = new Uint8Array(poleCount).fill(USES_BEFORE_SORTING);
         /** By pole: where its second side starts. */
         this.secondSide = new Int32Array(poleCount);
@@ -132,11 +133,8 @@ export class WalksBySide {
             const overBefore = isOnlyWay ? ONLY_WAY : leadOver(before[farPole], minutes);
             const overAfter = isOnlyWay ? ONLY_WAY : leadOver(after[farPole], minutes);
             // The side of a walk is that of the neighbour over which it has the smaller lead.
-            walks[overBefore <= overAfter ? first++ : --second] = pack(
-                Math.min(overBefore, overAfter),
-                minutes,
-                farPole
-            );
+            const slot = overBefore <= overAfter ? first++ : --second;
+            walks[slot] = pack(Math.min(overBefore, overAfter), minutes, farPole);
         }
         neighbours.forEach((neighbour, at) => this.#noteMinutes(neighbourMinutes[at], neighbour, NO_MINUTES));
         sortFalling(walks, start, second);
