@@ -12,7 +12,7 @@ import MapFrame from '../map/MapFrame.js';
 import { Button } from '../ui/Buttons.js';
 import { Fixed } from '../ui/Content.js';
 import { Column } from '../ui/Layout.js';
-import { ResultError } from '../ui/Loaded.js';
+import { ResultError, SkeletonLine } from '../ui/Loaded.js';
 import Page from '../ui/Page.js';
 import RouteFromHere from './RouteFromHere.js';
 import StopRow from './StopRow.js';
@@ -46,6 +46,7 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
     const [returns, setReturns] = useState(0);
     const { stops, notice, result } = useStopsInView(region ?? start);
     const chosen = stops.find(stop => stop.id === tappedId) ?? stops[0];
+    const isLoading = notice === 'loading';
     const returnToRider = { icon: 'crosshairs-gps', label: t('map.toRider'), onPress: () => setReturns(returns + 1) };
     return (
         <Page title={t('map.stopsTitle')} actions={area ? [returnToRider] : []}>
@@ -57,10 +58,11 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
                 onRegionChange={setRegion}
                 onMarkerPress={setTappedId}
             />
-            {(chosen || result.error) && (
+            {(chosen || result.error || isLoading) && (
                 <ScrollView style={styles.panel} alwaysBounceVertical={false}>
                     <Fixed>
                         <ResultError {...result} answer={chosen} />
+                        {isLoading && <SkeletonLine width="60%" />}
                         {chosen && (
                             <ChosenStop stop={chosen} position={position} navigation={navigation} params={params} />
                         )}
@@ -72,5 +74,6 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { flexGrow: 0 }
+    // It has its usual height from the start, so that the map is not resized when the Stops come.
+    panel: { flexGrow: 0, minHeight: 132 }
 });
