@@ -14,13 +14,14 @@ const LIVE_STALE_MS = 10_000;
 /**
  * React Query's options for a request, which is `[endpoint name, params, options]`. With a `cacheKey` the answer is
  * saved for offline use and shown at once from there. An `isLive` answer is fetched again every 30 s. With
- * `keepsLast` the previous answer stays on screen while new params load.
+ * `keepsLast` the previous answer stays on screen while new params load. One that `isUnused` for now redraws nothing
+ * when it comes.
  */
 export function answerQuery(
     { api, cache, clock, entitlement },
     name,
     params,
-    { cacheKey, isLive = false, keepsLast = false, enabled = true } = {}
+    { cacheKey, isLive = false, keepsLast = false, isUnused = false, enabled = true } = {}
 ) {
     return {
         queryKey: [name, params],
@@ -40,6 +41,7 @@ export function answerQuery(
         initialData: cacheKey && (() => cache.read(cacheKey, api[name].schema)),
         initialDataUpdatedAt: 0,
         placeholderData: keepsLast ? keepPreviousData : undefined,
+        notifyOnChangeProps: isUnused ? [] : undefined,
         staleTime: isLive ? LIVE_STALE_MS : SCHEDULE_STALE_MS,
         refetchInterval: isLive ? LIVE.refreshMs : SCHEDULE_STALE_MS
     };

@@ -10,9 +10,9 @@ export function ridesRequest(pair, more, options) {
 }
 
 /** What is kept of a pair for offline use: its coming week for a premium rider, and else its next five rides. */
-export const offlineRidesRequest = (pair, isPremium) =>
+export const offlineRidesRequest = (pair, isPremium, options) =>
     isPremium
-        ? ['rideWeek', idsOf(pair), { cacheKey: keyOf('rideWeek', idsOf(pair)), enabled: Boolean(pair) }]
-        : ridesRequest(pair);
+        ? ['rideWeek', idsOf(pair), { cacheKey: keyOf('rideWeek', idsOf(pair)), enabled: Boolean(pair), ...options }]
+        : ridesRequest(pair, {}, options);
 
 export const destinationsRequest = stopId => ['destinations', { stopId }, { cacheKey: `destinations.${stopId}` }];

@@ -24,10 +24,11 @@ export function useRides(pair, asked) {
     const isInWeek = search.mode === 'allDay' && day <= today + WEEK_AHEAD_DAYS;
     const options = { isLive: day === today, ...(isInWeek && { cacheKey: undefined }) };
     const fetched = useAnswer(...ridesRequest(pair, paramsOf(search, isPremium ? MOST_RIDES : undefined), options));
-    const saved = useAnswer(...offlineRidesRequest(pair, isPremium));
 
     const isRecent = useIsRecent(fetched);
-    const week = isPremium && !(options.isLive ? isRecent : fetched.answer) && saved.answer;
+    const needsWeek = isPremium && !(options.isLive ? isRecent : fetched.answer);
+    const saved = useAnswer(...offlineRidesRequest(pair, isPremium, { isUnused: !needsWeek }));
+    const week = needsWeek && saved.answer;
     const standIn = useMemo(() => week && dayOfRideWeek(week, day), [week, day]);
     return standIn ? { ...fetched, answer: standIn, fetchedAt: saved.fetchedAt } : fetched;
 }
