@@ -25,6 +25,7 @@ export async function withoutStops(rider, look, { stop }) {
 }
 
 export async function emptySearches(rider, look, { stop, trip }) {
+    await rider.page.clock.install();
     await rider.open();
     await rider.openStopSearch();
     await rider.find('searchbox').fill('存在しない');
@@ -37,6 +38,7 @@ export async function emptySearches(rider, look, { stop, trip }) {
     for (const reason of ['not_connected', 'no_service']) {
         const json = { routes: [], lines: [], earlierTime: null, laterTime: null, reason };
         await rider.page.route('**/api/route', call => call.fulfill({ json }));
+        await rider.skipAhead(31_000);
         await rider.planRoute(...trip);
         await look(reason.replace('_', '-'), routeText.reasons[reason]);
     }
