@@ -46,7 +46,7 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
     const [returns, setReturns] = useState(0);
     const { stops, notice, result } = useStopsInView(region ?? start);
     const chosen = stops.find(stop => stop.id === tappedId) ?? stops[0];
-    const isLoading = notice === 'loading';
+    const isOpening = notice === 'loading' && !result.answer;
     const returnToRider = { icon: 'crosshairs-gps', label: t('map.toRider'), onPress: () => setReturns(returns + 1) };
     return (
         <Page title={t('map.stopsTitle')} actions={area ? [returnToRider] : []}>
@@ -58,11 +58,11 @@ export default function StopsMapScreen({ navigation, route: { params = {} } }) {
                 onRegionChange={setRegion}
                 onMarkerPress={setTappedId}
             />
-            {(chosen || result.error || isLoading) && (
+            {(chosen || result.error || isOpening) && (
                 <ScrollView style={styles.panel} alwaysBounceVertical={false}>
                     <Fixed>
                         <ResultError {...result} answer={chosen} />
-                        {isLoading && <SkeletonLine width="60%" />}
+                        {isOpening && <SkeletonLine width="60%" />}
                         {chosen && (
                             <ChosenStop stop={chosen} position={position} navigation={navigation} params={params} />
                         )}
