@@ -1,49 +1,37 @@
+import { ROUTE } from '../../../common/Limits.js';
 import { NumberList } from '../../../containers/NumberList.js';
 import { NEVER } from '../model/Directions.js';
 
-const NONE = -1;
+const BUS_COUNTS = ROUTE.maxBuses + 1;
 
-/**
- * Where RAPTOR boarded each pattern, on which run and with how many buses. Calls and start times are multiplied by
- * the search's sign, so that the smaller one comes first.
- */
+/** Where RAPTOR could first board each pattern. Calls are multiplied by the search's sign, so the smaller comes first. */
 export class Boardings {
-    /** Five numbers for each boarding: a link to its pattern's previous one, the pattern, buses, start time and call. */
-    #log = new NumberList();
+    #used = new NumberList();
 
     constructor(patternCount) {
-        /** By pattern: where its latest boarding is in the log. */
-        this.latest = new Int32Array(patternCount).fill(NONE);
+        /** By pattern, then by number of buses: the first call of that round. */
+        this.calls = new Int32Array(patternCount * BUS_COUNTS).fill(NEVER);
     }
 
-    add(pattern, buses, start, call) {
-        const log = this.#log;
-        const at = log.length;
-        log.push(this.latest[pattern]);
-        log.push(pattern);
-        log.push(buses);
-        log.push(start);
-        log.push(call);
-        this.latest[pattern] = at;
+    add(pattern, buses, call) {
+        const slot = pattern * BUS_COUNTS + buses;
+        this.calls[slot] = Math.min(this.calls[slot], call);
+        this.#used.push(slot);
     }
 
-    /** The first call at which a rider can be aboard the run with this start time, as bus number `buses` at most. */
-    firstCall(pattern, buses, start) {
-        const { items } = this.#log;
+    /** The first call at which a rider can be aboard, with at most this many buses. NEVER if there is none. */
+    firstCall(pattern, buses) {
         let first = NEVER;
-        for (let at = this.latest[pattern]; at !== NONE; at = items[at]) {
-            if (items[at + 2] <= buses && items[at + 3] <= start) {
-                first = Math.min(first, items[at + 4]);
-            }
+        for (let fewer = buses; fewer > 0; fewer--) {
+            first = Math.min(first, this.calls[pattern * BUS_COUNTS + fewer]);
         }
         return first;
     }
 
     clear() {
-        const { items, length } = this.#log;
-        for (let at = 0; at < length; at += 5) {
-            this.latest[items[at + 1]] = NONE;
+        const used = this.#used;
+        while (used.length > 0) {
+            this.calls[used.items[--used.length]] = NEVER;
         }
-        this.#log.length = 0;
     }
 }

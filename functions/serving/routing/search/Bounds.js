@@ -17,19 +17,11 @@ export class Bounds {
         this.leastCostOfBus = goal.perBus + LEAST_COMPARED_YEN;
     }
 
-    /** Whether a route that enters some run of a pattern at a call can finish with this many buses. */
-    mayRide(pattern, call, buses) {
-        return !this.soonest || this.#callsAboard(pattern, call, NEVER, buses) >= 0;
-    }
-
-    /** For how many calls at most such a route stays on one run. It is below 0 if no route enters the run there. */
-    callsToRide({ list, index, position }, buses) {
-        const start = this.raptorSign * list.starts[index];
-        return this.soonest ? this.#callsAboard(list.pattern, list.firstCall + position, start, buses) : NEVER;
-    }
-
-    #callsAboard(pattern, call, start, buses) {
-        return Math.imul(this.raptorSign, call) - this.soonest.boardings.firstCall(pattern, buses, start);
+    /** For how many calls at most a route with this many buses left rides a pattern from a call. Below 0 if none does. */
+    callsToRide(pattern, call, buses) {
+        return this.soonest
+            ? Math.imul(this.raptorSign, call) - this.soonest.boardings.firstCall(pattern, buses)
+            : NEVER;
     }
 
     /** Whether a route that enters a bus at this pole and time can finish with this many, that one included. */

@@ -70,7 +70,7 @@ export class CostSearch {
     }
 
     #eachEntry(pole, buses, visit) {
-        const isWanted = (pattern, call) => this.bounds.mayRide(pattern, call, buses);
+        const isWanted = (pattern, call) => this.bounds.callsToRide(pattern, call, buses) >= 0;
         this.query.runs.eachEntry(pole, this.direction.enterFlag, visit, isWanted);
     }
 

@@ -35,8 +35,9 @@ export class PatternQueue {
     }
 
     /** Replaces what is queued with the patterns at the poles that are marked in some PoleTimes. */
-    fill({ marked, markedCount, isUnmarked }, { direction: { sign }, prunings: { neighbours } }) {
+    fill(times, { direction: { sign }, prunings: { neighbours } }) {
         const { network, patterns, isUnqueued, firstCall } = this;
+        const { marked, markedStart, markedEnd } = times;
         const { callPattern } = network;
         const { starts, items } = network.poleCalls;
         const poleBefore = network.derive(sign > 0 ? polesBefore : polesAfter);
@@ -45,10 +46,10 @@ export class PatternQueue {
             firstCall[patterns[at]] = NEVER;
         }
         let count = 0;
-        for (let next = 0; next < markedCount; next++) {
+        for (let next = markedStart; next < markedEnd; next++) {
             const pole = marked[next];
             // Along a road, a pole adds nothing to the one before it.
-            if (poleBefore[pole] !== pole && !isUnmarked[poleBefore[pole]] && neighbours) {
+            if (poleBefore[pole] !== pole && times.isMarked(poleBefore[pole]) && neighbours) {
                 continue;
             }
             for (let at = starts[pole], end = starts[pole + 1]; at < end; at++) {

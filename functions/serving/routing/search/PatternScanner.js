@@ -16,6 +16,7 @@ export class PatternScanner {
 
     /** Rides a pattern from a call on, as bus number `buses`, and notes the arrivals up to the time `limit`. */
     scan(pattern, firstCall, buses, limit) {
+        this.boardings.add(pattern, buses, Math.imul(this.direction.sign, firstCall));
         const lists = this.runs.listsOf(pattern);
         // Each bus that live data follows has a list of its own, and most of them are in before the rider gets near.
         const readyTime = lists.length > 1 ? this.#soonestReadyFor(lists[0]) : null;
@@ -65,7 +66,6 @@ export class PatternScanner {
                 profile = profiles[index];
                 soonerStart = starts[index - sign];
                 soonerProfile = profiles[index - sign];
-                this.boardings.add(list.pattern, buses, sign * start, Math.imul(sign, firstCall + position));
             }
             position += sign;
             pole = callPole[firstCall + position];
@@ -102,7 +102,7 @@ export class PatternScanner {
         const { direction, arrived } = this;
         const { sign, leaveFlag } = direction;
         let position = list.firstPosition(direction);
-        this.boardings.add(list.pattern, buses, sign * list.starts[index], sign * (list.firstCall + position));
+        this.boardings.add(list.pattern, buses, Math.imul(sign, list.firstCall + position));
         while (position !== list.lastPosition(direction)) {
             position += sign;
             const [pole, time] = [list.poleAt(position), list.leaveTime(direction, index, position)];

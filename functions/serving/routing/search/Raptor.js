@@ -44,7 +44,7 @@ class Raptor {
         const { query, arrived, ready, queue, endTimes } = this;
         const { direction, minute, maxBuses } = query;
         this.start.walks.forEach(({ pole, minutes }) => ready.improve(pole, direction.sign * minute + minutes));
-        for (let buses = 1; buses <= maxBuses && arrived.markedCount + ready.markedCount > 0; buses++) {
+        for (let buses = 1; buses <= maxBuses && (arrived.hasMarked || ready.hasMarked); buses++) {
             this.#setLimits(buses);
             walkOn(query, this);
             arrived.finishRound();
@@ -52,14 +52,13 @@ class Raptor {
             ready.finishRound();
             // The buses that reach the end go first, because what they find is a limit for those that need more.
             this.#ride(buses, 1, 1);
-            const soonest = arrived.markedCount > 0 ? this.#soonestAtEnd() : NEVER;
+            const soonest = arrived.hasMarked ? this.#soonestAtEnd() : NEVER;
             endTimes.push(soonest <= this.limits[1] ? soonest : endTimes[buses - 1]);
             if (endTimes[buses] < endTimes[buses - 1]) {
                 this.#setLimits(buses);
             }
             this.#ride(buses, 2, maxBuses - buses + 1);
         }
-        arrived.finishRound();
     }
 
     #setLimits(buses) {

@@ -30,7 +30,10 @@ export class RunRider {
         const moreBuses = bounds.busesAfforded(entry.cost + LEAST_COMPARED_YEN, entry.busesLeft);
         const isComparable = !this.rules.namesTripsOf(list.pattern);
         const callsToEnd = Math.abs(list.lastPosition(direction) - entry.position);
-        const calls = Math.min(callsToEnd, bounds.callsToRide(entry, moreBuses + 1));
+        const calls = Math.min(
+            callsToEnd,
+            bounds.callsToRide(list.pattern, list.firstCall + entry.position, moreBuses + 1)
+        );
         for (let position = entry.position, left = calls; left > 0; left--) {
             position += sign;
             const time = sign * (start + offsets[profile + position]);

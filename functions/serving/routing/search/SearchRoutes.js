@@ -14,7 +14,7 @@ export const ALL_PRUNINGS = {
     lineDistance: true,
     /** RAPTOR passes over walks and buses that the next pole along the road has already offered. */
     neighbours: true,
-    /** The cost search passes over poles and runs that RAPTOR could not reach in time with the buses that are left. */
+    /** The cost search passes over poles and calls that RAPTOR could not reach in time with the buses that are left. */
     reachable: true,
     /** The cost search drops a label that is bound to cost too much. */
     cost: true

@@ -27,12 +27,12 @@ function takeAllWalks({ network, pace, maxTransferMeters }, { arrived, ready }, 
 export function walkOn(query, raptor) {
     const { network, pace, maxTransferMeters, prunings } = query;
     const { distances, limits } = raptor;
-    const { best, marked, markedCount } = raptor.arrived;
+    const { best, marked, markedStart, markedEnd } = raptor.arrived;
     const leastMinutes = pace.transferMinutes[0];
     // Walks are compared with a neighbour's at one pace only, and a shorter limit may bar the neighbour's walk.
     const isUsual = pace === USUAL_PACE && maxTransferMeters === WALK.maxMeters;
     const bySide = prunings.neighbours && isUsual ? network.derive(usualWalks) : null;
-    for (let at = 0; at < markedCount; at++) {
+    for (let at = markedStart; at < markedEnd; at++) {
         const pole = marked[at];
         const limit = limits[distances.busesAfter(pole)];
         if (best[pole] + leastMinutes > limit) {
