@@ -1,6 +1,9 @@
-import axios from 'axios';
+import { createRequire } from 'node:module';
 
 import { inMegabytes } from './Sizes.js';
+
+// A new instance loads axios's CommonJS build, which is one file, in a third of the time that its modules take.
+const axios = createRequire(import.meta.url)('axios');
 
 const NOT_MODIFIED = 304;
 
