@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { gtfsTime } from '../../dev/GtfsZip.js';
+import { range } from '../../functions/common/Lists.js';
 import { spokenCountdown } from '../../includes/live/BusStatus.js';
 import { seconds, withLive } from '../support/LiveLine.js';
+import { hhmm } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
 const text = words => ({
@@ -146,4 +149,15 @@ test('NO_SERVICE on a whole line is a severe warning that its routes carry', asy
     const { routes, alerts } = await api.plan('A', 'C', '7:50');
     assert.deepEqual([alerts[0].level, routes[0].legs[0].alertIds], ['severe', [alerts[0].id]]);
     assert.deepEqual((await api.plan('E', 'F', '7:50')).alerts, []);
+});
+
+test('a notice on one bus reaches its timetable however late in the day it leaves', async t => {
+    const trips = range(0, 50).map(at => `R1: A ${gtfsTime(540 + at * 15)}, B ${gtfsTime(550 + at * 15)}`);
+    const entities = [alert('この便は迂回します', { trip: { tripId: 't45' } })];
+    const { buses, changed } = await (await withLive(t, { now: '7:50', trips, entities })).approach('A');
+    assert(buses.every(bus => !bus.notice));
+    assert.deepEqual(
+        changed.map(bus => [hhmm(bus.scheduledTime), bus.notice]),
+        [['20:00', 'この便は迂回します']]
+    );
 });

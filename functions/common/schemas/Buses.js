@@ -61,7 +61,7 @@ export const Departure = z.object({ ...boarding, stopId: Id, dayType: DayType })
 
 /** What a stop's board tells besides the buses that are due. The defaults are for answers saved by release 0.2.0. */
 export const liveNews = {
-    /** Later buses that are called off, late or extra, and removed ones, to put a saved timetable right. */
+    /** Later buses that are called off, late, extra or under a notice, and removed ones, to put a timetable right. */
     changed: z.array(Departure).default([]),
     /** The lines whose live feed has failed or stands still. */
     silentLineIds: z.array(Id).default([])

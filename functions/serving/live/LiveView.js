@@ -86,6 +86,12 @@ export class LiveView {
         return matches;
     }
 
+    /** Whether any alert is about particular buses that make a call. */
+    namesBusAt(call) {
+        const pattern = this.network.callPattern[call];
+        return this.#feeds.hasAlerts && Boolean(this.#feeds.snapshotOf(pattern)?.alerts.namesBusOf(pattern));
+    }
+
     /** The alerts that concern buses which were presented with this view. */
     alertsOf(buses) {
         return this.alertsAt([], buses);

@@ -38,12 +38,25 @@ export function presentToday(days, next, nowMs) {
     };
 }
 
+/** The span from the end of the coming hour to the end of that timetable day. */
+function afterTheHour({ nowMs }) {
+    const from = minuteAt(nowMs) + LIVE.dueMinutes + 1;
+    return { from, to: timetableSpan(timetableDayOfMinute(from)).to };
+}
+
+/** The buses after the coming hour that have a notice of their own. */
+function laterWithNotices(network, calls, view) {
+    const named = calls.filter(call => view.namesBusAt(call));
+    return liveDepartures(network, named, afterTheHour(view), view)
+        .map(departure => presentDeparture(network, departure, view))
+        .filter(bus => bus.notice);
+}
+
 /** The buses after the coming hour where they are few, and the `lastMinute` that the board then covers. */
 function restOfDay(network, calls, view) {
-    const hourEnd = minuteAt(view.nowMs) + LIVE.dueMinutes;
-    const span = { from: hourEnd + 1, to: timetableSpan(timetableDayOfMinute(hourEnd + 1)).to };
+    const span = afterTheHour(view);
     if (hasMoreBusesThan(network, calls, span, RURAL_BUSES)) {
-        return { buses: [], lastMinute: hourEnd };
+        return { buses: [], lastMinute: span.from - 1 };
     }
     const buses = liveDepartures(network, calls, span, view).map(departure =>
         presentDeparture(network, departure, view)
@@ -76,7 +89,7 @@ export async function approachAt(network, stop, { liveFeeds }) {
         stop: presentStop(network, stop),
         buses,
         leftEarly,
-        changed: changed.slice(0, MOST_CHANGED),
+        changed: eachBusOnce([...changed, ...laterWithNotices(network, calls, view)]).slice(0, MOST_CHANGED),
         silentLineIds,
         listedUntil: isoOfMinute(Math.max(rest.lastMinute, first ? minuteOfIso(first.scheduledTime) : 0)),
         directions: [...ways].map(([id, [call]]) => ({ id, name: directionNameOf(network, call) })),

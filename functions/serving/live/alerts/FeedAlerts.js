@@ -66,6 +66,11 @@ export class FeedAlerts {
         return this.hasClosures && this.#ofPattern(pattern).some(isClosure);
     }
 
+    /** Whether any alert is about particular buses of a pattern. */
+    namesBusOf(pattern) {
+        return this.#ofPattern(pattern).some(({ selector }) => selector.scope === 'bus');
+    }
+
     #ofPattern(pattern) {
         return this.matches.length === 0 ? NONE : ensure(this.#byPattern, pattern, () => this.#select(pattern));
     }
