@@ -7,6 +7,7 @@ import * as fc from 'fast-check';
 import { POINTER_PATH } from '../../functions/network/Format.js';
 import { createNetworkStore } from '../../functions/serving/NetworkStore.js';
 import { readBlob, writeBlob } from '../../functions/storage/Blobs.js';
+import { pack, unpack } from '../../functions/storage/Packing.js';
 import { damaged, SEED } from '../support/Fuzzing.js';
 import { createMemoryDocuments } from '../support/MemoryDocuments.js';
 import { startBackend } from '../support/TestBackend.js';
@@ -37,4 +38,19 @@ test('a damaged network is refused by name, and a warm instance keeps the one th
         { seed: SEED }
     );
     assert.equal(await api.times('A'), '8:00');
+});
+
+test('an unpacked column holds only its own bytes, wherever in the value it is', async () => {
+    const column = fc.oneof(fc.uint8Array(), fc.uint16Array(), fc.int32Array(), fc.float64Array());
+    await fc.assert(
+        fc.asyncProperty(fc.string(), column, fc.array(column), async (text, first, others) => {
+            const stored = { text, first, none: null, parts: others.map(own => ({ own })) };
+            const { value } = await unpack(await pack(stored));
+            assert.deepEqual(value, stored);
+            for (const each of [value.first, ...value.parts.map(part => part.own)]) {
+                assert.equal(each.buffer.byteLength, each.byteLength);
+            }
+        }),
+        { seed: SEED, numRuns: 50 }
+    );
 });
