@@ -115,7 +115,7 @@ export class NameSearch {
                 const appeal =
                     squaredDegrees > reach
                         ? -Infinity
-                        : importance[row] - costOf(squaredDegrees) - row * POINTS_LOST_PER_ROW;
+                        : importance[row] - (position ? costOf(squaredDegrees) : 0) - row * POINTS_LOST_PER_ROW;
                 if (appeal + mostPoints > best.toBeat && !best.has(row) && accepts(row)) {
                     const quality = qualityOf(this.#index.keysAt(row), row);
                     if (quality > 0) {

@@ -47,6 +47,12 @@ const phrasesOf = weighted =>
         ([words]) => words.join(' ')
     ).map(([words, weight]) => ({ terms: unique(words).map(termOf), weight }));
 
+/** A text's spelling, then its sound if it is romaji or else its spelling again. */
+function formsOf(text) {
+    const spelling = spellingOf(text);
+    return [spelling, soundOfLatin(text) || spelling];
+}
+
 /** The phrase for a key that is to be looked for as it stands. */
 export const literalPhrase = key => ({ terms: [termOf(key)], weight: WEIGHT.asTyped });
 
@@ -55,15 +61,15 @@ export const literalPhrase = key => ({ terms: [termOf(key)], weight: WEIGHT.asTy
  * A phrase is `{terms, weight}` and matches when all its terms do. `guesses` are phrases to try when the others fail.
  */
 export function parseQuery(typed) {
-    const words = typed.split(/[\s、,，]+/);
-    const conversions = [spellingOf, text => soundOfLatin(text) || spellingOf(text)];
-    const texts = unique(conversions.map(convert => convert(typed))).filter(Boolean);
+    const whole = formsOf(typed);
+    const words = typed.split(/[\s、,，]+/).map(word => (word === typed ? whole : formsOf(word)));
+    const texts = unique(whole).filter(Boolean);
     return {
         texts,
         phrases: phrasesOf([
             ...texts.map(text => [[text], WEIGHT.asTyped]),
             ...texts.map(text => [[trimmed(text)], WEIGHT.trimmed]),
-            ...conversions.map(convert => [words.map(convert).map(trimmed).filter(Boolean), WEIGHT.words])
+            ...whole.map((_, form) => [words.map(forms => trimmed(forms[form])).filter(Boolean), WEIGHT.words])
         ]),
         guesses: phrasesOf(
             texts
