@@ -69,7 +69,7 @@ export function Fitted({ children }) {
  * How far beyond the screen rows are drawn, in px. Drawing far ahead would double the time to open a list, so that
  * waits for the first drag. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
  */
-const DRAW_DISTANCE = { opening: 1, scrolling: 250 };
+const DRAW_DISTANCE = { opening: 20, scrolling: 250 };
 
 /** By default FlashList fills its first screen two rows at a time, and lays the screen out again after each two. */
 const FILL_AT_ONCE = { initialDrawBatchSize: 20 };
