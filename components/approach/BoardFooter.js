@@ -1,3 +1,4 @@
+import { trueExtent } from '../../includes/approach/Board.js';
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { liveAsOf } from '../../includes/live/BusStatus.js';
 import { clockTime, dayAndTime, dotted } from '../../includes/text/Format.js';
@@ -25,7 +26,7 @@ export default function BoardFooter({ result, extent, children }) {
             <Gap />
             {extent && (
                 <Label size="small" tone="muted" centred>
-                    {extent}
+                    {trueExtent(extent, result.answer)}
                 </Label>
             )}
             <Updated result={result} buses={result.answer?.buses ?? result.answer?.rides} />

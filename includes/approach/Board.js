@@ -1,6 +1,7 @@
 import { isCalledOff } from '../../functions/common/Buses.js';
 import { timetableDayAt } from '../../functions/common/Days.js';
 import { stillToCome } from '../buses/StillToCome.js';
+import { t } from '../text/Text.js';
 
 /** Why a Stop has no coming bus at all. */
 export const reasonForNoBus = ({ suspended, published }) =>
@@ -27,3 +28,6 @@ export function boardOf(answer, buses, { nowMs, isRecent }) {
     const isToday = timetableDayAt(Date.parse(first.scheduledTime)) <= timetableDayAt(nowMs);
     return { state: isToday ? 'running' : answer.published ? 'noMoreToday' : 'noneKnownToday', buses: coming };
 }
+
+/** A board's `extent`, which says what it lists, with the exception that lines without a timetable make to that. */
+export const trueExtent = (extent, { published }) => (published ? extent : t('approach.listsPublished', { extent }));

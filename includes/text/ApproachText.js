@@ -29,6 +29,7 @@ export const approach = {
     afterGap: 'このあとは %{time}',
     otherWayRunOut: 'ほかの方面は、保存された予定がここまでです',
     listsUntil: '%{time}までのバスと、各方面の次のバスを表示しています',
+    listsPublished: '%{extent}（時刻表がまだ公開されていない系統を除く）',
     listsDay: '本日の残りのバスをすべて表示しています',
     listsNext: '次の%{rides}本を表示しています',
     pole: 'のりば',

@@ -7,7 +7,7 @@ import { timetableDayAt } from '../../functions/common/Days.js';
 import { range } from '../../functions/common/Lists.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
 import { calendarRow } from '../../dev/GtfsZip.js';
-import { boardOf } from '../../includes/approach/Board.js';
+import { boardOf, trueExtent } from '../../includes/approach/Board.js';
 import { cardRides } from '../../includes/clips/CardRides.js';
 import { comingRides, ridesWithNextDay } from '../../includes/rides/ComingRides.js';
 import { hhmm, msAt, startBackend } from '../support/TestBackend.js';
@@ -68,16 +68,31 @@ test('an old answer names the same next bus as a new one, or says that it has ru
     );
 });
 
-test("after the last bus, one unpublished line does not make the whole stop's timetable unpublished", async t => {
+function withUnpublishedLine(t, now) {
     const calendar = [
         calendarRow('daily', '1111111', '20260101', '20261231'),
         calendarRow('old', '1111111', '20260101', '20260531')
     ];
-    const api = await startBackend(
-        t,
-        [tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=old: A 9:00, C 9:10'], { calendar })],
-        { now: '23:50' }
-    );
+    const feed = tinyFeed(['R1: A 8:00, B 8:10, C 8:20', 'R2 service=old: A 9:00, C 9:10'], { calendar });
+    return startBackend(t, [feed], { now });
+}
+
+test('a board does not claim to list every bus while one of its lines has no timetable', async t => {
+    const api = await withUnpublishedLine(t, '7:50');
+    const toC = async from =>
+        (
+            await api.send('/stoptostop', {
+                query: { fromStopId: (await api.place(from)).stopId, toStopId: (await api.place('C')).stopId }
+            })
+        ).body;
+    for (const boardAt of [api.approach, toC]) {
+        assert.equal(trueExtent('すべて', await boardAt('A')), 'すべて（時刻表がまだ公開されていない系統を除く）');
+        assert.equal(trueExtent('すべて', await boardAt('B')), 'すべて');
+    }
+});
+
+test("after the last bus, one unpublished line does not make the whole stop's timetable unpublished", async t => {
+    const api = await withUnpublishedLine(t, '23:50');
     const answer = await api.approach('A');
     assert.equal(boardOf(answer, answer.buses, { nowMs: api.clock.now(), isRecent: true }).state, 'noneKnownToday');
 });
