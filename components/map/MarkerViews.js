@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { inkOn } from '../../includes/LineColors.js';
@@ -8,8 +9,11 @@ import Label from '../ui/Label.js';
 
 // A phone's map makes a picture of each of these views, so they must not be flattened away.
 
+/** Markers are made anew whenever the map comes to rest or a bus moves, and few of them have changed. */
+const isSame = (before, after) => JSON.stringify(before) === JSON.stringify(after);
+
 /** A marker's disc, in the middle of a clear square that is at least `size` wide. */
-export function Disc({ marker, size = 0 }) {
+export const Disc = memo(function Disc({ marker, size = 0 }) {
     const { background } = useColors();
     const { color, bearing } = marker;
     const { radius, ring, isFilled } = lookOf(marker);
@@ -29,10 +33,10 @@ export function Disc({ marker, size = 0 }) {
             </View>
         </View>
     );
-}
+}, isSame);
 
 /** A marker's caption. Its edge on the marker's side belongs on the marker's position. */
-export function Caption({ marker }) {
+export const Caption = memo(function Caption({ marker }) {
     const { fill } = usePaints();
     const { text, side, drop } = marker.caption;
     const offset = {
@@ -46,7 +50,7 @@ export function Caption({ marker }) {
             </Label>
         </View>
     );
-}
+}, isSame);
 
 const styles = StyleSheet.create({
     centred: { alignItems: 'center', justifyContent: 'center' },

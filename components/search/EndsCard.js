@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFieldError } from '../../includes/hooks/useEndsForm.js';
@@ -13,10 +14,9 @@ import RowFrame from '../ui/RowFrame.js';
 
 const ICONS = { from: 'circle-outline', to: 'map-marker' };
 
-function EndField({ form, name, title, nameOf, onPick }) {
+const EndRow = memo(function EndRow({ form, name, title, error, nameOf, onPick }) {
     const value = form.values[name];
     const text = value ? nameOf(value) : t('route.choose');
-    const error = useFieldError(form, name);
     return (
         <RowFrame label={spoken(title, text, error)} onPress={() => onPick(name, title)}>
             <Icon name={ICONS[name]} tone="primary" size={20} />
@@ -35,7 +35,9 @@ function EndField({ form, name, title, nameOf, onPick }) {
             </Column>
         </RowFrame>
     );
-}
+});
+
+const EndField = props => <EndRow {...props} error={useFieldError(props.form, props.name)} />;
 
 /** The `from` and `to` fields of a form from `useEndsForm`, with a swap button. */
 export default function EndsCard({ form, titles = { from: t('route.from'), to: t('route.to') }, ...rest }) {

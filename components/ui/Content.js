@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBusy } from '../../includes/hooks/useBusy.js';
@@ -67,23 +67,24 @@ export function Fitted({ children }) {
 
 /**
  * How far beyond the screen rows are drawn, in px. Drawing far ahead would double the time to open a list, so that
- * waits for the first drag. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
+ * waits for the first drag or key. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
  */
-const DRAW_DISTANCE = { opening: 20, scrolling: 250 };
+const DRAW_DISTANCE = { opening: 1, scrolling: 250 };
 
 /** By default FlashList fills its first screen two rows at a time, and lays the screen out again after each two. */
 const FILL_AT_ONCE = { initialDrawBatchSize: 20 };
 
 /** A long list. Filtering it must show its top, so it does not hold its place when rows change. */
 export function LongList({ onRefresh, ...rest }) {
-    const [hasScrolled, setScrolled] = useState(false);
+    const [isInUse, startUsing] = useReducer(() => true, false);
     return (
         <FlashList
             {...KEYBOARD}
             nestedScrollEnabled
             overrideProps={FILL_AT_ONCE}
-            drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
-            onScrollBeginDrag={() => setScrolled(true)}
+            drawDistance={isInUse ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
+            onScrollBeginDrag={startUsing}
+            onKeyUp={startUsing}
             refreshControl={usePullToRefresh(onRefresh)}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.scrolled}

@@ -1,8 +1,9 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBusy } from '../../includes/hooks/useBusy.js';
 import { CATALOGUE, t } from '../../includes/text/Text.js';
-import { RADIUS, SPACE, useColors } from '../../includes/Theme.js';
+import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import Banner from './Banner.js';
 import { Button } from './Buttons.js';
 import Card from './Card.js';
@@ -13,16 +14,25 @@ export function SkeletonLine({ width }) {
     return <View style={[styles.line, { width, backgroundColor: useColors().variant }]} />;
 }
 
+/** An answer that comes sooner than this would only make the skeleton flash. */
+const SKELETON_AFTER_MS = 250;
+
 export function Skeleton() {
+    const [isDue, setDue] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(setDue, SKELETON_AFTER_MS, true);
+        return () => clearTimeout(timer);
+    }, []);
     return (
-        <Column gap="m" accessible role="progressbar" aria-label={t('common.loading')}>
-            {[0, 1, 2].map(card => (
-                <Card key={card}>
-                    {['45%', '85%', '60%'].map(width => (
-                        <SkeletonLine key={width} width={width} />
-                    ))}
-                </Card>
-            ))}
+        <Column gap="m" accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+            {isDue &&
+                [0, 1, 2].map(card => (
+                    <Card key={card}>
+                        {['45%', '85%', '60%'].map(width => (
+                            <SkeletonLine key={width} width={width} />
+                        ))}
+                    </Card>
+                ))}
         </Column>
     );
 }
@@ -69,6 +79,7 @@ export default function Loaded({ result, children }) {
 }
 
 const styles = StyleSheet.create({
+    skeleton: { minHeight: TOUCH },
     brief: { paddingLeft: SPACE.s },
     line: { height: 18, marginVertical: 2, borderRadius: RADIUS.badge }
 });
