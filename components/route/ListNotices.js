@@ -23,12 +23,13 @@ function TooLate({ request, soonestRoute, onSearch }) {
     );
 }
 
-function DayIsOver({ askedDay, notice, lastRoute }) {
+function DayIsOver({ askedDay, notice, lastRoute, overdueBus }) {
     const day = askedDay === useTicking(calendarDayAt) ? t('route.today') : dayLabel(askedDay);
     const hasLeft = useTicking(nowMs => nowMs > Date.parse(lastRoute?.departAt));
+    const afterItsTime = overdueBus ? 'route.lastIsOverdue' : 'route.lastHasLeft';
     const aboutLast =
         lastRoute &&
-        t(hasLeft ? 'route.lastHasLeft' : 'route.lastIsEarlier', {
+        t(hasLeft ? afterItsTime : 'route.lastIsEarlier', {
             day,
             time: clockTimeFrom(askedDay, lastRoute.departAt)
         });
@@ -51,7 +52,8 @@ function FirstHasLeft({ request, route, onSearch }) {
 }
 
 /** What must be said above a list: that the day's buses are over, that a time cannot be met, or the last way home. */
-export default function ListNotices({ request, answer: { routes, notice, soonestRoute, lastRoute }, onSearch }) {
+export default function ListNotices({ request, answer, onSearch }) {
+    const { routes, notice, soonestRoute, lastRoute } = answer;
     const askedDay = timetableDayAt(Date.parse(request.time));
     if (request.mode === 'first') {
         return <FirstHasLeft request={request} route={firstToLeave(routes)} onSearch={onSearch} />;
@@ -60,7 +62,7 @@ export default function ListNotices({ request, answer: { routes, notice, soonest
         return <TooLate request={request} soonestRoute={soonestRoute} onSearch={onSearch} />;
     }
     if (notice) {
-        return <DayIsOver askedDay={askedDay} notice={notice} lastRoute={lastRoute} />;
+        return <DayIsOver askedDay={askedDay} {...answer} />;
     }
     return (
         lastRoute && (

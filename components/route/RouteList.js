@@ -8,13 +8,14 @@ import Banner from '../ui/Banner.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Chips } from '../ui/Choices.js';
 import ListNotices from './ListNotices.js';
+import LiveNotice from './LiveNotice.js';
 import NoRoutes from './NoRoutes.js';
 import RouteCard from './RouteCard.js';
 
 const TITLED_ROUTE = { first: firstToLeave, last: lastToLeave };
 
 /** `routes` are the answer's, in the rider's `order`. */
-export default function RouteList({ request, answer, routes, order, openId, onOrder, onOpen, onSearch }) {
+export default function RouteList({ request, answer, fetchedAt, routes, order, openId, onOrder, onOpen, onSearch }) {
     const { lines, alerts, reason } = answer;
     const { mode } = request;
     const titled = TITLED_ROUTE[mode]?.(routes);
@@ -28,6 +29,7 @@ export default function RouteList({ request, answer, routes, order, openId, onOr
                     onChange={onOrder}
                 />
             )}
+            <LiveNotice answer={answer} fetchedAt={fetchedAt} />
             <ListNotices request={request} answer={answer} onSearch={onSearch} />
             {walk && (
                 <Banner icon="walk" text={t('route.wholeWalk', { ...walk, distance: distanceLabel(walk.meters) })} />

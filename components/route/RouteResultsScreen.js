@@ -64,6 +64,7 @@ export default function RouteResultsScreen({ navigation, route: { params } }) {
                         {() => (
                             <RouteList
                                 {...list}
+                                fetchedAt={result.fetchedAt}
                                 routes={routes}
                                 order={order}
                                 openId={inPane?.route.id}

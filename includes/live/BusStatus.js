@@ -1,5 +1,6 @@
 import { ARRIVING_STOPS, expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
-import { calendarDayAt, countdownMinutes, minuteOfIso } from '../../functions/common/Time.js';
+import { LIVE } from '../../functions/common/Limits.js';
+import { calendarDayAt, countdownMinutes, MINUTE_MS, minuteOfIso } from '../../functions/common/Time.js';
 import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
 import { boundFor, signWords } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
@@ -46,7 +47,11 @@ export const statusOfDelay = minutes =>
         ? { tone: 'live', label: t('bus.onTime') }
         : { tone: 'late', label: t(minutes > 0 ? 'bus.late' : 'bus.early', { minutes: Math.abs(minutes) }) };
 
-const mayBeLate = bus => bus.status === 'scheduled' && minuteOfIso(bus.staleTime) > minuteOfIso(bus.scheduledTime);
+/** For a bus that was late when its live data stopped. */
+export const mayBeLateStatus = bus =>
+    bus.status === 'scheduled' && minuteOfIso(bus.staleTime) > minuteOfIso(bus.scheduledTime)
+        ? { tone: 'late', label: t('bus.mayBeLate') }
+        : null;
 
 const CROWDING_TONES = {
     seats: 'plain',
@@ -110,7 +115,7 @@ export function busStatuses(bus, { size = 'full', isQuiet, showsForecast, showsN
         ...(isQuiet && bus.status === 'scheduled' ? [] : PROGRESS_STATUSES[size](bus)),
         showsForecast && delayMinutesOf(bus) !== 0 && forecastStatus(bus),
         bus.mayNotStop && !isCalledOff(bus) && { tone: 'alarm', label: t('bus.mayNotStop') },
-        mayBeLate(bus) && { tone: 'late', label: t('bus.mayBeLate') },
+        mayBeLateStatus(bus),
         bus.isExtra && { tone: 'primary', label: t('bus.extra') },
         ...newsStatuses(bus),
         showsNotice && bus.notice && { tone: 'late', icon: 'alert-outline', label: t('bus.hasNotice') },
@@ -122,6 +127,13 @@ export function busStatuses(bus, { size = 'full', isQuiet, showsForecast, showsN
 export function liveAsOf(buses) {
     const [oldest] = buses.flatMap(bus => bus.approach?.updatedAt ?? []).sort();
     return oldest && t('bus.liveAsOf', { time: clockTime(oldest) });
+}
+
+/** Whether a bus that is due soon has no live data only because its feed could not be read. */
+export function isFeedUnread(bus, line, fetchedMs) {
+    const isDue = Math.abs(Date.parse(bus.scheduledTime) - fetchedMs) <= LIVE.dueMinutes * MINUTE_MS;
+    const isChecked = fetchedMs - Date.parse(bus.checkedAt) <= LIVE.freshMs;
+    return line.hasRealtime && bus.status === 'scheduled' && isDue && !isChecked;
 }
 
 export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));

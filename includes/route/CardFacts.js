@@ -3,7 +3,7 @@ import { ROUTE } from '../../functions/common/Limits.js';
 import { uniqueBy } from '../../functions/common/Lists.js';
 import { calendarDayAt, countdownMinutes, minuteAt, minuteOfIso } from '../../functions/common/Time.js';
 import { alertsOfBus, isGeneralAlert } from '../live/Alerts.js';
-import { bookingStatus, expectedTime, whereStatus } from '../live/BusStatus.js';
+import { bookingStatus, expectedTime, mayBeLateStatus, whereStatus } from '../live/BusStatus.js';
 import { clockTimeFrom, dayLabel, dotted, duration, minutesBetween } from '../text/Format.js';
 import { boundFor, poleName, viaAside } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
@@ -115,6 +115,7 @@ export function warningsOf(route, { askedDay, alerts }) {
             label: t('bus.departs', { time: dayLabel(day) })
         },
         ...buses.filter(isCalledOff).map(whereStatus),
+        ...buses.map(mayBeLateStatus),
         ...transfersOf(route).map(transfer => transferStatus(transfer, route)),
         buses.some(bus => bus.needsBooking) && bookingStatus(),
         buses.some(bus => bus.isExtra) && { tone: 'primary', label: t('bus.extra') },

@@ -10,7 +10,7 @@ const TWO_BUSES = [...LONG_LINE, 'R1: A 9:00, C 9:10, E 9:20'];
 const PAUSES = {
     fails: () => 'Service Unavailable',
     'is an empty file': () => Buffer.alloc(0),
-    'stands still': entities => encodeMessage(entities, msAt('7:50')),
+    'stands still': (entities, since = '7:50') => encodeMessage(entities, msAt(since)),
     'goes back to an older message': () => encodeMessage([], msAt('7:45'))
 };
 
@@ -30,7 +30,36 @@ for (const [pause, bytesOf] of Object.entries(PAUSES)) {
             assert.equal(await api.bestRoute('C', 'E', '8:07'), 'C 8:10 R1 8:20 E');
         }
     });
+
+    test(`a route search names the late bus that it loses while the feed ${pause}`, async t => {
+        const entities = [update([late(2, 600)])];
+        const api = await withLive(t, { now: '8:11', trips: TWO_BUSES, entities });
+        const overdueAt = async (...when) => (await api.plan('C', 'E', ...when)).overdueBus;
+        assert.equal(await api.bestRoute('C', 'E', '8:11'), 'C 8:20 R1 8:30 E');
+        assert.equal(await overdueAt('8:11'), null);
+
+        api.later('8:16', () => bytesOf(entities, '8:11'));
+        assert.equal(await api.bestRoute('C', 'E', '8:16'), 'C 9:10 R1 9:20 E');
+        const { from, to, scheduledTime, staleTime } = await overdueAt('8:16');
+        assert.deepEqual([from.name, to.name, scheduledTime, staleTime], ['C', 'E', iso('8:10'), iso('8:20')]);
+        assert.equal(await overdueAt('8:30'), null);
+        assert.equal(await overdueAt('10:00', { mode: 'arrival' }), null);
+        api.later('8:21');
+        assert.equal(await overdueAt('8:16'), null);
+    });
 }
+
+test('a late last bus whose data has stopped is named beside the notice that it has gone', async t => {
+    const api = await withLive(t, { now: '8:11', entities: [update([late(2, 600)])] });
+    await api.approach('C');
+    api.later('8:16', PAUSES.fails);
+    for (const mode of ['departure', 'last']) {
+        const { notice, overdueBus } = await api.plan('C', 'E', '8:16', { mode });
+        assert.deepEqual([notice, overdueBus.scheduledTime], ['last_bus_gone', iso('8:10')]);
+    }
+    api.later('8:18', [marked('CANCELED')]);
+    assert.equal((await api.plan('C', 'E', '8:18')).overdueBus, null);
+});
 
 test('a feed that loses all its buses at once withdraws nothing', async t => {
     const others = [...'uvwxy'].map(tripId => update([late(1, 60)], { trip: { tripId } }));

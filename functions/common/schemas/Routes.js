@@ -5,7 +5,7 @@ import { CalendarDate, fare, Id, Moment, optionalText, Path, span, Yen } from '.
 import { Alert, boarding } from './Buses.js';
 import { lines } from './Lines.js';
 import { Time } from './Requests.js';
-import { Place } from './Stops.js';
+import { Place, Stop } from './Stops.js';
 
 const LegEnd = Place.extend({ pole: optionalText });
 
@@ -107,6 +107,8 @@ export const RouteAnswer = z.object({
         .enum(['no_stop_near_origin', 'no_stop_near_destination', 'not_published', 'not_connected', 'no_service'])
         .nullable(),
     notice: z.enum(['last_bus_gone', 'no_bus_today', 'not_today', 'too_late']).nullable().default(null),
+    /** A late bus whose live data has gone stale. Its time has passed, but it may still come. */
+    overdueBus: z.object({ ...boarding, from: Stop, to: Stop }).nullable().default(null),
     /** With `too_late`: the soonest route for a rider who leaves now. */
     soonestRoute: OptionalSpan,
     /** The last way of the timetable day. */

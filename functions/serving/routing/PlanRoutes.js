@@ -11,6 +11,7 @@ import { neighbouringMinutes } from './list/Neighbours.js';
 import { isPublished, whyNoRoute } from './list/NoRoute.js';
 import { noticeFor } from './list/Notices.js';
 import { paceFor } from './model/Pace.js';
+import { presentOverdueBus } from './present/OverdueBus.js';
 import { presentRoute, presentSpan } from './present/PresentRoute.js';
 import { goalsFor } from './search/Goals.js';
 import { emptyMemory } from './search/Queries.js';
@@ -94,6 +95,7 @@ export async function planRoutes(network, request, { liveFeeds, nowMs }) {
     const ends = { from: request.from.place, to: request.to.place, drawsWalks: request.drawsWalks };
     const routes = await Promise.all(list.routes.map(route => presentRoute(context, route, ends)));
     const busLegs = routes.flatMap(route => route.legs.filter(leg => leg.type === 'bus'));
+    const leavesMs = question.mode === 'departure' ? Math.max(question.timeMs, nowMs) : notice && nowMs;
     return {
         routes,
         lines: presentLinesOf(network, boardCallsOf(list.routes)),
@@ -106,6 +108,7 @@ export async function planRoutes(network, request, { liveFeeds, nowMs }) {
         laterTime: neighbours ? isoOfMinute(neighbours.later) : null,
         reason,
         notice,
+        overdueBus: leavesMs && presentOverdueBus(context, list.routes.concat(lastRoute ?? []), leavesMs),
         soonestRoute: presentSpan(soonestRoute),
         lastRoute: presentSpan(lastRoute ?? (request.namesLast && couldHaveBuses && lastRouteOfDay(context, list.day)))
     };

@@ -13,7 +13,7 @@ import { ServiceDays } from './ServiceDays.js';
 const MOST_CLOSED_DAYS = 3;
 
 /** `{trip, day, extra, boardCall, minute}` for each run at the calls that live data knows of and that `isWanted(run, at)`. */
-function reportedDepartures(network, calls, view, isWanted) {
+export function reportedDepartures(network, calls, view, isWanted) {
     const departures = [];
     for (const boardCall of calls) {
         for (const run of view.runsOf(network.callPattern[boardCall])) {
