@@ -24,6 +24,21 @@ test('namesakes within 300 m are one Stop across operators, with platform wordin
     assert.deepEqual(stop.poles.map(pole => pole.label).sort(), ['1番のりば', '2番のりば']);
 });
 
+test('two distant poles that one feed gives the same number are told apart by their sides', async t => {
+    const api = await startBackend(t, [
+        feedOfPoles([
+            ['駅前 1番のりば', 0],
+            ['駅前 2番のりば', 10],
+            ['駅前 2番のりば', 60],
+            ['駅前 1番のりば', 180]
+        ]),
+        feedOfPoles([['駅前 2番のりば', 250]])
+    ]);
+    const labels = ['1番のりば（東側）', '1番のりば（西側）', '2番のりば', '2番のりば', '2番のりば'];
+    assert.deepEqual((await api.detail('駅前')).stop.poles.map(pole => pole.label).sort(), labels);
+    assert.equal((await api.plan('駅前', 'Z', '8:13')).routes[0].legs[0].pole, '1番のりば（東側）');
+});
+
 test('poles under a station are one Stop under its name, even if the station has no position', async t => {
     const feed = feedOfPoles([
         ['大手口（上り）', 0],

@@ -3,6 +3,7 @@ import { Interner } from '../../containers/Interner.js';
 import { packTexts } from '../../containers/TextColumn.js';
 import { Network } from '../../network/Network.js';
 import { groupStops } from '../poles/GroupStops.js';
+import { labelsWithSides } from '../poles/TwinPoles.js';
 import { linkCopies } from './LinkCopies.js';
 import { linkLines } from './LinkLines.js';
 import { linkStopSearch } from './LinkStopSearch.js';
@@ -17,6 +18,7 @@ function linkStops(editions, texts, places) {
     const spots = stops.flatMap(stop => stop.poles);
     spots.forEach((rows, pole) => rows.forEach(row => (row.pole = pole)));
     const poles = spots.map(([row]) => row);
+    const labels = stops.flatMap(stop => labelsWithSides(stop.poles.map(([row]) => row)));
     return {
         poles,
         poleNumbers: rowsByEdition.map(rows => rows.map(row => row.pole)),
@@ -27,7 +29,7 @@ function linkStops(editions, texts, places) {
             stopPoleStarts: startsOf(stops.map(stop => stop.poles.length)),
             poleLat: Float64Array.from(poles, pole => pole.lat),
             poleLon: Float64Array.from(poles, pole => pole.lon),
-            poleLabel: Int32Array.from(poles, pole => texts.add(pole.label))
+            poleLabel: Int32Array.from(labels, label => texts.add(label))
         }
     };
 }
