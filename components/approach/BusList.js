@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isCalledOff } from '../../functions/common/Buses.js';
 import { busFilters } from '../../includes/approach/BusFilters.js';
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
+import { isFeedUnread } from '../../includes/live/BusStatus.js';
 import { overtakenWarnings } from '../../includes/rides/RideWords.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -25,7 +26,7 @@ import FirstBusCard from './FirstBusCard.js';
  * pole. `notice` says why there are none, or none today, and `actions` stand under the card.
  */
 export default function BusList({ result, coming, from, to, notice, actions, heading, footer }) {
-    const { lines, alerts = [], directions = [], silentLineIds = [] } = result.answer ?? {};
+    const { lines, alerts = [], directions = [] } = result.answer ?? {};
     const [filterValue, setFilterValue] = useState(null);
     const isRecent = useIsRecent(result);
     const { open, sheet } = useBusSheet(coming, result, { from, to });
@@ -58,7 +59,7 @@ export default function BusList({ result, coming, from, to, notice, actions, hea
             {first && (
                 <FirstBusCard
                     {...propsOf(first)}
-                    isFeedSilent={isRecent && silentLineIds.includes(first.lineId)}
+                    isFeedSilent={isRecent && isFeedUnread(first, lineWithId(lines, first.lineId), result.fetchedAt)}
                     from={from}
                     to={to}
                     onPress={() => open(propsOf(first))}

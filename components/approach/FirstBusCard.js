@@ -31,7 +31,7 @@ function factsOf(bus) {
               }
           ]
         : [{ caption: timetabledLabel(bus) || t('approach.departure'), value: departsLabel(bus) }];
-    return pole ? [{ caption: t('approach.pole'), value: pole.replace(/のりば$/, '') }, ...times] : times;
+    return pole ? [{ caption: t('approach.pole'), value: pole.replace(/のりば(?=（|$)/, '') }, ...times] : times;
 }
 
 function Facts({ facts }) {
@@ -70,9 +70,9 @@ export default function FirstBusCard({ bus, line, warnings, isFeedSilent, from, 
     const facts = factsOf(bus);
     const hasTrack = bus.status === 'running' && !to;
     const notes = [
-        bus.needsBooking && bus.note,
+        bus.note,
         !line.hasRealtime && t('approach.noLive'),
-        isFeedSilent && bus.status === 'scheduled' && t('approach.feedSilent')
+        isFeedSilent && t('approach.feedSilent')
     ].filter(Boolean);
 
     const above = spoken(signOf(bus, line), spokenStatuses(statuses), about);

@@ -9,7 +9,7 @@ import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useToday } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
-import { expectedTime, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { expectedTime, isFeedUnread, spokenStatuses } from '../../includes/live/BusStatus.js';
 import { cardRides } from '../../includes/clips/CardRides.js';
 import { expectedArrival } from '../../includes/rides/ComingRides.js';
 import { overtakenWarnings, pairTitle } from '../../includes/rides/RideWords.js';
@@ -77,10 +77,7 @@ export default function PairClipCard({ clip }) {
     const [first, ...later] = rides;
     const isStuck = useIsOffline() || Boolean(result.error);
     const isFeedSilent =
-        useIsRecent(result) &&
-        coming.state === 'running' &&
-        first.status === 'scheduled' &&
-        answer.silentLineIds?.includes(first.lineId);
+        useIsRecent(result) && first && isFeedUnread(first, lineWithId(answer.lines, first.lineId), fetchedAt);
 
     const warnings = overtakenWarnings(coming.rides)(first);
     const endings = {

@@ -10,7 +10,7 @@ export default function BusNews({ bus, line, alerts, fetchedAt, isCompact }) {
     const areCurrent = useTicking(nowMs => !fetchedAt || areAlertsCurrent(fetchedAt, nowMs));
     // An alert about this very bus holds for as long as the bus does.
     const shown = alertsOfBus(alerts, bus).filter(alert => areCurrent || alert.scope === 'bus');
-    const note = liveAsOf([bus]) ?? (isFeedUnread(bus, line, Date.parse(fetchedAt)) && t('bus.liveUnread'));
+    const note = liveAsOf([bus]) ?? (isFeedUnread(bus, line, fetchedAt) && t('bus.liveUnread'));
     return (
         <>
             {note && (

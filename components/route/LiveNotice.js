@@ -25,7 +25,7 @@ function OverdueBus({ from, to, scheduledTime, headsign }) {
 /** Says so when a list rests on the timetable only because live data has stopped. */
 export default function LiveNotice({ answer: { routes, lines, overdueBus }, fetchedAt }) {
     const mayStillCome = useTicking(nowMs => overdueBus !== null && isStillToCome(overdueBus, nowMs));
-    const isUnread = leg => isFeedUnread(leg, lineWithId(lines, leg.lineId), Date.parse(fetchedAt));
+    const isUnread = leg => isFeedUnread(leg, lineWithId(lines, leg.lineId), fetchedAt);
     if (mayStillCome) {
         return <OverdueBus {...overdueBus} />;
     }

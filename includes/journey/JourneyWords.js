@@ -38,10 +38,11 @@ export function troubleWords(itinerary, { kind, legIndex }) {
     return t(`journey.trouble.${kind}`, { bus, from: calls[0].name, to: calls.at(-1).name });
 }
 
-/** What missing a ride's bus means, or null if no later one is known. */
+/** What missing a ride's bus means, or null if no later one is known. It names the stop, which may not be the last. */
 export function ifMissedWords({ next, calls }) {
     const time = iso => clockTimeFrom(calendarDayAt(Date.parse(calls[0].departAt)), iso);
-    return next && t('journey.ifMissed', { departs: time(next.departAt), arrives: time(next.arriveAt) });
+    const { name } = calls.at(-1);
+    return next && t('journey.ifMissed', { departs: time(next.departAt), name, arrives: time(next.arriveAt) });
 }
 
 const TIGHT_MINUTES = 2;

@@ -49,6 +49,8 @@ function beforeBoarding(legs, guidance, { today, bus }) {
         walk: walking(walkMinutes),
         wait: whereTheBusIs(guidance, { stopsAway, time })
     };
+    const departs = !answers[stage].includes(time) && t('bus.departs', { time });
+    const wait = minutesLeft > 0 && !isCountedDown && t('bus.inTime', { time: duration(minutesLeft) });
     return {
         before: isChanging && gettingOff(legs[legIndex - 1]),
         place: calls[0],
@@ -57,8 +59,7 @@ function beforeBoarding(legs, guidance, { today, bus }) {
         answer: answers[stage],
         facts: dotted(
             stage === 'leave' && t('route.walk', { minutes: walkMinutes }),
-            t('bus.departs', { time }) +
-                (minutesLeft > 0 && !isCountedDown ? ` ${t('bus.inTime', { time: duration(minutesLeft) })}` : ''),
+            [departs, wait].filter(Boolean).join(' '),
             !isChanging && fareOf(rides)
         ),
         warning: (guidance.isTooFar && t('journey.tooFar')) || (isOverdue && t('journey.overdueNote'))

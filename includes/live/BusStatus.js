@@ -1,7 +1,7 @@
 import { ARRIVING_STOPS, expectedMs, isCalledOff, isLive } from '../../functions/common/Buses.js';
 import { LIVE } from '../../functions/common/Limits.js';
-import { calendarDayAt, countdownMinutes, MINUTE_MS, minuteOfIso } from '../../functions/common/Time.js';
-import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, spoken } from '../text/Format.js';
+import { calendarDayAt, countdownMinutes, minuteOfIso } from '../../functions/common/Time.js';
+import { clockTime, clockTimeFrom, dotted, duration, laterDayLabel, minutesBetween, spoken } from '../text/Format.js';
 import { boundFor, signWords } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 import { delayMinutesOf } from './LiveBuses.js';
@@ -129,11 +129,12 @@ export function liveAsOf(buses) {
     return oldest && t('bus.liveAsOf', { time: clockTime(oldest) });
 }
 
-/** Whether a bus that is due soon has no live data only because its feed could not be read. */
-export function isFeedUnread(bus, line, fetchedMs) {
-    const isDue = Math.abs(Date.parse(bus.scheduledTime) - fetchedMs) <= LIVE.dueMinutes * MINUTE_MS;
-    const isChecked = fetchedMs - Date.parse(bus.checkedAt) <= LIVE.freshMs;
-    return line.hasRealtime && bus.status === 'scheduled' && isDue && !isChecked;
+/** Whether a bus that is due soon has no live data only because its feed could not be read when it was `fetchedAt`. */
+export function isFeedUnread(bus, line, fetchedAt) {
+    const isDue = Math.abs(minutesBetween(fetchedAt, bus.scheduledTime)) <= LIVE.dueMinutes;
+    const isChecked = Date.parse(fetchedAt) - Date.parse(bus.checkedAt) <= LIVE.freshMs;
+    // A bus from a saved week has no trip, and no feed was asked about it.
+    return Boolean(bus.tripId) && line.hasRealtime && bus.status === 'scheduled' && isDue && !isChecked;
 }
 
 export const spokenStatuses = statuses => spoken(...statuses.map(status => status.label));

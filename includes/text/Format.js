@@ -31,6 +31,8 @@ export function clockTimeFrom(day, iso) {
 
 export const dayLabel = day => `${clockOfDay(day).format(t('time.dayFormat'))}(${t('time.weekdays')[weekdayOf(day)]})`;
 
+export const shortDate = day => clockOfDay(day).format('M/D');
+
 export const fullDate = day => clockOfDay(day).format(t('time.dateFormat'));
 
 /** The day of a bus that is not today's: 明日, or its date. Null for today's, which runs until 04:00. */

@@ -80,7 +80,7 @@ export const journey = {
     spare: '余裕%{time}',
     noSpare: '余裕なし',
     shortBy: '%{time}足りません',
-    ifMissed: '逃すと次は %{departs}発（%{arrives}着）',
+    ifMissed: '逃すと次は %{departs}発（%{name} %{arrives}着）',
     afterwards: '降りたあと',
     lastWalk: '最後に%{name}まで徒歩%{minutes}分',
     trouble: {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { encodeMessage } from '../../dev/RealtimeMessage.js';
+import { DepartedAnswer } from '../../functions/common/schemas/Journeys.js';
+import { isFeedUnread } from '../../includes/live/BusStatus.js';
 import { late, leaves, liveCase, LONG_LINE, marked, seconds, skips, update, withLive } from '../support/LiveLine.js';
 import { iso, msAt } from '../support/TestBackend.js';
 
@@ -110,4 +112,24 @@ test("a cancellation without a date means that day's bus, from early morning to 
     );
     api.later('23:50');
     assert.equal(await api.at('A'), 'scheduled 7:00');
+});
+
+test('a feed that cannot be read is mentioned only beside a bus that is due', async t => {
+    const api = await withLive(t, { now: '7:50', trips: TWO_BUSES, entities: [] });
+    async function unreadAt(time) {
+        const { buses, lines } = await api.approach('C');
+        return buses.map(bus => isFeedUnread(bus, lines[0], iso(time)));
+    }
+    assert.deepEqual(await unreadAt('7:50'), [false, false]);
+    api.later('7:55', PAUSES.fails);
+    assert.deepEqual(await unreadAt('7:55'), [true, false]);
+});
+
+test('a bus that has left keeps its delay only while it is live', async t => {
+    const api = await withLive(t, { now: '8:12', entities: [update([late(1, 240)])] });
+    const { id: stopId } = await api.stop('B');
+    const leftAt = async () => (await api.ask(DepartedAnswer, '/departed', { stopId })).buses[0].leftAt;
+    assert.equal(await leftAt(), iso('8:09'));
+    api.later('8:15', PAUSES.fails);
+    assert.equal(await leftAt(), null);
 });

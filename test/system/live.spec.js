@@ -62,3 +62,28 @@ test('a reminder is set and cancelled, and a refused permission is explained', a
     await remind({ notifications: 'denied' });
     await expect(rider.text('通知が許可されていません')).toBeVisible();
 });
+
+test('a route list says that its live data has stopped, and leads to a bus that may still come', async ({
+    rider,
+    page
+}) => {
+    let overdueOf = () => null;
+    await page.route('**/api/route', async route => {
+        const answer = JSON.parse(await (await route.fetch()).text(), (_key, value) =>
+            value?.type === 'bus' ? { ...value, ...NOT_LIVE, checkedAt: undefined } : value
+        );
+        await route.fulfill({ json: { ...answer, overdueBus: overdueOf(answer.routes[0].legs[0]) } });
+    });
+    await rider.open();
+    await rider.planRoute('みなと駅前', '県立病院');
+    await expect(rider.text('時刻表の時刻で検索しています')).toBeVisible();
+
+    const stopOf = ({ stopId, label }) => ({ id: stopId, name: label });
+    const times = { scheduledTime: '2026-06-02T08:40:00+09:00', staleTime: '2026-06-02T08:49:00+09:00' };
+    overdueOf = leg => ({ ...leg, ...times, from: stopOf(leg.from), to: stopOf(leg.to) });
+    await rider.open();
+    await rider.planRoute('みなと駅前', '県立病院');
+    await expect(rider.text(/みなと駅前 8:40発の.*まだ来ていない可能性があります/)).toBeVisible();
+    await rider.tap('接近情報を見る');
+    await expect(rider.text('県立病院へ行く このあとのバス')).toBeVisible();
+});

@@ -44,3 +44,17 @@ test(
         await expect(rider.text('ほかの系統の運行は確認できません')).toBeVisible();
     }
 );
+
+test('the keyboard reaches the rows of a long list that are not drawn yet', async ({ rider, page }) => {
+    await page.setViewportSize({ width: 390, height: 600 });
+    await rider.open();
+    await rider.openLines(TERMINAL);
+    const drawnCount = await rider.find('checkbox').count();
+    const reached = new Set();
+    await rider.find('checkbox').first().focus();
+    for (let step = 0; step < drawnCount + 2; step++) {
+        await page.keyboard.press('Tab', { delay: 200 });
+        reached.add(await page.locator('[role=checkbox]:focus').getAttribute('aria-label'));
+    }
+    expect(reached.size).toBe(drawnCount + 2);
+});

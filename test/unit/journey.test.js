@@ -16,7 +16,7 @@ import {
 import { guidanceOf } from '../../includes/journey/Guidance.js';
 import { itineraryOfEnds } from '../../includes/journey/Itinerary.js';
 import { advance, Journey, journeyOf } from '../../includes/journey/Journey.js';
-import { alarmWords } from '../../includes/journey/JourneyWords.js';
+import { alarmWords, ifMissedWords } from '../../includes/journey/JourneyWords.js';
 import { stageWords } from '../../includes/journey/StageWords.js';
 import { fixAt, foundRide, itineraryOf, msOf } from '../support/Itineraries.js';
 
@@ -310,4 +310,15 @@ test('a night coach that rests early or late on a long hop keeps its time, and o
     };
     assert.deepEqual([delayAt('3:00', 210_000), delayAt('7:00', 320_000)], [0, 0]);
     assert(delayAt('8:00', 360_000) > 20);
+});
+
+test('the next bus names the stop that its arrival is for, and a far-off departure is said once', () => {
+    const rider = follow(STRAIGHT, ONWARD);
+    const { itinerary } = rider.journey;
+    const next = { departAt: isoAt(msOf('8:16')), arriveAt: isoAt(msOf('8:24')) };
+    assert.equal(ifMissedWords({ ...itinerary.rides[0], next }), '逃すと次は 8:16発（E 8:24着）');
+    const wordsAt = time => stageWords(itinerary, rider.at(time), { today: 20606, bus: {} });
+    assert.deepEqual(wordsAt('5:00').answer, ['', '8:00', '発']);
+    assert.match(wordsAt('5:00').facts, /^あと3時間・/);
+    assert.match(wordsAt('7:50').facts, /^8:00発・/);
 });

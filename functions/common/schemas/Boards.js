@@ -76,7 +76,6 @@ export const StopToStopAnswer = z.object({
     /** The rides and the lines of the whole day. */
     rideCount: z.int(),
     lineCount: z.int(),
-    silentLineIds: liveNews.silentLineIds,
     alerts: z.array(Alert),
     lines
 });

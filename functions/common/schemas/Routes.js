@@ -9,6 +9,8 @@ import { Place, Stop } from './Stops.js';
 
 const LegEnd = Place.extend({ pole: optionalText });
 
+const NamedStop = Stop.pick({ id: true, name: true });
+
 const OptionalSpan = z.object(span).nullable().default(null);
 
 const leg = { from: LegEnd, to: LegEnd, ...span, path: Path };
@@ -108,7 +110,10 @@ export const RouteAnswer = z.object({
         .nullable(),
     notice: z.enum(['last_bus_gone', 'no_bus_today', 'not_today', 'too_late']).nullable().default(null),
     /** A late bus whose live data has gone stale. Its time has passed, but it may still come. */
-    overdueBus: z.object({ ...boarding, from: Stop, to: Stop }).nullable().default(null),
+    overdueBus: z
+        .object({ ...boarding, from: NamedStop, to: NamedStop })
+        .nullable()
+        .default(null),
     /** With `too_late`: the soonest route for a rider who leaves now. */
     soonestRoute: OptionalSpan,
     /** The last way of the timetable day. */

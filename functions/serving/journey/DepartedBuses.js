@@ -33,7 +33,7 @@ export async function departedBuses(network, { from, to }, { liveFeeds, nowMs })
         const isRecent = leavesMs >= nowMs - LEFT_WITHIN_MINUTES * MINUTE_MS || run?.isLive;
         const leftMs = Math.min(nowMs, leavesMs);
         return mayHaveLeft && isRecent && !calledOffPart(departure, view)
-            ? { departure, leftMs, leftAt: forecastMs ? isoAt(leftMs) : null }
+            ? { departure, leftMs, leftAt: run?.isLive ? isoAt(leftMs) : null }
             : [];
     });
     return {

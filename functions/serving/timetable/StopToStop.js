@@ -85,7 +85,6 @@ export async function stopToStop(pair, search, { liveFeeds }) {
         nextDayRide,
         rideCount: all.length,
         lineCount: unique(all.map(ride => network.lineOfCall(ride.boardCall).id)).length,
-        silentLineIds: days.lines.filter(line => view.isSilent(line)).map(line => line.id),
         alerts: view.alertsAt(calls, shown),
         lines: linesOfBuses(network, calls, shown)
     };

@@ -1,5 +1,5 @@
 import { minBy, uniqueBy } from '../../../common/Lists.js';
-import { presentStop } from '../../stops/PresentStop.js';
+import { stopIdOf } from '../../stops/StopLookup.js';
 import { reportedDepartures } from '../../timetable/ComingBuses.js';
 import { presentBoarding } from '../../timetable/PresentBoarding.js';
 import { StopPair } from '../../timetable/StopPair.js';
@@ -12,13 +12,14 @@ export function presentOverdueBus({ network, view }, routes, fromMs) {
     const isOverdue = (run, at) =>
         !run.isLive && run.scheduledDepartures[at] < view.nowMs && run.lastDepartures[at] >= fromMs;
     const stopsOf = ({ boardCall, alightCall }) => [boardCall, alightCall].map(call => network.stopOfCall(call));
+    const named = stop => ({ id: stopIdOf(network, stop), name: network.stopName(stop) });
     const firstRides = view.hasNews ? routes.flatMap(route => route.rides.slice(0, 1)) : [];
     const buses = uniqueBy(firstRides.map(stopsOf), String).flatMap(([from, to]) => {
         const pair = new StopPair(network, from, to);
         return reportedDepartures(network, pair.calls, view, isOverdue).map(departure => ({
             ...presentBoarding(network, pair.toRide(departure), view),
-            from: presentStop(network, from),
-            to: presentStop(network, to)
+            from: named(from),
+            to: named(to)
         }));
     });
     const coming = buses.filter(bus => bus.status === 'scheduled');
