@@ -12,18 +12,18 @@ function sideOf(pole, twin) {
     return east > 0 ? '東側' : '西側';
 }
 
-/**
- * The labels of a Stop's poles, with a side added where one feed gives two distant poles one number. Two feeds that
- * do so more likely mean the same pole, and one of them has it in the wrong place.
- */
+const twinAmong = (poles, pole) => poles.find(other => metersApart(pole, other) >= LEAST_METERS);
+
+/** Two feeds that put one number far apart more likely mean the same pole, and one has it in the wrong place. */
+const haveTwins = poles =>
+    [...groupBy(poles, pole => pole.edition).values()].some(own => own.some(pole => twinAmong(own, pole)));
+
+/** The labels of a Stop's poles, with a side added where two distant poles have one number. */
 export function labelsWithSides(poles) {
-    const keyOf = ({ edition, label }) => `${edition} ${label}`;
-    const numbered = groupBy(
-        poles.filter(({ label }) => /番のりば$/.test(label)),
-        keyOf
-    );
+    const byLabel = groupBy(poles, pole => pole.label);
+    const shared = [...byLabel.keys()].filter(label => /番のりば$/.test(label) && haveTwins(byLabel.get(label)));
     return poles.map(pole => {
-        const twin = numbered.get(keyOf(pole))?.find(other => metersApart(pole, other) >= LEAST_METERS);
+        const twin = shared.includes(pole.label) && twinAmong(byLabel.get(pole.label), pole);
         return twin ? `${pole.label}（${sideOf(pole, twin)}）` : pole.label;
     });
 }
