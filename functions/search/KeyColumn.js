@@ -7,19 +7,29 @@ export const packKeys = rows => packTexts(rows.map(names => keysOf(names).split(
 
 const GRAM_BITS = 18;
 const ROW_END = 10;
+const KEY_EDGE = EDGE.charCodeAt(0);
 
 // Reading more lists, or much longer ones than the rarest, costs more than checking the rows that they would rule out.
 const MOST_LISTS = 4;
 const MOST_TIMES_LONGER = 12;
 
 // A *gram* is a hash of two neighbouring characters, or of one that can be searched for alone, such as a kanji.
-// Any two letters are in a great many sounds, so those are taken three at a time.
+// Any two letters are in a great many sounds, so those are taken three at a time. A whole key is a gram too.
 const gramOf = (first, second) => Math.imul((first << 16) | second, 0x9e3779b1) >>> (32 - GRAM_BITS);
 const isOfSound = code => code >= 0x41 && code <= 0x5a;
 const standsAlone = code => code > 0x3096 || (code > 0x5a && code < 0x3041) || (code > 0x20 && code < 0x41);
 
+/** The hash of the key under way after one more character, or null outside a key. */
+function keyAfter(key, code) {
+    if (code === KEY_EDGE) {
+        return 0;
+    }
+    return key === null || code === ROW_END ? null : (Math.imul(key, 31) + code) & 0xfffffff;
+}
+
 /** Calls `onGram(gram, row)` for the grams in each line of a text. */
 function eachGram(text, onGram) {
+    let key = null;
     for (let at = 0, row = 0, previous = ROW_END, earlier = ROW_END; at < text.length; at++) {
         const code = text.charCodeAt(at);
         if (code === ROW_END) {
@@ -34,6 +44,10 @@ function eachGram(text, onGram) {
         if (standsAlone(code)) {
             onGram(gramOf(0, code), row);
         }
+        if (code === KEY_EDGE && key !== null) {
+            onGram(gramOf(1, key), row);
+        }
+        key = keyAfter(key, code);
         earlier = previous;
         previous = code;
     }
