@@ -1,4 +1,5 @@
 import { fold } from '../../common/Folding.js';
+import { ensure } from '../../common/Lists.js';
 import { linesSharingBuses } from '../../network/Copies.js';
 
 // Numbers and names repeat all over the country, so two lines are the same only if they also run on the same roads.
@@ -17,11 +18,16 @@ function keysOf(network, { index, shortName, longName }) {
     });
 }
 
+const stopsByLine = () => new Map();
+
+const stopsOf = (network, line) =>
+    ensure(network.derive(stopsByLine), line, () => {
+        const calls = network.patternsOf(line).flatMap(pattern => network.callsOf(pattern));
+        return new Set(calls.map(call => network.stopOfCall(call)));
+    });
+
 function shareRoads(network, lines) {
-    const [fewer, more] = lines
-        .map(line => network.patternsOf(line).flatMap(pattern => network.callsOf(pattern)))
-        .map(calls => new Set(calls.map(call => network.stopOfCall(call))))
-        .sort((a, b) => a.size - b.size);
+    const [fewer, more] = lines.map(line => stopsOf(network, line)).sort((a, b) => a.size - b.size);
     const common = [...fewer].filter(stop => more.has(stop)).length;
     const least = lines.every(line => line.shortName) ? Math.min(LEAST_COMMON_STOPS, more.size) : 2;
     return common >= Math.max(least, fewer.size / 2);
