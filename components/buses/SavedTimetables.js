@@ -24,7 +24,7 @@ function timetablesAt(cache, stop) {
                 params: { stopId: stop.id, stopName: stop.name, directions }
             };
         });
-    const pairs = savedPairs(cache).filter(({ from }) => isSameStop(from.id, stop.id));
+    const pairs = savedPairs(cache, ([fromStopId]) => isSameStop(fromStopId, stop.id));
     return [
         ...savedLines(cache, stop.id).flatMap(ofLine),
         ...pairs.map(pair => ({ title: pairTitle(pair), screen: 'StopToStop', params: pair }))

@@ -15,7 +15,7 @@ const MOST_PAIRS = 10;
 /** The pairs that were viewed lately, each a tap away. */
 export default function RecentPairs({ onPick }) {
     const { cache } = useServices();
-    const pairs = useMemo(() => savedPairs(cache).slice(0, MOST_PAIRS), [cache]);
+    const pairs = useMemo(() => savedPairs(cache, (_ids, at) => at < MOST_PAIRS), [cache]);
     if (pairs.length === 0) {
         return <NothingHere icon="ray-start-arrow" title={t('between.startTitle')} text={t('between.startText')} />;
     }

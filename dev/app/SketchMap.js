@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Caption, Disc } from '../../components/map/MarkerViews.js';
@@ -117,10 +117,13 @@ function SizedMap({ markers, paths, start, size, onRegionChange, onMarkerPress }
 export default function SketchMap(props) {
     const colors = useColors();
     const [size, setSize] = useState(null);
+    const frame = useRef(null);
+    // onLayout first reports a frame later, and a phone's map does not wait for that.
+    useLayoutEffect(() => setSize(frame.current.getBoundingClientRect()), []);
     // A screen that is hidden behind another has no size.
     const measure = ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout);
     return (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.variant }]} onLayout={measure}>
+        <View ref={frame} style={[StyleSheet.absoluteFill, { backgroundColor: colors.variant }]} onLayout={measure}>
             {size && <SizedMap size={size} {...props} />}
         </View>
     );

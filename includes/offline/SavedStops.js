@@ -16,19 +16,23 @@ const AboutLine = WeekAnswer.pick({ line: true });
 const AboutPair = z.object({ from: Stop, to: Stop });
 
 /** The latest saved answer about each subject, as `{ids, answer}`, where `idCount` ids of its key name the subject. */
-function latestAnswers(cache, kinds, idCount, schema) {
+function latestAnswers(cache, kinds, idCount, schema, isWanted = () => true) {
     const idsOf = key => key.split('.').slice(1, 1 + idCount);
     const keys = cache.keys().filter(key => kinds.includes(key.split('.')[0]));
     return uniqueBy(keys, key => idsOf(key).join())
+        .filter((key, at) => isWanted(idsOf(key), at))
         .map(key => ({ ids: idsOf(key), answer: cache.read(key, schema)?.answer }))
         .filter(({ answer }) => answer);
 }
 
 // A revision can change a Stop's id. Each keeps the id that it was asked for by, since its answers are saved under that.
 
-/** The pairs of Stops that were viewed in the last 7 days, latest first, as `{from, to}`. */
-export const savedPairs = cache =>
-    latestAnswers(cache, PAIR_KINDS, 2, AboutPair).map(({ ids, answer }) => ({
+/**
+ * The pairs of Stops that were viewed in the last 7 days, latest first, as `{from, to}`. A saved answer is slow to read,
+ * so only those are read that pass `isWanted([fromStopId, toStopId], index)`.
+ */
+export const savedPairs = (cache, isWanted) =>
+    latestAnswers(cache, PAIR_KINDS, 2, AboutPair, isWanted).map(({ ids, answer }) => ({
         from: { ...answer.from, id: ids[0] },
         to: { ...answer.to, id: ids[1] }
     }));
@@ -36,8 +40,8 @@ export const savedPairs = cache =>
 /** The other ends of the viewed pairs that start or end at a Stop, latest first. */
 export const savedPartners = (cache, stopId) =>
     uniqueBy(
-        savedPairs(cache).flatMap(({ from, to }) =>
-            isSameStop(from.id, stopId) ? to : isSameStop(to.id, stopId) ? from : []
+        savedPairs(cache, ids => ids.some(id => isSameStop(id, stopId))).map(({ from, to }) =>
+            isSameStop(from.id, stopId) ? to : from
         ),
         stop => stop.id
     );

@@ -1,4 +1,4 @@
-import { createStoredList } from './StoredList.js';
+import { createStoredList, UNCOMPILED } from './StoredList.js';
 
 const RECENT_COUNT = 8;
 
@@ -10,7 +10,10 @@ export function createRecents(storage, name, Item, isSame) {
         remember: item =>
             list
                 .update(items =>
-                    [Item.parse(item), ...items.filter(other => !isSame(item, other))].slice(0, RECENT_COUNT)
+                    [Item.parse(item, UNCOMPILED), ...items.filter(other => !isSame(item, other))].slice(
+                        0,
+                        RECENT_COUNT
+                    )
                 )
                 .catch(() => {}),
         forget: () => list.update(() => [])

@@ -3,6 +3,9 @@ import { createStore } from 'zustand';
 
 const VERSION = 1;
 
+/** Compiling a schema takes zod far longer than checking a few items, and a save comes with a tap. */
+export const UNCOMPILED = { jitless: true };
+
 /** The value in a JSON text if it fits the schema, else undefined. */
 export function parseJson(schema, text) {
     try {
@@ -36,10 +39,7 @@ export function createStoredList(storage, name, Item) {
             await read();
         }
         const items = change(store.getState().items);
-        // Compiling a schema takes zod far longer than checking a few items, and a save comes with a tap.
-        const lines = items.map(item =>
-            JSON.stringify({ version: VERSION, item: Item.parse(item, { jitless: true }) })
-        );
+        const lines = items.map(item => JSON.stringify({ version: VERSION, item: Item.parse(item, UNCOMPILED) }));
         await storage.setItem(key, [...lines, ...foreignLines].join('\n'));
         store.setState({ items });
     }
