@@ -58,6 +58,7 @@ export default function DestinationPickerScreen({ route: { params } }) {
                             icon={stop.isRecent ? 'history' : 'bus-stop'}
                             title={stop.name}
                             detail={aboutStop(stop)}
+                            leadsOn={false}
                             onPress={() => pick({ id: stop.id, name: stop.name })}
                         />
                     )}

@@ -11,7 +11,10 @@ import RowFrame from './RowFrame.js';
 /** An action that would leave the words less room than this drops below them. */
 const LEAST_WIDTH = 104;
 
-/** A row of a list or a menu. `mark` sits inside it, and `action` is a second control beside it. */
+/**
+ * A row of a list or a menu. `mark` sits inside it, and `action` is a second control beside it. One that `leadsOn` to
+ * another screen ends in an arrow.
+ */
 export default function ListRow({
     icon,
     title,
@@ -20,6 +23,7 @@ export default function ListRow({
     mark,
     action,
     isLocked = false,
+    leadsOn = !action && !mark,
     label = spoken(title, detail, note),
     ...rest
 }) {
@@ -45,7 +49,7 @@ export default function ListRow({
                 )}
             </Column>
             {mark}
-            {rest.onPress && !action && !mark && (
+            {rest.onPress && leadsOn && (
                 <Icon name={isLocked ? 'lock-outline' : 'chevron-right'} size={20} tone="muted" />
             )}
         </RowFrame>
