@@ -60,7 +60,7 @@ export function sortBy(items, scoreOf) {
 
 /** The distinct values, commonest first. */
 export const byFrequency = values =>
-    [...groupBy(values, value => value).values()].sort((a, b) => b.length - a.length).map(([value]) => value);
+    sortBy([...groupBy(values, value => value).values()], alike => -alike.length).map(([value]) => value);
 
 /** The integers from `start` up to but not including `end`. */
 export function range(start, end) {

@@ -8,6 +8,7 @@ import { routeEndpoints } from './endpoints/RouteEndpoints.js';
 import { searchEndpoints } from './endpoints/SearchEndpoints.js';
 import { timetableEndpoints } from './endpoints/TimetableEndpoints.js';
 import { tripEndpoints } from './endpoints/TripEndpoints.js';
+import { joinBatch } from './Batches.js';
 import { createAdmission, readBody } from './Guards.js';
 import { asRefusal, found, ready } from './Refusals.js';
 
@@ -55,6 +56,7 @@ export function createApi({ clock, log, currentNetwork, liveFeeds, loadPlaces, .
     async function answerTo(request, response) {
         const endpoint = router.find(request.method, request.url) ?? undefined;
         const body = endpoint && request.method === 'POST' ? await readBody(request, response) : undefined;
+        await joinBatch();
         const rider = await admit(request, { endpoint: endpoint?.store, body });
         return found(endpoint, 'endpoint').handler(rider, parametersOf(request, endpoint), body);
     }

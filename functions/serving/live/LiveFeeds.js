@@ -15,8 +15,7 @@ export { LIVE_FEED_LIMITS };
 /** Alerts that could not be fetched again for this long may well have been withdrawn. */
 const ALERTS_KEPT_MS = 180 * MINUTE_MS;
 
-/** Enough for each live feed alone and for the sets that cities' routes need. */
-const FEED_SETS_KEPT = 300;
+const FEED_SETS_KEPT = 30;
 const RUNS_REMEMBERED = 20_000;
 
 const isSameList = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);
@@ -27,7 +26,7 @@ export function createLiveFeeds({ clock, log, download, limits = LIVE_FEED_LIMIT
     // These speak of trips by their numbers, so each network has its own.
     const caches = () => ({
         snapshots: new Map(),
-        feedSets: new LRUCache({ max: FEED_SETS_KEPT, ttl: LIVE_FEED_LIMITS.shareMs, ttlAutopurge: true }),
+        feedSets: new LRUCache({ max: FEED_SETS_KEPT }),
         remembered: new LRUCache({ max: RUNS_REMEMBERED })
     });
 
