@@ -5,7 +5,7 @@ import { MORNING, PORTS } from './DevRun.js';
 
 export const APP_URL = `http://127.0.0.1:${PORTS.app}`;
 
-/** The details of a test that moves the backend's clock. Such tests run one at a time, after the others. */
+/** The details of a test that moves the backend's clock. Such tests run one at a time, before the others. */
 export const MOVES_CLOCK = { tag: '@clock' };
 
 export const test = base.extend({
