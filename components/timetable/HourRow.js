@@ -9,12 +9,16 @@ import MinuteCell from './MinuteCell.js';
 const MOST_HOUR_SCALE = 1.4;
 const FRAME_WIDTH = 2 * (SPACE.l + SPACE.s + 1);
 
+/** In px. With a line's tag under it, a cell needs more room, or its mark would seem to belong to the bus before. */
+const CELL_WIDTH = { plain: TOUCH + 2, tagged: 56, ofText: 38 };
+
 /** The widths of an hour's heading and of a cell, which grow with the text, and how many cells fit in a row. */
-export function useGridWidths() {
+export function useGridWidths({ hasTags }) {
     const scale = Math.max(1, useTextScale());
     const hourWidth = 34 * Math.min(scale, MOST_HOUR_SCALE);
     const room = Math.min(useWindowDimensions().width, WIDTH.content) - FRAME_WIDTH - hourWidth;
-    const cellsPerRow = Math.max(1, Math.floor(room / (TOUCH + 2 + 38 * (scale - 1))));
+    const leastWidth = (hasTags ? CELL_WIDTH.tagged : CELL_WIDTH.plain) + CELL_WIDTH.ofText * (scale - 1);
+    const cellsPerRow = Math.max(1, Math.floor(room / leastWidth));
     return { hourWidth, cellsPerRow, cellWidth: Math.floor(room / cellsPerRow) };
 }
 

@@ -40,10 +40,10 @@ function GridFoot({ timetable, table, marks: { legend, kindOf }, tags }) {
 /** The timetable as on a bus stop: a row for each hour, opened at the present one. */
 export default function TimeGrid({ timetable, table, alerts }) {
     const { day, weeks, departures, shown, next, hasGone, nowMinute } = table;
-    const widths = useGridWidths();
     const [openKey, open] = useReducer((_, bus) => bus && busKey(bus), null);
 
     const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
+    const widths = useGridWidths({ hasTags: tags.length > 0 });
     const marks = markDepartures(departures, tagOf);
     const rows = hourRows(shown, widths.cellsPerRow);
     const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
