@@ -23,13 +23,13 @@ function TooLate({ request, soonestRoute, onSearch }) {
     );
 }
 
-function DayIsOver({ askedDay, notice, lastRoute, overdueBus }) {
+function DayIsOver({ askedDay, notice, lastRoute }) {
     const day = askedDay === useTicking(calendarDayAt) ? t('route.today') : dayLabel(askedDay);
-    const hasLeft = useTicking(nowMs => nowMs > Date.parse(lastRoute?.departAt));
-    const afterItsTime = overdueBus ? 'route.lastIsOverdue' : 'route.lastHasLeft';
+    // A bus that no feed follows may be late, so only its time is said to have passed.
+    const isPast = useTicking(nowMs => nowMs > Date.parse(lastRoute?.departAt));
     const aboutLast =
         lastRoute &&
-        t(hasLeft ? afterItsTime : 'route.lastIsEarlier', {
+        t(isPast ? 'route.lastIsPast' : 'route.lastIsEarlier', {
             day,
             time: clockTimeFrom(askedDay, lastRoute.departAt)
         });

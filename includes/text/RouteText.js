@@ -23,9 +23,8 @@ export const route = {
         no_bus_today: '%{day}は、この区間を行くバスがありません。',
         not_today: '%{day}中には到着できません。'
     },
-    lastHasLeft: '%{day}の最終便（%{time}発）は発車しました。',
+    lastIsPast: '%{day}の最終便（%{time}発）の時刻を過ぎました。',
     lastIsEarlier: '%{day}の最終便（%{time}発）には間に合いません。',
-    lastIsOverdue: '%{day}の最終便（%{time}発）は、時刻表の時刻を過ぎました。',
     overdue: '%{stop} %{time}発の%{sign}は遅れていて、まだ来ていない可能性があります。',
     seeApproach: '接近情報を見る',
     feedUnread: '接近情報を取得できない路線は、時刻表の時刻で検索しています。',

@@ -175,7 +175,7 @@ test(
         await rider.planRoute('青葉小学校', TERMINAL);
         await expect(rider.text('今からでは23:55に間に合いません')).toBeVisible();
         await rider.tap('今から出発で検索');
-        await expect(rider.text(/本日の最終便（\S+発）は発車しました/)).toBeVisible();
+        await expect(rider.text(/本日の最終便（\S+発）の時刻を過ぎました/)).toBeVisible();
         await expect(rider.journeys.first()).toHaveAccessibleName(/^翌\d:/);
     }
 );
