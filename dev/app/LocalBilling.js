@@ -4,7 +4,7 @@ import axios from 'axios';
 import { NO_ENTITLEMENT } from '../../functions/common/Entitlements.js';
 import { Entitlement } from '../../functions/common/schemas/Entitlement.js';
 import { BillingError, BillingService } from '../../includes/BillingService.js';
-import { parseJson } from '../../includes/stores/StoredList.js';
+import { parseJson } from '../../includes/Parsing.js';
 
 /**
  * Billing without a store. It keeps its Entitlement in AsyncStorage and tells the dev store function, which plays

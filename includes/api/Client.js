@@ -1,5 +1,7 @@
 import { create } from 'axios';
 
+import { UNCOMPILED } from '../Parsing.js';
+
 const TIMEOUT_MS = 10_000;
 
 /** A slow sign-in must not hold up a bus time, so after this long a request goes without its token. */
@@ -46,7 +48,7 @@ export function createClient({ baseURL, session, onReach, isPremium = () => fals
                 ...(token && { Authorization: `Bearer ${token}` })
             };
             const response = await http({ ...request, headers });
-            const { data, success } = schema.safeParse(response.data);
+            const { data, success } = schema.safeParse(response.data, UNCOMPILED);
             return success ? { data } : { failure: 'bad_answer' };
         } catch (error) {
             if (request.signal?.aborted) {

@@ -5,6 +5,7 @@ import { PlannedRide } from '../../functions/common/schemas/Journeys.js';
 import { Place } from '../../functions/common/schemas/Stops.js';
 import { parseStopId } from '../../functions/common/StopIds.js';
 import { isoOfMinute, minuteOfIso } from '../../functions/common/Time.js';
+import { UNCOMPILED } from '../Parsing.js';
 
 /**
  * A route as the phone keeps it, to follow or for a later day. It holds the timetable's times and no trip ids. A ride
@@ -25,6 +26,9 @@ export const Itinerary = z.object({
         .min(1),
     lastWalkMinutes: z.int()
 });
+
+/** Leaves out the fields that an itinerary does not keep. */
+const asItinerary = fields => Itinerary.parse(fields, UNCOMPILED);
 
 export const placeOfCall = ({ name, lat, lon, stopId }) => ({ kind: 'stop', label: name, lat, lon, stopId });
 
@@ -68,7 +72,7 @@ export function itineraryOfRoute({ legs }, lines) {
         next: null,
         walkMinutes: minutesOnFoot(legs[at - 1])
     });
-    return Itinerary.parse({
+    return asItinerary({
         from: legs[0].from,
         to: legs.at(-1).to,
         rides: legs.flatMap((leg, at) => (leg.type === 'bus' ? rideOf(leg, at) : [])),
@@ -87,7 +91,7 @@ export const itineraryOfRide = ride => ({
 export function itineraryOfEnds({ bus, line, from, to }) {
     const callAt = ({ id, name }, time) => bareCall({ stopId: id, name, time, ...parseStopId(id) });
     const calls = [callAt(from, bus.scheduledTime), callAt(to, bus.arriveAt)];
-    return Itinerary.parse(itineraryOfRide({ ...bus, line, calls, beyond: [], next: null, hasEndsOnly: true }));
+    return asItinerary(itineraryOfRide({ ...bus, line, calls, beyond: [], next: null, hasEndsOnly: true }));
 }
 
 /** The RunKey of a departure, a ride or a bus leg at a Stop. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { RideReport } from '../../functions/common/schemas/Journeys.js';
 import { MINUTE_MS } from '../../functions/common/Time.js';
+import { UNCOMPILED } from '../Parsing.js';
 import { alarmTime, withAlarm } from './Alarms.js';
 import { afterFix } from './Fixes.js';
 import { Itinerary } from './Itinerary.js';
@@ -27,7 +28,7 @@ export const Journey = z.object({
 
 export const journeyOf = itinerary => ({
     itinerary,
-    progress: legsOf(itinerary).map(() => Progress.parse({})),
+    progress: legsOf(itinerary).map(() => Progress.parse({}, UNCOMPILED)),
     reports: [],
     unlisted: [],
     wantsAlarm: true,

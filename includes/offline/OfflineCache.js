@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { sortBy, sumOf } from '../../functions/common/Lists.js';
 import { Moment } from '../../functions/common/schemas/Basics.js';
 import { DAY_MS, isoAt } from '../../functions/common/Time.js';
-import { parseJson } from '../stores/StoredList.js';
+import { parseJson } from '../Parsing.js';
 
 const PREFIX = 'sorobus.cache.';
 const MAX_AGE_MS = 7 * DAY_MS;

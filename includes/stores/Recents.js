@@ -1,4 +1,5 @@
-import { createStoredList, UNCOMPILED } from './StoredList.js';
+import { UNCOMPILED } from '../Parsing.js';
+import { createStoredList } from './StoredList.js';
 
 const RECENT_COUNT = 8;
 

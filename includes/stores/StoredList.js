@@ -1,19 +1,9 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
+import { parseJson, UNCOMPILED } from '../Parsing.js';
+
 const VERSION = 1;
-
-/** Compiling a schema takes zod far longer than checking a few items, and a save comes with a tap. */
-export const UNCOMPILED = { jitless: true };
-
-/** The value in a JSON text if it fits the schema, else undefined. */
-export function parseJson(schema, text) {
-    try {
-        return schema.parse(JSON.parse(text));
-    } catch {
-        return undefined;
-    }
-}
 
 /**
  * A zustand store of `{items, isUnreadable}` that lives in AsyncStorage, one versioned item to a line. A line that
