@@ -222,3 +222,19 @@ test('a long answer is compressed for a caller that accepts it, and reads the sa
     assert.equal(plain.body.departures.length, 40);
     assert.deepEqual(packed.body, plain.body);
 });
+
+test("a token's signature is checked once, and again when the token has expired", async t => {
+    t.mock.timers.enable({ apis: ['Date'], now: 0 });
+    const expired = Object.assign(new Error('Expired'), { code: 'auth/id-token-expired' });
+    const verifyToken = t.mock.fn(async uid => (Date.now() < 3_600_000 ? { uid, exp: 3600 } : Promise.reject(expired)));
+    const api = await town(t, { verifyToken, imports: false });
+    const isPremium = async token => (await api.send('/entitlement', { token })).body.premium;
+    assert.deepEqual([await isPremium('premium'), await isPremium('free')], [true, false]);
+
+    t.mock.timers.tick(3_599_999);
+    assert.deepEqual([await isPremium('premium'), await isPremium('free')], [true, false]);
+    assert.equal(verifyToken.mock.callCount(), 2);
+
+    t.mock.timers.tick(1);
+    assert.equal(await api.codeOf('/entitlement'), '401 unauthenticated');
+});

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { withTimeLimit } from '../TimeLimit.js';
 
 /** Checking a token is quick, unless Google's keys have to be fetched and do not come. */
@@ -6,6 +8,9 @@ const VERIFY_MS = 2000;
 /** For this long after a failure it is not logged again, and no request waits for the keys. */
 const OUTAGE_MS = 60_000;
 const VERIFY_IN_OUTAGE_MS = 100;
+
+/** A rider sends one token for an hour, and checking its signature takes as long as writing a small board. */
+const TOKENS_REMEMBERED = 20_000;
 
 const BAD_TOKEN_CODES = [
     'auth/invalid-id-token',
@@ -29,16 +34,28 @@ const isBadToken = ({ code, message }) =>
  * it could not be checked. Only a good one has a uid.
  */
 export function createTokenCheck({ verifyToken, log }) {
+    /** `{uid, exp}` by good token. It expires at `exp`, in seconds by the machine's own clock. */
+    const verified = new LRUCache({ max: TOKENS_REMEMBERED });
     let failedAt = -Infinity;
     const isOutage = () => performance.now() - failedAt < OUTAGE_MS;
+
+    async function uidOf(bearer) {
+        const known = verified.get(bearer);
+        if (Date.now() < known?.exp * 1000) {
+            return known.uid;
+        }
+        const { uid, exp } = await withTimeLimit(verifyToken(bearer), isOutage() ? VERIFY_IN_OUTAGE_MS : VERIFY_MS);
+        verified.set(bearer, { uid, exp });
+        return uid;
+    }
+
     return async function checkToken(header) {
         const bearer = /^Bearer (\S+)$/i.exec(header)?.[1];
         if (!bearer) {
             return { token: header ? 'bad' : 'none' };
         }
         try {
-            const waitMs = isOutage() ? VERIFY_IN_OUTAGE_MS : VERIFY_MS;
-            return { token: 'good', uid: (await withTimeLimit(verifyToken(bearer), waitMs)).uid };
+            return { token: 'good', uid: await uidOf(bearer) };
         } catch (error) {
             if (isBadToken(error)) {
                 return { token: 'bad' };
