@@ -2,17 +2,17 @@ import { Fragment } from 'react';
 
 import { walkMinutes } from '../../functions/common/Limits.js';
 import { reasonForNoBus } from '../../includes/approach/Board.js';
-import { nearbyWays } from '../../includes/approach/NearbyWays.js';
+import { laterBusWords, nearbyWays } from '../../includes/approach/NearbyWays.js';
 import { cardStatuses, calledOffStatus, unnumberedName } from '../../includes/buses/BusWords.js';
 import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
-import { departsLabel, expectedTime } from '../../includes/live/BusStatus.js';
+import { departsLabel } from '../../includes/live/BusStatus.js';
 import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
-import { boundFor, lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { lineWithId, poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import BusCard from '../buses/BusCard.js';
 import BusSummary, { spokenSummary } from '../buses/BusSummary.js';
@@ -27,29 +27,16 @@ import { Pills } from '../ui/Pill.js';
 function useWays(stop, minutes) {
     const { clock } = useServices();
     const lists = [useBusesNow(stop.ways[0]), useBusesNow(stop.ways[1])].slice(0, stop.ways.length);
-    useTicking(nowMs =>
-        nearbyWays(lists, minutes, nowMs)
-            .map(way => way.reachable?.scheduledTime)
-            .join()
-    );
-    return nearbyWays(lists, minutes, clock.now());
+    const waysAt = nowMs => nearbyWays(lists, minutes, nowMs).map(way => ({ ...way, ...laterBusWords(way, nowMs) }));
+    useTicking(nowMs => String(waysAt(nowMs).map(way => [way.gap, way.hint])));
+    return waysAt(clock.now());
 }
 
-/** A way as the card shows it: the `summary` of its soonest bus, and the phrases of a `hint` if the rider cannot walk there in time. */
-function describeWay({ bus, reachable, afterGap }, lines) {
+/** A way as the card shows it: the `summary` of its soonest bus, and its `hint`. */
+function describeWay({ bus, gap, hint }, lines) {
     const line = lineWithId(lines, bus.lineId);
-    const gap = afterGap && t('approach.afterGap', { time: expectedTime(afterGap) });
-    const otherSign =
-        reachable && reachable.headsign !== bus.headsign && t('common.aside', { text: boundFor(reachable.headsign) });
-    return {
-        summary: {
-            bus,
-            line,
-            detail: dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap),
-            statuses: cardStatuses(bus)
-        },
-        hint: reachable && [t('approach.reachable', { time: expectedTime(reachable) }), otherSign].filter(Boolean)
-    };
+    const detail = dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap);
+    return { summary: { bus, line, detail, statuses: cardStatuses(bus) }, hint };
 }
 
 function Way({ summary, hint }) {

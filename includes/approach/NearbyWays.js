@@ -2,6 +2,10 @@ import { expectedMs, isCalledOff } from '../../functions/common/Buses.js';
 import { sortBy } from '../../functions/common/Lists.js';
 import { countdownMinutes, MINUTE_MS } from '../../functions/common/Time.js';
 import { stillToCome } from '../buses/StillToCome.js';
+import { expectedTime } from '../live/BusStatus.js';
+import { laterDayLabel } from '../text/Format.js';
+import { boundFor } from '../text/LineWords.js';
+import { t } from '../text/Text.js';
 
 /** A rider should know that missing a bus means a wait this long. */
 const LONG_GAP_MS = 60 * MINUTE_MS;
@@ -33,3 +37,17 @@ export const nearbyWays = (ways, walkMinutes, nowMs) =>
         ways.map(buses => wayOf(buses, walkMinutes, nowMs)),
         way => (way.bus ? expectedMs(way.bus) : Number.MAX_SAFE_INTEGER)
     );
+
+/**
+ * What a way says of its later buses: the `gap` after the soonest, or the phrases of a `hint` if the rider cannot walk
+ * there in time. After the day's last bus these are on another day, which they name.
+ */
+export function laterBusWords({ bus, reachable, afterGap }, nowMs) {
+    const timeOf = later => ({ time: (laterDayLabel(later.scheduledTime, nowMs) ?? '') + expectedTime(later) });
+    const signOf = ({ headsign }) =>
+        headsign === bus.headsign ? [] : [t('common.aside', { text: boundFor(headsign) })];
+    return {
+        gap: afterGap && t('approach.afterGap', timeOf(afterGap)),
+        hint: reachable && [t('approach.reachable', timeOf(reachable)), ...signOf(reachable)]
+    };
+}

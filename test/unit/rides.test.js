@@ -5,7 +5,7 @@ import { NOT_LIVE } from '../../functions/common/Buses.js';
 import { dayOfDate } from '../../functions/common/Time.js';
 import { busFilters } from '../../includes/approach/BusFilters.js';
 import { suggestDestinations } from '../../includes/approach/Destinations.js';
-import { nearbyWays } from '../../includes/approach/NearbyWays.js';
+import { laterBusWords, nearbyWays } from '../../includes/approach/NearbyWays.js';
 import { calledOffStatus } from '../../includes/buses/BusWords.js';
 import { afterThat } from '../../includes/clips/ClipWords.js';
 import { overtakenRides } from '../../includes/rides/ComingRides.js';
@@ -70,6 +70,19 @@ test('a nearby card leads with the soonest way, and names the first bus that a w
         nearbyWays([south, north], 2, msAt('9:00')).map(way => way.bus),
         [north[0], undefined]
     );
+});
+
+test("after the day's last bus, a nearby card names the day of the next", () => {
+    const wordsAt = (now, ...times) => {
+        const [way] = nearbyWays([times.map(time => ride(time))], 5, msAt(now));
+        const { gap, hint } = laterBusWords(way, msAt(now));
+        return gap ?? hint.join('');
+    };
+    assert.equal(wordsAt('19:38', '19:40', '20:10'), '歩いて間に合うのは 20:10発');
+    assert.equal(wordsAt('19:38', '19:40', '2026-06-03 20:10'), '歩いて間に合うのは 明日20:10発');
+    assert.equal(wordsAt('19:00', '19:40', '2026-06-06 10:20'), 'このあとは 6月6日(土)10:20');
+    assert.equal(wordsAt('23:50', '2026-06-03 0:20', '2026-06-03 6:00'), 'このあとは 明日6:00');
+    assert.equal(wordsAt('2026-06-03 0:05', '2026-06-03 0:20', '2026-06-03 6:00'), 'このあとは 6:00');
 });
 
 test('destinations put recent ones first, and are found by their reading', () => {
