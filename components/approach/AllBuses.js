@@ -24,10 +24,10 @@ function BoardNotice({ result, from, state, buses }) {
     if (state === 'runOut') {
         return <RunOut result={result} stop={from} />;
     }
+    const first = buses.find(bus => !isCalledOff(bus));
     // After midnight, 本日 would be read as the day of the morning's buses.
-    const isSmallHours =
-        state === 'noMoreToday' && !laterDayLabel(buses.find(bus => !isCalledOff(bus)).scheduledTime, clock.now());
-    const title = t(`approach.states.${isSmallHours ? 'noneUntilMorning' : state}`);
+    const isSmallHours = first && !laterDayLabel(first.scheduledTime, clock.now());
+    const title = t(`approach.${isSmallHours ? 'inSmallHours' : 'states'}.${state}`);
     return buses.length > 0 ? (
         <Banner text={title} />
     ) : (

@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { arrivesLabel, briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
-import { departsLabel } from '../../includes/live/BusStatus.js';
-import { expectedArrival } from '../../includes/rides/ComingRides.js';
+import { briefStatuses, unnumberedName } from '../../includes/buses/BusWords.js';
 import { dotted, fareLabel, spoken } from '../../includes/text/Format.js';
 import { poleName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
@@ -18,14 +16,11 @@ import Tappable from '../ui/Tappable.js';
  * where other lines have live data, so that a line without it has to say so.
  */
 export default memo(function BusRow({ bus, line, warnings, isAmongLive, onOpen }) {
-    const times = bus.arriveAt
-        ? `${departsLabel(bus)} → ${arrivesLabel(bus, expectedArrival(bus))}`
-        : departsLabel(bus);
     const fare = bus.arriveAt && fareLabel(bus.fareYen, bus.lowestFareYen);
     const summary = {
         bus,
         line,
-        detail: dotted(times, poleName(bus), fare, unnumberedName(line)),
+        detail: dotted(poleName(bus), fare, unnumberedName(line)),
         statuses: [...briefStatuses(bus), ...warnings]
     };
     const wordsAt = spokenSummary(summary);

@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { arrivesLabel, timetabledLabel } from '../../includes/buses/BusWords.js';
-import { busStatuses, departsLabel, signOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
+import { useTicking } from '../../includes/hooks/useTicking.js';
+import {
+    busStatuses,
+    departsLabel,
+    isFarOff,
+    signOf,
+    spokenCountdown,
+    spokenStatuses
+} from '../../includes/live/BusStatus.js';
 import { expectedArrival } from '../../includes/rides/ComingRides.js';
 import { fareLabel, spoken } from '../../includes/text/Format.js';
 import { aboutLine, poleName } from '../../includes/text/LineWords.js';
@@ -19,19 +27,19 @@ import BusTrack, { spokenTrack } from './BusTrack.js';
 /** A value longer than this, such as a pole named by where its buses go, takes smaller type and more room. */
 const SHORT_VALUE_LENGTH = 6;
 
+const rideFacts = ride => [
+    { caption: departsLabel(ride), value: arrivesLabel(ride, expectedArrival(ride)) },
+    { caption: t('bus.stopCount', { stops: ride.stopCount }), value: fareLabel(ride.fareYen, ride.lowestFareYen) }
+];
+
 /** The card's columns, each `{caption, value}`: the pole, the time and, for a ride, its arrival and fare. */
-function factsOf(bus) {
+function factsOf(bus, isTimeShown) {
     const pole = poleName(bus);
-    const times = bus.arriveAt
-        ? [
-              { caption: departsLabel(bus), value: arrivesLabel(bus, expectedArrival(bus)) },
-              {
-                  caption: t('bus.stopCount', { stops: bus.stopCount }),
-                  value: fareLabel(bus.fareYen, bus.lowestFareYen)
-              }
-          ]
-        : [{ caption: timetabledLabel(bus) || t('approach.departure'), value: departsLabel(bus) }];
-    return pole ? [{ caption: t('approach.pole'), value: pole.replace(/のりば(?=（|$)/, '') }, ...times] : times;
+    const departure = { caption: timetabledLabel(bus) || t('approach.departure'), value: departsLabel(bus) };
+    return [
+        pole && { caption: t('approach.pole'), value: pole.replace(/のりば(?=（|$)/, '') },
+        ...(bus.arriveAt ? rideFacts(bus) : [!isTimeShown && departure])
+    ].filter(Boolean);
 }
 
 function Facts({ facts }) {
@@ -67,7 +75,8 @@ function Facts({ facts }) {
 export default function FirstBusCard({ bus, line, warnings, isFeedSilent, from, to, onPress }) {
     const about = aboutLine(line);
     const statuses = [...busStatuses(bus), ...warnings];
-    const facts = factsOf(bus);
+    const isTimeShown = useTicking(nowMs => isFarOff(bus, nowMs));
+    const facts = factsOf(bus, isTimeShown);
     const hasTrack = bus.status === 'running' && !to;
     const notes = [
         bus.note,
@@ -101,7 +110,7 @@ export default function FirstBusCard({ bus, line, warnings, isFeedSilent, from, 
                 </Label>
             </Column>
             <Countdown bus={bus} size="hero" />
-            <Facts facts={facts} />
+            {facts.length > 0 && <Facts facts={facts} />}
             {notes.map(note => (
                 <Label key={note} size="small" tone="muted" centred>
                     {note}

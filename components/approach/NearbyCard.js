@@ -8,7 +8,6 @@ import { useIsRecent } from '../../includes/hooks/useIsRecent.js';
 import { useRefetchWhen } from '../../includes/hooks/useRefetchWhen.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { alertsBeside } from '../../includes/live/Alerts.js';
-import { departsLabel } from '../../includes/live/BusStatus.js';
 import { useBusesNow } from '../../includes/live/useLiveBuses.js';
 import { useIsOffline, useServices } from '../../includes/Services.js';
 import { dotted, spoken } from '../../includes/text/Format.js';
@@ -35,7 +34,7 @@ function useWays(stop, minutes) {
 /** A way as the card shows it: the `summary` of its soonest bus, and its `hint`. */
 function describeWay({ bus, gap, hint }, lines) {
     const line = lineWithId(lines, bus.lineId);
-    const detail = dotted(departsLabel(bus), poleName(bus), unnumberedName(line), gap);
+    const detail = dotted(poleName(bus), unnumberedName(line), gap);
     return { summary: { bus, line, detail, statuses: cardStatuses(bus) }, hint };
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { isCalledOff } from '../../functions/common/Buses.js';
 import { badgeColors } from '../../includes/LineColors.js';
-import { spoken } from '../../includes/text/Format.js';
+import { clockTime, spoken } from '../../includes/text/Format.js';
 import { lineName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
@@ -22,7 +22,7 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
         <Tappable
             label={spoken(
                 isNext && t('timetable.nextBus'),
-                `${Math.floor(bus.minute / 60) % 24}:${minute}`,
+                clockTime(bus.scheduledTime),
                 mark,
                 tag,
                 ...statuses.map(status => status.label),

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useTextScale } from '../../includes/hooks/useTextScale.js';
 import { useTicking } from '../../includes/hooks/useTicking.js';
 import { countdownParts } from '../../includes/live/BusStatus.js';
 import Label, { Figure, FigureLine } from './Label.js';
@@ -9,6 +10,11 @@ import { Column, Row } from './Layout.js';
 
 /** More characters than this do not fit across a narrow phone in the figure's size. */
 const LONGEST_FIGURE_WORDS = 6;
+
+/** In a row, such long words take two lines of this width, in px, to leave room for the bus's sign. */
+const FOLDED_WIDTH = 56;
+
+const isClockTime = figure => figure.includes(':');
 
 function HeroCountdown({ lead, figure, unit }) {
     if (!figure) {
@@ -22,41 +28,48 @@ function HeroCountdown({ lead, figure, unit }) {
     return (
         <Row gap="xs" wraps style={styles.hero}>
             {lead !== '' && (
-                <Label size="title" bold={!unit}>
+                <Label size="title" bold={isClockTime(figure)}>
                     {lead}
                 </Label>
             )}
             <Label bold size="hero" style={styles.number}>
                 {figure}
             </Label>
-            {unit && <Label size="title">{unit}</Label>}
+            <Label size="title">{unit}</Label>
         </Row>
     );
 }
 
-function RowCountdown({ lead, figure, unit }) {
-    if (unit) {
-        return (
-            <FigureLine style={styles.rigid}>
-                {lead}
-                <Figure>{figure}</Figure>
-                {unit}
-            </FigureLine>
-        );
-    }
+function RowWords({ words }) {
+    const maxWidth = FOLDED_WIDTH * useTextScale();
     return (
+        <Label bold size="small" style={[styles.rigid, words.length > LONGEST_FIGURE_WORDS && { maxWidth }]}>
+            {words}
+        </Label>
+    );
+}
+
+const RowFigure = ({ lead, figure, unit }) => (
+    <FigureLine style={styles.rigid}>
+        {lead}
+        <Figure>{figure}</Figure>
+        {unit}
+    </FigureLine>
+);
+
+function RowCountdown({ lead, figure, unit }) {
+    if (!figure) {
+        return <RowWords words={lead} />;
+    }
+    return lead && isClockTime(figure) ? (
         <Column style={[styles.rigid, styles.stacked]}>
-            {lead !== '' && (
-                <Label bold size="small">
-                    {lead}
-                </Label>
-            )}
-            {figure && (
-                <Label bold size="headline">
-                    {figure}
-                </Label>
-            )}
+            <Label bold size="small">
+                {lead}
+            </Label>
+            <RowFigure figure={figure} unit={unit} />
         </Column>
+    ) : (
+        <RowFigure lead={lead} figure={figure} unit={unit} />
     );
 }
 

@@ -173,12 +173,15 @@ export function countdownLabel(bus, nowMs) {
 
 const LONGEST_COUNT = 99;
 
+/** Such a bus shows its time in place of a countdown. */
+export const isFarOff = (bus, nowMs) => minutesLeft(bus, nowMs) > LONGEST_COUNT;
+
 /** A countdown as `[lead, figure, unit]`: the minutes left, or the day and time of a bus that is far off. */
 export function countdownParts(bus, nowMs) {
-    const minutes = minutesLeft(bus, nowMs);
-    if (minutes > LONGEST_COUNT) {
-        return [laterDayLabel(bus.scheduledTime, nowMs), expectedTime(bus)];
+    if (isFarOff(bus, nowMs)) {
+        return [laterDayLabel(bus.scheduledTime, nowMs), expectedTime(bus), t('bus.departsMark')];
     }
+    const minutes = minutesLeft(bus, nowMs);
     return minutes && !bus.mayNotStop ? [t('bus.in'), minutes, t('time.minuteUnit')] : [countdownLabel(bus, nowMs)];
 }
 

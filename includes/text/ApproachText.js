@@ -18,10 +18,13 @@ export const approach = {
         noBuses: 'この先の運行予定はありません',
         noMoreToday: '本日は、このあと出るバスがありません',
         noneKnownToday: '本日このあとのバスは確認できません。時刻表がまだ公開されていない系統があります',
-        noneUntilMorning: '今朝の始発まで、バスはありません',
         suspended: '運休・休止のため、ここから乗れるバスはありません',
         unpublished: 'この日の時刻表はまだ公開されていません',
         setDownOnly: 'このバス停は降車専用です'
+    },
+    inSmallHours: {
+        noMoreToday: '今朝の始発まで、バスはありません',
+        noneKnownToday: '今朝までのバスは確認できません。時刻表がまだ公開されていない系統があります'
     },
     setDownText: 'ここから乗れるバスはありません。',
     noneInFilter: '表示中のバスに、該当するものはありません',

@@ -20,7 +20,11 @@ export const dotted = (...parts) => parts.filter(Boolean).join('・');
  */
 export const spoken = (...parts) => parts.filter(Boolean).join('、');
 
-export const clockTime = iso => japanClock(Date.parse(iso)).format('H:mm');
+/** 8:05. A list writes dozens of these a second, which would take dayjs several times as long. */
+export function clockTime(iso) {
+    const minute = minuteOfIso(iso) % DAY_MINUTES;
+    return `${Math.floor(minute / 60)}:${String(minute % 60).padStart(2, '0')}`;
+}
 
 /** A time that says so when it is not on `day`: 翌6:30, 前日23:10 or 6/4 6:30. */
 export function clockTimeFrom(day, iso) {

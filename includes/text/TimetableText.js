@@ -5,7 +5,7 @@ export const timetable = {
     dayOf: '%{date}のダイヤ',
     special: '特別ダイヤ',
     lines: '系統',
-    lineCount: '%{lines}系統',
+    lineCount: '計%{lines}系統',
     turn: '方面を切り替える',
     chooseLines: '系統と方面を選ぶ',
     filterHint: '降りるバス停・系統で絞る',

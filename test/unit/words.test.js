@@ -19,14 +19,14 @@ test('a direction is headed by its commonest two destinations', () => {
 test('a scheduled bus counts down from its day and time to its last minute', () => {
     assert.deepEqual(
         ['2026-06-01 23:00', '7:20', '7:21', '9:00', '9:01'].map(now => spokenCountdown(BUS, msAt(now))),
-        ['明日9:00', '9:00', 'あと99分', 'まもなく発車予定', '']
+        ['明日9:00発', '9:00発', 'あと99分', 'まもなく発車予定', '']
     );
 });
 
 test('a bus that may not stop gives its day and time, but no countdown', () => {
     assert.deepEqual(
         ['2026-06-01 23:00', '8:50', '9:00'].map(now => spokenCountdown({ ...BUS, mayNotStop: true }, msAt(now))),
-        ['明日9:00', '', '']
+        ['明日9:00発', '', '']
     );
 });
 
