@@ -107,7 +107,7 @@ export default function PairClipCard({ clip }) {
             head={head}
             about={dotted(
                 name !== pairTitle(pair) && pairTitle(pair),
-                answer?.lineCount > 0 && t('timetable.lineCount', { lines: answer.lineCount })
+                answer?.lineCount > 1 && t('timetable.lineCount', { lines: answer.lineCount })
             )}
             calledOff={calledOff}
             next={

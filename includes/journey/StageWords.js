@@ -13,6 +13,9 @@ const PRESS_WITHIN_MINUTES = 10;
 
 const walking = minutes => [t('journey.onFoot'), minutes, t('time.minuteUnit')];
 
+/** A time as an answer. Its day, such as 翌, is the lead, because in the figure's size it would not fit a small phone. */
+const timed = (time, unit) => [...time.split(/ ?(\d+:\d+)/, 2), unit];
+
 /** Most buses take the fare at the door on the way out, so it stays in view. */
 const gettingOff = ({ calls, rides }) => t('journey.getOffFirst', { name: calls.at(-1).name }) + fareAside(rides);
 
@@ -27,7 +30,7 @@ function whereTheBusIs({ basis, minutesLeft, delayMinutes }, { stopsAway, time }
         return t(basis === 'timetable' && delayMinutes > 0 ? 'journey.overdue' : 'journey.dueToLeave');
     }
     return minutesLeft > LONGEST_COUNT
-        ? ['', time, t('bus.departsMark')]
+        ? timed(time, t('bus.departsMark'))
         : [t('bus.in'), minutesLeft, t('time.minuteUnit')];
 }
 
@@ -44,12 +47,12 @@ function beforeBoarding(legs, guidance, { today, bus }) {
     const answers = {
         leave:
             minutesToLeave > LONGEST_COUNT
-                ? ['', leaveTime, t('journey.leaves')]
+                ? timed(leaveTime, t('journey.leaves'))
                 : [t('bus.in'), minutesToLeave, t('journey.leaveUnit')],
         walk: walking(walkMinutes),
         wait: whereTheBusIs(guidance, { stopsAway, time })
     };
-    const departs = !answers[stage].includes(time) && t('bus.departs', { time });
+    const departs = answers[stage].at(-1) !== t('bus.departsMark') && t('bus.departs', { time });
     const wait = minutesLeft > 0 && !isCountedDown && t('bus.inTime', { time: duration(minutesLeft) });
     return {
         before: isChanging && gettingOff(legs[legIndex - 1]),
@@ -74,7 +77,7 @@ function onBoard(legs, guidance, { today }) {
     const answers = {
         ride:
             stopsLeft === null
-                ? ['', time, t('bus.arrivesMark')]
+                ? timed(time, t('bus.arrivesMark'))
                 : [(isEstimate ? t('journey.about') : '') + t('bus.in'), stopsLeft, t('journey.stopsUnit')],
         alight: t('journey.alight'),
         due: t('journey.due'),

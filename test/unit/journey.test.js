@@ -317,8 +317,9 @@ test('the next bus names the stop that its arrival is for, and a far-off departu
     const { itinerary } = rider.journey;
     const next = { departAt: isoAt(msOf('8:16')), arriveAt: isoAt(msOf('8:24')) };
     assert.equal(ifMissedWords({ ...itinerary.rides[0], next }), '逃すと次は 8:16発（E 8:24着）');
-    const wordsAt = time => stageWords(itinerary, rider.at(time), { today: 20606, bus: {} });
+    const wordsAt = (time, today = 20606) => stageWords(itinerary, rider.at(time), { today, bus: {} });
     assert.deepEqual(wordsAt('5:00').answer, ['', '8:00', '発']);
+    assert.deepEqual(wordsAt('5:00', 20605).answer, ['翌', '8:00', '発']);
     assert.match(wordsAt('5:00').facts, /^あと3時間・/);
     assert.match(wordsAt('7:50').facts, /^8:00発・/);
 });
