@@ -1,5 +1,6 @@
 import { unique } from '../../functions/common/Lists.js';
-import { clockTime, dotted } from '../text/Format.js';
+import { expectedTime } from '../live/BusStatus.js';
+import { dotted } from '../text/Format.js';
 import { boundFor } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
@@ -10,7 +11,7 @@ export function afterThat([first, ...later]) {
     const described = named.map((bus, at) => {
         const key = bus === last ? 'last' : ['second', 'third'][at];
         const aside = bus.headsign === first.headsign ? '' : t('common.aside', { text: boundFor(bus.headsign) });
-        return t(`clips.${key}`, { time: clockTime(bus.scheduledTime) }) + aside;
+        return t(`clips.${key}`, { time: expectedTime(bus) }) + aside;
     });
     return dotted(...described) || t('timetable.lastBus');
 }

@@ -17,7 +17,9 @@ export function towardLabel(headsigns) {
     return headsigns.length > 2 ? t('timetable.andMore', { name: toward }) : toward;
 }
 
-export const lineName = line => [line.shortName, line.longName].filter(Boolean).join(' ');
+/** A line's number and name. A name such as 3号線 has the number already. */
+export const lineName = ({ shortName, longName }) =>
+    longName.startsWith(`${shortName}号`) ? longName : `${shortName} ${longName}`.trim();
 
 /** The shortest words for a line: its number, or its name where it has none. */
 export const lineTag = line => line.shortName || line.longName;

@@ -3,16 +3,16 @@ import { dateOfDay } from '../../functions/common/Time.js';
 import { useAnswer } from '../hooks/useAnswer.js';
 import { useIsRecent } from '../hooks/useIsRecent.js';
 import { useTicking, useToday } from '../hooks/useTicking.js';
+import { expectedTime } from '../live/BusStatus.js';
 import { useBusesNow } from '../live/useLiveBuses.js';
 import { useIsOffline } from '../Services.js';
-import { clockTime } from '../text/Format.js';
 import { lineTag, lineWithId, poleName } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
 const pairsOf = choice => Object.entries(choice).flatMap(([lineId, ids]) => ids.map(id => `${lineId}.${id}`));
 
 function sentenceOf({ to, isPartWay, lines }, bus) {
-    const words = { stop: to.name, line: lineTag(lineWithId(lines, bus.lineId)), time: clockTime(bus.scheduledTime) };
+    const words = { stop: to.name, line: lineTag(lineWithId(lines, bus.lineId)), time: expectedTime(bus) };
     const aside = poleName(bus) ? t('common.aside', { text: poleName(bus) }) : '';
     return t(isPartWay ? 'timetable.others.partWay' : 'timetable.others.wholeWay', words) + aside;
 }

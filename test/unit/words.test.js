@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { NOT_LIVE } from '../../functions/common/Buses.js';
+import { afterThat } from '../../includes/clips/ClipWords.js';
 import { brightened } from '../../includes/LineColors.js';
 import { busStatuses, liveAsOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
-import { towardLabel } from '../../includes/text/LineWords.js';
+import { lineName, towardLabel } from '../../includes/text/LineWords.js';
 import { iso, msAt } from '../support/TestBackend.js';
 
 const BUS = { ...NOT_LIVE, scheduledTime: iso('9:00') };
@@ -58,4 +59,18 @@ test("live data is dated by its oldest bus's own time", () => {
 
 test('a deep line colour is brightened for a dark map, and a light one is left alone', () => {
     assert.deepEqual(['#000080', '#FFD08A'].map(brightened), ['#6666b3', '#FFD08A']);
+});
+
+test("a card gives its later buses' forecast times, so that they are in order and none is past", () => {
+    const late = { ...BUS, status: 'running', scheduledTime: iso('8:37'), realtimeTime: iso('9:11') };
+    const [second, last] = ['9:04', '22:41'].map(time => ({ ...BUS, scheduledTime: iso(time) }));
+    assert.equal(afterThat([BUS, second, late, last]), '次発 9:04・次々発 9:11・最終 22:41');
+});
+
+test("a line's number is said once", () => {
+    const lines = ['3|3号線', '3|31号線', '25|草津線', '|草津線', '25|'].map(names => names.split('|'));
+    assert.deepEqual(
+        lines.map(([shortName, longName]) => lineName({ shortName, longName })),
+        ['3号線', '3 31号線', '25 草津線', '草津線', '25']
+    );
 });
