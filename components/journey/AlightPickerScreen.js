@@ -13,7 +13,7 @@ export default function AlightPickerScreen({ route: { params } }) {
     const result = useAnswer('runStops', run);
     const { startRide, question } = useStartJourney();
     const choose = ({ stopId, stopCount }) => startRide({ ...run, toStopId: stopId, stopCount }, { isAboard });
-    const subtitle = `${t('bus.departs', { time: clockTime(run.departAt) })} ${boundFor(run.headsign)}`;
+    const subtitle = `${t('bus.scheduledAt', { time: clockTime(run.departAt) })} ${boundFor(run.headsign)}`;
     return (
         <Page title={t('journey.whereOff')} subtitle={subtitle}>
             <ChoiceList

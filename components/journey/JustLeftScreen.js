@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { departedWords } from '../../includes/buses/BusWords.js';
 import { useAnswer } from '../../includes/hooks/useAnswer.js';
 import { runKeyOf } from '../../includes/journey/Itinerary.js';
-import { signOf, statusOfDelay } from '../../includes/live/BusStatus.js';
-import { clockTime, dotted, minutesBetween, spoken } from '../../includes/text/Format.js';
-import { lineWithId, poleName } from '../../includes/text/LineWords.js';
+import { signOf } from '../../includes/live/BusStatus.js';
+import { spoken } from '../../includes/text/Format.js';
+import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
 import BusFacts from '../ui/BusFacts.js';
@@ -17,10 +18,7 @@ import ChoiceList from './ChoiceList.js';
 import { useStartJourney } from './useStartJourney.js';
 
 function DepartedRow({ bus, line, ...rest }) {
-    const detail = dotted(t('bus.departs', { time: clockTime(bus.scheduledTime) }), poleName(bus));
-    const status = bus.leftAt
-        ? statusOfDelay(Math.max(0, minutesBetween(bus.scheduledTime, bus.leftAt)))
-        : { label: t('bus.scheduled') };
+    const { detail, status } = departedWords(bus);
     return (
         <Tappable label={spoken(signOf(bus, line), detail, status.label)} style={styles.row} {...rest}>
             <BusTitle line={line} headsign={bus.headsign} via={bus.via} />

@@ -1,8 +1,8 @@
 import { calendarDayAt } from '../../functions/common/Time.js';
-import { busStatuses } from '../live/BusStatus.js';
+import { busStatuses, departsLabel, statusOfDelay } from '../live/BusStatus.js';
 import { delayMinutesOf } from '../live/LiveBuses.js';
-import { clockTime, clockTimeFrom } from '../text/Format.js';
-import { boundFor } from '../text/LineWords.js';
+import { clockTime, clockTimeFrom, dotted } from '../text/Format.js';
+import { boundFor, poleName } from '../text/LineWords.js';
 import { t } from '../text/Text.js';
 
 /** A line without a number has only an icon for a badge, so a row names it in its small print. */
@@ -16,6 +16,15 @@ export const cardStatuses = bus => busStatuses(bus, { size: 'card', showsNotice:
 /** 予定8:33, to stand beside a forecast so that nobody adds the delay to it again. False for a bus on time. */
 export const timetabledLabel = bus =>
     delayMinutesOf(bus) !== 0 && t('bus.scheduledAt', { time: clockTime(bus.scheduledTime) });
+
+/** `{detail, status}` for a bus that has left. Its rider knows when it really went, so that time comes first. */
+export function departedWords(bus) {
+    const left = { ...bus, realtimeTime: bus.leftAt };
+    return {
+        detail: dotted(departsLabel(left), timetabledLabel(left), poleName(bus)),
+        status: bus.leftAt ? statusOfDelay(delayMinutesOf(left)) : { label: t('bus.scheduled') }
+    };
+}
 
 /** 8:54着, or 翌6:30着 for a ride through midnight. */
 export const arrivesLabel = (ride, time = ride.arriveAt) =>

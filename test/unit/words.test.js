@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { NOT_LIVE } from '../../functions/common/Buses.js';
+import { departedWords } from '../../includes/buses/BusWords.js';
 import { afterThat } from '../../includes/clips/ClipWords.js';
 import { brightened } from '../../includes/LineColors.js';
 import { busStatuses, liveAsOf, spokenCountdown, spokenStatuses } from '../../includes/live/BusStatus.js';
@@ -65,6 +66,18 @@ test("a card gives its later buses' forecast times, so that they are in order an
     const late = { ...BUS, status: 'running', scheduledTime: iso('8:37'), realtimeTime: iso('9:11') };
     const [second, last] = ['9:04', '22:41'].map(time => ({ ...BUS, scheduledTime: iso(time) }));
     assert.equal(afterThat([BUS, second, late, last]), '次発 9:04・次々発 9:11・最終 22:41');
+});
+
+test('a bus that has left gives the time at which it really went', () => {
+    const wordsOf = leftAt => {
+        const { detail, status } = departedWords({ ...BUS, leftAt });
+        return `${detail} ${status.label}`;
+    };
+    assert.deepEqual([iso('9:11'), iso('9:00'), null].map(wordsOf), [
+        '9:11発・予定9:00 約11分遅れ',
+        '9:00発 遅れなし',
+        '9:00発 予定'
+    ]);
 });
 
 test("a line's number is said once", () => {
