@@ -15,7 +15,10 @@ export const route = {
     detail: 'ルート詳細',
     detailHere: 'ルートが見つかると、詳細がここに表示されます',
     steps: { earlier: '1本前', later: '1本後' },
-    noStep: { earlier: 'これより前の24時間にルートはありません', later: 'これより後の24時間にルートはありません' },
+    noStep: {
+        earlier: 'これより前の24時間にルートは見つかりません',
+        later: 'これより後の24時間にルートは見つかりません'
+    },
     orders: { recommended: 'おすすめ', earliest: '早い', cheapest: '安い', leastWalking: '歩かない' },
     today: '本日',
     notices: {
@@ -60,7 +63,7 @@ export const route = {
     transferTakes: '乗換%{minutes}分',
     brokenTransfer: '遅れのため乗り継げない見込みです',
     ifMissed: '逃すと次は %{time}着（+%{cost}）',
-    noneIfMissed: '逃すと次の便はありません',
+    noneIfMissed: '逃すとこの日の便はありません',
     mayNeedBooking: '高速バス・空港バスは、予約が必要な場合があります',
     stayAboard: 'そのまま乗車',
     liveAsOf: '時刻は%{time}時点の遅れを含んでいます',
@@ -100,6 +103,7 @@ export const route = {
         no_stop_near_destination: '目的地から1km以内に対応バス停がありません。',
         not_published: 'この日の時刻表はまだ公開されていません。',
         not_connected: '対応するバス（5本まで）と徒歩では、この2か所はつながっていません。',
-        no_service: 'この日時から24時間以内に乗り継げるバスがありません。日付や時刻を変えてお試しください。'
+        no_service:
+            '公開済みの時刻表には、この日時から24時間以内に乗り継げるバスがありません。日付や時刻を変えてお試しください。'
     }
 };

@@ -87,7 +87,7 @@ test('a card says where to change, what missing a tight transfer costs, and when
     const route = await firstRoute(t, [toB, tight, 'R2: B 10:53, D 11:10']);
     assert.equal(wayOf(route), 'B 行／Bで乗換');
     assert.deepEqual(warnings(route), ['乗換3分・逃すと次は 11:10着（+2時間40分）']);
-    assert.deepEqual(warnings(await firstRoute(t, [toB, tight])), ['乗換3分・逃すと次の便はありません']);
+    assert.deepEqual(warnings(await firstRoute(t, [toB, tight])), ['乗換3分・逃すとこの日の便はありません']);
     assert.deepEqual(warnings(await firstRoute(t, ['R1: A 22:50, B 23:00', 'R2: B 6:00, D 6:20'])), [
         'Bで夜を明かします（7時間待ち）'
     ]);

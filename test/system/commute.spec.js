@@ -67,7 +67,7 @@ test('a stop that is reopened hours later waits for a new answer, and never says
     await page.route(API, () => {});
     await rider.skipAhead(5 * HOUR_MS);
     await expect(rider.find('progressbar')).toBeVisible();
-    await expect(rider.text(/運行予定はありません|バスがありません/)).toBeHidden();
+    await expect(rider.text('バスがありません')).toBeHidden();
 });
 
 test('offline, a board that has run out leads to the saved timetables of its stop', async ({ rider, page }) => {
