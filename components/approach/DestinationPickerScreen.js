@@ -24,9 +24,13 @@ const aboutStop = ({ reading, minutes, after, hasNamesake }) =>
         hasNamesake && t('destinations.after', { name: after })
     );
 
-const NotReached = ({ from }) => (
+const NotReached = ({ from, stops }) => (
     <>
-        <NothingHere icon="bus-stop" title={t('destinations.noneTitle')} text={t('destinations.noneText', from)} />
+        <NothingHere
+            icon="bus-stop"
+            title={t('destinations.noneTitle')}
+            text={t(stops.length > 0 ? 'destinations.noneText' : 'approach.states.noBuses', from)}
+        />
         <RouteFromHere stop={from} />
     </>
 );
@@ -63,7 +67,7 @@ export default function DestinationPickerScreen({ route: { params } }) {
                         />
                     )}
                     ItemSeparatorComponent={Rule}
-                    ListEmptyComponent={answer ? <NotReached from={answer.from} /> : error ? null : <Skeleton />}
+                    ListEmptyComponent={answer ? <NotReached {...answer} /> : error ? null : <Skeleton />}
                 />
             </Fixed>
         </Page>

@@ -32,9 +32,10 @@ function useWays(stop, minutes) {
 }
 
 /** A way as the card shows it: the `summary` of its soonest bus, and its `hint`. */
-function describeWay({ bus, gap, hint }, lines) {
+function describeWay({ bus, gap, hint }, { published }, lines) {
     const line = lineWithId(lines, bus.lineId);
-    const detail = dotted(poleName(bus), unnumberedName(line), gap);
+    // A line without a timetable may have buses in the gap.
+    const detail = dotted(poleName(bus), unnumberedName(line), published && gap);
     return { summary: { bus, line, detail, statuses: cardStatuses(bus) }, hint };
 }
 
@@ -64,7 +65,7 @@ export default function NearbyCard({ stop, result, ...card }) {
     const isStuck = useIsOffline() || Boolean(result.error);
     const minutes = Math.max(1, walkMinutes(stop.distanceMeters));
     const ways = useWays(stop, result.isElsewhere ? 0 : minutes);
-    const shown = ways.filter(way => way.bus).map(way => describeWay(way, result.answer.lines));
+    const shown = ways.filter(way => way.bus).map(way => describeWay(way, stop, result.answer.lines));
     useRefetchWhen(shown.length < ways.length, result);
 
     const walk = t('route.walk', { minutes });

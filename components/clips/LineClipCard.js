@@ -47,6 +47,7 @@ export default function LineClipCard({ clip }) {
           ]
         : [
               { text: footnoteOf(coming, otherBuses, result.error) },
+              { text: coming?.state === 'running' && !coming.published && t('timetable.partlyUnpublished') },
               { text: otherBuses, tone: 'late' },
               { text: holidayNote([coming, bus]), tone: 'late' },
               { text: hasGoneLines && t('timetable.partlyGone'), tone: 'late' }

@@ -84,6 +84,7 @@ export default function PairClipCard({ clip }) {
         runOut: () =>
             isStuck && (answer ? t('busCard.runOut') : result.error?.code === 'offline' && t('clips.notSaved')),
         last: () => t('clips.lastOfDay'),
+        lastKnown: () => t('timetable.partlyUnpublished'),
         noRide: () => t(`between.reasons.${coming.state}`)
     };
     const turn = t(isReversed ? 'clips.wayThere' : 'clips.wayBack');

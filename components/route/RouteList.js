@@ -1,5 +1,5 @@
 import { ROUTE_ORDERS } from '../../functions/common/RouteChoices.js';
-import { busLegsOf, firstToLeave, lastToLeave } from '../../includes/route/Routes.js';
+import { busLegsOf, firstToLeave, lastToLeave, mayLackBuses } from '../../includes/route/Routes.js';
 import { askedDayOf } from '../../includes/route/SearchWords.js';
 import { wholeWalk } from '../../includes/route/WholeWalk.js';
 import { distanceLabel } from '../../includes/search/StopWords.js';
@@ -31,6 +31,7 @@ export default function RouteList({ request, answer, fetchedAt, routes, order, o
             )}
             <LiveNotice answer={answer} fetchedAt={fetchedAt} />
             <ListNotices request={request} answer={answer} onSearch={onSearch} />
+            {mayLackBuses(request, answer) && <Banner text={t('timetable.partlyUnpublished')} />}
             {walk && (
                 <Banner icon="walk" text={t('route.wholeWalk', { ...walk, distance: distanceLabel(walk.meters) })} />
             )}

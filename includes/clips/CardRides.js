@@ -6,8 +6,8 @@ const CARD_RIDES = 3;
 
 /**
  * What a pair's card shows of `comingRides`: up to three `rides`, those `calledOff` before the last of them, and the
- * `ending` that explains fewer than three. That is `last` when the day has no more after them, `runOut` when the
- * answer does not know, and `noRide` when today has none at all.
+ * `ending` that explains fewer than three. That is `last` when the day has no more after them, or `lastKnown` if
+ * some lines have no timetable; `runOut` when the answer does not know; and `noRide` when today has none at all.
  */
 export function cardRides({ state, rides: coming }, answer, today) {
     const running = coming.filter(ride => !isCalledOff(ride));
@@ -19,6 +19,7 @@ export function cardRides({ state, rides: coming }, answer, today) {
         return { rides, calledOff, ending: state === 'runOut' ? state : 'noRide' };
     }
     const reachesDayEnd = answer.date === dateOfDay(today) && !answer.hasMore;
-    const ending = reachesDayEnd ? todays.length <= CARD_RIDES && 'last' : !isFull && 'runOut';
+    const last = answer.published ? 'last' : 'lastKnown';
+    const ending = reachesDayEnd ? todays.length <= CARD_RIDES && last : !isFull && 'runOut';
     return { rides, calledOff, ending: ending || undefined };
 }

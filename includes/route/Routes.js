@@ -18,3 +18,8 @@ const bestByBus = (routes, scoreOf) =>
 export const firstToLeave = routes => bestByBus(routes, route => Date.parse(route.departAt));
 export const lastToLeave = routes => bestByBus(routes, route => -Date.parse(route.departAt));
 export const recommendedByBus = routes => bestByBus(routes, route => routes.indexOf(route));
+
+/** Whether a list speaks of a day's first or last bus, or of having none, although some lines have no timetable. */
+export const mayLackBuses = ({ mode }, { published, notice, reason, lastRoute }) =>
+    !published &&
+    (reason ? reason === 'no_service' : Boolean(notice || lastRoute || mode === 'first' || mode === 'last'));

@@ -68,7 +68,7 @@ export function comingBuses(weeks, choice, liveBuses, nowMs) {
     const buses = withLive(day?.departures ?? [], liveBuses)
         .filter(bus => isStillToCome(bus, nowMs) && !isCalledOff(bus))
         .sort((a, b) => expectedMs(a) - expectedMs(b));
-    const known = { buses, assumedHoliday: Boolean(day?.assumedHoliday) };
+    const known = { buses, published: day?.published, assumedHoliday: Boolean(day?.assumedHoliday) };
     if (buses.length > 0 || !day) {
         return { ...known, state: day ? 'running' : 'unknown', laterBus: null };
     }

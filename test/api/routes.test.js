@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { positionAt } from '../../dev/demo/TownMap.js';
+import { mayLackBuses } from '../../includes/route/Routes.js';
 import { describeRoute, iso, startBackend } from '../support/TestBackend.js';
 import { tinyFeed } from '../support/TinyFeed.js';
 
@@ -133,6 +134,17 @@ test('an empty answer says why', async t => {
     assert.equal(await reasonOf('A', 'D', '7:00'), 'not_connected');
     assert.equal(await reasonOf('A', 'B', '7:00'), 'no_service');
     assert.equal(await reasonOf('A', 'B', '2027-02-07 7:00'), 'not_published');
+});
+
+test("a list doubts its first and last bus once another line's timetable has run out", async t => {
+    const feed = tinyFeed(['R1: A 8:00, B 8:10', 'R2 service=once: A 21:00, B 21:10'], {
+        calendar_dates: [{ service_id: 'once', date: '20260602', exception_type: 1 }]
+    });
+    const api = await startBackend(t, [feed]);
+    const doubts = async (time, mode = 'departure') => mayLackBuses({ mode }, await api.plan('A', 'B', time, { mode }));
+    assert.deepEqual([await doubts('22:00'), await doubts('7:00', 'last')], [false, false]);
+    assert.deepEqual([await doubts('2026-06-03 9:00'), await doubts('2026-06-03 7:00', 'last')], [true, true]);
+    assert.equal(await doubts('2026-06-03 7:00'), false);
 });
 
 test('a coach that set out three days before is still boarded', async t => {

@@ -7,6 +7,7 @@ import { busFilters } from '../../includes/approach/BusFilters.js';
 import { suggestDestinations } from '../../includes/approach/Destinations.js';
 import { laterBusWords, nearbyWays } from '../../includes/approach/NearbyWays.js';
 import { calledOffStatus } from '../../includes/buses/BusWords.js';
+import { cardRides } from '../../includes/clips/CardRides.js';
 import { afterThat } from '../../includes/clips/ClipWords.js';
 import { overtakenRides } from '../../includes/rides/ComingRides.js';
 import { rideListOf } from '../../includes/rides/RideList.js';
@@ -52,6 +53,12 @@ test('a list opens on the bus that matters', () => {
     assert.equal(listed('departure', 541, '8:00'), '0: 9:35 17:50 18:05');
     assert.equal(listed('arrival', 260, '4:00'), 'noEarlier');
     assert.equal(listed('departure', null, '18:06'), 'ended');
+});
+
+test("a pair's card calls a ride the day's last only if every line has a timetable", () => {
+    const coming = { state: 'running', rides: [ride('18:05>18:25')] };
+    const endingIf = published => cardRides(coming, { date: TUESDAY, published }, dayOfDate(TUESDAY)).ending;
+    assert.deepEqual([true, false].map(endingIf), ['last', 'lastKnown']);
 });
 
 test('a ride is overtaken when a later one that runs gets there clearly sooner', () => {

@@ -120,6 +120,8 @@ export const RouteAnswer = z.object({
     lastRoute: OptionalSpan,
     /** The timetable day that the search was about. */
     date: CalendarDate.optional(),
+    /** False if a line near either end has no timetable for that day yet, so that routes may be missing. */
+    published: z.boolean().default(true),
     /** Whether the answer rests on assuming Sunday service for a holiday that a feed does not list. */
     assumedHoliday: z.boolean().default(false),
     alerts: z.array(Alert).default([])

@@ -101,6 +101,7 @@ export async function planRoutes(network, request, { liveFeeds, nowMs }) {
         lines: presentLinesOf(network, boardCallsOf(list.routes)),
         alerts: context.view.alertsOf(busLegs),
         date: dateOfDay(list.day),
+        published: context.lines.every(line => network.isPublished(line, list.day)),
         assumedHoliday:
             busLegs.some(leg => leg.assumedHoliday) ||
             (notice !== null && isDayAssumed(network, callsAt(network, context.origin), list.day)),
