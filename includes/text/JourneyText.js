@@ -110,7 +110,7 @@ export const journey = {
     whereOff: '降りるバス停',
     aboard: 'もう乗っている',
     aboardTitle: '乗っているバス',
-    aboardHint: 'このバス停を出たバス（新しい順）',
+    aboardHint: 'このバス停を出た、または出るころのバス（新しい順）',
     noneLeft: '3時間以内にこのバス停を出たバスはありません'
 };
 

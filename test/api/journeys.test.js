@@ -134,17 +134,20 @@ test('the buses that have left a stop come latest first, however late they run',
         ['t5', 25, 1]
     ]);
     const api = await startBackend(t, [{ tables: tinyFeed([...trips, 'R2: A 8:45, D 9:30']), live }], { now: '9:00' });
-    const departed = async query => {
+    const departed = async (query, field = 'scheduledTime') => {
         const { buses } = await api.ask(
             DepartedAnswer,
             '/departed',
             { stopId: (await api.stop('A')).id, ...query },
             FREE
         );
-        return buses.map(bus => hhmm(bus.scheduledTime)).join(' ');
+        return buses.flatMap(bus => (bus[field] ? hhmm(bus[field]) : [])).join(' ');
     };
     assert.equal(await departed(), '4:30 8:45 8:40 8:30');
     assert.equal(await departed({ toStopId: (await api.stop('D')).id }), '8:45');
+
+    api.clock.ms = msAt('9:14');
+    assert.match(await departed({}, 'leftAt'), /^9:15/);
 });
 
 /** Follows an itinerary at the backend's time, takes the best way on from its trouble, and describes both. */

@@ -83,7 +83,7 @@ export const RunStopsAnswer = z.object({
 });
 
 export const DepartedAnswer = z.object({
-    /** `leftAt` is when live data says that it left. */
+    /** `leftAt` is when live data says that it left, or is about to. */
     buses: z.array(z.object({ ...boarding, leftAt: Moment.nullable() })),
     lines
 });

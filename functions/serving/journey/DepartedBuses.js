@@ -31,7 +31,7 @@ export async function departedBuses(network, { from, to }, { liveFeeds, nowMs })
         const leavesMs = forecastMs || msOfMinute(departure.minute);
         const mayHaveLeft = run?.hasPassed(at) || Math.max(msOfMinute(departure.minute), leavesMs - LAG_MS) <= nowMs;
         const isRecent = leavesMs >= nowMs - LEFT_WITHIN_MINUTES * MINUTE_MS || run?.isLive;
-        const leftMs = Math.min(nowMs, leavesMs);
+        const leftMs = run?.hasPassed(at) ? Math.min(nowMs, leavesMs) : leavesMs;
         return mayHaveLeft && isRecent && !calledOffPart(departure, view)
             ? { departure, leftMs, leftAt: run?.isLive ? isoAt(leftMs) : null }
             : [];
