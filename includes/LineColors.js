@@ -1,7 +1,7 @@
-import { ensure, sumOf } from '../functions/common/Lists.js';
+import { sumOf } from '../functions/common/Lists.js';
 
 // For lines that name no colour. Each carries white text at 4.5:1 or better.
-const PALETTE = ['#28559B', '#B5441E', '#2E7048', '#6B4FA3', '#00707F', '#A8326E', '#8A5A00', '#4D6178'];
+export const PALETTE = ['#28559B', '#B5441E', '#2E7048', '#6B4FA3', '#00707F', '#A8326E', '#8A5A00', '#4D6178'];
 
 const NAMED_COLORS = { 青: PALETTE[0], 赤: PALETTE[1], 緑: PALETTE[2], 紫: PALETTE[3], 黄: PALETTE[6] };
 
@@ -24,12 +24,6 @@ export function inkOn(color) {
     );
     return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.179 ? '#000000' : '#FFFFFF';
 }
-
-const badgeStyles = new WeakMap();
-
-/** The style of a line's number on its colour. A timetable asks for the same few in every cell. */
-export const badgeColors = line =>
-    ensure(badgeStyles, line, () => ({ backgroundColor: lineColor(line), color: inkOn(lineColor(line)) }));
 
 const WHITE_SHARE = 0.4;
 

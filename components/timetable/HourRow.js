@@ -19,15 +19,19 @@ export function useGridWidths({ hasTags }) {
     const room = Math.min(useWindowDimensions().width, WIDTH.content) - FRAME_WIDTH - hourWidth;
     const leastWidth = (hasTags ? CELL_WIDTH.tagged : CELL_WIDTH.plain) + CELL_WIDTH.ofText * (scale - 1);
     const cellsPerRow = Math.max(1, Math.floor(room / leastWidth));
-    return { hourWidth, cellsPerRow, cellWidth: Math.floor(room / cellsPerRow) };
+    return { hourWidth, cellsPerRow, cellWidth: room / cellsPerRow };
 }
 
 /** One line of the grid. `cellOf(bus)` gives a cell's props. A busy hour takes several lines, of which the first `opensHour`. */
-export default function HourRow({ hour, buses, opensHour, isRuled, widths: { hourWidth, cellWidth }, cellOf }) {
+export default function HourRow({ hour, buses, opensHour, isRuled, widths, cellOf }) {
     const { edge } = usePaints();
     const hasStatuses = buses.some(bus => cellStatuses(bus).length > 0);
+    const sides = {
+        paddingLeft: widths.hourWidth,
+        paddingRight: (widths.cellsPerRow - buses.length) * widths.cellWidth
+    };
     return (
-        <View style={[styles.row, { paddingLeft: hourWidth }, isRuled && [styles.ruled, edge.variant]]}>
+        <View style={[styles.row, sides, isRuled && [styles.ruled, edge.variant]]}>
             {opensHour && (
                 <Label
                     size="title"
@@ -41,7 +45,7 @@ export default function HourRow({ hour, buses, opensHour, isRuled, widths: { hou
                 </Label>
             )}
             {buses.map((bus, at) => (
-                <MinuteCell key={at} bus={bus} width={cellWidth} isTopAligned={hasStatuses} {...cellOf(bus)} />
+                <MinuteCell key={at} bus={bus} isTopAligned={hasStatuses} {...cellOf(bus)} />
             ))}
         </View>
     );

@@ -2,18 +2,18 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isCalledOff } from '../../functions/common/Buses.js';
-import { badgeColors } from '../../includes/LineColors.js';
 import { clockTime, spoken } from '../../includes/text/Format.js';
 import { lineName } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../includes/Theme.js';
 import { cellStatuses } from '../../includes/timetable/Grid.js';
 import Label from '../ui/Label.js';
+import { badgeStyle } from '../ui/LineBadge.js';
 import { TONES } from '../ui/Pill.js';
 import Tappable from '../ui/Tappable.js';
 
 /** One bus in the grid: its minute, a `mark` that stands for `text`, its line's `tag` among several, and its live state. */
-export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, hasGone, isTopAligned, width, onOpen }) {
+export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, hasGone, isTopAligned, onOpen }) {
     const colors = useColors();
     const statuses = cellStatuses(bus);
     const tone = isNext ? 'onPrimary' : hasGone ? 'faded' : 'text';
@@ -30,11 +30,7 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
                 text
             )}
             onPress={() => onOpen(bus)}
-            style={[
-                styles.cell,
-                isTopAligned && styles.topAligned,
-                isNext ? { width, backgroundColor: colors.primary } : { width }
-            ]}
+            style={[styles.cell, isTopAligned && styles.topAligned, isNext && { backgroundColor: colors.primary }]}
         >
             <Label size="title" bold={isNext} tone={tone} style={isCalledOff(bus) && styles.struck}>
                 {minute}
@@ -50,7 +46,7 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
                     bold
                     style={[
                         styles.tag,
-                        badgeColors(line),
+                        badgeStyle(line),
                         // A line's colour may be that of the next bus's cell.
                         isNext && { borderWidth: 1, borderColor: colors.onPrimary }
                     ]}
@@ -69,6 +65,7 @@ export default memo(function MinuteCell({ bus, line, tag, mark, text, isNext, ha
 
 const styles = StyleSheet.create({
     cell: {
+        flex: 1,
         minHeight: TOUCH,
         paddingVertical: SPACE.xs,
         borderRadius: RADIUS.control,

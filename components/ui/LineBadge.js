@@ -1,23 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ensure } from '../../functions/common/Lists.js';
 import { useIsLargeText } from '../../includes/hooks/useTextScale.js';
-import { badgeColors } from '../../includes/LineColors.js';
+import { inkOn, lineColor, PALETTE } from '../../includes/LineColors.js';
 import { boundFor, viaLabel } from '../../includes/text/LineWords.js';
 import { RADIUS, SPACE } from '../../includes/Theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import { Row } from './Layout.js';
 
+const styleOn = color => ({ backgroundColor: color, color: inkOn(color) });
+const PALETTE_STYLES = StyleSheet.create(Object.fromEntries(PALETTE.map(color => [color, styleOn(color)])));
+const stylesByLine = new WeakMap();
+
+/** The colours of a line's number. A timetable asks for the same few in every cell. */
+export const badgeStyle = line =>
+    ensure(stylesByLine, line, () => PALETTE_STYLES[lineColor(line)] ?? styleOn(lineColor(line)));
+
 /** A line's number on its colour. Many lines have none, and show a bus. */
 export default function LineBadge({ line, text = line.shortName }) {
-    const { backgroundColor, color } = badgeColors(line);
+    const color = lineColor(line);
     return text ? (
-        <Label size="small" bold centred numberOfLines={1} style={[styles.badge, { backgroundColor, color }]}>
+        <Label size="small" bold centred numberOfLines={1} style={[styles.badge, badgeStyle(line)]}>
             {text}
         </Label>
     ) : (
-        <View style={[styles.badge, styles.aroundIcon, { backgroundColor }]}>
-            <Icon name="bus" size={17} color={color} />
+        <View style={[styles.badge, styles.aroundIcon, { backgroundColor: color }]}>
+            <Icon name="bus" size={17} color={inkOn(color)} />
         </View>
     );
 }
