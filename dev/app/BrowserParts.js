@@ -32,12 +32,13 @@ function createBrowserNotifications(isAllowed) {
 /**
  * Hides screens as a phone does. A browser only stacks the other tabs behind, where the Tab key finds them. It also
  * takes a covered screen out of the layout, so that its list measures each row as 0 px and draws them all.
+ * `visibility` would hide them too, but by restyling every element of both screens at each change.
  */
 export function hideScreensBehind() {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`
-        [style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }
-        [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }
+        [style*="z-index: -1"] > [aria-hidden="true"] { content-visibility: hidden }
+        [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden }
     `);
     document.adoptedStyleSheets.push(sheet);
 }
