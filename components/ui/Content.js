@@ -66,10 +66,10 @@ export function Fitted({ children }) {
 }
 
 /**
- * How far beyond the screen rows are drawn, in px. Drawing far ahead would double the time to open a list, so that
- * waits for the first drag or key. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
+ * How far beyond the screen rows are drawn, in px. Drawing ahead would slow the opening of a list, so that waits for
+ * the first drag or key. With no distance at all FlashList leaves a gap after an `initialScrollIndex`.
  */
-const DRAW_DISTANCE = { opening: 1, scrolling: 250 };
+const DRAW_DISTANCE = { atTop: 0, atIndex: 1, scrolling: 250 };
 
 /** By default FlashList fills its first screen two rows at a time, and lays the screen out again after each two. */
 const FILL_AT_ONCE = { initialDrawBatchSize: 20 };
@@ -77,12 +77,16 @@ const FILL_AT_ONCE = { initialDrawBatchSize: 20 };
 /** A long list. Filtering it must show its top, so it does not hold its place when rows change. */
 export function LongList({ onRefresh, ...rest }) {
     const [isInUse, startUsing] = useReducer(() => true, false);
+    const openingDistance = rest.initialScrollIndex ? DRAW_DISTANCE.atIndex : DRAW_DISTANCE.atTop;
     return (
         <FlashList
             {...KEYBOARD}
             nestedScrollEnabled
+            // FlashList makes its scroller an animated one. Its default already is, and would be wrapped twice.
+            renderScrollComponent={ScrollView}
+            scrollEventThrottle={16}
             overrideProps={FILL_AT_ONCE}
-            drawDistance={isInUse ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.opening}
+            drawDistance={isInUse ? DRAW_DISTANCE.scrolling : openingDistance}
             onScrollBeginDrag={startUsing}
             onKeyUp={startUsing}
             refreshControl={usePullToRefresh(onRefresh)}
