@@ -10,6 +10,7 @@ import { dayLabel } from '../../includes/text/Format.js';
 import { lineWithId } from '../../includes/text/LineWords.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
+import EarlierButton from '../buses/EarlierButton.js';
 import { useBusSheet } from '../buses/useBusSheet.js';
 import Alerts from '../live/Alerts.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
@@ -53,14 +54,7 @@ export default function RideList({ result, pair, search, form, onShowAll }) {
                     when={routeTimeOf(search)}
                 />
             )}
-            {earlier.length > 0 && !isUnfolded && (
-                <Button
-                    kind="quiet"
-                    icon="chevron-up"
-                    label={t('between.showEarlier', { rides: earlier.length })}
-                    onPress={() => setUnfoldedKey(listKey)}
-                />
-            )}
+            {!isUnfolded && <EarlierButton buses={earlier} onPress={() => setUnfoldedKey(listKey)} />}
         </Column>
     );
     const foot = (

@@ -1,13 +1,14 @@
-import { useReducer } from 'react';
-import { StyleSheet } from 'react-native';
+import { useReducer, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { busKey } from '../../includes/live/LiveBuses.js';
 import { dotted } from '../../includes/text/Format.js';
 import { t } from '../../includes/text/Text.js';
 import { SPACE } from '../../includes/Theme.js';
-import { hourRows, markDepartures, tagLines } from '../../includes/timetable/Grid.js';
+import { hourRows, markDepartures, openingHour, tagLines } from '../../includes/timetable/Grid.js';
 import { lineOfBus } from '../../includes/timetable/Weeks.js';
 import BusSheet from '../buses/BusSheet.js';
+import EarlierButton from '../buses/EarlierButton.js';
 import Card from '../ui/Card.js';
 import { LongList } from '../ui/Content.js';
 import Label from '../ui/Label.js';
@@ -16,8 +17,11 @@ import { EmptyDayNotice } from './DayNotice.js';
 import HourRow, { useGridWidths } from './HourRow.js';
 import Legend from './Legend.js';
 
-/** The list's last item. As a ListFooterComponent a long legend would be drawn before it is scrolled to. */
-const FOOT = 'foot';
+// The list's first and last items. Under a ListHeaderComponent FlashList would draw a row that does not show, and a
+// ListFooterComponent would draw a long legend before it is scrolled to.
+const [HEAD, FOOT] = [{ type: 'head' }, { type: 'foot' }];
+
+const typeOf = item => item.type ?? 'hour';
 
 function GridFoot({ timetable, table, marks: { legend, kindOf }, tags }) {
     const { result, departures, shown } = table;
@@ -37,16 +41,21 @@ function GridFoot({ timetable, table, marks: { legend, kindOf }, tags }) {
     );
 }
 
-/** The timetable as on a bus stop: a row for each hour, opened at the present one. */
+/** The timetable as on a bus stop: a row for each hour, with those that are over folded away. */
 export default function TimeGrid({ timetable, table, alerts }) {
-    const { day, weeks, departures, shown, next, hasGone, nowMinute } = table;
+    const { day, weeks, departures, shown, next, hasGone } = table;
     const [openKey, open] = useReducer((_, bus) => bus && busKey(bus), null);
 
     const { tagOf, tags } = tagLines(weeks, timetable.directions, day);
     const widths = useGridWidths({ hasTags: tags.length > 0 });
     const marks = markDepartures(departures, tagOf);
-    const rows = hourRows(shown, widths.cellsPerRow);
-    const presentRow = rows.findIndex(row => row.hour >= Math.floor((next?.minute ?? nowMinute) / 60));
+    const allRows = hourRows(shown, widths.cellsPerRow);
+    const presentHour = openingHour(allRows, hasGone);
+    // No row is folded while the rider reads, and a bus that turns out to be late unfolds its hour.
+    const [openedHour, setOpenedHour] = useState(presentHour);
+    const firstHour = Math.min(openedHour, presentHour);
+    const rows = allRows.filter(row => row.hour >= firstHour);
+    const earlier = shown.filter(bus => bus.minute < firstHour * 60);
     const openBus = openKey && departures.find(bus => busKey(bus) === openKey);
 
     function cellOf(bus) {
@@ -54,19 +63,21 @@ export default function TimeGrid({ timetable, table, alerts }) {
         const { line } = tag ?? weeks[0];
         return { line, tag: tag?.text, mark, text, isNext: bus === next, hasGone: hasGone(bus), onOpen: open };
     }
-    const renderItem = ({ item, index }) =>
-        item === FOOT ? (
-            <GridFoot timetable={timetable} table={table} marks={marks} tags={tags} />
-        ) : (
-            <HourRow {...item} isRuled={item.opensHour && index > 0} widths={widths} cellOf={cellOf} />
-        );
+    const renderers = {
+        head: () => (
+            <View style={styles.head}>
+                <EarlierButton buses={earlier} onPress={() => setOpenedHour(0)} />
+            </View>
+        ),
+        hour: row => <HourRow {...row} isRuled={row.opensHour && row !== rows[0]} widths={widths} cellOf={cellOf} />,
+        foot: () => <GridFoot timetable={timetable} table={table} marks={marks} tags={tags} />
+    };
     return (
         <Card style={styles.card}>
             <LongList
-                data={[...rows, FOOT]}
-                getItemType={item => (item === FOOT ? FOOT : 'hour')}
-                renderItem={renderItem}
-                initialScrollIndex={presentRow > 2 ? presentRow : undefined}
+                data={[HEAD, ...rows, FOOT]}
+                getItemType={typeOf}
+                renderItem={({ item }) => renderers[typeOf(item)](item)}
                 contentContainerStyle={styles.rows}
             />
             {openBus && (
@@ -89,5 +100,6 @@ export default function TimeGrid({ timetable, table, alerts }) {
 
 const styles = StyleSheet.create({
     card: { flex: 1, paddingHorizontal: SPACE.s, paddingVertical: 0, gap: 0, overflow: 'hidden' },
-    rows: { paddingVertical: SPACE.xs }
+    head: { minHeight: SPACE.xs },
+    rows: { paddingBottom: SPACE.xs }
 });

@@ -6,7 +6,6 @@ export const between = {
     startText: '乗り換えなしで行けるバスの時刻と運賃を表示します。',
     allDay: '終日',
     recent: '最近見た区間',
-    showEarlier: 'これより前の%{rides}本を表示',
     showAll: '終日の%{rides}本を見る',
     overtaken: '後の便が先着',
     reasons: {

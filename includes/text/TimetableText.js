@@ -22,6 +22,7 @@ export const timetable = {
     unmarked: '無印',
     legend: '%{mark}：%{text}',
     othersHidden: '1日%{buses}本のうち、3時間分を表示中',
+    showEarlier: 'これより前の%{buses}本を表示',
     nextBus: '次のバス',
     longPause: '次のバスは %{time}発\n共同運行の路線は、別のバス会社の系統もご確認ください。',
     nextBusAt: '次のバスは %{time}発',

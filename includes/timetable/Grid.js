@@ -102,3 +102,12 @@ export function hourRows(departures, busesPerRow) {
         }));
     });
 }
+
+/** A button in place of so few rows would save nothing. */
+const MOST_PAST_ROWS_SHOWN = 2;
+
+/** The hour of the first bus that has not gone, which a grid opens on. It is 0 if few `rows` are over, or all. */
+export function openingHour(rows, hasGone) {
+    const present = rows.findIndex(row => !row.buses.every(hasGone));
+    return present > MOST_PAST_ROWS_SHOWN ? rows[present].hour : 0;
+}

@@ -10,6 +10,22 @@ test('a timetable says how late its next bus is, and a card names a line that ha
     await expect(rider.find('button', / 行、/)).toHaveText([/^みなと駅前.*工業団地シャトル.*17:30/]);
 });
 
+test(
+    "a premium rider's timetable opens on the next bus, and unfolds the hours before it",
+    MOVES_CLOCK,
+    async ({ rider, setClock }) => {
+        const [earlier, dawnBus] = [/^これより前の\d+本を表示/, /^6:\d\d、/].map(name => rider.find('button', name));
+        await setClock('2026-06-02T15:00:00+09:00');
+        await rider.open({ rider: 'premium' });
+        await rider.openTimetable(TERMINAL, /^12 県立病院/);
+        await expect(rider.find('button', /^次のバス、15:/)).toBeInViewport();
+        await expect(dawnBus).toHaveCount(0);
+        await earlier.click();
+        await expect(dawnBus.first()).toBeInViewport();
+        await expect(earlier).toBeHidden();
+    }
+);
+
 test('the chosen day stays when the lines or the direction change', async ({ rider }) => {
     const holiday = rider.find('tab', /^休日/);
     await rider.open();

@@ -6,13 +6,24 @@ import { lineColor } from '../../includes/LineColors.js';
 import { clockTimeFrom, fareLabel } from '../../includes/text/Format.js';
 import { boundFor, poleName, signWords } from '../../includes/text/LineWords.js';
 import { emptyReason, nextBusText } from '../../includes/timetable/EmptyDay.js';
-import { hourRows, markDepartures } from '../../includes/timetable/Grid.js';
+import { hourRows, markDepartures, openingHour } from '../../includes/timetable/Grid.js';
 import { BUS } from '../app/Fixtures.js';
 
 test('the grid has a row for every hour, with 24 and 25 last', () => {
     const buses = [1320, 1330, 1340, 1450, 1510].map(minute => ({ minute }));
     const rows = hourRows(buses, 2).map(row => `${row.hour}:${row.buses.length}`);
     assert.deepEqual(rows, ['22:2', '22:1', '23:0', '24:1', '25:1']);
+});
+
+test('a grid opens on the hour of the first bus that has not gone, however late that is', () => {
+    const rows = hourRows(
+        [330, 390, 450, 539, 550, 660].map(minute => ({ minute })),
+        5
+    );
+    const opensAt = (now, late) => openingHour(rows, ({ minute }) => minute < now && minute !== late);
+    assert.deepEqual([opensAt(545), opensAt(545, 539), opensAt(570)], [9, 8, 11]);
+    assert.equal(opensAt(440), 0, 'two rows are not worth folding');
+    assert.equal(opensAt(1400), 0, 'a day that is over is shown whole');
 });
 
 test('buses under one sign that take different roads never go unmarked', () => {
