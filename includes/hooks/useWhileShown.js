@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { QueriesObserver, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 // Queries that are kept fetched for as long as their screen is in front. `subscribed: useIsFocused()` would do as
 // much, but by redrawing both screens in full at every screen change. So one observer reads and another fetches. The
@@ -10,17 +10,25 @@ const readOnly = query => ({ ...query, enabled: false });
 
 function useFetcher(queries) {
     const client = useQueryClient();
-    const [fetcher] = useState(() => new QueriesObserver(client, []));
-    useEffect(() => fetcher.setQueries(queries), [fetcher, queries]);
+    const held = useRef({ queries, fetcher: null });
+    useEffect(() => {
+        held.current.queries = queries;
+        held.current.fetcher?.setQueries(queries);
+    });
     useFocusEffect(
         useCallback(() => {
-            // Sending a request takes long enough to hold up the screen's first frame.
-            const timer = setTimeout(() => fetcher.subscribe(() => {}));
+            const { current } = held;
+            // Setting up and sending a request takes long enough to hold up the screen's first frame.
+            const timer = setTimeout(() => {
+                current.fetcher = new QueriesObserver(client, current.queries);
+                current.fetcher.subscribe(() => {});
+            });
             return () => {
                 clearTimeout(timer);
-                fetcher.destroy();
+                current.fetcher?.destroy();
+                current.fetcher = null;
             };
-        }, [fetcher])
+        }, [client])
     );
 }
 
