@@ -41,16 +41,12 @@ export default function MapFrame({
     }
 
     return (
-        <View
-            style={styles.frame}
-            role="group"
-            aria-label={t('map.label', { names })}
-            onLayout={event => setSize(event.nativeEvent.layout)}
-        >
+        <View style={styles.frame} role="group" aria-label={t('map.label', { names })}>
             <MapCanvas
                 markers={(size ? withCaptions(markers, region ?? start, size) : markers).map(themed)}
                 paths={paths.map(themed)}
                 start={start}
+                onResize={setSize}
                 onRegionChange={comeToRest}
                 onMarkerPress={onMarkerPress}
             />

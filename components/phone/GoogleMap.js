@@ -11,7 +11,7 @@ const DASHES = Platform.select({ ios: [20, 14], default: [8, 8] });
 /** A marker that changes its place among its siblings is taken off the map and put back, which makes it blink. */
 const inSteadyOrder = markers => [...markers].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-function MapInScheme({ markers, paths, start, scheme, onRegionChange, onMarkerPress }) {
+function MapInScheme({ markers, paths, start, scheme, onResize, onRegionChange, onMarkerPress }) {
     const map = useRef(null);
     const [isLoaded, setLoaded] = useState(false);
     const [isTakenOver, setTakenOver] = useState(false);
@@ -36,6 +36,7 @@ function MapInScheme({ markers, paths, start, scheme, onRegionChange, onMarkerPr
             // Android's markers have no `rotation`, so arrows are drawn already turned. They are true while north is up.
             rotateEnabled={false}
             pitchEnabled={false}
+            onLayout={event => onResize(event.nativeEvent.layout)}
             onMapLoaded={() => setLoaded(true)}
             onRegionChangeStart={(_region, { isGesture }) => isGesture && setTakenOver(true)}
             onRegionChangeComplete={region => onRegionChange(region)}

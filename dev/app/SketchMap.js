@@ -114,14 +114,20 @@ function SizedMap({ markers, paths, start, size, onRegionChange, onMarkerPress }
 }
 
 /** The map for a browser: the phone's markers and paths to scale, with pan and zoom, and no tiles to load. */
-export default function SketchMap(props) {
+export default function SketchMap({ onResize, ...props }) {
     const colors = useColors();
     const [size, setSize] = useState(null);
     const frame = useRef(null);
+    function measure() {
+        const { width, height } = frame.current.getBoundingClientRect();
+        if (width !== size?.width || height !== size.height) {
+            setSize({ width, height });
+            onResize({ width, height });
+        }
+    }
     // onLayout first reports a frame later, and a phone's map does not wait for that.
-    useLayoutEffect(() => setSize(frame.current.getBoundingClientRect()), []);
-    // A screen that is hidden behind another has no size.
-    const measure = ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout);
+    const measureAtOnce = useEffectEvent(measure);
+    useLayoutEffect(() => measureAtOnce(), []);
     return (
         <View ref={frame} style={[StyleSheet.absoluteFill, { backgroundColor: colors.variant }]} onLayout={measure}>
             {size && <SizedMap size={size} {...props} />}

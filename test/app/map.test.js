@@ -35,9 +35,9 @@ const mapOf = (props, scheme = 'light') => (
 /** Draws a map 400 px square, and gives its MapView. */
 async function show(props) {
     render(mapOf(props));
-    const { onLayout } = screen.getByLabelText(/^地図/).props;
-    await act(async () => onLayout({ nativeEvent: { layout: { width: 400, height: 400 } } }));
-    return screen.UNSAFE_getByType(MapView).instance;
+    const map = screen.UNSAFE_getByType(MapView).instance;
+    await act(async () => map.props.onLayout({ nativeEvent: { layout: { width: 400, height: 400 } } }));
+    return map;
 }
 
 const propsOf = type => screen.UNSAFE_queryAllByType(type).map(element => element.props);
