@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { sortBy, sumOf } from '../../functions/common/Lists.js';
 import { Moment } from '../../functions/common/schemas/Basics.js';
 import { DAY_MS, isoAt } from '../../functions/common/Time.js';
+import { nextTask } from '../NextTask.js';
 import { parseJson } from '../Parsing.js';
 
 const PREFIX = 'sorobus.cache.';
@@ -55,6 +56,7 @@ export function createOfflineCache({ storage, clock, pinnedKeys, onClear }) {
     }
 
     async function store(key, answer, fetchedAt) {
+        await nextTask();
         const text = JSON.stringify(answer);
         const bytes = new TextEncoder().encode(PREFIX + key + key + text).length + 100;
         const meta = { version: 1, key, fetchedAt, bytes };

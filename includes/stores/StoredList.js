@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
+import { nextTask } from '../NextTask.js';
 import { parseJson, UNCOMPILED } from '../Parsing.js';
 
 const VERSION = 1;
@@ -24,6 +25,7 @@ export function createStoredList(storage, name, Item) {
     }
 
     async function write(change) {
+        await nextTask();
         // Writing over what could not be read would lose it, so the read must succeed first.
         if (!foreignLines) {
             await read();

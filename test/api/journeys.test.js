@@ -10,6 +10,7 @@ import { guidanceOf } from '../../includes/journey/Guidance.js';
 import { itineraryOfRoute, placeOfCall, rideKeysOf } from '../../includes/journey/Itinerary.js';
 import { advance, Journey, journeyOf } from '../../includes/journey/Journey.js';
 import { createSavedRoutes } from '../../includes/journey/SavedRoutes.js';
+import { nextTask } from '../../includes/NextTask.js';
 import { bestWayOn, exitsOf, withWayOn } from '../../includes/journey/WayOn.js';
 import { hhmm, msAt, startBackend } from '../support/TestBackend.js';
 import { fareTables, tinyFeed } from '../support/TinyFeed.js';
@@ -255,7 +256,7 @@ test('ten routes are kept in order of departure, each until the end of the day o
         api.clock.ms = msAt(time);
         const reopened = createSavedRoutes(parts);
         await reopened.load();
-        await new Promise(setImmediate);
+        await nextTask();
         return reopened.getState().items[0].itinerary.rides[0].calls[0].departAt.slice(0, 10);
     }
     assert.equal(await firstAfterRelaunch('2026-06-12 3:59'), '2026-06-10');

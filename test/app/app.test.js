@@ -7,6 +7,7 @@ import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform, Text }
 
 import App from '../../App.js';
 import Recovery from '../../components/ui/Recovery.js';
+import { nextTask } from '../../includes/NextTask.js';
 import { at, BUS, clockAt, LINE, STOP } from './Fixtures.js';
 import { THEMED } from './Themed.js';
 
@@ -81,6 +82,7 @@ test('the app reopens on the tab that was last used', async () => {
     await launch();
     openTab('My時刻表');
     await screen.findByText('My時刻表はまだありません');
+    await act(nextTask);
     screen.unmount();
     renderApp();
     expect(await screen.findByRole('tab', { name: 'My時刻表' })).toBeSelected();
