@@ -76,6 +76,20 @@ test('a journey and a saved route open after a relaunch with no signal, on the t
     await expect(rider.text('このあとの乗換')).toBeVisible();
 });
 
+test('a route that was opened with a signal starts without one, and still knows the next bus', async ({
+    rider,
+    page
+}) => {
+    await rider.open();
+    await rider.planRoute(...trip);
+    const fetched = page.waitForEvent('requestfinished', request => request.url().endsWith('/rides'));
+    await rider.journeys.filter({ hasText: '乗換1回' }).first().click();
+    await fetched;
+    await loseSignal(page);
+    await rider.tap('このルートで行く');
+    await expect(rider.text(/逃すと次は \d+:\d+発/)).toBeVisible();
+});
+
 test('a bus from the stop board asks where to get off', async ({ rider }) => {
     await rider.open({ location: 'denied' });
     await rider.openStop('みなと駅前');
