@@ -13,6 +13,7 @@ import { SPACE } from '../../includes/Theme.js';
 import EarlierButton from '../buses/EarlierButton.js';
 import { useBusSheet } from '../buses/useBusSheet.js';
 import Alerts from '../live/Alerts.js';
+import Banner from '../ui/Banner.js';
 import HolidayNotice from '../ui/HolidayNotice.js';
 import { Button } from '../ui/Buttons.js';
 import { HeadedList } from '../ui/Content.js';
@@ -54,6 +55,7 @@ export default function RideList({ result, pair, search, form, onShowAll }) {
                     when={routeTimeOf(search)}
                 />
             )}
+            {!reason && !answer.published && <Banner tone="late" text={t('timetable.partlyUnpublished')} />}
             {!isUnfolded && <EarlierButton buses={earlier} onPress={() => setUnfoldedKey(listKey)} />}
         </Column>
     );
