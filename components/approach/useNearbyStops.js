@@ -11,7 +11,12 @@ const SLACK_METERS = 2;
  * If none of its stops is near any more and no new answer can be had, it is shown as it was, and `isElsewhere`.
  */
 export function useNearbyStops(position) {
-    const result = useAnswer('nearby', position, { cacheKey: 'nearby', isLive: true, enabled: Boolean(position) });
+    // A card is drawn from its stop's `ways`, so the `later` buses would only be a second copy.
+    const result = useAnswer(
+        'nearby',
+        { ...position, later: 0 },
+        { cacheKey: 'nearby', isLive: true, enabled: Boolean(position) }
+    );
     if (!result.answer || !position) {
         return { ...result, isElsewhere: true };
     }

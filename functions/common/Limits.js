@@ -6,7 +6,7 @@ export const PLAN_LIMITS = {
 export const limitsFor = premium => (premium ? PLAN_LIMITS.premium : PLAN_LIMITS.free);
 
 export const CLIP_NAME_LENGTH = 30;
-export const NEARBY = { meters: 800, stops: 3 };
+export const NEARBY = { meters: 800, stops: 3, laterBuses: 5 };
 export const NEAREST_RIDES = 5;
 export const HIGHWAY_DAYS_AHEAD = 60;
 export const SEARCH_TEXT_LENGTH = 100;

@@ -81,6 +81,22 @@ test('a nearby stop has the other way, and buses beyond the walk to it', async t
     );
 });
 
+test("a nearby stop's ways are the same without its later buses", async t => {
+    const api = await startBackend(
+        t,
+        [tinyFeed(every(30, 'R1', 'ABC'), { at: { B: [0, 0], A: [-2000, 0], C: [2000, 0] } })],
+        { now: '7:01' }
+    );
+    const stopWith = async query =>
+        (await api.ask(NearbyAnswer, '/stops/nearby', { ...positionAt(0, 0), ...query })).stops[0];
+    const whole = await stopWith({});
+    assert.deepEqual(
+        whole.later.map(bus => hhmm(bus.scheduledTime)),
+        ['8:00', '8:30', '9:00', '9:30', '10:00']
+    );
+    assert.deepEqual(await stopWith({ later: 0 }), { ...whole, later: [] });
+});
+
 test('a closed stop is suspended, which a stop whose timetable has ended is not', async t => {
     const headerText = { translation: [{ text: '休止' }] };
     const closure = { alert: { headerText, informedEntity: [{ stopId: 'B' }], effect: 'NO_SERVICE' } };

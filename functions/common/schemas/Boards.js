@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { NEAREST_RIDES } from '../Limits.js';
+import { NEARBY, NEAREST_RIDES } from '../Limits.js';
 import { fare, Id, Moment, optionalText, span } from './Basics.js';
 import { Alert, boarding, Departure, liveNews } from './Buses.js';
 import { Direction, lines, sign } from './Lines.js';
@@ -11,7 +11,10 @@ import { DayTable, serviceDay } from './Timetables.js';
 /** The most rides that a premium rider gets around a time. */
 export const MOST_RIDES = 30;
 
-export const NearbyQuery = z.object(askedPosition);
+export const NearbyQuery = z.object({
+    ...askedPosition,
+    later: numeric(z.int().min(0).max(NEARBY.laterBuses)).default(NEARBY.laterBuses)
+});
 
 export const PairQuery = z.object({ fromStopId: Id, toStopId: Id });
 

@@ -11,9 +11,6 @@ import { linesOfBuses, presentToday, waysOf } from './Approach.js';
 import { approachingBuses, eachBusOnce, laterBuses } from './ComingBuses.js';
 import { ServiceDays } from './ServiceDays.js';
 
-/** How many buses follow a stop's `next` in `later`. */
-const LATER_BUSES = 5;
-
 /** Each way lists this many buses that the rider can reach on foot, so that a card stays right between refreshes. */
 const REACHABLE_BUSES = 4;
 
@@ -63,15 +60,15 @@ function bothWays(network, { calls, meters }, view, soon, soonest) {
     return [busesOf(id => !others.has(id)), busesOf(id => others.has(id))].filter(buses => buses.length > 0);
 }
 
-function presentNearbyStop(network, found, view) {
+function presentNearbyStop(network, found, view, laterCount) {
     const { stop, meters, calls } = found;
     const soon = eachBusOnce(sortBy(approachingBuses(network, calls, view).buses, expectedMs));
-    const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, LATER_BUSES + 1));
+    const [next = null, ...later] = stillRunning(toppedUp(network, calls, view, soon, laterCount + 1));
     const ways = next ? bothWays(network, found, view, soon, next) : [];
     return Object.assign(presentStop(network, stop), {
         distanceMeters: Math.round(meters),
         next,
-        later: later.slice(0, LATER_BUSES),
+        later: later.slice(0, laterCount),
         ways,
         alerts: view.alertsAt(calls, ways.flat()),
         ...presentToday(new ServiceDays(network, calls), next, view.nowMs)
@@ -79,7 +76,7 @@ function presentNearbyStop(network, found, view) {
 }
 
 /** The nearest Stops that buses leave from, each with its coming buses. */
-export async function nearbyStops(network, position, { liveFeeds }) {
+export async function nearbyStops(network, { later: laterCount, ...position }, { liveFeeds }) {
     const nearest = [];
     const around = network.derive(stopIndex).within(position, NEARBY.meters);
     for (const { index: stop, meters } of sortBy(around, each => each.meters)) {
@@ -90,7 +87,7 @@ export async function nearbyStops(network, position, { liveFeeds }) {
     }
     const calls = nearest.flatMap(found => found.calls);
     const view = await liveFeeds.viewOf(network, linesOfCalls(network, calls));
-    const stops = nearest.map(found => presentNearbyStop(network, found, view));
+    const stops = nearest.map(found => presentNearbyStop(network, found, view, laterCount));
     const buses = stops.flatMap(({ later, ways }) => [...later, ...ways.flat()]);
     return { stops, lines: linesOfBuses(network, calls, buses) };
 }
