@@ -36,7 +36,7 @@ test('an empty search leads to the operators, and before the first import data i
     rider,
     page
 }) => {
-    await page.route('**/stops/nearby', route =>
+    await page.route('**/stops/nearby*', route =>
         route.fulfill({ status: 503, json: { error: { code: 'not_ready' } } })
     );
     await rider.open();

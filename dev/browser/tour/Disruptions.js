@@ -25,7 +25,7 @@ export async function disruptions(rider, look) {
     await rider.openStop('棚田の里');
     await look('needs-booking', '要予約');
 
-    await rider.page.route('**/stops/nearby', async route =>
+    await rider.page.route('**/stops/nearby*', async route =>
         route.fulfill({ json: { ...(await (await route.fetch()).json()), lines: [] } })
     );
     await rider.skipAhead(31_000);
